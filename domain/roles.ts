@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+/** In order of rank. */
+export const ROLES = ['member', 'mentor', 'admin'] as const;
+export const roleSchema = z.enum(ROLES, 'The role must be member, mentor or admin.');
+export type Role = z.infer<typeof roleSchema>;
+
+export const ROLE_LABELS: Record<Role, string> = { member: 'Member', mentor: 'Mentor', admin: 'Admin' };
+
+/** A person as the rules see them. */
+export interface Viewer {
+  userId: string;
+  role: Role;
+}
+
+export const ranksAtLeast = (role: Role, needed: Role): boolean =>
+  ROLES.indexOf(role) >= ROLES.indexOf(needed);
+
+/** Mentors and admins edit everything. */
+export const isManager = (role: Role): boolean => ranksAtLeast(role, 'mentor');

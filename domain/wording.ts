@@ -1,0 +1,14 @@
+/** "1 part", "1,175 parts" */
+export const counted = (count: number, noun: string, plural = `${noun}s`): string =>
+  `${count.toLocaleString('en-US')} ${count === 1 ? noun : plural}`;
+
+/** "4:12 pm", in the given zone or the device's own. */
+export const clockTime = (time: string | number, timeZone?: string): string =>
+  new Date(time)
+    .toLocaleTimeString('en-US', { hour: 'numeric', minute: '2-digit', timeZone })
+    .replace(/\s/, ' ')
+    .toLowerCase();
+
+/** "Jan 6" */
+export const calendarDay = (time: string | number, timeZone?: string): string =>
+  new Date(time).toLocaleDateString('en-US', { month: 'short', day: 'numeric', timeZone });

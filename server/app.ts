@@ -1,0 +1,71 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import Fastify from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { authRoutes } from './auth/routes';
+import { syncRoutes } from './changes/routes';
+import type { Context } from './context';
+import { guardRoutes } from './http/access';
+import { sendError } from './http/errors';
+import { notFound } from './http/refusal';
+import type { App } from './http/types';
+import { webAppRoutes } from './http/webApp';
+import { inventoryRoutes } from './inventory/routes';
+import { machineRoutes } from './machines/routes';
+import { mediaRoutes } from './media/routes';
+import { partRoutes } from './parts/routes';
+import { robotRoutes } from './robots/routes';
+import { teamRoutes } from './teams/routes';
+
+const FEATURES: ((app: App, context: Context) => void | Promise<void>)[] = [
+  authRoutes,
+  teamRoutes,
+  robotRoutes,
+  machineRoutes,
+  partRoutes,
+  mediaRoutes,
+  inventoryRoutes,
+  syncRoutes,
+];
+
+export async function buildApp(context: Context): Promise<App> {
+  const { settings } = context;
+  const app = Fastify({
+    logger: { level: settings.logRequests ? 'info' : 'error' },
+    trustProxy: settings.trustProxy ?? false,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw notFound('There is nothing at this address.');
+  });
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      // A shop's server is often plain HTTP, where upgrading requests would blank the page.
+      directives: { upgradeInsecureRequests: null, imgSrc: ["'self'", 'blob:', 'data:'] },
+    },
+  });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(multipart);
+  await app.register(swagger, {
+    openapi: { info: { title: 'Robot Parts', version: '1' } },
+    transform: jsonSchemaTransform,
+  });
+  guardRoutes(app, context);
+
+  app.get('/health', { config: { access: 'anyone' } }, () => ({ status: 'ok' }));
+  app.get('/openapi.json', { config: { access: 'anyone' }, schema: { hide: true } }, () => app.swagger());
+  for (const addRoutes of FEATURES) await addRoutes(app, context);
+  if (settings.webRoot) await webAppRoutes(app, settings.webRoot);
+  return app;
+}

@@ -1,0 +1,44 @@
+import { hash, randomBytes } from 'node:crypto';
+import type { Context } from '../context';
+
+const SESSION_MS = 90 * 24 * 60 * 60_000;
+
+export const newToken = (): string => randomBytes(32).toString('base64url');
+
+/** Only hashes are stored, so a leaked backup signs nobody in. */
+export const hashToken = (token: string): string => hash('sha256', token);
+
+const expiryFrom = (now: Date): string => new Date(now.getTime() + SESSION_MS).toISOString();
+
+export async function startSession({ db, now }: Context, userId: string): Promise<string> {
+  const token = newToken();
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), userId, expiresAt: expiryFrom(now()) })
+    .execute();
+  return token;
+}
+
+/** A session in use is renewed once it is half spent, so nobody is signed out mid-season. */
+export async function findSessionUser({ db, now }: Context, token: string): Promise<string | undefined> {
+  const tokenHash = hashToken(token);
+  const session = await db
+    .selectFrom('sessions')
+    .select(['userId', 'expiresAt'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  const remainingMs = session ? Date.parse(session.expiresAt) - now().getTime() : 0;
+  if (remainingMs <= 0) return undefined;
+  if (remainingMs < SESSION_MS / 2) {
+    await db
+      .updateTable('sessions')
+      .set({ expiresAt: expiryFrom(now()) })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return session?.userId;
+}
+
+export async function endSession({ db }: Context, token: string): Promise<void> {
+  await db.deleteFrom('sessions').where('tokenHash', '=', hashToken(token)).execute();
+}

@@ -1,0 +1,22 @@
+import { Migrator, type Migration } from 'kysely';
+import { createAccounts } from './migrations/001-accounts';
+import { createTeams } from './migrations/002-teams';
+import { createParts } from './migrations/003-parts';
+import { createCad } from './migrations/004-cad';
+import { createInventory } from './migrations/005-inventory';
+import type { Db } from './tables';
+
+/** A released migration never changes: add another. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-accounts': { up: (db) => createAccounts(db.schema) },
+  '002-teams': { up: (db) => createTeams(db.schema) },
+  '003-parts': { up: (db) => createParts(db.schema) },
+  '004-cad': { up: (db) => createCad(db.schema) },
+  '005-inventory': { up: (db) => createInventory(db.schema) },
+};
+
+export async function migrate(db: Db): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,20 @@
+import fastifyStatic from '@fastify/static';
+import { notFound } from './refusal';
+import type { App } from './types';
+
+const open = { config: { access: 'anyone' }, schema: { hide: true } } as const;
+
+/** Serves the web build under /app/. Its files are compressed at build time. */
+export async function webAppRoutes(app: App, webRoot: string): Promise<void> {
+  await app.register(fastifyStatic, { root: webRoot, serve: false, preCompressed: true });
+
+  app.get('/', open, (_request, reply) => reply.redirect('/app/'));
+  app.get('/app', open, (_request, reply) => reply.redirect('/app/'));
+  app.get<{ Params: { '*': string } }>('/app/*', open, (request, reply) => {
+    const path = request.params['*'];
+    if (path.includes('\0')) throw notFound('There is no such file.');
+    // Bundles and assets carry a hash in their names; any path without an extension is a screen.
+    if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
+    return reply.sendFile(/\.\w+$/.test(path) ? path : 'index.html', { maxAge: 0 });
+  });
+}

@@ -1,0 +1,26 @@
+import { randomUUID } from 'node:crypto';
+import { idParams } from '@/domain/fields';
+import { machineSchema, newMachineSchema } from '@/domain/machines';
+import { writeTeamAs } from '../changes/teamTransaction';
+import type { Context } from '../context';
+import type { App } from '../http/types';
+
+export function machineRoutes(app: App, context: Context): void {
+  app.post(
+    '/teams/:id/machines',
+    {
+      config: { access: { role: 'mentor', of: 'teams' } },
+      schema: { params: idParams, body: newMachineSchema, response: { 200: machineSchema } },
+    },
+    ({ actor, body }) =>
+      writeTeamAs(context, actor, async (tx) => {
+        const machine = { ...body, id: randomUUID() };
+        await tx.db
+          .insertInto('machines')
+          .values({ ...machine, teamId: tx.teamId })
+          .execute();
+        tx.touch('machines', [machine.id]);
+        return machine;
+      }),
+  );
+}

@@ -1,0 +1,52 @@
+import { idParams } from '@/domain/fields';
+import { LIMITS } from '@/domain/limits';
+import { mediaKindSchema, type MediaKind } from '@/domain/media';
+import { partSchema, type Part } from '@/domain/parts';
+import { writeTeamAs } from '../changes/teamTransaction';
+import type { Context } from '../context';
+import type { Actor } from '../http/access';
+import { notFound } from '../http/refusal';
+import type { App } from '../http/types';
+import { readUpload } from '../http/upload';
+import { loadPart } from '../parts/load';
+import { setPartMedia } from './store';
+
+const partMediaRoute = {
+  config: { access: { role: 'mentor', of: 'parts' } },
+  schema: { params: idParams.extend({ kind: mediaKindSchema }), response: { 200: partSchema } },
+} as const;
+
+export function mediaRoutes(app: App, context: Context): void {
+  const save = (actor: Actor, partId: string, kind: MediaKind, bytes: Buffer | null): Promise<Part> =>
+    writeTeamAs(context, actor, async (tx) => {
+      await setPartMedia(tx, partId, kind, bytes);
+      return loadPart(tx.db, tx.teamId, partId);
+    });
+
+  app.get(
+    '/media/:id',
+    { config: { access: { role: 'member', of: 'media' } }, schema: { params: idParams } },
+    async ({ params }, reply) => {
+      const media = await context.db
+        .selectFrom('media')
+        .selectAll()
+        .where('id', '=', params.id)
+        .executeTakeFirst();
+      if (!media) throw notFound('That file was replaced or removed.');
+      // The app keeps its own copy, which signing out wipes; a shared tablet's HTTP cache would outlive that.
+      return reply
+        .headers({ 'cache-control': 'no-store', 'content-disposition': 'attachment' })
+        .type(media.contentType)
+        .send(media.bytes);
+    },
+  );
+
+  app.post('/parts/:id/media/:kind', partMediaRoute, async (request) => {
+    const { bytes } = await readUpload(request, LIMITS.mediaBytes);
+    return save(request.actor, request.params.id, request.params.kind, bytes);
+  });
+
+  app.delete('/parts/:id/media/:kind', partMediaRoute, ({ actor, params }) =>
+    save(actor, params.id, params.kind, null),
+  );
+}

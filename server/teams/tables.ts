@@ -1,0 +1,19 @@
+import type { Role } from '@/domain/roles';
+import type { WriteResult } from '@/domain/writes';
+
+export interface TeamTables {
+  teams: { id: string; name: string; number: number; joinCode: string; version: number; createdAt: string };
+  memberships: { teamId: string; userId: string; role: Role; joinedAt: string };
+  /** What each value of a team's counter changed. `touched` is a `Touched` as JSON. */
+  commits: { teamId: string; version: number; tag: string; touched: string };
+  writeOutcomes: {
+    userId: string;
+    clientId: string;
+    teamId: string;
+    version: number;
+    status: WriteResult['status'];
+    message: string | null;
+    /** The completion that a mark made, or joined when its owner had already marked the step elsewhere. */
+    completionId: string | null;
+  };
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import { isManager } from '@/domain/roles';
+import { adjustItem } from '@/domain/stock';
+import type { AdjustStock } from '@/domain/writes';
+import type { TeamTransaction } from '../changes/teamTransaction';
+import { loadBins } from '../inventory/load';
+import { findItem, saveItem } from '../inventory/items';
+import { belongsToTeam } from '../teams/ownership';
+import { ACCEPTED, refused, type Outcome, type Tap } from './outcome';
+
+export async function adjustStock(
+  tx: TeamTransaction,
+  { actor, at }: Tap,
+  write: AdjustStock,
+): Promise<Outcome> {
+  const { db, teamId } = tx;
+  if (!isManager(actor.role)) return refused(403, 'Only mentors and admins can adjust stock.');
+
+  const item = await findItem(tx, write.inventoryItemId);
+  if (!item) return refused(404, 'That item no longer exists.');
+  if (!(await belongsToTeam(tx, 'bins', [write.binId]))) return refused(404, 'That bin no longer exists.');
+  if (!(await belongsToTeam(tx, 'robots', [write.robotId])))
+    return refused(404, 'That robot no longer exists.');
+
+  const adjusted = adjustItem(item, write, await loadBins(db, { teamId }));
+  if ('refusal' in adjusted) return refused(422, adjusted.refusal);
+
+  await saveItem(tx, adjusted.item);
+  const { delta, reason } = write;
+  await db
+    .insertInto('stockAdjustments')
+    .values({ id: randomUUID(), teamId, inventoryItemId: item.id, delta, reason, userId: actor.userId, at })
+    .execute();
+  return ACCEPTED;
+}
