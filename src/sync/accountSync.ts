@@ -1,0 +1,91 @@
+import type { SyncPorts } from './ports';
+import { RetryLoop } from './retryLoop';
+import { TeamSync, type TeamState } from './teamSync';
+
+export interface Account {
+  serverUrl: string;
+  userId: string;
+}
+
+export interface AccountEvents {
+  onState: (teamId: string, state: TeamState) => void;
+  /** The session has ended. Nothing more is sent; the queue waits for this person to sign in again. */
+  onSignedOut: () => void;
+  onRemoved: (teamId: string) => void;
+}
+
+/** Everything on a device is stored under a server, a user and then a team. */
+export const accountPrefix = ({ serverUrl, userId }: Account): string =>
+  `${encodeURIComponent(serverUrl)}/${userId}/`;
+
+/** One signed-in person's syncing. Every team's queue drains, whichever team is on screen. */
+export class AccountSync {
+  private readonly teams = new Map<string, TeamSync>();
+  private readonly prefix: string;
+  private readonly discovery: RetryLoop;
+  private stopped = false;
+
+  constructor(
+    private readonly ports: SyncPorts,
+    private readonly account: Account,
+    private readonly events: AccountEvents,
+  ) {
+    this.prefix = accountPrefix(account);
+    this.discovery = new RetryLoop(ports, () => this.openTeamsWithWrites());
+    this.discovery.prompt();
+  }
+
+  team(teamId: string): TeamSync {
+    const team = this.teams.get(teamId) ?? this.openTeam(teamId);
+    this.teams.set(teamId, team);
+    return team;
+  }
+
+  /** Follows this team's changes and no other's. Null while the app is in the background. */
+  watch(teamId: string | null): void {
+    if (teamId) this.team(teamId);
+    for (const [id, team] of this.teams) team.watch(id === teamId);
+  }
+
+  nudge(): void {
+    this.discovery.prompt();
+    for (const team of this.teams.values()) team.nudge();
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true;
+    this.discovery.stop();
+    await Promise.all([...this.teams.values()].map((team) => team.stop()));
+  }
+
+  /** Wipes every team's copy. The queue stays, for this person's return. */
+  async signOut(): Promise<void> {
+    await this.stop();
+    const { copyStorage } = this.ports;
+    await copyStorage.remove(await copyStorage.keys(this.prefix));
+  }
+
+  private async openTeamsWithWrites(): Promise<'done'> {
+    for (const key of await this.ports.queueStorage.keys(this.prefix)) {
+      const [teamId] = key.slice(this.prefix.length).split('/');
+      if (teamId && !this.stopped) this.team(teamId);
+    }
+    return 'done';
+  }
+
+  private openTeam(teamId: string): TeamSync {
+    return new TeamSync(
+      this.ports,
+      { userId: this.account.userId, teamId, prefix: `${this.prefix}${teamId}/` },
+      {
+        onState: (state) => this.events.onState(teamId, state),
+        onRemoved: () => this.events.onRemoved(teamId),
+        onSignedOut: () => {
+          if (this.stopped) return;
+          void this.stop();
+          this.events.onSignedOut();
+        },
+      },
+    );
+  }
+}

@@ -1,0 +1,81 @@
+import { LIMITS } from '@/domain/limits';
+import { writeReplySchema, type WriteBatch, type WriteReply } from '@/domain/writes';
+import { garbled, isProblem } from '../lib/api/problem';
+import type { SyncPorts } from './ports';
+import type { Replica } from './replica';
+import type { WaitingWrite, WriteQueue } from './writeQueue';
+
+/** The write at the head of the queue that the server fails on even when it is sent alone. */
+export interface StuckWrite {
+  key: string;
+  message: string;
+}
+
+/** Sends the queue's head in one request, and settles each write by its answer. */
+export class Sender {
+  stuck: StuckWrite | null = null;
+  private batchSize: number = LIMITS.writesPerRequest;
+
+  constructor(
+    private readonly ports: SyncPorts,
+    private readonly teamId: string,
+    private readonly queue: WriteQueue,
+    private readonly replica: Replica,
+  ) {}
+
+  /** False when there was nothing to send. Call it in the replica's turn. */
+  async sendBatch(signal: AbortSignal): Promise<boolean> {
+    const { stored, gone } = await this.queue.read();
+    if (stored.length + gone.length === 0) {
+      this.batchSize = LIMITS.writesPerRequest;
+      return false;
+    }
+
+    const batch = stored.slice(0, this.batchSize);
+    const { results, changes } = await this.post(batch, signal);
+    await this.replica.advance(
+      changes,
+      [...gone, ...batch].map(({ write }) => write),
+    );
+
+    // Only now that the saved copy includes their effects can the writes go.
+    const finished = [...gone];
+    for (const [index, entry] of batch.entries()) {
+      const result = results[index];
+      if (result?.status === 200) finished.push(entry);
+      else await this.queue.refuse(entry, result?.message ?? 'The server turned this down.');
+    }
+    await this.queue.remove(finished);
+    return true;
+  }
+
+  private async post(batch: WaitingWrite[], signal: AbortSignal): Promise<WriteReply> {
+    const data: WriteBatch = {
+      sentAt: new Date(this.ports.now()).toISOString(),
+      since: this.replica.copy?.cursor,
+      timeZone: TIME_ZONE,
+      writes: batch.map(({ write }) => write),
+    };
+    try {
+      const reply = await this.ports.api('POST', `/teams/${this.teamId}/writes`, writeReplySchema, {
+        data,
+        signal,
+      });
+      if (batch.some(({ write }, index) => reply.results[index]?.clientId !== write.clientId))
+        throw garbled();
+      this.batchSize = Math.min(LIMITS.writesPerRequest, this.batchSize * 2);
+      this.stuck = null;
+      return reply;
+    } catch (error) {
+      // One write may be the cause: send singly to find it, and grow the batch again as they land.
+      if (isProblem(error, 'serverFault', 'refused', 'garbled')) this.batchSize = 1;
+      const [only, ...others] = batch;
+      if (only && others.length === 0 && isProblem(error, 'serverFault', 'refused')) {
+        this.stuck = { key: only.key, message: error.message };
+      }
+      throw error;
+    }
+  }
+}
+
+const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;

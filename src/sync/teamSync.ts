@@ -1,0 +1,206 @@
+import { changesSchema } from '@/domain/changes';
+import { LIMITS } from '@/domain/limits';
+import type { Write } from '@/domain/writes';
+import { isOffline, isProblem } from '../lib/api/problem';
+import type { SyncPorts } from './ports';
+import { Replica } from './replica';
+import { RetryLoop } from './retryLoop';
+import { Sender, type StuckWrite } from './sender';
+import { randomUuid } from './support';
+import { composeWrite, TapRefused, type Tap } from './taps';
+import { ViewBuilder, type TeamView } from './teamView';
+import { WriteQueue, type Notice, type WaitingWrite } from './writeQueue';
+
+export interface TeamState {
+  /** Null until the saved copy has loaded or the server has sent one. */
+  view: TeamView | null;
+  waiting: readonly WaitingWrite[];
+  notices: readonly Notice[];
+  stuck: StuckWrite | null;
+  /** Whether the last call failed to reach the server. */
+  offline: boolean;
+}
+
+export interface TeamEvents {
+  onState: (state: TeamState) => void;
+  onSignedOut: () => void;
+  onRemoved: () => void;
+}
+
+/** Keeps one person's device in step with one team: queued writes go out, changes come in. */
+export class TeamSync {
+  private readonly queue: WriteQueue;
+  private readonly replica: Replica;
+  private readonly sender: Sender;
+  private readonly views: ViewBuilder;
+  private readonly sending: RetryLoop;
+  private readonly polling: RetryLoop;
+  private readonly lifetime = new AbortController();
+  private readonly loading: Promise<void>;
+  private currentPoll?: AbortController;
+  private view: TeamView | null = null;
+  private watching = false;
+  private offline = false;
+
+  constructor(
+    private readonly ports: SyncPorts,
+    private readonly identity: { userId: string; teamId: string; prefix: string },
+    private readonly events: TeamEvents,
+  ) {
+    const { userId, teamId, prefix } = identity;
+    this.views = new ViewBuilder(userId);
+    this.queue = new WriteQueue(ports.queueStorage, prefix, () => this.rebuildView());
+    this.replica = new Replica(ports, prefix, () => this.rebuildView());
+    this.sender = new Sender(ports, teamId, this.queue, this.replica);
+    this.sending = new RetryLoop(ports, () => this.send());
+    this.polling = new RetryLoop(ports, () => this.poll());
+    // The queue first, so that the copy never shows without the taps made on it. Sending retries a failed read.
+    this.replica.inTurn(() => this.queue.read()).catch(() => {});
+    this.loading = this.replica.load();
+    this.sending.prompt();
+  }
+
+  /** The one path for every tap, online or not: give it an id, save it, show it, send it. */
+  async tap(tap: Tap): Promise<Write | undefined> {
+    const tappedAt = this.ports.now();
+    await this.loading;
+    const write = await this.queue.add(() => {
+      if (!this.view) throw new TapRefused('Connect once to load this team.');
+      const clientId = randomUuid(this.ports.random);
+      return composeWrite(tap, { view: this.view, waiting: this.queue.waiting, clientId, tappedAt });
+    });
+    this.sending.prompt();
+    return write;
+  }
+
+  /** Dismisses a notice, or gives up on a waiting write along with any undo of it. */
+  async discard(key: string): Promise<void> {
+    const abandoned = this.queue.waiting.filter((entry) => entry.key === key);
+    await this.queue.remove([...this.undosOf(abandoned), { key }]);
+    this.sending.prompt();
+  }
+
+  /** Changes are followed only for the team on screen, while the app is in front. */
+  watch(watching: boolean): void {
+    this.watching = watching;
+    this.nudge();
+  }
+
+  /** Something suggests that now is a good time: a reconnect, a return to the app, a pull to refresh. */
+  nudge(): void {
+    // The poll under way may be on a connection that has died.
+    this.currentPoll?.abort();
+    this.sending.prompt();
+    this.polling.prompt();
+  }
+
+  /** Takes in the latest changes now. Throws when the server can't be reached. */
+  async refresh(): Promise<void> {
+    await this.replica.inTurn(async () => {
+      const params = { since: this.replica.copy?.cursor };
+      const { signal } = this.lifetime;
+      await this.replica.advance(
+        await this.ports.api('GET', this.changesPath, changesSchema, { params, signal }),
+      );
+    });
+  }
+
+  /** Resolves once nothing more will be written to the copy. */
+  async stop(): Promise<void> {
+    this.lifetime.abort();
+    this.currentPoll?.abort();
+    this.sending.stop();
+    this.polling.stop();
+    await this.replica.inTurn(async () => {});
+  }
+
+  private get changesPath(): string {
+    return `/teams/${this.identity.teamId}/changes`;
+  }
+
+  private async send(): Promise<'again' | 'done'> {
+    try {
+      if (!(await this.replica.inTurn(() => this.sender.sendBatch(this.lifetime.signal)))) return 'done';
+      this.setOffline(false);
+      if (this.polling.isFailing) this.polling.prompt();
+      return 'again';
+    } catch (error) {
+      return this.handleFailure(error, isOffline(error) || this.offline);
+    }
+  }
+
+  private async poll(): Promise<'again' | 'done'> {
+    await this.loading;
+    if (!this.watching) return 'done';
+    const { signal } = (this.currentPoll = new AbortController());
+    const since = this.replica.copy?.cursor;
+    // After a failure, ask for an answer at once: it is how we learn that we are back.
+    const params = { since, wait: this.polling.isFailing ? 0 : LIMITS.pollSeconds };
+    try {
+      const changes = await this.ports.api('GET', this.changesPath, changesSchema, { params, signal });
+      if (this.offline || changes.includedWrites.length > 0) this.sending.prompt();
+      this.setOffline(false);
+      await this.replica.inTurn(async () => {
+        // A send may have moved the copy meanwhile. This reply could then be older, so ask again.
+        if (!signal.aborted && this.replica.copy?.cursor === since) await this.replica.advance(changes);
+      });
+      return 'again';
+    } catch (error) {
+      return signal.aborted
+        ? 'again'
+        : this.handleFailure(error, isOffline(error) || isProblem(error, 'serverFault'));
+    }
+  }
+
+  /** Two failures are final. The rest are thrown on, to be retried. */
+  private async handleFailure(error: unknown, offline: boolean): Promise<'done'> {
+    if (isProblem(error, 'signedOut')) this.events.onSignedOut();
+    else if (isProblem(error, 'removed')) await this.replica.inTurn(() => this.leaveTeam());
+    else {
+      this.setOffline(offline);
+      throw error;
+    }
+    return 'done';
+  }
+
+  private async leaveTeam(): Promise<void> {
+    await this.replica.wipe();
+    await this.queue.read();
+    const { waiting, notices } = this.queue;
+    const undone = this.undosOf([...waiting, ...notices]);
+    for (const entry of waiting.filter((candidate) => !undone.includes(candidate))) {
+      await this.queue.refuse(entry, 'You were no longer on the team when this reached the server.');
+    }
+    await this.queue.remove(undone);
+    this.watching = false;
+    this.events.onRemoved();
+  }
+
+  private undosOf(entries: readonly { write?: Write }[]): WaitingWrite[] {
+    const ids = new Set(entries.map(({ write }) => write?.clientId));
+    return this.queue.waiting.filter(({ write }) => write.type === 'undoStep' && ids.has(write.completionId));
+  }
+
+  private setOffline(offline: boolean): void {
+    this.offline = offline;
+    this.publish();
+  }
+
+  private rebuildView(): void {
+    const { copy } = this.replica;
+    this.view =
+      copy &&
+      this.views.build(
+        copy,
+        this.queue.waiting.map(({ write }) => write),
+      );
+    this.publish();
+  }
+
+  private publish(): void {
+    if (this.lifetime.signal.aborted) return;
+    const { waiting, notices } = this.queue;
+    const stuck = waiting[0]?.key === this.sender.stuck?.key ? this.sender.stuck : null;
+    this.events.onState({ view: this.view, waiting, notices, stuck, offline: this.offline });
+  }
+}

@@ -1,0 +1,119 @@
+import { groupBy } from '@/domain/collections';
+import type { InventoryItem } from '@/domain/inventory';
+import type { Part, Step } from '@/domain/parts';
+import type { Viewer } from '@/domain/roles';
+import { deriveStatus } from '@/domain/status';
+import { adjustItem } from '@/domain/stock';
+import { FORMER_MEMBER } from '@/domain/teams';
+import type { AdjustStock, CompleteStep, UndoStep, Write } from '@/domain/writes';
+import type { Records, TeamCopy } from './teamCopy';
+
+/** `queued` is set while a write to the record waits to be sent. */
+export type StepView = Step & { queued?: true };
+export type PartView = Omit<Part, 'steps'> & { steps: StepView[]; queued?: true };
+export type ItemView = InventoryItem & { queued?: true };
+
+/** What is on screen: the last server copy with the queued writes applied on top. */
+export interface TeamView extends Omit<Records, 'parts' | 'inventoryItems'> {
+  parts: ReadonlyMap<string, PartView>;
+  inventoryItems: ReadonlyMap<string, ItemView>;
+  viewer: Viewer;
+  clockOffsetMs: number;
+  ownMarks: TeamCopy['ownMarks'];
+}
+
+type StepWrite = CompleteStep | UndoStep;
+
+export const nameOf = (members: Records['members'], userId: string | null): string =>
+  members.get(userId ?? '')?.displayName ?? FORMER_MEMBER;
+
+export const markTimes = (writes: readonly Write[]): Record<string, number> =>
+  Object.fromEntries(
+    writes
+      .filter(({ type }) => type === 'completeStep')
+      .map((mark) => [mark.clientId, Date.parse(mark.tappedAt)]),
+  );
+
+/** Builds each view from the one before, so that a tap changes the identity of only the part it touched. */
+export class ViewBuilder {
+  private viewer?: Viewer;
+  private readonly overlaidParts = new WeakMap<Part, { writeIds: string; part: PartView }>();
+
+  constructor(private readonly userId: string) {}
+
+  build(copy: TeamCopy, queued: readonly Write[]): TeamView {
+    const included = new Set(queued.length > 0 ? copy.includedWrites : []);
+    const writes = queued.filter(({ clientId }) => !included.has(clientId));
+    if (this.viewer?.role !== copy.role) this.viewer = { userId: this.userId, role: copy.role };
+    return {
+      ...copy.records,
+      parts: this.overlayParts(
+        copy,
+        writes.filter((write) => write.type !== 'adjustStock'),
+      ),
+      inventoryItems: overlayItems(
+        copy.records,
+        writes.filter((write) => write.type === 'adjustStock'),
+      ),
+      viewer: this.viewer,
+      clockOffsetMs: copy.clockOffsetMs,
+      ownMarks: { ...copy.ownMarks, ...markTimes(queued) },
+    };
+  }
+
+  private overlayParts(copy: TeamCopy, writes: StepWrite[]): TeamView['parts'] {
+    if (writes.length === 0) return copy.records.parts;
+    const writesByStep = groupBy(writes, ({ stepId }) => stepId);
+    const parts = new Map<string, PartView>(copy.records.parts);
+    for (const part of copy.records.parts.values()) {
+      if (part.steps.some(({ id }) => writesByStep.has(id))) {
+        parts.set(part.id, this.overlayPart(part, writesByStep, copy.clockOffsetMs));
+      }
+    }
+    return parts;
+  }
+
+  private overlayPart(base: Part, writesByStep: Map<string, StepWrite[]>, clockOffsetMs: number): PartView {
+    const writesTo = (step: Step): StepWrite[] => writesByStep.get(step.id) ?? [];
+    const writeIds = base.steps
+      .flatMap(writesTo)
+      .map(({ clientId }) => clientId)
+      .join();
+    const earlier = this.overlaidParts.get(base);
+    if (earlier?.writeIds === writeIds) return earlier.part;
+
+    const steps = base.steps.map((saved) =>
+      writesTo(saved).reduce<StepView>(
+        (step, write) => ({ ...applyToStep(step, write, this.userId, clockOffsetMs), queued: true }),
+        saved,
+      ),
+    );
+    const part: PartView = { ...base, steps, status: deriveStatus({ ...base, steps }), queued: true };
+    this.overlaidParts.set(base, { writeIds, part });
+    return part;
+  }
+}
+
+function applyToStep(step: Step, write: StepWrite, userId: string, clockOffsetMs: number): Step {
+  if (write.type === 'completeStep') {
+    if (step.status === 'done') return step;
+    const doneAt = new Date(Date.parse(write.tappedAt) + clockOffsetMs).toISOString();
+    return { ...step, status: 'done', doneBy: userId, doneAt, completionId: write.clientId };
+  }
+  // This device's mark may have joined the same person's mark from another device.
+  const reversesJoinedMark = write.elapsedMs !== undefined && step.doneBy === userId;
+  if (step.completionId !== write.completionId && !reversesJoinedMark) return step;
+  return { ...step, status: 'todo', doneBy: null, doneAt: null, completionId: null };
+}
+
+function overlayItems({ inventoryItems, bins }: Records, writes: AdjustStock[]): TeamView['inventoryItems'] {
+  if (writes.length === 0) return inventoryItems;
+  const items = new Map<string, ItemView>(inventoryItems);
+  for (const write of writes) {
+    const item = items.get(write.inventoryItemId);
+    if (!item) continue;
+    const outcome = adjustItem(item, write, [...bins.values()]);
+    items.set(item.id, { ...('item' in outcome ? outcome.item : item), queued: true });
+  }
+  return items;
+}
