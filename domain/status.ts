@@ -15,12 +15,8 @@ export function deriveStatus({ blocked, designerId, steps }: StatusFacts): PartS
 export const nextStep = <S extends Step>(steps: readonly S[]): S | undefined =>
   steps.find((step) => step.status === 'todo');
 
-type Assignments = Pick<Part, 'designerId' | 'fabricatorId'> & {
-  steps: Pick<Step, 'designerId' | 'assigneeId'>[];
-};
-
-/** Everyone in whose My Parts this part appears. */
-export function peopleOn(part: Assignments): string[] {
-  const onSteps = part.steps.flatMap((step) => [step.designerId, step.assigneeId]);
-  return [part.designerId, part.fabricatorId, ...onSteps].filter((userId) => userId !== null);
-}
+/** Whether the part is in this person's My Parts: they design or make it, or one of its steps. */
+export const isAssignedTo = (part: Part, userId: string): boolean =>
+  part.designerId === userId ||
+  part.fabricatorId === userId ||
+  part.steps.some((step) => step.designerId === userId || step.assigneeId === userId);

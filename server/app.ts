@@ -9,7 +9,10 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import { analyticsRoutes } from './analytics/routes';
 import { authRoutes } from './auth/routes';
+import { cadRoutes } from './cad/routes';
+import { catalogRoutes } from './catalog/routes';
 import { syncRoutes } from './changes/routes';
 import type { Context } from './context';
 import { guardRoutes } from './http/access';
@@ -20,6 +23,7 @@ import { webAppRoutes } from './http/webApp';
 import { inventoryRoutes } from './inventory/routes';
 import { machineRoutes } from './machines/routes';
 import { mediaRoutes } from './media/routes';
+import { notificationRoutes } from './notifications/routes';
 import { partRoutes } from './parts/routes';
 import { robotRoutes } from './robots/routes';
 import { teamRoutes } from './teams/routes';
@@ -27,18 +31,27 @@ import { teamRoutes } from './teams/routes';
 const FEATURES: ((app: App, context: Context) => void | Promise<void>)[] = [
   authRoutes,
   teamRoutes,
+  notificationRoutes,
   robotRoutes,
   machineRoutes,
   partRoutes,
   mediaRoutes,
+  cadRoutes,
   inventoryRoutes,
+  catalogRoutes,
+  analyticsRoutes,
   syncRoutes,
 ];
 
 export async function buildApp(context: Context): Promise<App> {
   const { settings } = context;
   const app = Fastify({
-    logger: { level: settings.logRequests ? 'info' : 'error' },
+    logger: {
+      level: settings.logRequests ? 'info' : 'error',
+      stream: settings.logStream,
+      // No query, header or body: any of them can hold a secret.
+      serializers: { req: ({ method, url }) => ({ method, url: url.split('?')[0] }) },
+    },
     trustProxy: settings.trustProxy ?? false,
   }).withTypeProvider<ZodTypeProvider>();
 

@@ -26,6 +26,8 @@ export interface Settings {
   /** The web build's folder. */
   webRoot?: string;
   logRequests: boolean;
+  /** Where the log goes in place of standard output. */
+  logStream?: { write(line: string): void };
 }
 
 export function readSettings(environment: NodeJS.ProcessEnv, secretKey: Buffer): Settings {

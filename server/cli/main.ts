@@ -1,10 +1,18 @@
 import { Command } from 'commander';
+import { addBackupCommand } from './backup';
+import { addCheckBomCommand } from './checkBom';
+import { addDemoCommand } from './demo';
 import { addServeCommand } from './serve';
+import { addSignInLinkCommand } from './signInLink';
 
 const program = new Command('robot-parts').description(
   'Bill of materials, manufacturing tracker and inventory for FIRST Robotics Competition teams',
 );
 addServeCommand(program);
+addDemoCommand(program);
+addCheckBomCommand(program);
+addSignInLinkCommand(program);
+addBackupCommand(program);
 
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);

@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type Glyph } from './icon';
+import { Text } from './text';
+
+export const SOFT_FILLS = {
+  muted: 'bg-sunken',
+  progress: 'bg-progress-soft',
+  done: 'bg-done-soft',
+  waiting: 'bg-waiting-soft',
+  danger: 'bg-danger-soft',
+};
+export type SoftTone = keyof typeof SOFT_FILLS;
+
+export function Badge({
+  label,
+  tone = 'muted',
+  icon,
+}: {
+  label: string;
+  tone?: SoftTone;
+  icon?: Glyph;
+}): ReactElement {
+  return (
+    <View
+      className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2 py-0.5 ${SOFT_FILLS[tone]}`}
+    >
+      {icon && <Icon as={icon} tone={tone} size={12} />}
+      <Text variant="caption" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** A sentence that stays on the page: a warning, or the reason that a save failed. */
+export function Callout({
+  tone,
+  icon,
+  children,
+}: PropsWithChildren<{ tone: SoftTone; icon: Glyph }>): ReactElement {
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      className={`flex-row gap-2 rounded-xl p-3 ${SOFT_FILLS[tone]}`}
+    >
+      <Icon as={icon} tone={tone} />
+      <Text variant="small" tone={tone} className="flex-1">
+        {children}
+      </Text>
+    </View>
+  );
+}

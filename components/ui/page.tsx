@@ -1,0 +1,85 @@
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { useContext, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  Platform,
+  RefreshControl,
+  ScrollView,
+  View,
+  type FlatListProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** 20 px gutters, 12 px between cards, and a centred column on wide screens. */
+export const COLUMN = 'w-full max-w-2xl self-center';
+const CONTENTS = `${COLUMN} grow gap-3 p-5`;
+
+interface PageProps {
+  /** Turns on pull to refresh, which the web doesn't have. */
+  onRefresh?: () => Promise<unknown>;
+  /** Stays in view at the bottom, above the keyboard: the place for a screen's main action. */
+  footer?: ReactNode;
+}
+
+export function Page({ onRefresh, footer, children }: PropsWithChildren<PageProps>): ReactElement {
+  return (
+    <Frame footer={footer}>
+      <ScrollView
+        refreshControl={useRefreshControl(onRefresh)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName={CONTENTS}
+      >
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+type ListProps<Item> = PageProps & Omit<FlatListProps<Item>, 'onRefresh'>;
+
+/** A page that is one long virtualised list. */
+export function ListPage<Item>({ onRefresh, footer, ...list }: ListProps<Item>): ReactElement {
+  return (
+    <Frame footer={footer}>
+      <FlatList
+        refreshControl={useRefreshControl(onRefresh)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName={CONTENTS}
+        windowSize={5}
+        {...list}
+      />
+    </Frame>
+  );
+}
+
+function Frame({ footer, children }: PropsWithChildren<Pick<PageProps, 'footer'>>): ReactElement {
+  const headerHeight = useContext(HeaderHeightContext) ?? 0;
+  const { bottom, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      className="flex-1 bg-ground"
+    >
+      <View style={{ paddingBottom: bottom, paddingLeft: left, paddingRight: right }} className="flex-1">
+        {children}
+        {footer && (
+          <View className="border-t border-hairline">
+            <View className={`${COLUMN} gap-2 px-5 py-3`}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function useRefreshControl(onRefresh: PageProps['onRefresh']): FlatListProps<unknown>['refreshControl'] {
+  const [refreshing, setRefreshing] = useState(false);
+  if (!onRefresh || Platform.OS === 'web') return undefined;
+  const refresh = (): void => {
+    setRefreshing(true);
+    void onRefresh().finally(() => setRefreshing(false));
+  };
+  return <RefreshControl refreshing={refreshing} onRefresh={refresh} />;
+}

@@ -1,0 +1,70 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { Button, IconButton } from './button';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const ICONS = { progress: Info, done: CircleCheck, danger: CircleAlert };
+const SHOWN_MS = 6000;
+
+interface Toast {
+  message: string;
+  tone?: keyof typeof ICONS;
+  action?: { label: string; onPress: () => void };
+}
+
+const useToast = create<{ shown: Toast | null }>(() => ({ shown: null }));
+const dismiss = (): void => useToast.setState({ shown: null });
+
+export const toast = (shown: Toast): void => useToast.setState({ shown });
+
+/** At the top, so that it never slides under a thumb on its way to a step button. */
+export function ToastHost(): ReactElement | null {
+  const { shown } = useToast();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!shown) return;
+    AccessibilityInfo.announceForAccessibility(shown.message);
+    const timer = setTimeout(dismiss, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  if (!shown) return null;
+  const { message, tone = 'progress', action } = shown;
+  return (
+    <View
+      pointerEvents="box-none"
+      style={{ top: top + 8 }}
+      className="absolute inset-x-3 z-[10000] items-center"
+    >
+      <View
+        role="alert"
+        className="w-full max-w-lg flex-row items-center gap-2 rounded-2xl border border-outline bg-card py-1 pl-4 pr-1 shadow-lg"
+      >
+        <Icon as={ICONS[tone]} tone={tone} />
+        <Text variant="small" className="flex-1 py-2 pl-1">
+          {message}
+        </Text>
+        {action && (
+          <Button
+            label={action.label}
+            size="small"
+            variant="quiet"
+            onPress={() => {
+              dismiss();
+              action.onPress();
+            }}
+          />
+        )}
+        <IconButton icon={X} label="Dismiss" tone="muted" onPress={dismiss} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { HeroCard } from '@/components/ui/card';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Select } from '@/components/ui/select';
+import { Text } from '@/components/ui/text';
+import { ownProgress } from '@/domain/myParts';
+import { counted } from '@/domain/wording';
+import { useMyPartsFilter } from '@/src/hooks/useMyParts';
+import { useRobots } from '@/src/hooks/useRobots';
+import { useTeamView } from '@/src/stores/team';
+
+export function MyPartsHeader(): ReactElement {
+  const { robotId, machineId, chooseRobot, chooseMachine } = useMyPartsFilter();
+  const robots = useRobots();
+  const machines = useTeamView((view) => view.machines);
+  const machinesByName = useMemo(
+    () => [...machines.values()].sort((a, b) => a.name.localeCompare(b.name)),
+    [machines],
+  );
+
+  return (
+    <View className="gap-3">
+      <OwnProgress robotId={robotId} />
+      <View className="flex-row flex-wrap gap-2">
+        <Filter label="Robot" anyLabel="All robots" choices={robots} value={robotId} onChange={chooseRobot} />
+        <Filter
+          label="Machine"
+          anyLabel="All machines"
+          choices={machinesByName}
+          value={machineId}
+          onChange={chooseMachine}
+        />
+      </View>
+    </View>
+  );
+}
+
+function OwnProgress({ robotId }: { robotId: string | null }): ReactElement {
+  const { done, total } = useTeamView(
+    useShallow((view) => ownProgress(view.parts.values(), view.viewer.userId, robotId)),
+  );
+  return (
+    <HeroCard label="Your progress">
+      <Text tone="muted">
+        <Text variant="figure">{done}</Text> of {counted(total, 'step')} done
+      </Text>
+      <ProgressBar label="Your steps done" percent={total > 0 ? (100 * done) / total : 0} />
+    </HeroCard>
+  );
+}
+
+interface FilterProps {
+  label: string;
+  anyLabel: string;
+  choices: { id: string; name: string }[];
+  value: string | null;
+  onChange: (id: string | null) => void;
+}
+
+function Filter({ anyLabel, choices, ...select }: FilterProps): ReactElement | null {
+  if (choices.length === 0) return null;
+  const options = [
+    { value: null, label: anyLabel },
+    ...choices.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return <Select appearance="chip" options={options} {...select} />;
+}

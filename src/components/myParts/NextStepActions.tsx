@@ -1,0 +1,93 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { SOFT_FILLS } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import type { Standing } from '@/domain/myParts';
+import { describeStep } from '@/domain/parts';
+import { UNDO_WINDOW_MS } from '@/domain/rights';
+import { useStepTap } from '@/src/hooks/useTap';
+import { useTeamView } from '@/src/stores/team';
+import { markedAt } from '@/src/sync/stepControl';
+import type { PartView, TeamView } from '@/src/sync/teamView';
+import { UndoButton } from '../part/UndoButton';
+
+interface Props {
+  part: PartView;
+  standing: Standing;
+  waitingOn: string | null;
+}
+
+/** "Done next step", with Undo beside it for ten minutes after the viewer's last mark on the part. */
+export function NextStepActions({ part, standing, waitingOn }: Props): ReactElement {
+  const { tap, resting } = useStepTap();
+  const lastMark = useTeamView(useShallow((view) => lastOwnMark(view, part)));
+  const justMarked = resting === 'mark';
+
+  return (
+    <View className="flex-row gap-2 px-4 pb-4">
+      {lastMark && (
+        <UndoButton
+          key={lastMark.completionId}
+          compact
+          stepName={describeStep(lastMark.name, part.partNumber)}
+          expiresAt={lastMark.expiresAt}
+          disabled={resting !== null}
+          onPress={() =>
+            tap({
+              type: 'undo',
+              partId: part.id,
+              stepId: lastMark.stepId,
+              completionId: lastMark.completionId,
+            })
+          }
+        />
+      )}
+      {standing.kind === 'ready' ? (
+        <Button
+          label={justMarked ? 'Marked' : 'Done next step'}
+          spokenLabel={`Done next step: ${describeStep(standing.step.name, part.partNumber)}`}
+          icon={Check}
+          size="step"
+          variant={justMarked ? 'done' : 'primary'}
+          disabled={resting !== null}
+          className="flex-1"
+          onPress={() => tap({ type: 'mark', partId: part.id, stepId: standing.step.id })}
+        />
+      ) : (
+        <Outcome finished={standing.kind === 'finished'} waitingOn={waitingOn} />
+      )}
+    </View>
+  );
+}
+
+function Outcome({ finished, waitingOn }: { finished: boolean; waitingOn: string | null }): ReactElement {
+  const tone = finished ? 'done' : 'waiting';
+  return (
+    <View className={`min-h-14 flex-1 items-center justify-center rounded-xl px-3 ${SOFT_FILLS[tone]}`}>
+      <Text variant="smallStrong" tone={tone} numberOfLines={2} className="text-center">
+        {finished ? 'Finished' : waitingOn ? `Waiting on ${waitingOn}` : 'Waiting'}
+      </Text>
+    </View>
+  );
+}
+
+interface OwnMark {
+  stepId: string;
+  name: string;
+  completionId: string;
+  expiresAt: number;
+}
+
+function lastOwnMark(view: TeamView, part: PartView): OwnMark | undefined {
+  let last: OwnMark | undefined;
+  for (const step of part.steps) {
+    if (step.doneBy !== view.viewer.userId || !step.completionId) continue;
+    const expiresAt = markedAt(view, step) + UNDO_WINDOW_MS;
+    if (last && expiresAt < last.expiresAt) continue;
+    last = { stepId: step.id, name: step.name, completionId: step.completionId, expiresAt };
+  }
+  return last;
+}

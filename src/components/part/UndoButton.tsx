@@ -1,0 +1,34 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { useNow } from '@/src/hooks/useNow';
+import { formatCountdown } from '@/src/lib/time';
+
+interface Props {
+  stepName: string;
+  /** By this device's clock. Null when there is no limit. */
+  expiresAt: number | null;
+  /** Leaves the countdown out, to fit beside another button. */
+  compact?: boolean;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+/** Shows the time left, and goes when it runs out. Key it by the mark that it undoes. */
+export function UndoButton({ stepName, expiresAt, compact, disabled, onPress }: Props): ReactElement | null {
+  const now = useNow(expiresAt ?? 0);
+  if (expiresAt !== null && now >= expiresAt) return null;
+  const timeLeft = expiresAt === null || compact ? '' : ` · ${formatCountdown(expiresAt - now)} left`;
+  return (
+    <Button
+      label={`Undo${timeLeft}`}
+      spokenLabel={`Undo${timeLeft}: ${stepName}`}
+      icon={Undo2}
+      variant="quiet"
+      size={compact ? 'step' : 'small'}
+      className={compact ? '' : 'self-start'}
+      disabled={disabled}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { isManager } from '@/domain/roles';
+import { nextStep } from '@/domain/status';
+import { formatMoment } from '@/src/lib/time';
+import { useTeamView } from '@/src/stores/team';
+import { nameOf, type PartView, type StepView } from '@/src/sync/teamView';
+import { QueuedClock } from '../part/badges';
+import { StepAction } from './StepAction';
+
+export function StepTimeline({ part }: { part: PartView }): ReactElement {
+  const canEdit = useTeamView(({ viewer }) => isManager(viewer.role));
+  const next = nextStep(part.steps);
+  return (
+    <Card>
+      {part.steps.length === 0 ? (
+        <Text tone="muted">
+          No steps yet. {canEdit ? 'Add its processes under Edit.' : 'A mentor can add them.'}
+        </Text>
+      ) : (
+        <View role="list">
+          {part.steps.map((step, index) => (
+            <TimelineStep
+              key={step.id}
+              partId={part.id}
+              step={step}
+              isNext={step === next}
+              isLast={index === part.steps.length - 1}
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+interface StepProps {
+  partId: string;
+  step: StepView;
+  isNext: boolean;
+  isLast: boolean;
+}
+
+function TimelineStep({ partId, step, isNext, isLast }: StepProps): ReactElement {
+  const members = useTeamView((view) => view.members);
+  const userId = useTeamView((view) => view.viewer.userId);
+  const machine = useTeamView((view) => view.machines.get(step.machineId ?? ''));
+  const person = (id: string | null): string => (id === userId ? 'you' : nameOf(members, id));
+  const plan = [
+    machine?.name,
+    step.assigneeId ? `Assigned to ${person(step.assigneeId)}` : 'Open to anyone',
+    step.designerId && `Designed by ${person(step.designerId)}`,
+  ];
+
+  return (
+    <View role="listitem" testID={`step-${step.order}`} className="flex-row gap-3">
+      <View className="items-center">
+        <Marker step={step} isNext={isNext} />
+        {!isLast && <View className={`my-1 w-0.5 flex-1 ${step.doneAt ? 'bg-done' : 'bg-hairline'}`} />}
+      </View>
+      <View className={`flex-1 gap-2 ${isLast ? '' : 'pb-5'}`}>
+        <View className="gap-0.5">
+          <View className="min-h-7 flex-row items-center gap-2">
+            <Text variant="strong" className="flex-1">
+              {step.name}
+            </Text>
+            {step.queued && <QueuedClock />}
+          </View>
+          <Text variant="small" tone="muted">
+            {plan.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        <StepAction partId={partId} step={step} isNext={isNext}>
+          {step.doneAt && (
+            <Text variant="smallStrong" tone="done" className="shrink">
+              Done by {person(step.doneBy)}, {formatMoment(step.doneAt)}
+            </Text>
+          )}
+        </StepAction>
+      </View>
+    </View>
+  );
+}
+
+function Marker({ step, isNext }: Pick<StepProps, 'step' | 'isNext'>): ReactElement {
+  const fill = step.doneAt ? 'bg-done' : isNext ? 'border-2 border-progress' : 'border border-outline';
+  return (
+    <View aria-hidden className={`min-h-7 min-w-7 items-center justify-center rounded-full ${fill}`}>
+      {step.doneAt ? (
+        <Icon as={Check} tone="on-primary" size={16} />
+      ) : (
+        <Text variant="caption" tone={isNext ? 'progress' : 'muted'}>
+          {step.order}
+        </Text>
+      )}
+    </View>
+  );
+}

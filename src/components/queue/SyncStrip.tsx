@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { SOFT_FILLS } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
+import { COLUMN } from '@/components/ui/page';
+import { Text } from '@/components/ui/text';
+import { counted } from '@/domain/wording';
+import { REOPENS_OFFLINE } from '@/src/lib/webInstall';
+import type { Navigation } from '@/src/navigation/routes';
+import { countQueued, useQueues } from '@/src/stores/queue';
+import { useTeam } from '@/src/stores/team';
+
+/** Says when the app is offline, writes are waiting or one was refused. It sits at the bottom, where appearing moves no row. */
+export function SyncStrip(): ReactElement | null {
+  const navigation = useNavigation<Navigation>();
+  const offline = useTeam((state) => state.offline);
+  const waiting = useQueues((queues) => countQueued(queues, 'waiting'));
+  const notices = useQueues((queues) => countQueued(queues, 'notices'));
+  const lingering = useLingering(waiting > 0);
+  if (!offline && !lingering && notices === 0) return null;
+
+  const tone = notices > 0 ? 'danger' : 'waiting';
+  const summary = [
+    notices > 0 && `${counted(notices, 'change')} not saved`,
+    offline && 'Offline',
+    waiting > 0 && `${counted(waiting, 'change')} waiting`,
+    offline && !REOPENS_OFFLINE && 'Keep this tab open',
+  ];
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Queue')}
+      className={`active:opacity-70 ${SOFT_FILLS[tone]}`}
+    >
+      <View className={`${COLUMN} min-h-11 flex-row items-center gap-2 px-5 py-1`}>
+        <Icon as={notices > 0 ? CircleAlert : offline ? CloudOff : Clock} tone={tone} size={18} />
+        <Text aria-live="polite" variant="smallStrong" tone={tone} className="flex-1">
+          {summary.filter(Boolean).join(' · ')}
+        </Text>
+        <Icon as={ChevronRight} tone={tone} size={18} />
+      </View>
+    </Pressable>
+  );
+}
+
+/** On a good connection a write is gone in a blink, and the strip shouldn't flash for it. */
+function useLingering(condition: boolean): boolean {
+  const [lingering, setLingering] = useState(false);
+  useEffect(() => {
+    if (!condition) return;
+    const timer = setTimeout(() => setLingering(true), 1500);
+    return () => {
+      clearTimeout(timer);
+      setLingering(false);
+    };
+  }, [condition]);
+  return lingering;
+}

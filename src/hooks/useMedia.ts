@@ -1,0 +1,56 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { isAssignedTo } from '@/domain/status';
+import { connection } from '../stores/account';
+import { useTeam, useTeamId, useTeamView } from '../stores/team';
+import type { TeamView } from '../sync/teamView';
+
+/** A local address for a picture, or undefined while there is none to be had. */
+export function useMediaUri(key: string | null): string | undefined {
+  const teamId = useTeamId();
+  const offline = useTeam((state) => state.offline);
+  return useQuery({
+    // Asked again on reconnecting, in case it failed before.
+    queryKey: ['media', teamId, key, offline],
+    queryFn: () =>
+      connection()
+        .mediaOf(teamId)
+        .uri(key ?? ''),
+    enabled: key !== null,
+    staleTime: 'static',
+    placeholderData: (previous, query) => (query?.queryKey[2] === key ? previous : undefined),
+  }).data;
+}
+
+/** Thumbnails first: they are small, and on show. */
+function ownMediaKeys({ parts, viewer }: TeamView): string[] {
+  const own = [...parts.values()].filter(
+    (part) => (part.thumbnailKey ?? part.drawingKey) && isAssignedTo(part, viewer.userId),
+  );
+  return [...own.map((part) => part.thumbnailKey), ...own.map((part) => part.drawingKey)].filter(
+    (key) => key !== null,
+  );
+}
+
+/** Keeps the thumbnails and drawings of the viewer's own parts on the device, for a pit with no signal. */
+export function useMediaPrefetch(): void {
+  const teamId = useTeamId();
+  const offline = useTeam((state) => state.offline);
+  const wanted = useTeamView(useShallow(ownMediaKeys));
+
+  useEffect(() => {
+    const { view } = useTeam.getState();
+    if (offline || !view) return;
+    const inUse = [...view.parts.values()].flatMap((part) => [
+      part.thumbnailKey,
+      part.drawingKey,
+      part.cadFileKey,
+    ]);
+    // Losing the connection changes `offline`, and regaining it runs this again.
+    connection()
+      .mediaOf(teamId)
+      .stock(wanted, new Set(inUse))
+      .catch(() => {});
+  }, [teamId, offline, wanted]);
+}

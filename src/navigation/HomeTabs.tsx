@@ -1,0 +1,92 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { SafeAreaInsetsContext, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/button';
+import { Page } from '@/components/ui/page';
+import { EmptyState, Skeleton } from '@/components/ui/states';
+import { useMediaPrefetch } from '../hooks/useMedia';
+import { connection } from '../stores/account';
+import { useTeam, useTeamView } from '../stores/team';
+import { HeaderActions } from './HeaderActions';
+import type { ScreenName, TabParams } from './routes';
+import { SCREENS } from './screens';
+import { Stack, STACK_PROPS, stackScreen } from './stack';
+import { TabBar } from './TabBar';
+import { ACCOUNT_SCREENS, canOpen, TABS, type Tab } from './tabs';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function HomeTabs(): ReactElement {
+  const teamId = useTeam(({ team, view }) => view && team?.id);
+  return teamId ? <TeamTabs key={teamId} /> : <AwaitingFirstCopy />;
+}
+
+function TeamTabs(): ReactElement {
+  const role = useTeamView((view) => view.viewer.role);
+  const [firstTab] = useState<Tab['name']>(() =>
+    useTeam.getState().view?.robots.size ? 'MyPartsTab' : 'DashboardTab',
+  );
+  useMediaPrefetch();
+
+  // Over plain HTTP no service worker holds the other screens, so fetch them while there is a connection.
+  useEffect(() => {
+    const names: ScreenName[] = [...ACCOUNT_SCREENS, ...TABS.flatMap(({ screens }) => screens)];
+    const preload = (): void =>
+      names.forEach((name) => canOpen(role, name) && SCREENS[name].component.preload?.());
+    const timer = setTimeout(preload, 2000);
+    return () => clearTimeout(timer);
+  }, [role]);
+
+  return (
+    <Tabs.Navigator
+      initialRouteName={firstTab}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {TABS.filter(({ screens }) => canOpen(role, screens[0])).map((tab) => (
+        <Tabs.Screen key={tab.name} name={tab.name}>
+          {() => <TabStack tab={tab} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+function TabStack({ tab: { screens } }: { tab: Tab }): ReactElement {
+  const role = useTeamView((view) => view.viewer.role);
+  const [first, ...rest] = screens;
+  const insets = useSafeAreaInsets();
+  // The tab bar already keeps these screens clear of the home bar.
+  const aboveTabBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  return (
+    <SafeAreaInsetsContext value={aboveTabBar}>
+      <Stack.Navigator {...STACK_PROPS}>
+        {stackScreen(first, { headerRight: () => <HeaderActions /> })}
+        {rest.filter((name) => canOpen(role, name)).map((name) => stackScreen(name))}
+      </Stack.Navigator>
+    </SafeAreaInsetsContext>
+  );
+}
+
+function AwaitingFirstCopy(): ReactElement {
+  const offline = useTeam((state) => state.offline);
+  return (
+    <SafeAreaView edges={['top']} style={{ flex: 1 }}>
+      <Page>
+        {offline ? (
+          <EmptyState
+            icon={CloudOff}
+            title="Connect once to load this team"
+            message="After that it opens with no signal."
+          >
+            <Button label="Try again" onPress={() => connection().sync.nudge()} />
+            <Button label="Choose another team" variant="plain" onPress={() => connection().closeTeam()} />
+          </EmptyState>
+        ) : (
+          <Skeleton />
+        )}
+      </Page>
+    </SafeAreaView>
+  );
+}

@@ -1,0 +1,57 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { PALETTES } from '@/components/ui/palette';
+import { usePalette } from '@/components/ui/theme';
+import { useNotificationToasts } from '../hooks/useNotificationToasts';
+import { useSession } from '../stores/session';
+import { useTeam } from '../stores/team';
+import { HeaderActions } from './HeaderActions';
+import { HomeTabs } from './HomeTabs';
+import { linking, navigationRef } from './linking';
+import { Stack, STACK_PROPS, stackScreen } from './stack';
+import { ACCOUNT_SCREENS, SIGNED_OUT_SCREENS } from './tabs';
+
+export function RootNavigator(): ReactElement {
+  const signedIn = useSession(({ user }) => user !== null);
+  const teamId = useTeam(({ team }) => team?.id);
+  useNotificationToasts();
+
+  return (
+    <NavigationContainer ref={navigationRef} linking={linking} theme={useNavigationTheme()}>
+      <Stack.Navigator {...STACK_PROPS}>
+        {!signedIn && SIGNED_OUT_SCREENS.map((name) => stackScreen(name, { headerShown: name !== 'SignIn' }))}
+        {signedIn && teamId && (
+          <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
+        )}
+        {signedIn && (
+          // Keyed by team, so that opening or closing one also closes these.
+          <Stack.Group navigationKey={teamId ?? 'none'}>
+            {ACCOUNT_SCREENS.map((name) =>
+              stackScreen(
+                name,
+                name === 'TeamPicker' && !teamId ? { headerRight: () => <HeaderActions /> } : {},
+              ),
+            )}
+          </Stack.Group>
+        )}
+        {stackScreen('SignInLink')}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function useNavigationTheme(): Theme {
+  const palette = usePalette();
+  return useMemo(() => {
+    const { ink, ground, hairline, danger } = palette;
+    const colors = {
+      primary: ink,
+      text: ink,
+      background: ground,
+      card: ground,
+      border: hairline,
+      notification: danger,
+    };
+    return { ...DefaultTheme, dark: palette === PALETTES.dark, colors };
+  }, [palette]);
+}

@@ -1,0 +1,3 @@
+export default function AdminScreen(): null {
+  return null;
+}

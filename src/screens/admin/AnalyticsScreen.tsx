@@ -1,0 +1,3 @@
+export default function AnalyticsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function CadLinkScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function InventoryItemScreen(): null {
+  return null;
+}

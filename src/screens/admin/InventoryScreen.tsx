@@ -1,0 +1,3 @@
+export default function InventoryScreen(): null {
+  return null;
+}

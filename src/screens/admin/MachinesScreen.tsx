@@ -1,0 +1,3 @@
+export default function MachinesScreen(): null {
+  return null;
+}

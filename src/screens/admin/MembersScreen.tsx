@@ -1,0 +1,3 @@
+export default function MembersScreen(): null {
+  return null;
+}

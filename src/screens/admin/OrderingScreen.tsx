@@ -1,0 +1,3 @@
+export default function OrderingScreen(): null {
+  return null;
+}

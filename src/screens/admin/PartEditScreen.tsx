@@ -1,0 +1,3 @@
+export default function PartEditScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function CreateAccountScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ForgotPasswordScreen(): null {
+  return null;
+}

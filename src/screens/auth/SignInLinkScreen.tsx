@@ -1,0 +1,3 @@
+export default function SignInLinkScreen(): null {
+  return null;
+}

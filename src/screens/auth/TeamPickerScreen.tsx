@@ -1,0 +1,3 @@
+export default function TeamPickerScreen(): null {
+  return null;
+}

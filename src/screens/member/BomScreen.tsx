@@ -1,0 +1,3 @@
+export default function BomScreen(): null {
+  return null;
+}

@@ -1,0 +1,52 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { Section } from '@/components/ui/card';
+import { Page } from '@/components/ui/page';
+import { EmptyState } from '@/components/ui/states';
+import { isManager } from '@/domain/roles';
+import { countDone } from '@/domain/status';
+import { PartFacts } from '@/src/components/partDetail/PartFacts';
+import { PartFiles } from '@/src/components/partDetail/PartFiles';
+import { PartSummary } from '@/src/components/partDetail/PartSummary';
+import { StepTimeline } from '@/src/components/partDetail/StepTimeline';
+import { pullToRefresh } from '@/src/hooks/useAction';
+import type { ScreenProps } from '@/src/navigation/routes';
+import { useTeamView } from '@/src/stores/team';
+
+export default function PartDetailScreen({ navigation, route }: ScreenProps<'PartDetail'>): ReactElement {
+  const { partId } = route.params;
+  const part = useTeamView((view) => view.parts.get(partId));
+  const canEdit = useTeamView((view) => isManager(view.viewer.role) && view.parts.has(partId));
+
+  useLayoutEffect(() => {
+    const edit = (): void => navigation.navigate('PartEdit', { partId });
+    navigation.setOptions({
+      headerRight: () => canEdit && <Button label="Edit" variant="plain" onPress={edit} />,
+    });
+  }, [navigation, canEdit, partId]);
+
+  if (!part) {
+    return (
+      <EmptyState icon={SearchX} title="That part isn’t on this team" message="Look for it in the BOM tab." />
+    );
+  }
+  return (
+    <Page onRefresh={pullToRefresh}>
+      <PartSummary part={part} />
+      <Section
+        label={
+          part.steps.length > 0 ? `Steps · ${countDone(part.steps)} of ${part.steps.length} done` : 'Steps'
+        }
+      >
+        <StepTimeline part={part} />
+      </Section>
+      <Section label="Files">
+        <PartFiles part={part} />
+      </Section>
+      <Section label="Details">
+        <PartFacts part={part} />
+      </Section>
+    </Page>
+  );
+}

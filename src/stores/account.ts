@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { sessionSchema, type Session, type User } from '@/domain/accounts';
+import { parseJson } from '../lib/json';
+import { keychain } from '../lib/keychain';
+import { queryClient } from '../lib/queryClient';
+import { deviceTiming } from '../lib/timing';
+import { protectStorage } from '../lib/webInstall';
+import { RetryLoop } from '../sync/retryLoop';
+import { Connection } from './connection';
+import { loadPreferences, setPreferences, usePreferences } from './preferences';
+import { useSession } from './session';
+
+const savedSessionSchema = sessionSchema.extend({ serverUrl: z.string() });
+type SavedSession = z.infer<typeof savedSessionSchema>;
+
+let current: { session: SavedSession; connection: Connection } | null = null;
+
+/** The signed-in person's API client, sync and media. */
+export function connection(): Connection {
+  if (!current) throw new Error('Sign in first.');
+  return current.connection;
+}
+
+/** Reopens the last session with no network. A keychain that throws is locked, not empty, so it is asked again. */
+export const sessionRestorer = new RetryLoop(deviceTiming, async () => {
+  if (useSession.getState().restored) return 'done';
+  const [saved] = await Promise.all([keychain.read(), loadPreferences()]);
+  const session = parseJson(savedSessionSchema, saved);
+  if (session) connect(session);
+  useSession.setState({ restored: true });
+  return 'done';
+});
+
+export async function signIn(serverUrl: string, { token, user }: Session): Promise<void> {
+  if (current) await signOut();
+  const session = { serverUrl, token, user };
+  await keychain.write(JSON.stringify(session));
+  setPreferences({ serverUrl });
+  connect(session);
+}
+
+export async function signOut(): Promise<void> {
+  // Offline, the token can't be revoked, but this device forgets it all the same.
+  current?.connection.api('POST', '/auth/logout', z.unknown(), { data: {} }).catch(() => {});
+  await disconnect({ expired: false });
+}
+
+export async function updateUser(user: User): Promise<void> {
+  if (!current) return;
+  current.session = { ...current.session, user };
+  useSession.setState({ user });
+  await keychain.write(JSON.stringify(current.session));
+}
+
+function connect(session: SavedSession): void {
+  const { serverUrl, token, user } = session;
+  const opened = new Connection({ serverUrl, userId: user.id }, token, () => {
+    if (current?.connection === opened) void disconnect({ expired: true });
+  });
+  current = { session, connection: opened };
+  const { lastTeam } = usePreferences.getState();
+  if (lastTeam?.userId === user.id) opened.openTeam(lastTeam);
+  useSession.setState({ user, expired: false });
+  protectStorage();
+}
+
+async function disconnect({ expired }: { expired: boolean }): Promise<void> {
+  const closing = current?.connection.close();
+  current = null;
+  useSession.setState({ user: null, expired });
+  queryClient.clear();
+  await Promise.all([keychain.clear(), closing]);
+}
