@@ -4,20 +4,9 @@ import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node
 import { join, sep } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { buildSync } from 'esbuild';
+import { bundleServer } from './bundleServer';
 
 const WEB = join('dist', 'web');
-
-function buildServer(): void {
-  buildSync({
-    entryPoints: ['server/cli/main.ts'],
-    outfile: 'dist/cli.js',
-    bundle: true,
-    platform: 'node',
-    target: 'node20',
-    packages: 'external',
-    banner: { js: '#!/usr/bin/env node' },
-  });
-}
 
 function exportWebApp(): void {
   const expo = [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', WEB];
@@ -62,7 +51,7 @@ function precompress(): void {
   }
 }
 
-buildServer();
+bundleServer('dist/cli.js');
 if (!process.argv.includes('--server-only')) {
   exportWebApp();
   buildServiceWorker();

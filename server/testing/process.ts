@@ -1,0 +1,83 @@
+import { spawn } from 'node:child_process';
+import { createHash, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { readFileSync, renameSync } from 'node:fs';
+import { join } from 'node:path';
+import { bundleServer } from '../../scripts/bundleServer';
+import { openDataFolder } from '../cli/dataFolder';
+
+let cliFile;
+
+/** Under node_modules, where the bundle finds its libraries; named by content, so test files can share it. */
+function bundledCli() {
+  if (!cliFile) {
+    const folder = join(__dirname, '../../node_modules/.cache/robot-parts');
+    const draft = join(folder, `${randomUUID()}.js`);
+    bundleServer(draft);
+    cliFile = join(folder, `${createHash('sha256').update(readFileSync(draft)).digest('hex')}.js`);
+    renameSync(draft, cliFile);
+  }
+  return cliFile;
+}
+
+/** The command sees only the settings given here, never the developer's own. */
+function spawnCli(args, env) {
+  const { PATH, SystemRoot, TMPDIR } = process.env;
+  const child = spawn(process.execPath, [bundledCli(), ...args], {
+    env: { PATH, SystemRoot, TMPDIR, ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const output = { stdout: '', stderr: '' };
+  for (const stream of ['stdout', 'stderr']) {
+    child[stream].setEncoding('utf8').on('data', (text) => (output[stream] += text));
+  }
+  const ended = once(child, 'close').then(([status, signal]) => ({ status, signal, ...output }));
+  return { child, output, ended };
+}
+
+/** Runs `robot-parts ARGS` to its end: `{status, stdout, stderr}`. */
+export const runCli = (args, env = {}) => spawnCli(args, env).ended;
+
+/**
+ * A real `robot-parts serve` on loopback, on what `createStorage` gave or any `{data, databaseUrl}`.
+ * Pass an earlier process's `port` to restart it at the same address.
+ */
+export async function startProcess({ data, databaseUrl = undefined, port = 0, env = {} }) {
+  const { child, output, ended } = spawnCli(['serve', '--port', String(port), '--data', data], {
+    DATABASE_URL: databaseUrl,
+    ...env,
+  });
+  const url = await new Promise<string>((resolve, reject) => {
+    child.stdout.on('data', () => {
+      const address = /running at (\S+)\n/.exec(output.stdout)?.[1];
+      if (address) resolve(address);
+    });
+    void ended.then(({ stderr }) => reject(new Error(`robot-parts serve ended: ${stderr}`)));
+  });
+  const endWith = (signal) => () => {
+    child.kill(signal);
+    return ended;
+  };
+  return {
+    url,
+    port: Number(new URL(url).port),
+    pid: child.pid,
+    output,
+    /** As a power cut would. */
+    kill: endWith('SIGKILL'),
+    stop: endWith('SIGTERM'),
+  };
+}
+
+/**
+ * Sets up data beside a running process, with helpers that also need the database:
+ * `withDatabase(storage, server, openShop)`.
+ */
+export async function withDatabase({ data, databaseUrl = undefined }, { url }, setUp) {
+  const context = await openDataFolder(data, { DATABASE_URL: databaseUrl });
+  try {
+    return await setUp({ url, context });
+  } finally {
+    await context.close();
+  }
+}

@@ -1,0 +1,41 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Client } from 'pg';
+
+/** When set, every test's database is a new schema on this PostgreSQL server. */
+export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL || undefined;
+
+export async function queryPostgres(text, values = []) {
+  const client = new Client(TEST_DATABASE_URL);
+  await client.connect();
+  try {
+    return (await client.query(text, values)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+/** An empty data folder and, on PostgreSQL, an empty database. `{postgres: false}` insists on SQLite. */
+export async function createStorage({ postgres = Boolean(TEST_DATABASE_URL) } = {}) {
+  const data = mkdtempSync(join(tmpdir(), 'robot-parts-'));
+  const name = `test_${randomBytes(8).toString('hex')}`;
+  let databaseUrl;
+  if (postgres) {
+    await queryPostgres(`create schema ${name}`);
+    const url = new URL(TEST_DATABASE_URL);
+    url.searchParams.set('options', `-csearch_path=${name}`);
+    url.searchParams.set('application_name', name);
+    databaseUrl = url.href;
+  }
+  return {
+    name,
+    data,
+    databaseUrl,
+    async remove() {
+      rmSync(data, { recursive: true, force: true });
+      if (postgres) await queryPostgres(`drop schema ${name} cascade`);
+    },
+  };
+}
