@@ -18,3 +18,9 @@ export const ranksAtLeast = (role: Role, needed: Role): boolean =>
 
 /** Mentors and admins edit everything. */
 export const isManager = (role: Role): boolean => ranksAtLeast(role, 'mentor');
+
+/** The roles that someone may invite or remove: any for an admin, members for a mentor. */
+export function rolesManagedBy(role: Role): readonly Role[] {
+  if (role === 'admin') return ROLES;
+  return isManager(role) ? ['member'] : [];
+}

@@ -1,13 +1,78 @@
-import type { Member } from '@/domain/teams';
+import { isManager, rolesManagedBy } from '@/domain/roles';
+import type { Member, MyTeams, Roster, Team } from '@/domain/teams';
 import { inScope, type Scope } from '../db/scope';
 import type { Db } from '../db/tables';
+import type { Actor } from '../http/access';
 
 export function loadMembers(db: Db, scope: Scope): Promise<Member[]> {
-  return db
+  return (
+    db
+      .selectFrom('memberships')
+      .innerJoin('users', 'users.id', 'memberships.userId')
+      .select(['users.id', 'displayName', 'role'])
+      // Needed with ids too: a person can be on several teams.
+      .where('teamId', '=', scope.teamId)
+      .where(inScope(scope, 'userId'))
+      .execute()
+  );
+}
+
+export const loadTeam = (db: Db, teamId: string): Promise<Required<Omit<Team, 'role'>>> =>
+  db
+    .selectFrom('teams')
+    .select(['id', 'name', 'number', 'joinCode', 'createdAt'])
+    .where('id', '=', teamId)
+    .executeTakeFirstOrThrow();
+
+export const hidingCodeFromMembers = (team: Team): Team =>
+  isManager(team.role) ? team : { ...team, joinCode: undefined };
+
+export async function loadMyTeams(db: Db, userId: string): Promise<MyTeams> {
+  const teams = await db
+    .selectFrom('memberships')
+    .innerJoin('teams', 'teams.id', 'memberships.teamId')
+    .select(['id', 'name', 'number', 'joinCode', 'createdAt', 'role'])
+    .where('userId', '=', userId)
+    .orderBy('joinedAt')
+    .execute();
+  const joinRequests = await db
+    .selectFrom('joinRequests')
+    .innerJoin('teams', 'teams.id', 'joinRequests.teamId')
+    .select(['joinRequests.id', 'teamId', 'status', 'joinRequests.createdAt'])
+    .select(['name as teamName', 'number as teamNumber'])
+    .where('userId', '=', userId)
+    .where('status', '=', 'pending')
+    .$narrowType<{ status: 'pending' }>()
+    .orderBy('joinRequests.createdAt')
+    .execute();
+  return { teams: teams.map(hidingCodeFromMembers), joinRequests };
+}
+
+export async function loadRoster(db: Db, { teamId, role }: Actor, now: Date): Promise<Roster> {
+  const members = await db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['users.id', 'displayName', 'role'])
-    .where('teamId', '=', scope.teamId)
-    .where(inScope(scope, 'userId'))
+    .select(['id', 'displayName', 'email', 'role', 'joinedAt'])
+    .where('teamId', '=', teamId)
     .execute();
+  const joinRequests = await db
+    .selectFrom('joinRequests')
+    .innerJoin('users', 'users.id', 'joinRequests.userId')
+    .select(['joinRequests.id', 'userId', 'displayName', 'email', 'joinRequests.createdAt'])
+    .where('teamId', '=', teamId)
+    .where('status', '=', 'pending')
+    .orderBy('joinRequests.createdAt')
+    .execute();
+  const invites = await db
+    .selectFrom('invites')
+    .select(['id', 'code', 'role', 'expiresAt'])
+    .where('teamId', '=', teamId)
+    .where('usedAt', 'is', null)
+    .where('expiresAt', '>', now.toISOString())
+    // A mentor who could read an admin's invite could use it from a second account.
+    .where('role', 'in', rolesManagedBy(role))
+    .orderBy('expiresAt')
+    .execute();
+  members.sort((a, b) => a.displayName.localeCompare(b.displayName) || a.id.localeCompare(b.id));
+  return { joinCode: (await loadTeam(db, teamId)).joinCode, members, joinRequests, invites };
 }

@@ -7,6 +7,7 @@ export async function createAccounts(schema: Schema): Promise<void> {
     .addColumn('email', 'text', (column) => column.notNull().unique())
     .addColumn('displayName', 'text', required)
     .addColumn('passwordHash', 'text')
+    .addColumn('emailProvenAt', 'text')
     .addColumn('notificationCount', 'integer', startsAtZero)
     .addColumn('createdAt', 'text', required)
     .execute();
@@ -15,7 +16,24 @@ export async function createAccounts(schema: Schema): Promise<void> {
     .createTable('sessions')
     .addColumn('tokenHash', 'text', primaryKey)
     .addColumn('userId', 'text', ownedBy('users'))
+    .addColumn('linkUsedAt', 'text')
     .addColumn('expiresAt', 'text', required)
     .execute();
   await addIndex(schema, 'sessions', 'userId');
+
+  await schema
+    .createTable('signInLinks')
+    .addColumn('tokenHash', 'text', primaryKey)
+    .addColumn('userId', 'text', ownedBy('users'))
+    .addColumn('delivery', 'text', required)
+    .addColumn('expiresAt', 'text', required)
+    .execute();
+
+  await schema
+    .createTable('attempts')
+    .addColumn('key', 'text', primaryKey)
+    .addColumn('count', 'integer', required)
+    .addColumn('resetsAt', 'text', required)
+    .execute();
+  await addIndex(schema, 'attempts', 'resetsAt');
 }

@@ -1,4 +1,4 @@
-import { addIndex, ownedBy, primaryKey, required, teamTable, type Schema } from './columns';
+import { addIndex, mayReferTo, ownedBy, primaryKey, required, teamTable, type Schema } from './columns';
 
 export async function createTeams(schema: Schema): Promise<void> {
   await schema
@@ -18,6 +18,26 @@ export async function createTeams(schema: Schema): Promise<void> {
     .addPrimaryKeyConstraint('memberships_key', ['teamId', 'userId'])
     .execute();
   await addIndex(schema, 'memberships', 'userId');
+
+  await teamTable(schema, 'joinRequests')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('userId', 'text', ownedBy('users'))
+    .addColumn('status', 'text', required)
+    .addColumn('createdAt', 'text', required)
+    .execute();
+  await addIndex(schema, 'joinRequests', 'teamId');
+  await addIndex(schema, 'joinRequests', 'userId');
+
+  await teamTable(schema, 'invites')
+    .addColumn('id', 'text', primaryKey)
+    .addColumn('code', 'text', (column) => column.notNull().unique())
+    .addColumn('role', 'text', required)
+    .addColumn('createdBy', 'text', mayReferTo('users'))
+    .addColumn('expiresAt', 'text', required)
+    .addColumn('usedBy', 'text', mayReferTo('users'))
+    .addColumn('usedAt', 'text')
+    .execute();
+  await addIndex(schema, 'invites', 'teamId');
 
   await teamTable(schema, 'commits')
     .addColumn('version', 'integer', required)
