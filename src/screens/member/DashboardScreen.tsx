@@ -1,3 +1,55 @@
-export default function DashboardScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import ListTree from 'lucide-react-native/icons/list-tree';
+import { useMemo, type ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { Page } from '@/components/ui/page';
+import { EmptyState } from '@/components/ui/states';
+import { progressOf } from '@/domain/progress';
+import { isManager } from '@/domain/roles';
+import { CompletionHero } from '@/src/components/dashboard/CompletionHero';
+import { RecentCompletions } from '@/src/components/dashboard/RecentCompletions';
+import { StatusChart } from '@/src/components/dashboard/StatusChart';
+import { NoRobotPrompt } from '@/src/components/NoRobotPrompt';
+import { RobotSelect } from '@/src/components/RobotSelect';
+import { pullToRefresh } from '@/src/hooks/useAction';
+import { useRobotPartsInFocus } from '@/src/hooks/useRobotPartsInFocus';
+import { useChosenRobot } from '@/src/hooks/useRobots';
+import type { Navigation } from '@/src/navigation/routes';
+import { useTeamView } from '@/src/stores/team';
+
+export default function DashboardScreen(): ReactElement {
+  const [robot] = useChosenRobot();
+  return (
+    <Page onRefresh={pullToRefresh}>{robot ? <RobotDashboard robotId={robot.id} /> : <NoRobotPrompt />}</Page>
+  );
+}
+
+function RobotDashboard({ robotId }: { robotId: string }): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const canLink = useTeamView(({ viewer }) => isManager(viewer.role));
+  const parts = useRobotPartsInFocus(robotId);
+  const progress = useMemo(() => progressOf(parts), [parts]);
+  return (
+    <>
+      <RobotSelect />
+      <CompletionHero progress={progress} />
+      {parts.length === 0 ? (
+        <EmptyState
+          icon={ListTree}
+          title="This robot has no parts yet"
+          message="They arrive when a mentor or admin links its CAD."
+        >
+          {canLink && <Button label="Open CAD Link" onPress={() => navigation.navigate('CadLink')} />}
+        </EmptyState>
+      ) : (
+        <>
+          <StatusChart counts={progress.partsByStatus} />
+          <RecentCompletions
+            parts={parts}
+            onOpen={(partId) => navigation.navigate('PartDetail', { partId })}
+          />
+        </>
+      )}
+    </>
+  );
 }

@@ -1,0 +1,60 @@
+import { useMemo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Section } from '@/components/ui/card';
+import { RowGroup } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { describeStep } from '@/domain/parts';
+import { recentCompletions, type Completion } from '@/domain/progress';
+import { formatMoment } from '@/src/lib/time';
+import { useTeamView } from '@/src/stores/team';
+import { nameOf, type PartView } from '@/src/sync/teamView';
+import { QueuedClock, RemovedBadge, StatusBadge } from '../part/badges';
+import { Thumbnail } from '../part/Thumbnail';
+
+type Open = (partId: string) => void;
+
+export function RecentCompletions({ parts, onOpen }: { parts: PartView[]; onOpen: Open }): ReactElement {
+  const completions = useMemo(() => recentCompletions(parts), [parts]);
+  return (
+    <Section label="Recent completions">
+      {completions.length === 0 ? (
+        <Text tone="muted">Nothing yet. Steps show up here as the team marks them done.</Text>
+      ) : (
+        <RowGroup>
+          {completions.map((completion) => (
+            <CompletionRow key={completion.step.id} {...completion} onOpen={onOpen} />
+          ))}
+        </RowGroup>
+      )}
+    </Section>
+  );
+}
+
+function CompletionRow({
+  part,
+  step,
+  doneAt,
+  onOpen,
+}: Completion<PartView> & { onOpen: Open }): ReactElement {
+  const doneBy = useTeamView((view) => nameOf(view.members, step.doneBy));
+  return (
+    <Pressable
+      role="link"
+      testID="completion"
+      onPress={() => onOpen(part.id)}
+      className="flex-row items-center gap-3 px-4 py-3 active:bg-sunken"
+    >
+      <Thumbnail mediaKey={part.thumbnailKey} size={48} />
+      <View className="flex-1 gap-0.5">
+        <Text className="font-medium">{part.name}</Text>
+        <Text variant="small">{describeStep(step.name, part.partNumber)}</Text>
+        <Text variant="small" tone="muted">
+          {doneBy} · {formatMoment(doneAt)}
+        </Text>
+        {part.blocked && <StatusBadge status="blocked" />}
+        <RemovedBadge part={part} />
+      </View>
+      {step.queued && <QueuedClock />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { PART_STATUSES, STATUS_LABELS } from '@/domain/parts';
+import type { Progress } from '@/domain/progress';
+import { counted } from '@/domain/wording';
+import { BarChart } from '../charts/BarChart';
+import { STATUS_TONES } from '../part/badges';
+
+export function StatusChart({ counts }: { counts: Progress['partsByStatus'] }): ReactElement {
+  const bars = PART_STATUSES.map((status) => ({
+    id: status,
+    label: STATUS_LABELS[status],
+    value: counts[status],
+    figure: counted(counts[status], 'part'),
+    tone: STATUS_TONES[status],
+  }));
+  return <BarChart label="Parts by status" bars={bars} />;
+}
