@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { connection } from '../stores/account';
 import { useTeam } from '../stores/team';
 import { TapRefused, type Tap } from '../sync/taps';
@@ -18,6 +19,8 @@ export async function queueTap(tap: Tap): Promise<void> {
   }
 }
 
+type StepTap = Extract<Tap, { stepId: string }>;
+
 /** Longer than any double tap, shorter than reading the next step. */
 const SETTLE_MS = 700;
 
@@ -25,29 +28,24 @@ const SETTLE_MS = 700;
  * Taps for a group of step buttons. A tap changes what those buttons do, so they rest for a moment
  * afterwards: otherwise a double tap would finish two steps, or undo itself.
  */
-export function useStepTap(): { tap: (tap: Tap) => void; resting: Tap['type'] | null } {
-  const [resting, setResting] = useState<Tap['type'] | null>(null);
+export function useStepTap(): { tap: (tap: StepTap) => void; resting: StepTap | null } {
+  const [resting, setResting] = useState<StepTap | null>(null);
+  // Two presses can arrive before one render.
   const busy = useRef(false);
 
-  useEffect(() => {
-    if (!resting) return;
-    const timer = setTimeout(() => {
-      busy.current = false;
-      setResting(null);
-    }, SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [resting]);
-
-  const tap = (made: Tap): void => {
+  const tap = async (made: StepTap): Promise<void> => {
     if (busy.current) return;
     busy.current = true;
-    queueTap(made).then(
-      () => setResting(made.type),
-      (error: unknown) => {
-        busy.current = false;
-        toastFailure(error);
-      },
-    );
+    setResting(made);
+    try {
+      await queueTap(made);
+      AccessibilityInfo.announceForAccessibility(made.type === 'mark' ? 'Marked done' : 'Undone');
+      await new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
+    } catch (error) {
+      toastFailure(error);
+    }
+    busy.current = false;
+    setResting(null);
   };
-  return { tap, resting };
+  return { tap: (made) => void tap(made), resting };
 }

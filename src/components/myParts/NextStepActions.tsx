@@ -24,7 +24,7 @@ interface Props {
 export function NextStepActions({ part, standing, waitingOn }: Props): ReactElement {
   const { tap, resting } = useStepTap();
   const lastMark = useTeamView(useShallow((view) => lastOwnMark(view, part)));
-  const justMarked = resting === 'mark';
+  const justMarked = resting?.type === 'mark' && lastMark?.stepId === resting.stepId;
 
   return (
     <View className="flex-row gap-2 px-4 pb-4">
@@ -48,7 +48,9 @@ export function NextStepActions({ part, standing, waitingOn }: Props): ReactElem
       {standing.kind === 'ready' ? (
         <Button
           label={justMarked ? 'Marked' : 'Done next step'}
-          spokenLabel={`Done next step: ${describeStep(standing.step.name, part.partNumber)}`}
+          spokenLabel={
+            justMarked ? undefined : `Done next step: ${describeStep(standing.step.name, part.partNumber)}`
+          }
           icon={Check}
           size="step"
           variant={justMarked ? 'done' : 'primary'}

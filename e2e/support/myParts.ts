@@ -1,0 +1,7 @@
+export const rowOf = (page, part) => page.getByTestId(`part-${part.partNumber}`);
+
+export const doneButton = (scope) => scope.getByRole('button', { name: /^Done next step/ });
+
+export const clockIn = (scope) => scope.getByRole('img', { name: 'Waiting to send' });
+
+export const partPath = (part) => `/app/my-parts/part/${part.id}`;

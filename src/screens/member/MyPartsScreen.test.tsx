@@ -1,0 +1,69 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  doneBy,
+  launchOffline,
+  ME,
+  part,
+  queuedWrites,
+  resetDevice,
+  TEAMMATE,
+} from '@/src/testing/offlineApp';
+
+afterEach(resetDevice);
+
+const row = (partNumber) => within(screen.getByTestId(`part-${partNumber}`));
+const shownParts = () =>
+  screen.getAllByTestId(/^part-/).map(({ props }) => props.testID.slice('part-'.length));
+const findDoneButton = () => screen.findByRole('button', { name: /^Done next step/ });
+
+test('says so when nothing is assigned', async () => {
+  await launchOffline([part('A', ['Cut'], { fabricatorId: TEAMMATE.id })]);
+  expect(await screen.findByText('No parts assigned to you.')).toBeOnTheScreen();
+});
+
+test('lists what is ready by priority, then what waits and why, and folds away what is finished', async () => {
+  await launchOffline([
+    part('finished', [{ name: 'Cut', ...doneBy(ME.id, 60) }]),
+    part('waiting', [{ name: 'Turn', assigneeId: TEAMMATE.id }]),
+    part('low', ['Cut'], { priority: 4 }),
+    part('urgent', [{ name: 'Cut', machineId: 'router' }], { priority: 1 }),
+  ]);
+  await screen.findByText('Ready for you');
+  expect(shownParts()).toEqual(['urgent', 'low', 'waiting']);
+  expect(row('urgent').getByText('Next: Cut · Router')).toBeOnTheScreen();
+  expect(row('waiting').getByText('Waiting on Tia Teammate')).toBeOnTheScreen();
+  expect(row('waiting').queryByRole('button')).toBeNull();
+  expect(screen.getByText('1 of 3 steps done')).toBeOnTheScreen();
+});
+
+test('a double tap queues one mark, which shows the clock and can be undone', async () => {
+  const plate = part('A', ['Cut', 'Deburr', 'Tap']);
+  await launchOffline([plate]);
+  const button = await findDoneButton();
+  expect(button).toHaveAccessibleName('Done next step: Cut on A');
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  expect(await screen.findByLabelText('Waiting to send')).toBeOnTheScreen();
+  expect(row('A').getByText('1 of 3 done')).toBeOnTheScreen();
+  expect(screen.getByText('Offline · 1 change waiting')).toBeOnTheScreen();
+
+  await findDoneButton();
+  fireEvent.press(screen.getByRole('button', { name: 'Undo: Cut on A' }));
+  await screen.findByText('0 of 3 done');
+  const [mark, ...rest] = await queuedWrites();
+  expect(mark).toMatchObject({ type: 'completeStep', stepId: plate.steps[0].id });
+  expect(rest).toMatchObject([{ type: 'undoStep', completionId: mark.clientId }]);
+});
+
+test('with storage full, a tap says so and shows nothing as done', async () => {
+  await launchOffline([part('A', ['Cut'])]);
+  const button = await findDoneButton();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+  fireEvent.press(button);
+
+  expect(await screen.findByText(/^That wasn’t saved/)).toBeOnTheScreen();
+  expect(row('A').getByText('0 of 1 done')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('button', { name: /^Done next step/ })).toBeEnabled());
+});
