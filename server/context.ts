@@ -1,5 +1,7 @@
 import { CommitSignal } from './changes/commitSignal';
+import { Peers } from './changes/peers';
 import { migrate } from './db/migrate';
+import { openPostgres } from './db/postgres';
 import { openSqlite } from './db/sqlite';
 import type { Db } from './db/tables';
 import type { Settings } from './settings';
@@ -13,8 +15,22 @@ export interface Context {
   close: () => Promise<void>;
 }
 
+/** Opens PostgreSQL when the settings name it, or else the SQLite file, and brings it up to date. */
 export async function openContext(settings: Settings, sqliteFile: string): Promise<Context> {
-  const db = openSqlite(sqliteFile);
-  await migrate(db);
-  return { db, settings, commits: new CommitSignal(), now: () => new Date(), close: () => db.destroy() };
+  const { databaseUrl, secretKey } = settings;
+  const commits = new CommitSignal();
+  const db = databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqliteFile);
+  const peers = databaseUrl ? new Peers(databaseUrl, secretKey, commits) : undefined;
+  const close = async (): Promise<void> => {
+    await peers?.leave();
+    await db.destroy();
+  };
+  try {
+    await peers?.join();
+    await migrate(db);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { db, settings, commits, now: () => new Date(), close };
 }

@@ -1,13 +1,39 @@
+import { isIP } from 'node:net';
 import { z } from 'zod';
 
-const environmentSchema = z.object({
-  DATABASE_URL: z.string().optional(),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
-  MAIL_FROM: z.string().optional(),
-  TRUST_PROXY: z.string().optional(),
-  ONSHAPE_STAND_IN_URL: z.url().optional(),
+export const secretKeySchema = z
+  .string()
+  .trim()
+  .regex(/^[\da-f]{64}$/i, 'must be 64 hexadecimal digits, as `openssl rand -hex 32` prints')
+  .transform((digits) => Buffer.from(digits, 'hex'));
+
+const webAddress = z.url({
+  protocol: /^https?$/,
+  error: 'must be an address such as https://parts.example.org',
 });
+
+const isProxyAddress = (text: string): boolean =>
+  /^(loopback|linklocal|uniquelocal)$/.test(text) || isIP(text.replace(/\/\d+$/, '')) !== 0;
+
+const environmentSchema = z
+  .object({
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database'),
+    SECRET_KEY: secretKeySchema,
+    PUBLIC_URL: webAddress,
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@mail.example.org' }),
+    MAIL_FROM: z.string(),
+    TRUST_PROXY: z
+      .string()
+      .refine(
+        (list) => list.split(',').every((entry) => isProxyAddress(entry.trim())),
+        'must list the proxy’s addresses, such as 127.0.0.1,10.0.0.0/8',
+      ),
+    LOG_REQUESTS: z.stringbool({ error: 'must be true or false' }),
+    ONSHAPE_STAND_IN_URL: webAddress,
+  })
+  .partial();
 
 export interface Settings {
   databaseUrl?: string;
@@ -30,8 +56,13 @@ export interface Settings {
   logStream?: { write(line: string): void };
 }
 
-export function readSettings(environment: NodeJS.ProcessEnv, secretKey: Buffer): Settings {
-  const values = environmentSchema.parse(environment);
+/** `savedKey` is asked for only when SECRET_KEY isn't set. Errors never repeat a value: it may hold a password. */
+export function readSettings(environment: NodeJS.ProcessEnv, savedKey: () => Buffer): Settings {
+  // Service managers and containers pass an unset variable as an empty one.
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const { data: values, error } = environmentSchema.safeParse(given);
+  if (!values)
+    throw new Error(error.issues.map(({ path, message }) => `${path.join('.')} ${message}.`).join('\n'));
   return {
     databaseUrl: values.DATABASE_URL,
     publicUrl: values.PUBLIC_URL,
@@ -39,8 +70,8 @@ export function readSettings(environment: NodeJS.ProcessEnv, secretKey: Buffer):
     mailFrom: values.MAIL_FROM,
     trustProxy: values.TRUST_PROXY,
     onshapeStandInUrl: values.ONSHAPE_STAND_IN_URL,
-    secretKey,
+    secretKey: values.SECRET_KEY ?? savedKey(),
     passwordCost: 15,
-    logRequests: false,
+    logRequests: values.LOG_REQUESTS ?? false,
   };
 }

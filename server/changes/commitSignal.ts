@@ -4,11 +4,21 @@ import { EventEmitter } from 'node:events';
 export class CommitSignal {
   private readonly events = new EventEmitter().setMaxListeners(0);
 
-  announce(teamId: string): void {
-    this.events.emit('commit', teamId);
+  /** `version` is the team's counter after the commit, where the caller knows it. */
+  announce(teamId: string, version?: number): void {
+    this.events.emit('commit', teamId, version);
   }
 
-  onCommit(listener: (teamId: string) => void): void {
+  /** Commits may have gone unheard: every team should look again. */
+  announceGap(): void {
+    this.events.emit('gap');
+  }
+
+  onCommit(listener: (teamId: string, version?: number) => void): void {
     this.events.on('commit', listener);
+  }
+
+  onGap(listener: () => void): void {
+    this.events.on('gap', listener);
   }
 }

@@ -1,9 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import type { CollectionName } from '@/domain/changes';
 import type { Context } from '../context';
+import { isPostgres } from '../db/postgres';
 import type { Db } from '../db/tables';
 import { refreshActor, type Actor } from '../http/access';
 import { teamNotFound } from '../http/refusal';
+import { notifyPeers } from './peers';
 
 /** A device further behind than this takes a fresh copy, which is cheaper by then. */
 export const KEPT_COMMITS = 5000;
@@ -46,8 +48,12 @@ export async function writeTeam<Result>(
   teamId: string,
   work: (tx: TeamTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const result = await context.db.transaction().execute((db) => writeTeamIn(db, teamId, context.now(), work));
-  context.commits.announce(teamId);
+  const { result, version } = await context.db
+    .transaction()
+    .execute((db) =>
+      writeTeamIn(db, teamId, context.now(), async (tx) => ({ result: await work(tx), version: tx.version })),
+    );
+  context.commits.announce(teamId, version);
   return result;
 }
 
@@ -87,6 +93,7 @@ async function logCommit({ db, teamId, version, touched }: TeamTransaction): Pro
   await db
     .insertInto('commits')
     .values({ teamId, version, tag, touched: JSON.stringify(touched) })
+    .$if(isPostgres(db), (insert) => insert.returning(notifyPeers(teamId, version).as('notified')))
     .execute();
   if (version % PRUNE_EVERY === 0) {
     await db

@@ -15,8 +15,12 @@ const MIGRATIONS: Record<string, Migration> = {
   '005-inventory': { up: (db) => createInventory(db.schema) },
 };
 
+/** All or nothing, and once however many processes start together. */
 export async function migrate(db: Db): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    throw new Error('It was last used by a newer Robot Parts. Nothing was changed: install that version.');
+  }
   if (error) throw error;
 }

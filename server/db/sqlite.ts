@@ -1,17 +1,29 @@
+import { existsSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
+import { Kysely, SqliteAdapter, SqliteDialect, type SqliteDatabase } from 'kysely';
 import type { Db, Tables } from './tables';
 
 const CACHED_STATEMENTS = 500;
 const LONGEST_CACHED_SQL = 2000;
 
+/** SQLite can roll a migration back, but Kysely only asks it to when told so. */
+class AtomicMigrationsAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
 export function openSqlite(file: string): Db {
+  // SQLite gives the files that it keeps beside this one the same mode.
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
   const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
   // An acknowledged mark must survive a power cut.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
-  return new Kysely<Tables>({ dialect: new SqliteDialect({ database: withStatementCache(sqlite) }) });
+  const dialect = new SqliteDialect({ database: withStatementCache(sqlite) });
+  dialect.createAdapter = () => new AtomicMigrationsAdapter();
+  return new Kysely<Tables>({ dialect });
 }
 
 /** Kysely prepares every query anew, which costs more than running most of them. */

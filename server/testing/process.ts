@@ -73,8 +73,8 @@ export async function startProcess({ data, databaseUrl = undefined, port = 0, en
  * Sets up data beside a running process, with helpers that also need the database:
  * `withDatabase(storage, server, openShop)`.
  */
-export async function withDatabase({ data, databaseUrl = undefined }, { url }, setUp) {
-  const context = await openDataFolder(data, { DATABASE_URL: databaseUrl });
+export async function withDatabase({ data, databaseUrl = undefined, env = {} }, { url = '' }, setUp) {
+  const context = await openDataFolder(data, { DATABASE_URL: databaseUrl, ...env });
   try {
     return await setUp({ url, context });
   } finally {

@@ -1,16 +1,21 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { buildApp } from '../app';
+import { databaseFileIn } from '../cli/dataFolder';
 import { openContext } from '../context';
+import { createStorage } from './storage';
 
 /** The real server on a loopback port, with a real database of its own. */
 export async function startServer(settings = {}) {
-  const folder = mkdtempSync(join(tmpdir(), 'robot-parts-'));
+  const storage = await createStorage();
   const context = await openContext(
-    { secretKey: randomBytes(32), passwordCost: 4, logRequests: false, ...settings },
-    join(folder, 'robot-parts.sqlite'),
+    {
+      databaseUrl: storage.databaseUrl,
+      secretKey: randomBytes(32),
+      passwordCost: 4,
+      logRequests: false,
+      ...settings,
+    },
+    databaseFileIn(storage.data),
   );
   let clockAheadMs = 0;
   context.now = () => new Date(Date.now() + clockAheadMs);
@@ -21,6 +26,7 @@ export async function startServer(settings = {}) {
     app,
     context,
     url,
+    storage,
     advanceClock(ms) {
       clockAheadMs += ms;
     },
@@ -29,7 +35,7 @@ export async function startServer(settings = {}) {
       app.server.closeAllConnections();
       await closed;
       await context.close();
-      rmSync(folder, { recursive: true });
+      await storage.remove();
     },
   };
 }

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client } from 'pg';
 
-/** When set, every test's database is a new schema on this PostgreSQL server. */
+/** When set, every test's database is a new one on this PostgreSQL server. */
 export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL || undefined;
 
 export async function queryPostgres(text, values = []) {
@@ -23,10 +23,9 @@ export async function createStorage({ postgres = Boolean(TEST_DATABASE_URL) } = 
   const name = `test_${randomBytes(8).toString('hex')}`;
   let databaseUrl;
   if (postgres) {
-    await queryPostgres(`create schema ${name}`);
+    await queryPostgres(`create database ${name}`);
     const url = new URL(TEST_DATABASE_URL);
-    url.searchParams.set('options', `-csearch_path=${name}`);
-    url.searchParams.set('application_name', name);
+    url.pathname = name;
     databaseUrl = url.href;
   }
   return {
@@ -35,7 +34,7 @@ export async function createStorage({ postgres = Boolean(TEST_DATABASE_URL) } = 
     databaseUrl,
     async remove() {
       rmSync(data, { recursive: true, force: true });
-      if (postgres) await queryPostgres(`drop schema ${name} cascade`);
+      if (postgres) await queryPostgres(`drop database ${name} with (force)`);
     },
   };
 }
