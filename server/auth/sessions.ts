@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Context } from '../context';
+import { precompiled } from '../db/precompiled';
 
 const SESSION_MS = 90 * 24 * 60 * 60_000;
 
@@ -19,14 +20,14 @@ export async function startSession({ db, now }: Context, userId: string): Promis
   return token;
 }
 
+const selectSession = precompiled((db, { tokenHash }: { tokenHash: string }) =>
+  db.selectFrom('sessions').select(['userId', 'expiresAt']).where('tokenHash', '=', tokenHash),
+);
+
 /** A session in use is renewed once it is half spent, so nobody is signed out mid-season. */
 export async function findSessionUser({ db, now }: Context, token: string): Promise<string | undefined> {
   const tokenHash = hashToken(token);
-  const session = await db
-    .selectFrom('sessions')
-    .select(['userId', 'expiresAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const [session] = await selectSession(db, { tokenHash });
   const remainingMs = session ? Date.parse(session.expiresAt) - now().getTime() : 0;
   if (remainingMs <= 0) return undefined;
   if (remainingMs < SESSION_MS / 2) {

@@ -2,84 +2,68 @@ import type { Changes } from '@/domain/changes';
 import type { Context } from '../context';
 import { refreshActor, type Actor } from '../http/access';
 import { formatCursor, parseCursor, type Position } from './cursor';
-import { inSnapshot, readDelta, readEverything, type Delta } from './readChanges';
+import { inSnapshot, nothingNew, readDelta, readEverything, readHead, type Delta } from './readChanges';
+import type { Touched } from './teamTransaction';
+import type { Wait } from './waitingPolls';
 
-/** Answers "what changed since?", holding the question open until something has. */
+/** Long enough for the polls that one commit wakes, short enough for the `serverTime` that they share. */
+const SHARED_MS = 100;
+
+/** Answers "what changed since?". Callers with the same answer get the same object. */
 export class ChangeFeed {
-  private readonly waiting = new Map<string, Set<() => void>>();
-  /** Reads under way, by team and cursor: the polls that one commit wakes share one. */
-  private readonly reads = new Map<string, Map<string, Promise<Delta | null>>>();
-  private closed = false;
+  private readonly recentDeltas = new Map<string, Promise<Delta | null>>();
 
-  constructor(private readonly context: Context) {
-    context.commits.onCommit((teamId) => this.wake(teamId));
-  }
+  constructor(private readonly context: Context) {}
 
   async read(actor: Actor, cursor: string | null | undefined): Promise<Changes> {
-    const { db, now } = this.context;
     const since = parseCursor(cursor, actor.role);
-    const delta = since && (await this.sharedDelta(actor, since));
-    if (!delta || (await this.roleChanged(actor, delta))) {
-      const everything = await inSnapshot(db, (snapshot) => readEverything(snapshot, actor));
-      return { ...everything, serverTime: now().toISOString() };
+    if (!since) return this.everything(actor);
+    const head = await readHead(this.context.db, actor.teamId);
+    if (head.version !== since.version || head.tag !== since.tag)
+      return this.since(actor, since, head.version);
+    return nothingNew(head, actor.role, this.context.now());
+  }
+
+  /** Holds the question open until something has changed or the wait is over. */
+  async poll(actor: Actor, cursor: string | undefined, wait: Wait): Promise<Changes> {
+    const since = parseCursor(cursor, actor.role);
+    let changes = await this.read(actor, cursor);
+    while (since && changes.cursor === cursor && !wait.over) {
+      await wait.next();
+      if (wait.over || wait.heard === null) changes = await this.read(actor, cursor);
+      else if (wait.heard > since.version) changes = await this.since(actor, since, wait.heard);
     }
+    return changes;
+  }
+
+  /** The changes after `since`, up to a version known to be committed or later. */
+  private async since(actor: Actor, since: Position, committed: number): Promise<Changes> {
+    const delta = await this.sharedDelta(actor, since, committed);
+    if (!delta || (await this.roleChanged(actor, delta.commits))) return this.everything(actor);
     const includedWrites = delta.commits.flatMap(({ writes }) => writes[actor.userId] ?? []);
-    return { ...delta.changes, includedWrites, serverTime: now().toISOString() };
+    return includedWrites.length > 0 ? { ...delta.changes, includedWrites } : delta.changes;
   }
 
-  async poll(actor: Actor, cursor: string | undefined, waitMs: number): Promise<Changes> {
-    // Listen before reading, or a commit between the two would be slept through.
-    const { woken, stop } = this.listen(actor.teamId, waitMs);
-    try {
-      const changes = await this.read(actor, cursor);
-      if (changes.cursor !== cursor || waitMs === 0 || this.closed) return changes;
-      await woken;
-      return await this.read(actor, cursor);
-    } finally {
-      stop();
+  private everything(actor: Actor): Promise<Changes> {
+    return inSnapshot(this.context.db, (db) => readEverything(db, actor, this.context.now()));
+  }
+
+  /** A query per poller collapses under load. Any read begun after `committed` was known includes it. */
+  private sharedDelta(actor: Actor, since: Position, committed: number): Promise<Delta | null> {
+    const key = `${actor.teamId} ${formatCursor(since, actor.role)} ${committed}`;
+    let delta = this.recentDeltas.get(key);
+    if (!delta) {
+      const { db, now } = this.context;
+      delta = inSnapshot(db, (snapshot) => readDelta(snapshot, actor, since, now()));
+      this.recentDeltas.set(key, delta);
+      const forget = (): boolean => this.recentDeltas.delete(key);
+      delta.then(() => setTimeout(forget, SHARED_MS).unref(), forget);
     }
-  }
-
-  /** Answers every waiting poll now, so that the server can stop. */
-  close(): void {
-    this.closed = true;
-    for (const teamId of this.waiting.keys()) this.wake(teamId);
-  }
-
-  private wake(teamId: string): void {
-    // A read that began before this commit may not include it.
-    this.reads.delete(teamId);
-    for (const wake of this.waiting.get(teamId) ?? []) wake();
-  }
-
-  private listen(teamId: string, waitMs: number): { woken: Promise<void>; stop: () => void } {
-    let wake = (): void => {};
-    const woken = new Promise<void>((resolve) => (wake = resolve));
-    const timer = setTimeout(wake, waitMs);
-    const polls = this.waiting.get(teamId) ?? new Set();
-    this.waiting.set(teamId, polls.add(wake));
-    const stop = (): void => {
-      clearTimeout(timer);
-      polls.delete(wake);
-      if (polls.size === 0) this.waiting.delete(teamId);
-    };
-    return { woken, stop };
-  }
-
-  private sharedDelta({ teamId, role }: Actor, since: Position): Promise<Delta | null> {
-    const key = formatCursor(since, role);
-    const reads = this.reads.get(teamId) ?? new Map<string, Promise<Delta | null>>();
-    const delta =
-      reads.get(key) ??
-      inSnapshot(this.context.db, (db) => readDelta(db, teamId, role, since)).finally(() =>
-        reads.delete(key),
-      );
-    this.reads.set(teamId, reads.set(key, delta));
     return delta;
   }
 
   /** Throws for someone who was removed while they waited. */
-  private async roleChanged(actor: Actor, { commits }: Delta): Promise<boolean> {
+  private async roleChanged(actor: Actor, commits: Touched[]): Promise<boolean> {
     if (!commits.some(({ records }) => records.members?.includes(actor.userId))) return false;
     return (await refreshActor(this.context.db, actor)).role !== actor.role;
   }

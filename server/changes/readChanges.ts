@@ -1,17 +1,18 @@
+import { sql } from 'kysely';
 import { collectionsVisibleTo, REMEMBERED_WRITES, type Changes, type Collections } from '@/domain/changes';
 import type { Role } from '@/domain/roles';
 import { inChunks } from '../db/bulk';
+import { precompiled } from '../db/precompiled';
 import type { Db } from '../db/tables';
 import { refreshActor, type Actor } from '../http/access';
+import { teamNotFound } from '../http/refusal';
 import { formatCursor, type Position } from './cursor';
 import { LOADERS } from './loaders';
 import type { Touched } from './teamTransaction';
 
-/** The part of a reply that is the same for everyone with one role and cursor. */
-export type SharedChanges = Omit<Changes, 'includedWrites' | 'serverTime'>;
-
 export interface Delta {
-  changes: SharedChanges;
+  /** The answer for anyone with this role and cursor who wrote none of the commits. */
+  changes: Changes;
   commits: Touched[];
 }
 
@@ -20,19 +21,51 @@ export function inSnapshot<Result>(db: Db, read: (db: Db) => Promise<Result>): P
   return db.transaction().setIsolationLevel('repeatable read').execute(read);
 }
 
-/** What changed after `since`, or null when this database never was at that position. */
-export async function readDelta(db: Db, teamId: string, role: Role, since: Position): Promise<Delta | null> {
-  const [first, ...later] = await db
+const selectHead = precompiled((db, { teamId }: { teamId: string }) =>
+  db
+    .selectFrom('commits')
+    .select(['version', 'tag'])
+    .where('teamId', '=', teamId)
+    .orderBy('version', 'desc')
+    .limit(sql.lit(1)),
+);
+
+/** The team's latest commit. */
+export async function readHead(db: Db, teamId: string): Promise<Position> {
+  const [head] = await selectHead(db, { teamId });
+  if (!head) throw teamNotFound();
+  return head;
+}
+
+export const nothingNew = (position: Position, role: Role, now: Date): Changes => ({
+  cursor: formatCursor(position, role),
+  reset: false,
+  role,
+  serverTime: now.toISOString(),
+  includedWrites: [],
+});
+
+const selectCommits = precompiled((db, { teamId, version }: { teamId: string; version: number }) =>
+  db
     .selectFrom('commits')
     .select(['version', 'tag', 'touched'])
     .where('teamId', '=', teamId)
-    .where('version', '>=', since.version)
-    .orderBy('version')
-    .execute();
+    .where('version', '>=', version)
+    .orderBy('version'),
+);
+
+/** What changed after `since`, or null when this database never was at that position. */
+export async function readDelta(
+  db: Db,
+  { teamId, role }: Actor,
+  since: Position,
+  now: Date,
+): Promise<Delta | null> {
+  const [first, ...later] = await selectCommits(db, { teamId, version: since.version });
   if (first?.version !== since.version || first.tag !== since.tag) return null;
 
   const commits = later.map((commit) => JSON.parse(commit.touched) as Touched);
-  const changes: SharedChanges = { cursor: formatCursor(later.at(-1) ?? first, role), reset: false, role };
+  const changes = nothingNew(later.at(-1) ?? first, role, now);
   for (const name of collectionsVisibleTo(role)) {
     const missing = new Set(commits.flatMap((commit) => commit.records[name] ?? []));
     const records = await inChunks<{ id: string }>([...missing], (ids) => LOADERS[name](db, { teamId, ids }));
@@ -43,15 +76,9 @@ export async function readDelta(db: Db, teamId: string, role: Role, since: Posit
   return { changes, commits };
 }
 
-export async function readEverything(db: Db, asking: Actor): Promise<Omit<Changes, 'serverTime'>> {
+export async function readEverything(db: Db, asking: Actor, now: Date): Promise<Changes> {
   const { teamId, userId, role } = await refreshActor(db, asking);
-  const head = await db
-    .selectFrom('commits')
-    .select(['version', 'tag'])
-    .where('teamId', '=', teamId)
-    .orderBy('version', 'desc')
-    .limit(1)
-    .executeTakeFirstOrThrow();
+  const head = await readHead(db, teamId);
   const outcomes = await db
     .selectFrom('writeOutcomes')
     .select('clientId')
@@ -66,5 +93,5 @@ export async function readEverything(db: Db, asking: Actor): Promise<Omit<Change
     Object.assign(collections, { [name]: await LOADERS[name](db, { teamId }) });
   }
   const includedWrites = outcomes.map(({ clientId }) => clientId).reverse();
-  return { cursor: formatCursor(head, role), reset: true, role, includedWrites, ...collections };
+  return { ...nothingNew(head, role, now), reset: true, includedWrites, ...collections };
 }

@@ -1,8 +1,10 @@
 import type { FastifyRequest } from 'fastify';
+import type { OperandExpression } from 'kysely';
 import { idField } from '@/domain/fields';
 import { ranksAtLeast, type Role, type Viewer } from '@/domain/roles';
 import { findSessionUser } from '../auth/sessions';
 import type { Context } from '../context';
+import { precompiled } from '../db/precompiled';
 import type { Db, Tables } from '../db/tables';
 import { forbidden, notFound, signedOut, teamNotFound } from './refusal';
 import type { App } from './types';
@@ -46,9 +48,7 @@ export function guardRoutes(app: App, context: Context): void {
     const { access } = request.routeOptions.config;
     if (request.is404 || !access || access === 'anyone') return;
 
-    const token = bearerToken(request);
-    const userId = token && (await findSessionUser(context, token));
-    if (!userId) throw signedOut();
+    const userId = await signedInUser(context, request);
     request.userId = userId;
     if (access === 'signedIn') return;
 
@@ -63,6 +63,13 @@ export function guardRoutes(app: App, context: Context): void {
 export const bearerToken = (request: FastifyRequest): string | undefined =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
+export async function signedInUser(context: Context, request: FastifyRequest): Promise<string> {
+  const token = bearerToken(request);
+  const userId = token && (await findSessionUser(context, token));
+  if (!userId) throw signedOut();
+  return userId;
+}
+
 /** The actor as they stand now: roles change while requests wait. */
 export async function refreshActor(db: Db, actor: Actor): Promise<Actor> {
   const membership = await findMembership(db, actor.userId, 'teams', actor.teamId);
@@ -75,17 +82,27 @@ function withRole(actor: Omit<Actor, 'role'>, role: Role): Actor {
   throw forbidden(`Only ${actor.needs === 'admin' ? 'admins' : 'mentors and admins'} can do that.`);
 }
 
-function findMembership(
+const selectMembership = (db: Db, userId: string, teamId: string | OperandExpression<string | null>) =>
+  db
+    .selectFrom('memberships')
+    .select(['teamId', 'role'])
+    .where('teamId', '=', teamId)
+    .where('userId', '=', userId);
+
+const selectTeamMembership = precompiled((db, { userId, id }: { userId: string; id: string }) =>
+  selectMembership(db, userId, id),
+);
+
+async function findMembership(
   db: Db,
   userId: string,
   table: 'teams' | TeamOwnedTable,
   id: string,
 ): Promise<{ teamId: string; role: Role } | undefined> {
-  const owner = table === 'teams' ? id : db.selectFrom(table).select('teamId').where('id', '=', id);
-  return db
-    .selectFrom('memberships')
-    .select(['teamId', 'role'])
-    .where('teamId', '=', owner)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+  if (table === 'teams') return (await selectTeamMembership(db, { userId, id }))[0];
+  return selectMembership(
+    db,
+    userId,
+    db.selectFrom(table).select('teamId').where('id', '=', id),
+  ).executeTakeFirst();
 }
