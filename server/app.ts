@@ -1,14 +1,8 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { analyticsRoutes } from './analytics/routes';
 import { authRoutes } from './auth/routes';
 import { cadRoutes } from './cad/routes';
@@ -16,7 +10,8 @@ import { catalogRoutes } from './catalog/routes';
 import { syncRoutes } from './changes/routes';
 import type { Context } from './context';
 import { guardRoutes } from './http/access';
-import { sendError } from './http/errors';
+import { JSON_BODY_BYTES, refuseConnection, sendError } from './http/errors';
+import { describeApi } from './http/openApi';
 import { notFound } from './http/refusal';
 import type { App } from './http/types';
 import { webAppRoutes } from './http/webApp';
@@ -53,6 +48,11 @@ export async function buildApp(context: Context): Promise<App> {
       serializers: { req: ({ method, url }) => ({ method, url: url.split('?')[0] }) },
     },
     trustProxy: settings.trustProxy ?? false,
+    bodyLimit: JSON_BODY_BYTES,
+    frameworkErrors: sendError,
+    clientErrorHandler: refuseConnection,
+    // The database stays open until the last request is answered, so there is no need to turn any away.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
@@ -62,22 +62,26 @@ export async function buildApp(context: Context): Promise<App> {
     throw notFound('There is nothing at this address.');
   });
 
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  // Many clients send this content type on every call, with a body or not.
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
+
   await app.register(helmet, {
+    // The host's other sites, such as a school's, may not have HTTPS.
+    strictTransportSecurity: { includeSubDomains: false },
     contentSecurityPolicy: {
       // A shop's server is often plain HTTP, where upgrading requests would blank the page.
       directives: { upgradeInsecureRequests: null, imgSrc: ["'self'", 'blob:', 'data:'] },
     },
   });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false, syncThreshold: 8 * 1024 });
   await app.register(multipart);
-  await app.register(swagger, {
-    openapi: { info: { title: 'Robot Parts', version: '1' } },
-    transform: jsonSchemaTransform,
-  });
   guardRoutes(app, context);
+  await describeApi(app);
 
   app.get('/health', { config: { access: 'anyone' } }, () => ({ status: 'ok' }));
-  app.get('/openapi.json', { config: { access: 'anyone' }, schema: { hide: true } }, () => app.swagger());
   for (const addRoutes of FEATURES) await addRoutes(app, context);
   if (settings.webRoot) await webAppRoutes(app, settings.webRoot);
   return app;
