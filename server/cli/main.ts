@@ -1,13 +1,12 @@
 import { Command } from 'commander';
+import { description, version } from '../../package.json';
 import { addBackupCommand } from './backup';
 import { addCheckBomCommand } from './checkBom';
 import { addDemoCommand } from './demo';
 import { addServeCommand } from './serve';
 import { addSignInLinkCommand } from './signInLink';
 
-const program = new Command('robot-parts').description(
-  'Bill of materials, manufacturing tracker and inventory for FIRST Robotics Competition teams',
-);
+const program = new Command('robot-parts').description(description).version(version);
 addServeCommand(program);
 addDemoCommand(program);
 addCheckBomCommand(program);
