@@ -22,9 +22,8 @@ function bundledCli() {
 
 /** The command sees only the settings given here, never the developer's own. */
 function spawnCli(args, env) {
-  const { PATH, SystemRoot, TMPDIR } = process.env;
   const child = spawn(process.execPath, [bundledCli(), ...args], {
-    env: { PATH, SystemRoot, TMPDIR, ...env },
+    env: { PATH: process.env.PATH, SystemRoot: process.env.SystemRoot, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const output = { stdout: '', stderr: '' };
