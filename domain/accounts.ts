@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { textField } from './fields';
+import { idField, textField } from './fields';
 import { LIMITS } from './limits';
+import { teamLabelSchema } from './teams';
 
 export const emailField = z
   .string('Email is required.')
@@ -36,3 +37,35 @@ export type User = z.infer<typeof userSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const SIGN_IN_LINK_MINUTES = 15;
+
+export const signInOptionsSchema = z.object({ mailsLinks: z.boolean() });
+
+export const linkRequestSchema = z.object({ email: emailField });
+
+export const linkTokenSchema = z.object({ token: z.string('The link’s token is required.') });
+
+export const linkSessionSchema = sessionSchema.extend({ hasPassword: z.boolean() });
+
+export const accountSchema = z.object({
+  user: userSchema,
+  /** False where there is no password, or a sign-in link has just stood in for it. */
+  needsCurrentPassword: z.boolean(),
+  /** The teams that have nobody else, and so would be deleted with the account. */
+  soleTeams: z.array(teamLabelSchema),
+});
+export type AccountDetails = z.infer<typeof accountSchema>;
+
+export const renameSchema = registerSchema.pick({ displayName: true });
+
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordField.optional(),
+  password: newPasswordField,
+});
+
+export const accountDeletionSchema = z.object({
+  currentPassword: passwordField.optional(),
+  /** The sole teams that the user has agreed to delete. */
+  teamIds: z.array(idField).optional(),
+});

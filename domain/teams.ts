@@ -20,6 +20,10 @@ export const teamSchema = z.object({
 });
 export type Team = z.infer<typeof teamSchema>;
 
+/** Enough of a team to name it and open it. */
+export const teamLabelSchema = teamSchema.pick({ id: true, name: true, number: true });
+export type TeamLabel = z.infer<typeof teamLabelSchema>;
+
 /** A teammate as everyone on the team may see them. `id` is the user's. */
 export const memberSchema = z.object({ id: z.string(), displayName: z.string(), role: roleSchema });
 export type Member = z.infer<typeof memberSchema>;

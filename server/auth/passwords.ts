@@ -19,7 +19,13 @@ export async function hashPassword(password: string, cost: number): Promise<stri
   return ['scrypt', cost, salt.toString('base64'), key.toString('base64')].join('$');
 }
 
-export async function passwordMatches(password: string, hash: string): Promise<boolean> {
+/** With no hash to compare it does the same work, so that timing doesn't tell who has an account. */
+export async function passwordMatches(
+  password: string,
+  hash: string | null | undefined,
+  usualCost: number,
+): Promise<boolean> {
+  if (!hash) return hashPassword(password, usualCost).then(() => false);
   const [, cost, salt = '', key = ''] = hash.split('$');
   const derived = await derive(password, Buffer.from(salt, 'base64'), Number(cost));
   return timingSafeEqual(derived, Buffer.from(key, 'base64'));

@@ -53,8 +53,8 @@ export async function countAttempt({ db, now }: Context, subjects: Subjects): Pr
 export async function limitGuesses<Found>(
   context: Context,
   subjects: Subjects,
-  check: () => Promise<Found | undefined>,
-): Promise<Found | undefined> {
+  check: () => Promise<Found>,
+): Promise<Found> {
   await refuseIfSpent(context, subjects);
   const found = await check();
   await (found ? refuseIfSpent(context, subjects) : countAttempt(context, subjects));

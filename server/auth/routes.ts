@@ -4,8 +4,13 @@ import type { Context } from '../context';
 import { bearerToken } from '../http/access';
 import { conflict, Refusal } from '../http/refusal';
 import type { App } from '../http/types';
+import { accountRoutes } from './accountRoutes';
+import { linkRoutes } from './linkRoutes';
 import { hashPassword, passwordMatches } from './passwords';
+import { limitGuesses } from './rateLimits';
 import { endSession, startSession } from './sessions';
+
+const wrongCredentials = (): Refusal => new Refusal(401, 'wrong_credentials', 'Wrong email or password.');
 
 export function authRoutes(app: App, context: Context): void {
   const { db, settings } = context;
@@ -35,12 +40,34 @@ export function authRoutes(app: App, context: Context): void {
   app.post(
     '/auth/login',
     { config: { access: 'anyone' }, schema: { body: signInSchema, response: { 200: sessionSchema } } },
-    async ({ body: { email, password } }) => {
-      const user = await db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
-      if (!user?.passwordHash || !(await passwordMatches(password, user.passwordHash))) {
-        throw new Refusal(401, 'wrong_credentials', 'Wrong email or password.');
-      }
-      return { token: await startSession(context, user.id), user };
+    async ({ body: { email, password }, ip }) => {
+      const user = await limitGuesses(
+        context,
+        { passwordsPerAccount: email, passwordsPerNetwork: ip },
+        async () => {
+          const found = await db
+            .selectFrom('users')
+            .selectAll()
+            .where('email', '=', email)
+            .executeTakeFirst();
+          return (await passwordMatches(password, found?.passwordHash, settings.passwordCost))
+            ? found
+            : undefined;
+        },
+      );
+      if (!user) throw wrongCredentials();
+
+      return db.transaction().execute(async (locked) => {
+        // The password may have been replaced while it was checked. Rewriting it holds that off until commit.
+        await locked
+          .updateTable('users')
+          .set({ passwordHash: user.passwordHash })
+          .where('id', '=', user.id)
+          .where('passwordHash', '=', user.passwordHash)
+          .returning('id')
+          .executeTakeFirstOrThrow(wrongCredentials);
+        return { token: await startSession({ ...context, db: locked }, user.id), user };
+      });
     },
   );
 
@@ -48,4 +75,7 @@ export function authRoutes(app: App, context: Context): void {
     await endSession(context, bearerToken(request) ?? '');
     return {};
   });
+
+  linkRoutes(app, context);
+  accountRoutes(app, context);
 }

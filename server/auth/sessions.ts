@@ -11,11 +11,15 @@ export const hashToken = (token: string): string => hash('sha256', token);
 
 const expiryFrom = (now: Date): string => new Date(now.getTime() + SESSION_MS).toISOString();
 
-export async function startSession({ db, now }: Context, userId: string): Promise<string> {
+export async function startSession(
+  { db, now }: Pick<Context, 'db' | 'now'>,
+  userId: string,
+  linkUsedAt: string | null = null,
+): Promise<string> {
   const token = newToken();
   await db
     .insertInto('sessions')
-    .values({ tokenHash: hashToken(token), userId, expiresAt: expiryFrom(now()) })
+    .values({ tokenHash: hashToken(token), userId, linkUsedAt, expiresAt: expiryFrom(now()) })
     .execute();
   return token;
 }

@@ -10,6 +10,8 @@ export interface AuthTables {
     emailProvenAt: string | null;
     /** Numbers this user's notifications, without gaps. */
     notificationCount: Generated<number>;
+    /** The number of the last one that they have seen. */
+    notificationsRead: Generated<number>;
     createdAt: string;
   };
   sessions: {

@@ -1,3 +1,4 @@
+import { KEPT_NOTIFICATIONS } from '@/domain/notifications';
 import type { TeamTransaction } from '../changes/teamTransaction';
 import type { NotificationTables } from './tables';
 
@@ -18,5 +19,10 @@ export async function notify(
   await db
     .insertInto('notifications')
     .values({ ...notice, userId, sequence, teamId, createdAt: now })
+    .execute();
+  await db
+    .deleteFrom('notifications')
+    .where('userId', '=', userId)
+    .where('sequence', '<=', sequence - KEPT_NOTIFICATIONS)
     .execute();
 }

@@ -1,9 +1,11 @@
+import type { Notification } from '@/domain/notifications';
+
 export interface NotificationTables {
   notifications: {
     userId: string;
     sequence: number;
     teamId: string;
-    kind: 'assigned' | 'joinApproved' | 'joinDenied';
+    kind: Notification['kind'];
     message: string;
     partId: string | null;
     createdAt: string;

@@ -9,6 +9,7 @@ export async function createAccounts(schema: Schema): Promise<void> {
     .addColumn('passwordHash', 'text')
     .addColumn('emailProvenAt', 'text')
     .addColumn('notificationCount', 'integer', startsAtZero)
+    .addColumn('notificationsRead', 'integer', startsAtZero)
     .addColumn('createdAt', 'text', required)
     .execute();
 
