@@ -15,5 +15,7 @@ export const MACHINE_TYPE_LABELS: Record<MachineType, string> = {
 
 export const newMachineSchema = z.object({ name: textField('Machine name'), type: machineTypeSchema });
 
+export const machineEditSchema = newMachineSchema.partial().strict();
+
 export const machineSchema = z.object({ id: z.string(), name: z.string(), type: machineTypeSchema });
 export type Machine = z.infer<typeof machineSchema>;

@@ -1,4 +1,5 @@
 import fastifyStatic from '@fastify/static';
+import type { FastifyReply } from 'fastify';
 import { notFound } from './refusal';
 import type { App } from './types';
 
@@ -15,6 +16,17 @@ export async function webAppRoutes(app: App, webRoot: string): Promise<void> {
     if (path.includes('\0')) throw notFound('There is no such file.');
     // Bundles and assets carry a hash in their names; any path without an extension is a screen.
     if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
+    if (/^panel(\/|$)/.test(path)) allowCloudCadToFrame(reply);
     return reply.sendFile(/\.\w+$/.test(path) ? path : 'index.html', { maxAge: 0 });
   });
+}
+
+/** Loosens only the framing rule of the headers that every reply has by now. */
+function allowCloudCadToFrame({ raw }: FastifyReply): void {
+  const policy = String(raw.getHeader('content-security-policy'));
+  raw.setHeader(
+    'content-security-policy',
+    policy.replace(/frame-ancestors [^;]*/, 'frame-ancestors https://*.onshape.com'),
+  );
+  raw.removeHeader('x-frame-options');
 }

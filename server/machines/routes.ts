@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { idParams } from '@/domain/fields';
-import { machineSchema, newMachineSchema } from '@/domain/machines';
+import { machineEditSchema, machineSchema, newMachineSchema } from '@/domain/machines';
 import { writeTeamAs } from '../changes/teamTransaction';
 import type { Context } from '../context';
 import type { App } from '../http/types';
+import { editMachine, removeMachine } from './editMachine';
 
 export function machineRoutes(app: App, context: Context): void {
   app.post(
@@ -22,5 +23,23 @@ export function machineRoutes(app: App, context: Context): void {
         tx.touch('machines', [machine.id]);
         return machine;
       }),
+  );
+
+  app.patch(
+    '/machines/:id',
+    {
+      config: { access: { role: 'mentor', of: 'machines' } },
+      schema: { params: idParams, body: machineEditSchema, response: { 200: machineSchema } },
+    },
+    ({ actor, params, body }) => writeTeamAs(context, actor, (tx) => editMachine(tx, params.id, body)),
+  );
+
+  app.delete(
+    '/machines/:id',
+    {
+      config: { access: { role: 'mentor', of: 'machines' } },
+      schema: { params: idParams, response: { 200: machineSchema } },
+    },
+    ({ actor, params }) => writeTeamAs(context, actor, (tx) => removeMachine(tx, params.id)),
   );
 }

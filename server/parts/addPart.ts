@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_PRIORITY, partNumberKey, type Part } from '@/domain/parts';
+import { autoLinkParts } from '../catalog/autoLink';
 import type { TeamTransaction } from '../changes/teamTransaction';
 import { insertAll } from '../db/bulk';
 import { checkPartNumberFree } from './editParts';
@@ -25,5 +26,6 @@ export async function addPart(tx: TeamTransaction, part: NewPart): Promise<strin
   ]);
   if (part.classification === 'cots') await insertAll(tx.db, 'steps', [receivedStepRow(tx, id)]);
   tx.touch('parts', [id]);
+  if (part.classification !== 'custom') await autoLinkParts(tx);
   return id;
 }

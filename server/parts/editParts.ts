@@ -1,13 +1,14 @@
-import type { PartEdit, StepEdit } from '@/domain/partEdit';
+import { matchStepsByName, swapsSteps, type PartEdit, type StepEdit } from '@/domain/partEdit';
 import { partNumberKey, RECEIVED_STEP, type Part } from '@/domain/parts';
+import { autoLinkParts } from '../catalog/autoLink';
 import type { TeamTransaction } from '../changes/teamTransaction';
+import { inChunks } from '../db/bulk';
 import { toFlag } from '../db/tables';
-import { conflict, invalid } from '../http/refusal';
-import { loadMachines } from '../machines/load';
+import { conflict, invalid, notFound } from '../http/refusal';
 import { notifyAssignments } from '../notifications/assignments';
-import { loadMembers } from '../teams/load';
 import { editedFieldsAfter } from './cadFields';
-import { loadPart, type PartRow } from './load';
+import { loadPart, loadParts, type PartRow } from './load';
+import { checkReferences } from './references';
 import { reclassifySteps, replaceSteps } from './steps';
 
 export interface PartChange {
@@ -15,54 +16,89 @@ export interface PartChange {
   after: Part;
 }
 
+interface EditOptions {
+  /** One list of steps for many parts can't carry their ids, so names say which steps stay. */
+  stepsByName?: boolean;
+}
+
 /** Applies edits, by part id, to parts known to be this team's. Each changes only the fields it names. */
 export async function editParts(
   tx: TeamTransaction,
   editorId: string,
   edits: ReadonlyMap<string, PartEdit>,
+  options: EditOptions = {},
 ): Promise<Part[]> {
-  await checkReferences(tx, [...edits.values()]);
-  const changes: PartChange[] = [];
-  for (const [partId, edit] of edits) changes.push(await editPart(tx, partId, edit));
+  await checkReferences(tx, new Set(edits.values()));
+  const changes = await inChunks([...edits.keys()], (ids) => editChunk(tx, ids, edits, options));
   tx.touch('parts', edits.keys());
+  if (changes.some(affectsCatalogMatch)) await autoLinkParts(tx);
   await notifyAssignments(tx, editorId, changes);
   return changes.map(({ after }) => after);
 }
 
-async function editPart(tx: TeamTransaction, partId: string, edit: PartEdit): Promise<PartChange> {
+const affectsCatalogMatch = ({ before, after }: PartChange): boolean =>
+  (['name', 'partNumber', 'classification'] as const).some((field) => before[field] !== after[field]);
+
+async function editChunk(
+  tx: TeamTransaction,
+  ids: string[],
+  edits: ReadonlyMap<string, PartEdit>,
+  options: EditOptions,
+): Promise<PartChange[]> {
   const { db, teamId } = tx;
+  const rowOf = finderOf(await db.selectFrom('parts').selectAll().where('id', 'in', ids).execute());
+  const beforeOf = finderOf(await loadParts(db, { teamId, ids }));
+  for (const id of ids) {
+    const edit = edits.get(id) ?? {};
+    await saveFields(tx, rowOf(id), edit);
+    await saveSteps(tx, beforeOf(id), edit, options);
+  }
+  const afterOf = finderOf(await loadParts(db, { teamId, ids }));
+  return ids.map((id) => ({ before: beforeOf(id), after: afterOf(id) }));
+}
+
+function finderOf<Found extends { id: string }>(parts: Found[]): (id: string) => Found {
+  const byId = new Map(parts.map((part) => [part.id, part]));
+  return (id) => {
+    const part = byId.get(id);
+    if (!part) throw notFound('That part no longer exists.');
+    return part;
+  };
+}
+
+async function saveFields(tx: TeamTransaction, row: PartRow, edit: PartEdit): Promise<void> {
   const { steps, stepsVersion, blocked, ...fields } = edit;
-  const before = await loadPart(db, teamId, partId);
-  if (steps && stepsVersion !== undefined && stepsVersion !== before.stepsVersion) {
+  if (steps && stepsVersion !== undefined && stepsVersion !== row.stepsVersion) {
     throw conflict('Someone else changed this part’s steps while you were editing them.', 'steps');
   }
-
-  const row = await db.selectFrom('parts').selectAll().where('id', '=', partId).executeTakeFirstOrThrow();
   if (fields.material === '') fields.material = null;
   if (fields.partNumber) await checkPartNumberFree(tx, row, fields.partNumber);
-  await db
+  await tx.db
     .updateTable('parts')
     .set({
       ...fields,
-      partNumberKey: partNumberKey(fields.partNumber ?? row.partNumber),
-      blocked: toFlag(blocked ?? before.blocked),
+      partNumberKey: fields.partNumber && partNumberKey(fields.partNumber),
+      blocked: blocked === undefined ? undefined : toFlag(blocked),
       editedFields: JSON.stringify(editedFieldsAfter(row, fields)),
       updatedAt: tx.now,
     })
-    .where('id', '=', partId)
+    .where('id', '=', row.id)
     .execute();
+}
 
-  await reclassifySteps(tx, partId, before.classification, fields.classification ?? before.classification);
-  if (steps) {
-    const part = await loadPart(db, teamId, partId);
-    await replaceSteps(
-      tx,
-      partId,
-      part.steps,
-      part.classification === 'cots' ? asReceived(part, steps) : steps,
-    );
-  }
-  return { before, after: await loadPart(db, teamId, partId) };
+async function saveSteps(
+  tx: TeamTransaction,
+  before: Part,
+  { steps, classification = before.classification }: PartEdit,
+  { stepsByName }: EditOptions,
+): Promise<void> {
+  await reclassifySteps(tx, before.id, before.classification, classification);
+  if (!steps) return;
+  // Steps that reclassifying has just brought back are ones whose ids the caller couldn't know.
+  const swapped = swapsSteps(before.classification, classification);
+  const part = swapped ? await loadPart(tx.db, tx.teamId, before.id) : before;
+  const wanted = stepsByName || swapped ? matchStepsByName(part.steps, steps) : steps;
+  await replaceSteps(tx, part.id, part.steps, classification === 'cots' ? asReceived(part, wanted) : wanted);
 }
 
 /** The one step of a COTS part can be handed to someone, but not renamed, replaced or joined by others. */
@@ -90,22 +126,4 @@ export async function checkPartNumberFree(
   if (holder && holder.id !== part.id) {
     throw invalid(`${partNumber} is already the number of ${holder.name} on this robot.`, 'partNumber');
   }
-}
-
-async function checkReferences({ db, teamId }: TeamTransaction, edits: PartEdit[]): Promise<void> {
-  const steps = edits.flatMap((edit) => edit.steps ?? []);
-  const people = [
-    ...edits.flatMap((edit) => [edit.designerId, edit.fabricatorId]),
-    ...steps.flatMap((step) => [step.designerId, step.assigneeId]),
-  ];
-  if (!allAmong(people, await loadMembers(db, { teamId }))) throw invalid('That person is not on this team.');
-  const machines = steps.map((step) => step.machineId);
-  if (!allAmong(machines, await loadMachines(db, { teamId }))) {
-    throw invalid('That machine is not one of this team’s.', 'steps');
-  }
-}
-
-function allAmong(ids: (string | null | undefined)[], records: { id: string }[]): boolean {
-  const known = new Set(records.map(({ id }) => id));
-  return ids.every((id) => !id || known.has(id));
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idParams } from '@/domain/fields';
-import { newPartSchema, partEditSchema } from '@/domain/partEdit';
+import { bulkEditReplySchema, bulkEditSchema, newPartSchema, partEditSchema } from '@/domain/partEdit';
 import { byPartNumber, partSchema } from '@/domain/parts';
 import { inSnapshot } from '../changes/readChanges';
 import { writeTeamAs } from '../changes/teamTransaction';
@@ -10,6 +10,7 @@ import { ensureSubsystem } from '../robots/subsystems';
 import { addPart } from './addPart';
 import { editParts } from './editParts';
 import { loadPart, loadParts } from './load';
+import { planParts } from './planParts';
 
 export function partRoutes(app: App, context: Context): void {
   app.get(
@@ -34,6 +35,19 @@ export function partRoutes(app: App, context: Context): void {
       writeTeamAs(context, actor, async (tx) => {
         const subsystemId = await ensureSubsystem(tx, robotId, subsystem);
         return loadPart(tx.db, tx.teamId, await addPart(tx, { ...fields, robotId, subsystemId }));
+      }),
+  );
+
+  app.patch(
+    '/robots/:id/parts',
+    {
+      config: { access: { role: 'mentor', of: 'robots' } },
+      schema: { params: idParams, body: bulkEditSchema, response: { 200: bulkEditReplySchema } },
+    },
+    ({ actor, params: { id: robotId }, body: { partIds, edit } }) =>
+      writeTeamAs(context, actor, async (tx) => {
+        const parts = await planParts(tx, actor.userId, { robotId, partIds }, edit);
+        return { edited: parts.length };
       }),
   );
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Insertable } from 'kysely';
-import type { StepEdit } from '@/domain/partEdit';
+import { swapsSteps, type StepEdit } from '@/domain/partEdit';
 import { RECEIVED_STEP, type Classification, type Step } from '@/domain/parts';
 import type { TeamTransaction } from '../changes/teamTransaction';
 import { insertAll } from '../db/bulk';
@@ -24,7 +24,7 @@ export async function reclassifySteps(
   from: Classification,
   to: Classification,
 ): Promise<void> {
-  if ((from === 'cots') === (to === 'cots')) return;
+  if (!swapsSteps(from, to)) return;
   const steps = tx.db.updateTable('steps').where('partId', '=', partId);
   const shelved = await tx.db
     .selectFrom('steps')
