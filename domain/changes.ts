@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { cadLinkSchema } from './cadLinks';
-import { catalogLinkSchema } from './catalog';
+import { catalogItemSchema, catalogLinkSchema } from './catalog';
 import { binSchema, inventoryItemSchema } from './inventory';
 import { machineSchema } from './machines';
 import { partSchema } from './parts';
@@ -18,6 +18,8 @@ const collectionsSchema = z.object({
   cadLinks: z.array(cadLinkSchema),
   inventoryItems: z.array(inventoryItemSchema),
   bins: z.array(binSchema),
+  /** Only those that the inventory holds, which includes every linked one. */
+  catalogItems: z.array(catalogItemSchema),
   catalogLinks: z.array(catalogLinkSchema),
 });
 export type Collections = z.infer<typeof collectionsSchema>;
@@ -26,7 +28,7 @@ export type RecordOf<Name extends CollectionName> = Collections[Name][number];
 
 export const COLLECTION_NAMES: CollectionName[] = collectionsSchema.keyof().options;
 
-const MANAGERS_ONLY: CollectionName[] = ['inventoryItems', 'bins', 'catalogLinks'];
+const MANAGERS_ONLY: CollectionName[] = ['inventoryItems', 'bins', 'catalogItems', 'catalogLinks'];
 
 export const collectionsVisibleTo = (role: Role): CollectionName[] =>
   COLLECTION_NAMES.filter((name) => isManager(role) || !MANAGERS_ONLY.includes(name));

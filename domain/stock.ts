@@ -1,4 +1,4 @@
-import type { Bin, InventoryItem } from './inventory';
+import type { Bin, BinMove, InventoryItem } from './inventory';
 import { LIMITS } from './limits';
 import type { StockChange } from './writes';
 
@@ -9,6 +9,9 @@ export const totalReserved = (item: InventoryItem): number =>
 
 export const quantityInBin = (item: InventoryItem, binId: string): number =>
   item.stock.find((held) => held.binId === binId)?.qty ?? 0;
+
+export const reservedFor = (item: InventoryItem, robotId: string): number =>
+  item.reservations.find((held) => held.robotId === robotId)?.qty ?? 0;
 
 /** The item after an adjustment, or why it can't be made. The server and the app's preview both use this. */
 export function adjustItem(
@@ -40,6 +43,30 @@ export function adjustItem(
     };
   }
   return { item: adjusted };
+}
+
+/** Sets one robot's whole reservation. */
+export function reserveItem(item: InventoryItem, robotId: string, qty: number): StockOutcome {
+  const others = item.reservations.filter((held) => held.robotId !== robotId);
+  const reservations = qty > 0 ? [...others, { robotId, qty }] : others;
+  if (totalReserved({ ...item, reservations }) <= item.onHand) return { item: { ...item, reservations } };
+
+  const extra = qty - reservedFor(item, robotId);
+  return {
+    refusal: `Can’t reserve ${extra} more of ${item.name}: ${item.onHand} on hand, ${totalReserved(item)} already reserved.`,
+  };
+}
+
+export function moveItem(item: InventoryItem, move: BinMove, teamBins: readonly Bin[]): StockOutcome {
+  const from = teamBins.find(({ id }) => id === move.fromBinId);
+  const to = teamBins.find(({ id }) => id === move.toBinId);
+  if (!from || !to) return { refusal: 'That bin no longer exists.' };
+
+  const held = quantityInBin(item, from.id);
+  if (move.qty > held)
+    return { refusal: `Can’t move ${move.qty} of ${item.name}: only ${held} in ${from.label}.` };
+  const taken = { ...item, stock: spreadOverBins(item, -move.qty, [from]) };
+  return { item: { ...item, stock: spreadOverBins(taken, move.qty, [to]) } };
 }
 
 /** An addition all goes to the first bin; a take empties each bin in turn. */

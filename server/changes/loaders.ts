@@ -1,8 +1,9 @@
 import type { CollectionName, RecordOf } from '@/domain/changes';
 import { loadCadLinks } from '../cad/load';
+import { loadCatalogLinks, loadStockedCatalogItems } from '../catalog/load';
 import type { Scope } from '../db/scope';
 import type { Db } from '../db/tables';
-import { loadBins, loadCatalogLinks, loadInventoryItems } from '../inventory/load';
+import { loadBins, loadInventoryItems } from '../inventory/load';
 import { loadMachines } from '../machines/load';
 import { loadParts } from '../parts/load';
 import { loadRobots, loadSubsystems } from '../robots/load';
@@ -18,5 +19,6 @@ export const LOADERS: { [Name in CollectionName]: (db: Db, scope: Scope) => Prom
   cadLinks: loadCadLinks,
   inventoryItems: loadInventoryItems,
   bins: loadBins,
+  catalogItems: loadStockedCatalogItems,
   catalogLinks: loadCatalogLinks,
 };

@@ -1,12 +1,28 @@
 import { randomUUID } from 'node:crypto';
-import { UNSORTED_BIN } from '@/domain/inventory';
+import { UNSORTED_BIN, type Bin, type NewBin } from '@/domain/inventory';
 import type { TeamTransaction } from '../changes/teamTransaction';
+import { conflict, invalid } from '../http/refusal';
+import { belongsToTeam } from '../teams/ownership';
+import { loadBins } from './load';
 
 export async function addUnsortedBin(tx: TeamTransaction): Promise<void> {
-  const id = randomUUID();
-  await tx.db
+  await addBin(tx, { label: UNSORTED_BIN });
+}
+
+/** Takes draw on bins in the order in which they were added. */
+export async function addBin(tx: TeamTransaction, { label, robotId = null }: NewBin): Promise<Bin> {
+  const { db, teamId } = tx;
+  if (!(await belongsToTeam(tx, 'robots', [robotId])))
+    throw invalid('That robot no longer exists.', 'robotId');
+  const bins = await loadBins(db, { teamId });
+  if (bins.some((bin) => bin.robotId === robotId && bin.label.toLowerCase() === label.toLowerCase())) {
+    throw conflict(`There is already a bin labelled ${label}.`, 'label');
+  }
+  const bin = { id: randomUUID(), label, robotId, position: bins.length };
+  await db
     .insertInto('bins')
-    .values({ id, teamId: tx.teamId, label: UNSORTED_BIN, position: 0 })
+    .values({ ...bin, teamId })
     .execute();
-  tx.touch('bins', [id]);
+  tx.touch('bins', [bin.id]);
+  return bin;
 }

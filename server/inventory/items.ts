@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import type { InventoryItem } from '@/domain/inventory';
+import type { StockOutcome } from '@/domain/stock';
 import type { TeamTransaction } from '../changes/teamTransaction';
 import { insertAll } from '../db/bulk';
+import { invalid, notFound } from '../http/refusal';
 import { belongsToTeam } from '../teams/ownership';
 import { loadInventoryItems } from './load';
 
@@ -8,6 +11,28 @@ export async function findItem(tx: TeamTransaction, id: string): Promise<Invento
   if (!(await belongsToTeam(tx, 'inventoryItems', [id]))) return undefined;
   const [item] = await loadInventoryItems(tx.db, { teamId: tx.teamId, ids: [id] });
   return item;
+}
+
+/** An item added by hand, with none on hand. */
+export async function addItem(tx: TeamTransaction, name: string): Promise<InventoryItem> {
+  const item = { id: randomUUID(), name, catalogItemId: null, onHand: 0 };
+  await insertAll(tx.db, 'inventoryItems', [{ ...item, teamId: tx.teamId }]);
+  tx.touch('inventoryItems', [item.id]);
+  return { ...item, stock: [], reservations: [] };
+}
+
+/** Applies one of the rules in `domain/stock` to an item, or refuses the request with the rule's reason. */
+export async function changeItem(
+  tx: TeamTransaction,
+  id: string,
+  rule: (item: InventoryItem) => StockOutcome,
+): Promise<InventoryItem> {
+  const item = await findItem(tx, id);
+  if (!item) throw notFound('That item no longer exists.');
+  const outcome = rule(item);
+  if ('refusal' in outcome) throw invalid(outcome.refusal, 'qty');
+  await saveItem(tx, outcome.item);
+  return outcome.item;
 }
 
 /** Stores an item's counts as the rules in `domain/stock` left them. */

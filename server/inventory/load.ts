@@ -1,6 +1,5 @@
-import type { CatalogLink } from '@/domain/catalog';
 import { groupBy } from '@/domain/collections';
-import type { Bin, InventoryItem } from '@/domain/inventory';
+import { HISTORY_PAGE, type Bin, type InventoryItem, type StockHistory } from '@/domain/inventory';
 import { inScope, type Scope } from '../db/scope';
 import type { Db } from '../db/tables';
 
@@ -30,11 +29,16 @@ export function loadBins(db: Db, scope: Scope): Promise<Bin[]> {
   return db.selectFrom('bins').select(['id', 'robotId', 'label', 'position']).where(inScope(scope)).execute();
 }
 
-export async function loadCatalogLinks(db: Db, scope: Scope): Promise<CatalogLink[]> {
-  const links = await db
-    .selectFrom('partCatalogLinks')
-    .select(['partId as id', 'catalogItemId', 'linkType', 'confirmed'])
-    .where(inScope(scope, 'partId'))
+/** One page of an item's adjustments, newest first. */
+export async function loadHistory(db: Db, itemId: string, page: number): Promise<StockHistory> {
+  const rows = await db
+    .selectFrom('stockAdjustments')
+    .select(['id', 'delta', 'reason', 'binId', 'robotId', 'userId', 'at'])
+    .where('inventoryItemId', '=', itemId)
+    .orderBy('at', 'desc')
+    .orderBy('id')
+    .limit(HISTORY_PAGE + 1)
+    .offset(page * HISTORY_PAGE)
     .execute();
-  return links.map((link) => ({ ...link, confirmed: link.confirmed === 1 }));
+  return { adjustments: rows.slice(0, HISTORY_PAGE), more: rows.length > HISTORY_PAGE };
 }

@@ -26,10 +26,20 @@ export async function adjustStock(
   if ('refusal' in adjusted) return refused(422, adjusted.refusal);
 
   await saveItem(tx, adjusted.item);
-  const { delta, reason } = write;
+  const { delta, reason, binId, robotId } = write;
   await db
     .insertInto('stockAdjustments')
-    .values({ id: randomUUID(), teamId, inventoryItemId: item.id, delta, reason, userId: actor.userId, at })
+    .values({
+      id: randomUUID(),
+      teamId,
+      inventoryItemId: item.id,
+      delta,
+      reason,
+      binId,
+      robotId,
+      userId: actor.userId,
+      at,
+    })
     .execute();
   return ACCEPTED;
 }

@@ -6,6 +6,7 @@ export async function createInventory(schema: Schema): Promise<void> {
     .addColumn('catalogItemId', 'text')
     .addColumn('name', 'text', required)
     .addColumn('onHand', 'integer', required)
+    .addUniqueConstraint('inventoryItems_catalogItem', ['teamId', 'catalogItemId'])
     .execute();
 
   await teamTable(schema, 'bins')
@@ -34,19 +35,33 @@ export async function createInventory(schema: Schema): Promise<void> {
     .addColumn('inventoryItemId', 'text', ownedBy('inventoryItems'))
     .addColumn('delta', 'integer', required)
     .addColumn('reason', 'text', required)
+    .addColumn('binId', 'text', mayReferTo('bins'))
+    .addColumn('robotId', 'text', mayReferTo('robots'))
     .addColumn('userId', 'text', mayReferTo('users'))
     .addColumn('at', 'text', required)
     .execute();
   await addIndex(schema, 'stockAdjustments', 'inventoryItemId', 'at');
 
+  await teamTable(schema, 'catalogItems')
+    .addColumn('id', 'text', required)
+    .addColumn('vendor', 'text', required)
+    .addColumn('sku', 'text', required)
+    .addColumn('name', 'text', required)
+    .addColumn('packSize', 'integer', required)
+    .addColumn('priceCents', 'integer')
+    .addColumn('priceYear', 'integer')
+    .addColumn('url', 'text')
+    .addPrimaryKeyConstraint('catalogItems_key', ['teamId', 'id'])
+    .execute();
+
   await teamTable(schema, 'partCatalogLinks')
     .addColumn('partId', 'text', (column) => ownedBy('parts')(column).primaryKey())
-    .addColumn('catalogItemId', 'text', required)
+    .addColumn('catalogItemId', 'text')
     .addColumn('linkType', 'text', required)
     .addColumn('confirmed', 'integer', required)
     .execute();
 
-  for (const table of ['inventoryItems', 'bins', 'binStock', 'reservations', 'partCatalogLinks']) {
+  for (const table of ['bins', 'binStock', 'reservations', 'partCatalogLinks']) {
     await addIndex(schema, table, 'teamId');
   }
 }

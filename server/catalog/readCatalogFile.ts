@@ -1,0 +1,65 @@
+import { isDeepStrictEqual } from 'node:util';
+import { catalogEntrySchema, type CatalogEntry } from '@/domain/catalog';
+import { readPrice } from '@/domain/money';
+import { readTable, type Table, type TableRow } from '../tables/readTable';
+import { badFile } from '../tables/rows';
+import { catalogItemId } from './identity';
+
+type Column = keyof CatalogEntry;
+
+const HEADINGS: Record<Column, string[]> = {
+  vendor: ['vendor', 'supplier', 'vendor name', 'store', 'manufacturer'],
+  sku: ['sku', 'vendor sku', 'part number', 'part no', 'part #', 'item number'],
+  name: ['name', 'item name', 'product name', 'part name', 'product', 'item', 'title', 'description'],
+  priceCents: ['price', 'price usd', 'pack price', 'price per pack', 'cost', 'cost usd'],
+  packSize: ['pack size', 'pack qty', 'pack quantity', 'qty per pack', 'pack'],
+  priceYear: ['price year', 'year'],
+  url: ['url', 'link', 'product url', 'product link', 'website'],
+};
+
+const isBlank = (cell: string): boolean => /^(n\/a|none|null|[-–—]*)$/i.test(cell);
+
+/** A CSV or XLSX file's rows by `catalogItemId`. One bad row refuses the whole file. */
+export async function readCatalogFile(bytes: Buffer): Promise<Map<string, CatalogEntry>> {
+  // Without its SKU column, every row would come in a second time, under its name.
+  const table = await readTable(bytes, { headings: HEADINGS, required: [['vendor'], ['sku'], ['name']] });
+  if (table.rows.length === 0) throw badFile('That file has no items under its header.');
+
+  const found = new Map<string, { entry: CatalogEntry; rowNumber: number }>();
+  for (const row of table.rows) {
+    const entry = readEntry(table, row);
+    const id = catalogItemId(entry);
+    const earlier = found.get(id);
+    if (earlier && !isDeepStrictEqual(earlier.entry, entry)) {
+      const column = entry.sku ? 'sku' : 'name';
+      const problem = `“${entry[column]}” is also in row ${earlier.rowNumber}, with other details. Keep one of the two.`;
+      throw table.faultAt(row.number, column, problem);
+    }
+    found.set(id, { entry, rowNumber: row.number });
+  }
+  return new Map([...found].map(([id, { entry }]) => [id, entry]));
+}
+
+function readEntry(table: Table<Column>, { number, values }: TableRow<Column>): CatalogEntry {
+  const price = readPrice(values.priceCents);
+  if ('problem' in price) throw table.faultAt(number, 'priceCents', price.problem);
+
+  const { data: entry, error } = catalogEntrySchema.safeParse({
+    vendor: values.vendor,
+    name: values.name,
+    sku: isBlank(values.sku) ? '' : values.sku,
+    priceCents: price.cents,
+    packSize: wholeNumberIn(values.packSize),
+    priceYear: wholeNumberIn(values.priceYear),
+    url: isBlank(values.url) ? null : values.url.replace(/^www\./i, 'https://$&'),
+  });
+  if (entry) return entry;
+  const [issue] = error.issues;
+  throw table.faultAt(number, issue?.path[0] as Column, issue?.message ?? '');
+}
+
+/** "10" or "10.0". Anything else, such as "1.000", is NaN, which the schema explains. */
+function wholeNumberIn(cell: string): number | null {
+  if (isBlank(cell)) return null;
+  return /^\d+([.,]0{1,2})?$/.test(cell) ? parseInt(cell, 10) : NaN;
+}
