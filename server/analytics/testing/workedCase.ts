@@ -1,0 +1,52 @@
+import { mark, undo } from '../../testing/shop';
+
+export const CHICAGO = 'America/Chicago';
+
+/** A time in January 2024 in Chicago, six hours behind UTC: `chicago('09 20:30')`. */
+const chicago = (dayAndTime) => new Date(`2024-01-${dayAndTime.replace(' ', 'T')}:00-06:00`).toISOString();
+
+/**
+ * The example in docs/figures.md. In Chicago time:
+ *
+ * | When        | What                                          | Cycle time | Left that night |
+ * | Jan 8 15:00 | Plate (3 steps) and Shaft (2 steps) planned   |            |                 |
+ * | Jan 8 17:00 | Sam: Plate, Rout, on the Router               | 2 h        | 4               |
+ * | Jan 9 16:00 | Sam: Plate, Deburr; undone at 16:05           | none       |                 |
+ * | Jan 9 20:30 | Tia: Shaft, Turn, on the Lathe (Jan 10, UTC)  | 29.5 h     | 3               |
+ * | Jan 10 17:00| Sam: Plate, Deburr; sent on Jan 12            | 48 h       |                 |
+ * | Jan 10 18:30| Tia: Shaft, Groove, on the Lathe              | 22 h       | 1               |
+ * | Jan 11 16:00| Bracket (1 step) planned                      |            |                 |
+ * | Jan 11 17:00| Sam: Bracket, Rout, on the Router             | 1 h        | 1               |
+ */
+export async function playWorkedCase(server, shop) {
+  const { admin, member: sam, teammate: tia, team } = shop;
+  const realClock = server.context.now;
+  const setClock = (time) => (server.context.now = () => new Date(chicago(time)));
+  const send = async (person, write, tapped, sent = tapped) => {
+    setClock(sent);
+    const batch = { sentAt: chicago(sent), writes: [{ ...write, tappedAt: chicago(tapped) }] };
+    const { results } = await person.post(`/teams/${team.id}/writes`, batch);
+    if (results[0].status !== 200) throw new Error(results[0].message);
+  };
+
+  setClock('08 15:00');
+  const router = await admin.post(`/teams/${team.id}/machines`, { name: 'Big router', type: 'router' });
+  const lathe = await admin.post(`/teams/${team.id}/machines`, { name: 'Old lathe', type: 'lathe' });
+  const rout = { name: 'Rout', machineId: router.id };
+  const plate = await shop.addPart([rout, 'Deburr', 'Tap'], { quantity: 4 });
+  const shaft = await shop.addPart(['Turn', 'Groove'].map((name) => ({ name, machineId: lathe.id })));
+
+  await send(sam, mark(plate.steps[0]), '08 17:00');
+  const mistake = mark(plate.steps[1]);
+  await send(sam, mistake, '09 16:00');
+  await send(sam, undo(mistake), '09 16:05');
+  await send(tia, mark(shaft.steps[0]), '09 20:30');
+  await send(tia, mark(shaft.steps[1]), '10 18:30');
+  setClock('11 16:00');
+  const bracket = await shop.addPart([rout]);
+  await send(sam, mark(bracket.steps[0]), '11 17:00');
+  await send(sam, mark(plate.steps[1]), '10 17:00', '12 09:00');
+
+  server.context.now = realClock;
+  return { lathe, plate, shaft };
+}

@@ -1,0 +1,40 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/ui/states';
+import { describeDuration, processLabel, type Analytics, type Tally } from '@/domain/analytics';
+import { counted } from '@/domain/wording';
+import { BarChart, type Bar } from '../charts/BarChart';
+
+const tallyBar = ({ id, name, steps }: Tally): Bar => ({
+  id: id ?? '',
+  label: name,
+  value: steps,
+  figure: counted(steps, 'step'),
+});
+
+const cycleBar = ({ type, medianMs, steps }: Analytics['cycleTimes'][number]): Bar => ({
+  id: type ?? '',
+  label: processLabel(type),
+  note: counted(steps, 'step'),
+  value: medianMs,
+  figure: describeDuration(medianMs),
+});
+
+export function Throughput({ cycleTimes, byMember, byMachine }: Omit<Analytics, 'burndown'>): ReactElement {
+  if (byMember.length === 0) {
+    return (
+      <EmptyState
+        icon={CalendarOff}
+        title="No steps were done on these dates"
+        message="Try other dates or another robot."
+      />
+    );
+  }
+  return (
+    <>
+      <BarChart label="Median cycle time" bars={cycleTimes.map(cycleBar)} />
+      <BarChart label="Steps per member" bars={byMember.map(tallyBar)} />
+      <BarChart label="Steps per machine" bars={byMachine.map(tallyBar)} />
+    </>
+  );
+}
