@@ -21,7 +21,7 @@ function bundledCli() {
 }
 
 /** The command sees only the settings given here, never the developer's own. */
-function spawnCli(args, env) {
+export function spawnCli(args, env) {
   const child = spawn(process.execPath, [bundledCli(), ...args], {
     env: { PATH: process.env.PATH, SystemRoot: process.env.SystemRoot, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
