@@ -1,59 +1,43 @@
-import { execFileSync } from 'node:child_process';
-import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { join, sep } from 'node:path';
-import { brotliCompressSync, gzipSync } from 'node:zlib';
-import { buildSync } from 'esbuild';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { buildWeb, WEB } from './buildWeb';
 import { bundleServer } from './bundleServer';
+import { filesAt, fingerprint } from './fingerprint';
 
-const WEB = join('dist', 'web');
+const SERVER = join('dist', 'cli.js');
+const STAMPS = join('dist', '.built-from');
+const SHARED_SOURCES = ['domain', 'scripts', 'package.json', 'package-lock.json', 'tsconfig.json'];
+const WEB_SOURCES = [
+  'App.tsx',
+  'index.ts',
+  'components',
+  'src',
+  'public',
+  'global.css',
+  'app.json',
+  'babel.config.js',
+  'metro.config.js',
+  'tailwind.config.js',
+];
 
-function exportWebApp(): void {
-  const expo = [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', WEB];
-  const env = {
-    ...process.env,
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-    EXPO_UNSTABLE_TREE_SHAKING: '1',
-  };
-  execFileSync(process.execPath, expo, { stdio: 'inherit', env });
-  rmSync(join(WEB, 'metadata.json'));
-}
+const isTestCode = (file: string): boolean => /\.test\.tsx?$|[\\/]testing[\\/]/.test(file);
 
-const webFiles = (): string[] =>
-  readdirSync(WEB, { recursive: true, encoding: 'utf8' }).filter((file) =>
-    statSync(join(WEB, file)).isFile(),
+function make(output: string, sources: string[], build: () => void): void {
+  const current = fingerprint(
+    [...SHARED_SOURCES, ...sources].flatMap(filesAt).filter((file) => !isTestCode(file)),
   );
+  const stamp = join(STAMPS, `${basename(output)}.sha256`);
+  const isFresh = existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === current;
+  if (isFresh && process.argv.includes('--if-changed')) return;
 
-/** Its text changes with any file of the app, which is what makes browsers fetch the new version. */
-function buildServiceWorker(): void {
-  const files = webFiles().sort();
-  const version = files.reduce(
-    (hash, file) => hash.update(readFileSync(join(WEB, file))),
-    createHash('sha256'),
-  );
-  buildSync({
-    entryPoints: ['src/serviceWorker.ts'],
-    outfile: join(WEB, 'service-worker.js'),
-    define: {
-      APP_FILES: JSON.stringify(files.map((file) => `/app/${file.replaceAll(sep, '/')}`)),
-      APP_VERSION: JSON.stringify(version.digest('hex')),
-    },
-  });
+  // Removed first, so that an interrupted build is never taken for a finished one.
+  rmSync(stamp, { force: true });
+  build();
+  mkdirSync(STAMPS, { recursive: true });
+  writeFileSync(stamp, current);
 }
 
-function precompress(): void {
-  for (const file of webFiles().filter((name) => /\.(js|css)$/.test(name))) {
-    const bytes = readFileSync(join(WEB, file));
-    writeFileSync(join(WEB, `${file}.br`), brotliCompressSync(bytes));
-    writeFileSync(join(WEB, `${file}.gz`), gzipSync(bytes, { level: 9 }));
-  }
-}
-
-bundleServer('dist/cli.js');
-if (!process.argv.includes('--server-only')) {
-  exportWebApp();
-  buildServiceWorker();
-  precompress();
+if (!process.env.ROBOT_PARTS_SKIP_BUILD) {
+  make(SERVER, ['server'], () => bundleServer(SERVER));
+  if (!process.argv.includes('--server-only')) make(WEB, WEB_SOURCES, buildWeb);
 }
