@@ -1,5 +1,6 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyReply } from 'fastify';
+import { isPanelPath } from '@/domain/panel';
 import { notFound } from './refusal';
 import type { App } from './types';
 
@@ -16,7 +17,7 @@ export async function webAppRoutes(app: App, webRoot: string): Promise<void> {
     if (path.includes('\0')) throw notFound('There is no such file.');
     // Bundles and assets carry a hash in their names; any path without an extension is a screen.
     if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
-    if (/^panel(\/|$)/.test(path)) allowCloudCadToFrame(reply);
+    if (isPanelPath(`/app/${path}`)) allowCloudCadToFrame(reply);
     return reply.sendFile(/\.\w+$/.test(path) ? path : 'index.html', { maxAge: 0 });
   });
 }

@@ -5,10 +5,12 @@ import { SafeAreaInsetsContext, SafeAreaView, useSafeAreaInsets } from 'react-na
 import { Button } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
 import { EmptyState, Skeleton } from '@/components/ui/states';
+import { SyncStrip } from '../components/queue/SyncStrip';
 import { useMediaPrefetch } from '../hooks/useMedia';
 import { connection } from '../stores/account';
 import { useTeam, useTeamView } from '../stores/team';
 import { HeaderActions } from './HeaderActions';
+import { PANEL } from './panel';
 import type { ScreenName, TabParams } from './routes';
 import { SCREENS } from './screens';
 import { Stack, STACK_PROPS, stackScreen } from './stack';
@@ -40,9 +42,9 @@ function TeamTabs(): ReactElement {
 
   return (
     <Tabs.Navigator
-      initialRouteName={firstTab}
+      initialRouteName={PANEL ? 'BomTab' : firstTab}
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (PANEL ? <SyncStrip /> : <TabBar {...props} />)}
     >
       {TABS.filter(({ screens }) => canOpen(role, screens[0])).map((tab) => (
         <Tabs.Screen key={tab.name} name={tab.name}>

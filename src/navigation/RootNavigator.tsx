@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { PALETTES } from '@/components/ui/palette';
 import { usePalette } from '@/components/ui/theme';
 import { useNotificationToasts } from '../hooks/useNotificationToasts';
+import { usePanelTeam } from '../hooks/usePanel';
 import { useSession } from '../stores/session';
 import { useTeam } from '../stores/team';
 import { HeaderActions } from './HeaderActions';
@@ -15,6 +16,7 @@ export function RootNavigator(): ReactElement {
   const signedIn = useSession(({ user }) => user !== null);
   const teamId = useTeam(({ team }) => team?.id);
   useNotificationToasts();
+  usePanelTeam();
 
   return (
     <NavigationContainer ref={navigationRef} linking={linking} theme={useNavigationTheme()}>

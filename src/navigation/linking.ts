@@ -1,6 +1,12 @@
-import { createNavigationContainerRef, type LinkingOptions } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
+import { PANEL } from './panel';
 import type { RouteParams, ScreenName } from './routes';
 import { SCREENS } from './screens';
 import { ACCOUNT_SCREENS, SIGNED_OUT_SCREENS, TABS } from './tabs';
@@ -18,10 +24,21 @@ const tabPaths = Object.fromEntries(
   ]),
 );
 
+const WEB_ROOT = PANEL ? 'app/panel' : 'app';
+
+const withoutQuery = (path: string): string => path.replace(/\?.*/, '');
+
+/** Every address in the side panel keeps the document that it was opened on, so a reload does too. */
+const keepingQuery = (query: string): Partial<LinkingOptions<RouteParams>> => ({
+  getStateFromPath: (path, config) => getStateFromPath(withoutQuery(path), config),
+  getPathFromState: (state, config) => withoutQuery(getPathFromState(state, config)) + query,
+});
+
 export const linking: LinkingOptions<RouteParams> = {
   prefixes: [createURL('/')],
+  ...(PANEL && keepingQuery(PANEL.query)),
   config: {
-    path: Platform.OS === 'web' ? 'app' : undefined,
+    path: Platform.OS === 'web' ? WEB_ROOT : undefined,
     initialRouteName: 'Home',
     screens: {
       ...pathsOf([...SIGNED_OUT_SCREENS, ...ACCOUNT_SCREENS, 'SignInLink']),

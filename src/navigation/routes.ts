@@ -13,7 +13,7 @@ export type ScreenParams = {
   Notifications: undefined;
   Queue: undefined;
   MyParts: undefined;
-  Bom: { documentId?: string; elementId?: string } | undefined;
+  Bom: undefined;
   Dashboard: undefined;
   PartDetail: { partId: string };
   PartEdit: { partId: string };

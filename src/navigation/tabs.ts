@@ -5,6 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { Glyph } from '@/components/ui/icon';
 import { ranksAtLeast, type Role } from '@/domain/roles';
+import { PANEL } from './panel';
 import type { ScreenName, TabName } from './routes';
 import { SCREENS } from './screens';
 
@@ -18,9 +19,16 @@ export interface Tab {
 
 const PART_SCREENS = ['PartDetail', 'PartEdit'] as const;
 
-export const TABS: Tab[] = [
+const BOM_TAB: Tab = {
+  name: 'BomTab',
+  path: 'bom',
+  icon: ListTree,
+  screens: ['Bom', ...PART_SCREENS, 'CadLink'],
+};
+
+const APP_TABS: Tab[] = [
   { name: 'MyPartsTab', path: 'my-parts', icon: Wrench, screens: ['MyParts', ...PART_SCREENS] },
-  { name: 'BomTab', path: 'bom', icon: ListTree, screens: ['Bom', ...PART_SCREENS, 'CadLink'] },
+  BOM_TAB,
   {
     name: 'DashboardTab',
     path: 'dashboard',
@@ -35,6 +43,8 @@ export const TABS: Tab[] = [
     screens: ['Admin', 'Analytics', 'Members', 'Machines', 'CadLink', 'Ordering', ...PART_SCREENS],
   },
 ];
+
+export const TABS: Tab[] = PANEL ? [{ ...BOM_TAB, path: '' }] : APP_TABS;
 
 export const canOpen = (role: Role, screen: ScreenName): boolean =>
   ranksAtLeast(role, SCREENS[screen].needs ?? 'member');

@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { Labelled } from '@/components/ui/input';
+import { Select } from '@/components/ui/select';
+import { newPartSchema } from '@/domain/partEdit';
+import { partSchema } from '@/domain/parts';
+import type { Subsystem } from '@/domain/robots';
+import { act } from '@/src/hooks/useAction';
+import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { NumberField, SelectField, TextField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { FieldPair } from '../partEdit/FieldPair';
+import { CLASSIFICATION_OPTIONS, withBlank } from '../partEdit/options';
+
+interface Props {
+  robotId: string;
+  subsystems: readonly Subsystem[];
+  onAdded: (partId: string) => void;
+  onClose: () => void;
+}
+
+export function AddPartSheet({ robotId, subsystems, onAdded, onClose }: Props): ReactElement {
+  const [existing, setExisting] = useState(subsystems[0]?.name ?? null);
+  const form = useSchemaForm(newPartSchema, {
+    name: '',
+    partNumber: '',
+    quantity: 1,
+    classification: 'custom',
+    subsystem: existing ?? '',
+  });
+  const { control } = form;
+  const submission = useSubmit(form, async (data) => {
+    const { id } = await act((api) => api('POST', `/robots/${robotId}/parts`, partSchema, { data }));
+    onClose();
+    onAdded(id);
+  });
+  const subsystemOptions = withBlank(
+    'A new subsystem',
+    subsystems.map(({ name }) => ({ value: name, label: name })),
+  );
+  const chooseSubsystem = (name: string | null): void => {
+    setExisting(name);
+    form.setValue('subsystem', name ?? '');
+  };
+
+  return (
+    <FormSheet
+      title="Add a part"
+      submitLabel="Add part"
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <TextField control={control} name="name" label="Name" />
+      <TextField
+        control={control}
+        name="partNumber"
+        label="Part number"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FieldPair>
+        <NumberField control={control} name="quantity" label="Quantity per robot" />
+        <SelectField
+          control={control}
+          name="classification"
+          label="Classification"
+          options={CLASSIFICATION_OPTIONS}
+        />
+      </FieldPair>
+      {subsystems.length > 0 && (
+        <Labelled label="Subsystem">
+          <Select label="Subsystem" options={subsystemOptions} value={existing} onChange={chooseSubsystem} />
+        </Labelled>
+      )}
+      {existing === null && <TextField control={control} name="subsystem" label="Subsystem name" />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { counted } from '@/domain/wording';
+import type { Selection } from '@/src/hooks/useSelection';
+import { PlanSheet } from './PlanSheet';
+
+interface Props {
+  robotId: string;
+  selection: Selection;
+  shownIds: ReadonlySet<string>;
+}
+
+export function SelectionBar({ robotId, selection, shownIds }: Props): ReactElement {
+  const [planning, setPlanning] = useState(false);
+  const partIds = [...(selection.ids ?? [])];
+  const hasAllShown = [...shownIds].every((id) => selection.ids?.has(id));
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <Button
+          label={hasAllShown ? 'Select none' : 'Select all shown'}
+          size="small"
+          variant="quiet"
+          className="shrink grow"
+          onPress={hasAllShown ? selection.start : () => selection.add(shownIds)}
+        />
+        <Button
+          label="Cancel"
+          spokenLabel="Cancel selecting"
+          size="small"
+          variant="quiet"
+          onPress={selection.end}
+        />
+      </View>
+      <Button
+        label={`Plan ${counted(partIds.length, 'part')}`}
+        disabled={partIds.length === 0}
+        onPress={() => setPlanning(true)}
+      />
+      {planning && (
+        <PlanSheet
+          robotId={robotId}
+          partIds={partIds}
+          onSaved={selection.end}
+          onClose={() => setPlanning(false)}
+        />
+      )}
+    </>
+  );
+}

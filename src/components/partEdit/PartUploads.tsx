@@ -1,0 +1,80 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { Button, IconButton } from '@/components/ui/button';
+import { confirm } from '@/components/ui/confirm';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { inMegabytes, LIMITS } from '@/domain/limits';
+import { MEDIA_KEY_FIELDS, type MediaKind } from '@/domain/media';
+import { partSchema, type Part } from '@/domain/parts';
+import { toast } from '@/components/ui/toast';
+import { toastFailure, useAction } from '@/src/hooks/useAction';
+import { TRANSFER_TIMEOUT_MS } from '@/src/lib/api/client';
+import { pickFile, type PickedFile } from '@/src/lib/pickFile';
+
+const UPLOADS = {
+  thumbnail: { title: 'Thumbnail', format: 'PNG or JPEG', extensions: ['.png', '.jpg', '.jpeg'] },
+  drawing: { title: 'Drawing', format: 'PDF', extensions: ['.pdf'] },
+  cadFile: { title: 'CAD file', format: 'STEP', extensions: ['.step', '.stp'] },
+};
+
+export function PartUploads({ part }: { part: Part }): ReactElement {
+  return (
+    <RowGroup>
+      <UploadRow part={part} kind="thumbnail" />
+      <UploadRow part={part} kind="drawing" />
+      <UploadRow part={part} kind="cadFile" />
+    </RowGroup>
+  );
+}
+
+function UploadRow({ part, kind }: { part: Part; kind: MediaKind }): ReactElement {
+  const { title, format, extensions } = UPLOADS[kind];
+  const path = `/parts/${part.id}/media/${kind}`;
+  const hasFile = part[MEDIA_KEY_FIELDS[kind]] !== null;
+  const upload = useAction((api, file: PickedFile) =>
+    api('POST', path, partSchema, { data: file.toForm(), timeoutMs: TRANSFER_TIMEOUT_MS }),
+  );
+  const removal = useAction((api) => api('DELETE', path, partSchema));
+
+  const choose = async (): Promise<void> => {
+    const file = await pickFile(extensions);
+    if (!file) return;
+    if (file.size > LIMITS.mediaBytes)
+      throw new Error(`${file.name} is over the limit of ${inMegabytes(LIMITS.mediaBytes)}.`);
+    upload.mutate(file, { onSuccess: () => toast({ message: `${title} saved.` }) });
+  };
+  const remove = async (): Promise<void> => {
+    const message = `Nobody will be able to open this file for ${part.partNumber}.`;
+    if (await confirm({ title: `Remove ${title}?`, message, action: 'Remove', destructive: true }))
+      removal.mutate();
+  };
+
+  const verb = hasFile ? 'Replace' : 'Upload';
+  return (
+    <ListRow
+      title={title}
+      detail={hasFile ? 'Saved' : format}
+      trailing={
+        <>
+          {hasFile && (
+            <IconButton
+              icon={Trash}
+              label={`Remove ${title}`}
+              tone="danger"
+              disabled={removal.isPending}
+              onPress={() => void remove()}
+            />
+          )}
+          <Button
+            label={verb}
+            spokenLabel={`${verb} ${title}`}
+            size="small"
+            variant="quiet"
+            busy={upload.isPending}
+            onPress={() => void choose().catch(toastFailure)}
+          />
+        </>
+      }
+    />
+  );
+}

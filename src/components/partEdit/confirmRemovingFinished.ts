@@ -1,0 +1,15 @@
+import { confirm } from '@/components/ui/confirm';
+import type { Step } from '@/domain/parts';
+import { counted } from '@/domain/wording';
+
+/** Asked when saving, not when the step is taken off the list: someone may finish it in between. */
+export async function confirmRemovingFinished(steps: readonly Step[]): Promise<boolean> {
+  if (steps.length === 0) return true;
+  const names = [...new Set(steps.map(({ name }) => name))].join(', ');
+  return confirm({
+    title: `Remove ${counted(steps.length, 'finished step')}?`,
+    message: `Already done: ${names}. The work stays in the team’s history, but no longer counts toward progress.`,
+    action: 'Remove and save',
+    destructive: true,
+  });
+}
