@@ -31,8 +31,10 @@ export async function applyWrites(
       let outcome = outcomes.get(clientId);
       if (!outcome) {
         outcome = await applyWrite(tx, actor, write, batch, receivedAt);
-        if (isId(clientId)) await storeOutcome(tx, actor, clientId, outcome);
-        outcomes.set(clientId, outcome);
+        if (isId(clientId)) {
+          await storeOutcome(tx, actor, clientId, outcome);
+          outcomes.set(clientId, outcome);
+        }
       }
       results.push({ clientId, status: outcome.status, message: outcome.message ?? undefined });
     }

@@ -38,6 +38,8 @@ export class AccountSync {
   team(teamId: string): TeamSync {
     const team = this.teams.get(teamId) ?? this.openTeam(teamId);
     this.teams.set(teamId, team);
+    // A screen may still ask for a team in the moment after signing out.
+    if (this.stopped) void team.stop();
     return team;
   }
 

@@ -7,6 +7,9 @@ import { Turns } from './support';
 import { applyChanges, type TeamCopy } from './teamCopy';
 import { markTimes } from './teamView';
 
+// Past the window, or Undo would come back for as long as the mark had spent in transit.
+const OWN_MARKS_KEPT_MS = 2 * UNDO_WINDOW_MS;
+
 /** The copy in memory and on disk, and the turn-taking that keeps it moving only forwards. */
 export class Replica {
   copy: TeamCopy | null = null;
@@ -15,7 +18,7 @@ export class Replica {
   private readonly turns = new Turns();
 
   constructor(
-    private readonly ports: SyncPorts,
+    ports: SyncPorts,
     prefix: string,
     private readonly onChange: () => void,
   ) {
@@ -34,12 +37,14 @@ export class Replica {
     return this.turns.take(task);
   }
 
-  /** Shows the changes, and resolves once they are on disk. Call it in turn. */
-  async advance(changes: Changes, settled: readonly Write[] = []): Promise<void> {
-    const now = this.ports.now();
-    const advanced = applyChanges(this.copy, changes, now);
+  /**
+   * Shows the changes, and resolves once they are on disk. Call it in turn. `receivedAt` is when they
+   * arrived: time spent waiting for the turn must not pass for a difference between the clocks.
+   */
+  async advance(changes: Changes, receivedAt: number, settled: readonly Write[] = []): Promise<void> {
+    const advanced = applyChanges(this.copy, changes, receivedAt);
     const undoable = Object.entries({ ...advanced.ownMarks, ...markTimes(settled) }).filter(
-      ([, tappedAt]) => now - tappedAt <= UNDO_WINDOW_MS,
+      ([, tappedAt]) => receivedAt - tappedAt <= OWN_MARKS_KEPT_MS,
     );
     if (changes.reset) this.saved.forgetBase();
     this.unsaved ||= changes.reset || changes.cursor !== this.copy?.cursor || settled.length > 0;

@@ -6,7 +6,7 @@ import { randomUuid } from './support';
 import { applyChanges, changesBetween, type TeamCopy } from './teamCopy';
 
 const layerSchema = z.object({
-  baseId: z.string(),
+  baseKey: z.string(),
   changes: changesSchema,
   ownMarks: z.record(z.string(), z.number()),
 });
@@ -16,35 +16,49 @@ const MOST_PATCHED_RECORDS = 150;
 
 /**
  * The team copy on disk, as a full base and a small patch over it, so that saving after a mark costs
- * the same with 3,000 parts as with 30.
+ * the same with 3,000 parts as with 30. Each base has a key of its own, which the patch names: neither
+ * a kill nor a second tab can pair a patch with the wrong base.
  */
 export class SavedCopy {
-  private base: { id: string; copy: TeamCopy } | null = null;
+  private base: { key: string; copy: TeamCopy } | null = null;
+  private readonly basePrefix: string;
+  private readonly patchKey: string;
 
   constructor(
     private readonly ports: Pick<SyncPorts, 'copyStorage' | 'random'>,
     private readonly prefix: string,
-  ) {}
+  ) {
+    this.basePrefix = `${prefix}base-`;
+    this.patchKey = `${prefix}patch`;
+  }
 
   /** Null when there is none or it can't be read: the server has another. */
   async load(): Promise<TeamCopy | null> {
-    const [base, patch] = await Promise.all([this.readLayer('base'), this.readLayer('patch')]);
+    const [patch, baseKeys] = await Promise.all([
+      this.readLayer(this.patchKey),
+      this.ports.copyStorage.keys(this.basePrefix).catch(() => []),
+    ]);
+    const key = baseKeys.find((candidate) => candidate === patch?.baseKey) ?? baseKeys[0];
+    const base = key && (await this.readLayer(key));
     if (!base) return null;
-    this.base = { id: base.baseId, copy: applyLayer(null, base) };
-    return patch?.baseId === base.baseId ? applyLayer(this.base.copy, patch) : this.base.copy;
+    this.base = { key, copy: applyLayer(null, base) };
+    return patch?.baseKey === key ? applyLayer(this.base.copy, patch) : this.base.copy;
   }
 
   async save(copy: TeamCopy): Promise<void> {
     const { copyStorage, random } = this.ports;
-    // Another tab may have put its own base there.
-    if (this.base && this.base.id === (await copyStorage.get(`${this.prefix}baseId`))) {
+    const baseKeys = await copyStorage.keys(this.basePrefix);
+    // Another tab may have replaced this one's base.
+    if (this.base && baseKeys.includes(this.base.key)) {
       const { changes, size } = changesBetween(this.base.copy, copy);
-      if (size <= MOST_PATCHED_RECORDS) return this.writeLayer('patch', this.base.id, changes, copy);
+      if (size <= MOST_PATCHED_RECORDS) return this.writeLayer(this.patchKey, this.base.key, changes, copy);
     }
-    const id = randomUuid(random);
-    await copyStorage.set(`${this.prefix}baseId`, id);
-    await this.writeLayer('base', id, changesBetween(null, copy).changes, copy);
-    this.base = { id, copy };
+    const key = this.basePrefix + randomUuid(random);
+    await this.writeLayer(key, key, changesBetween(null, copy).changes, copy);
+    await this.writeLayer(this.patchKey, key, changesBetween(copy, copy).changes, copy);
+    // Only those that were there before, so two tabs doing this at once can't remove each other's.
+    await copyStorage.remove(baseKeys);
+    this.base = { key, copy };
   }
 
   /** After the server starts the copy over, nothing of the old one may stay on disk. */
@@ -58,23 +72,20 @@ export class SavedCopy {
     await copyStorage.remove(await copyStorage.keys(this.prefix));
   }
 
-  private async readLayer(name: string): Promise<Layer | undefined> {
-    return parseJson(layerSchema, await this.ports.copyStorage.get(this.prefix + name).catch(() => null));
+  private async readLayer(key: string): Promise<Layer | undefined> {
+    return parseJson(layerSchema, await this.ports.copyStorage.get(key).catch(() => null));
   }
 
   private writeLayer(
-    name: string,
-    baseId: string,
+    key: string,
+    baseKey: string,
     changes: Layer['changes'],
     { ownMarks }: TeamCopy,
   ): Promise<void> {
-    return this.ports.copyStorage.set(
-      this.prefix + name,
-      JSON.stringify({ baseId, changes, ownMarks } satisfies Layer),
-    );
+    return this.ports.copyStorage.set(key, JSON.stringify({ baseKey, changes, ownMarks } satisfies Layer));
   }
 }
 
 function applyLayer(copy: TeamCopy | null, { changes, ownMarks }: Layer): TeamCopy {
-  return { ...applyChanges(copy, changes, 0), ownMarks };
+  return { ...applyChanges(copy, changes, 0), clockOffsetMs: Date.parse(changes.serverTime), ownMarks };
 }

@@ -33,20 +33,24 @@ export class Sender {
 
     const batch = stored.slice(0, this.batchSize);
     const { results, changes } = await this.post(batch, signal);
-    await this.replica.advance(
-      changes,
-      [...gone, ...batch].map(({ write }) => write),
-    );
-
+    const answered = [...gone, ...batch].map(({ write }) => write);
+    try {
+      await this.replica.advance(changes, this.ports.now(), answered);
+    } finally {
+      // The screen has rolled these back by now, even if the copy couldn't be saved.
+      await this.noticeRefusals(batch, results);
+    }
     // Only now that the saved copy includes their effects can the writes go.
-    const finished = [...gone];
+    await this.queue.remove([...gone, ...batch.filter((_, index) => results[index]?.status === 200)]);
+    return true;
+  }
+
+  private async noticeRefusals(batch: WaitingWrite[], results: WriteReply['results']): Promise<void> {
     for (const [index, entry] of batch.entries()) {
       const result = results[index];
-      if (result?.status === 200) finished.push(entry);
-      else await this.queue.refuse(entry, result?.message ?? 'The server turned this down.');
+      if (result?.status !== 200)
+        await this.queue.refuse(entry, result?.message ?? 'The server turned this down.');
     }
-    await this.queue.remove(finished);
-    return true;
   }
 
   private async post(batch: WaitingWrite[], signal: AbortSignal): Promise<WriteReply> {

@@ -2,7 +2,7 @@ import { describeStep } from '@/domain/parts';
 import { adjustItem } from '@/domain/stock';
 import { stockChangeSchema, type StockChange, type Write } from '@/domain/writes';
 import { denialMessage, stepControl } from './stepControl';
-import type { StepView, TeamView } from './teamView';
+import { nameOf, type StepView, type TeamView } from './teamView';
 import type { WaitingWrite } from './writeQueue';
 
 /** What the user asked for. It names its step, and an undo the mark that was on screen. */
@@ -30,7 +30,15 @@ export function composeWrite(tap: Tap, moment: Moment): Composed {
   const part = moment.view.parts.get(tap.partId);
   const step = part?.steps.find(({ id }) => id === tap.stepId);
   if (!part || !step) throw new TapRefused('That step was taken off the part.');
-  if (step.completionId !== (tap.type === 'undo' ? tap.completionId : null)) return undefined;
+
+  // The step may have changed between the drawing of its button and the tap.
+  if (tap.type === 'mark' ? step.doneBy === moment.view.viewer.userId : step.status === 'todo')
+    return undefined;
+  if (step.completionId !== (tap.type === 'undo' ? tap.completionId : null)) {
+    throw new TapRefused(
+      `${step.name} has just been marked done by ${nameOf(moment.view.members, step.doneBy)}.`,
+    );
+  }
 
   const { denial } = stepControl(moment.view, step, moment.tappedAt);
   if (denial) throw new TapRefused(denialMessage(moment.view.members, step, denial));

@@ -68,7 +68,7 @@ export function changesBetween(base: TeamCopy | null, copy: TeamCopy): { changes
     cursor: copy.cursor,
     reset: base === null,
     role: copy.role,
-    // Read back with a device time of 0, this restores the offset.
+    // The server's time when the device's is 0, which is the offset.
     serverTime: new Date(copy.clockOffsetMs).toISOString(),
     includedWrites: [...copy.includedWrites],
     removed,

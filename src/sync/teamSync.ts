@@ -41,6 +41,7 @@ export class TeamSync {
   private view: TeamView | null = null;
   private watching = false;
   private offline = false;
+  private lastPollAnswered = false;
 
   constructor(
     private readonly ports: SyncPorts,
@@ -99,9 +100,8 @@ export class TeamSync {
     await this.replica.inTurn(async () => {
       const params = { since: this.replica.copy?.cursor };
       const { signal } = this.lifetime;
-      await this.replica.advance(
-        await this.ports.api('GET', this.changesPath, changesSchema, { params, signal }),
-      );
+      const changes = await this.ports.api('GET', this.changesPath, changesSchema, { params, signal });
+      await this.replica.advance(changes, this.ports.now());
     });
   }
 
@@ -131,18 +131,22 @@ export class TeamSync {
 
   private async poll(): Promise<'again' | 'done'> {
     await this.loading;
-    if (!this.watching) return 'done';
+    if (!this.watching || this.lifetime.signal.aborted) return 'done';
     const { signal } = (this.currentPoll = new AbortController());
     const since = this.replica.copy?.cursor;
-    // After a failure, ask for an answer at once: it is how we learn that we are back.
-    const params = { since, wait: this.polling.isFailing ? 0 : LIMITS.pollSeconds };
+    // Until a poll gets through, ask for an answer at once: it is how we learn that we are back.
+    const params = { since, wait: this.lastPollAnswered ? LIMITS.pollSeconds : 0 };
+    this.lastPollAnswered = false;
     try {
       const changes = await this.ports.api('GET', this.changesPath, changesSchema, { params, signal });
+      const receivedAt = this.ports.now();
+      this.lastPollAnswered = true;
       if (this.offline || changes.includedWrites.length > 0) this.sending.prompt();
       this.setOffline(false);
       await this.replica.inTurn(async () => {
         // A send may have moved the copy meanwhile. This reply could then be older, so ask again.
-        if (!signal.aborted && this.replica.copy?.cursor === since) await this.replica.advance(changes);
+        if (!signal.aborted && this.replica.copy?.cursor === since)
+          await this.replica.advance(changes, receivedAt);
       });
       return 'again';
     } catch (error) {
@@ -164,12 +168,14 @@ export class TeamSync {
   }
 
   private async leaveTeam(): Promise<void> {
+    // A reply from before the removal must not bring the copy back.
+    this.currentPoll?.abort();
     await this.replica.wipe();
     await this.queue.read();
     const { waiting, notices } = this.queue;
     const undone = this.undosOf([...waiting, ...notices]);
     for (const entry of waiting.filter((candidate) => !undone.includes(candidate))) {
-      await this.queue.refuse(entry, 'You were no longer on the team when this reached the server.');
+      await this.queue.refuse(entry, 'You were taken off the team before the server confirmed this.');
     }
     await this.queue.remove(undone);
     this.watching = false;

@@ -29,7 +29,7 @@ export interface Notice {
 
 type Entry = WaitingWrite | Notice;
 
-const ORDER_DIGITS = 10;
+const ORDER_DIGITS = 15;
 const isNotice = (entry: Entry): entry is Notice => 'refusal' in entry;
 
 /**
@@ -75,8 +75,9 @@ export class WriteQueue {
 
   refuse(entry: WaitingWrite, refusal: string): Promise<void> {
     return this.turns.take(async () => {
-      // It may have been discarded while its request was in flight.
-      if (this.entries.has(entry.key)) await this.save({ ...entry, refusal });
+      // While its request was in flight it may have been discarded, or dismissed in another tab.
+      if ((await this.storage.get(entry.key)) === null) this.forget([entry]);
+      else await this.save({ ...entry, refusal });
     });
   }
 
@@ -84,9 +85,13 @@ export class WriteQueue {
     return this.turns.take(async () => {
       if (entries.length === 0) return;
       await this.storage.remove(entries.map(({ key }) => key));
-      for (const { key } of entries) this.entries.delete(key);
-      this.changed();
+      this.forget(entries);
     });
+  }
+
+  private forget(entries: readonly Pick<Entry, 'key'>[]): void {
+    for (const { key } of entries) this.entries.delete(key);
+    this.changed();
   }
 
   private async save(entry: Entry): Promise<void> {
@@ -111,9 +116,12 @@ export class WriteQueue {
     return keys;
   }
 
-  /** Two tabs tapping at the same instant may take the same number; the id keeps their keys apart. */
-  private nextKey({ clientId }: Write): string {
-    let last = 0;
+  /**
+   * Numbers go on from the last key, so a clock set back reorders nothing, and never start below the time,
+   * so they still rise when another tab has emptied the queue. The id keeps two tabs' ties apart.
+   */
+  private nextKey({ clientId, tappedAt }: Write): string {
+    let last = Math.max(0, Date.parse(tappedAt));
     for (const key of this.entries.keys())
       last = Math.max(last, parseInt(key.slice(this.prefix.length), 10) || 0);
     return `${this.prefix}${String(last + 1).padStart(ORDER_DIGITS, '0')}_${clientId}`;

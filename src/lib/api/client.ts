@@ -2,6 +2,7 @@ import axios, { type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 import { errorBodySchema } from '@/domain/errors';
 import { parseJson } from '../json';
+import { deviceTiming } from '../timing';
 import { garbled, problemFromReply, timedOut, unreachable } from './problem';
 
 export const TIMEOUT_MS = 20_000;
@@ -22,7 +23,12 @@ export type Api = <Reply>(
   options?: CallOptions,
 ) => Promise<Reply>;
 
-export function createApi(serverUrl: string, token?: string, config: AxiosRequestConfig = {}): Api {
+export function createApi(
+  serverUrl: string,
+  token?: string,
+  config: AxiosRequestConfig = {},
+  schedule = deviceTiming.schedule,
+): Api {
   const http = axios.create({
     baseURL: serverUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
@@ -34,7 +40,7 @@ export function createApi(serverUrl: string, token?: string, config: AxiosReques
     // axios's own timeout doesn't fire when a reply stalls mid-body.
     const controller = new AbortController();
     const abort = (): void => controller.abort();
-    const deadline = setTimeout(abort, timeoutMs);
+    const cancelDeadline = schedule(abort, timeoutMs);
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();
 
@@ -44,7 +50,7 @@ export function createApi(serverUrl: string, token?: string, config: AxiosReques
         throw controller.signal.aborted && !signal?.aborted ? timedOut() : unreachable();
       })
       .finally(() => {
-        clearTimeout(deadline);
+        cancelDeadline();
         signal?.removeEventListener('abort', abort);
       });
 
