@@ -74,7 +74,8 @@ export class Sender {
       // One write may be the cause: send singly to find it, and grow the batch again as they land.
       if (isProblem(error, 'serverFault', 'refused', 'garbled')) this.batchSize = 1;
       const [only, ...others] = batch;
-      if (only && others.length === 0 && isProblem(error, 'serverFault', 'refused')) {
+      // Only our own error has a code. A proxy's 503 is no reason to suggest discarding a good write.
+      if (only && others.length === 0 && isProblem(error, 'serverFault', 'refused') && error.code) {
         this.stuck = { key: only.key, message: error.message };
       }
       throw error;

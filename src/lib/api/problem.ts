@@ -48,6 +48,7 @@ export function problemFromReply(status: number, body: unknown): ApiProblem {
     return new ApiProblem(
       'serverFault',
       ours?.message ?? 'The server isn’t answering. Try again in a moment.',
+      ours?.code,
     );
   }
   if (!ours) return garbled();
