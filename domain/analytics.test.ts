@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { dayRangeSchema, describeDuration } from './analytics';
-import { addDays, dayReader, startOfDay } from './analyticsDays';
+import { addDays, dayReader, dayStarts } from './analyticsDays';
 import { analyse } from './analyticsFigures';
 
 const HOUR = 3_600_000;
@@ -15,12 +15,13 @@ describe('calendar days', () => {
     ['Pacific/Kiritimati', '2027-01-09', '2027-01-08T10:00:00.000Z'],
     ['Etc/GMT+12', '2027-01-09', '2027-01-09T12:00:00.000Z'],
   ])('in %s, %s starts at %s', (timeZone, day, start) => {
-    expect(new Date(startOfDay(day, dayReader(timeZone))).toISOString()).toBe(start);
+    expect(dayStarts(addDays(day, -1), 2, dayReader(timeZone))[1]).toBe(Date.parse(start));
   });
 });
 
 describe('a range', () => {
-  const problems = (from, to) => dayRangeSchema.safeParse({ from, to }).error?.issues.map(({ message }) => message);
+  const problems = (from, to) =>
+    dayRangeSchema.safeParse({ from, to }).error?.issues.map(({ message }) => message);
 
   it('may be one day or 366, with spaces around', () => {
     expect(problems(' 2027-01-09 ', '2027-01-09')).toBeUndefined();
@@ -73,7 +74,9 @@ it('agrees with counting each day on its own, across a clock change', () => {
     const expected = Array.from({ length: 7 }, (_, index) => {
       const day = addDays(query.from, index);
       const byThen = (at) => at !== null && dayOf(at) <= day;
-      const left = steps.filter((s) => s.inCad && byThen(s.createdAt) && !byThen(s.doneAt) && !byThen(s.removedAt));
+      const left = steps.filter(
+        (s) => s.inCad && byThen(s.createdAt) && !byThen(s.doneAt) && !byThen(s.removedAt),
+      );
       const done = steps.filter(({ doneAt }) => doneAt !== null && dayOf(doneAt) === day);
       return { day, remaining: left.length, done: done.length };
     });

@@ -31,8 +31,20 @@ export function firstWhere(low: number, high: number, isPast: (index: number) =>
   return low;
 }
 
-/** When a day begins. Searched for, since a clock change can skip or repeat midnight. */
-export function startOfDay(day: string, dayOf: (time: number) => string): number {
+/** When each of `count` days begins. */
+export function dayStarts(from: string, count: number, dayOf: (time: number) => string): number[] {
+  let start = 0;
+  return Array.from({ length: count }, (_, index) => {
+    const day = addDays(from, index);
+    start += DAY_MS;
+    // Nearly every day follows the last by 24 hours, and checking that is cheaper than a search.
+    if (dayOf(start) !== day || dayOf(start - 1) === day) start = findStart(day, dayOf);
+    return start;
+  });
+}
+
+/** Searched for, since a clock change can skip or repeat midnight. */
+function findStart(day: string, dayOf: (time: number) => string): number {
   const fromUtcMidnight = (quarters: number): number => Date.parse(day) + quarters * QUARTER_HOUR_MS;
   // Zones run from 14 hours ahead of UTC to 12 behind.
   return fromUtcMidnight(firstWhere(-14 * 4, 12 * 4, (quarters) => dayOf(fromUtcMidnight(quarters)) >= day));

@@ -1,5 +1,5 @@
 import { NO_MACHINE, processLabel, type Analytics, type AnalyticsQuery, type Tally } from './analytics';
-import { addDays, countDays, dayReader, firstWhere, startOfDay } from './analyticsDays';
+import { addDays, countDays, dayReader, dayStarts, firstWhere } from './analyticsDays';
 import { groupBy } from './collections';
 import type { Machine } from './machines';
 import { FORMER_MEMBER } from './teams';
@@ -26,7 +26,7 @@ export interface RobotHistory {
 }
 
 type DoneStep = StepHistory & { doneAt: number };
-type TimedStep = DoneStep & { cycleMs: number };
+type TimedStep = Pick<DoneStep, 'doneAt' | 'doneBy' | 'machineId'> & { cycleMs: number };
 
 export function analyse(
   { steps, members, machines }: RobotHistory,
@@ -35,9 +35,7 @@ export function analyse(
 ): Analytics {
   const dayOf = dayReader(query.timeZone);
   const dayCount = Math.max(0, Math.min(countDays(query.from, query.to), countDays(query.from, dayOf(now))));
-  const starts = Array.from({ length: dayCount + 1 }, (_, index) =>
-    startOfDay(addDays(query.from, index), dayOf),
-  );
+  const starts = dayStarts(query.from, dayCount + 1, dayOf);
   /** -1 before the range, `dayCount` after it. */
   const dayIndex = (time: number): number =>
     firstWhere(0, starts.length, (index) => time < (starts[index] ?? Infinity)) - 1;
@@ -91,9 +89,11 @@ function timeSteps(steps: readonly StepHistory[]): TimedStep[] {
   return [...groupBy(done, ({ partId }) => partId).values()].flatMap((onPart) =>
     onPart
       .sort((a, b) => a.doneAt - b.doneAt || a.order - b.order)
-      .map((step, index) => ({
-        ...step,
-        cycleMs: Math.max(0, step.doneAt - (onPart[index - 1]?.doneAt ?? step.createdAt)),
+      .map(({ createdAt, doneAt, doneBy, machineId }, index) => ({
+        doneAt,
+        doneBy,
+        machineId,
+        cycleMs: Math.max(0, doneAt - (onPart[index - 1]?.doneAt ?? createdAt)),
       })),
   );
 }
@@ -114,7 +114,9 @@ function medianCycleTimes(
 
 function median(values: number[]): number {
   const half = values.length / 2;
-  const middle = values.sort((a, b) => a - b).slice(Math.ceil(half) - 1, Math.floor(half) + 1);
+  const middle = Float64Array.from(values)
+    .sort()
+    .slice(Math.ceil(half) - 1, Math.floor(half) + 1);
   return middle.reduce((sum, value) => sum + value) / middle.length;
 }
 

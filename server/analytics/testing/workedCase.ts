@@ -5,19 +5,7 @@ export const CHICAGO = 'America/Chicago';
 /** A time in January 2024 in Chicago, six hours behind UTC: `chicago('09 20:30')`. */
 const chicago = (dayAndTime) => new Date(`2024-01-${dayAndTime.replace(' ', 'T')}:00-06:00`).toISOString();
 
-/**
- * The example in docs/figures.md. In Chicago time:
- *
- * | When        | What                                          | Cycle time | Left that night |
- * | Jan 8 15:00 | Plate (3 steps) and Shaft (2 steps) planned   |            |                 |
- * | Jan 8 17:00 | Sam: Plate, Rout, on the Router               | 2 h        | 4               |
- * | Jan 9 16:00 | Sam: Plate, Deburr; undone at 16:05           | none       |                 |
- * | Jan 9 20:30 | Tia: Shaft, Turn, on the Lathe (Jan 10, UTC)  | 29.5 h     | 3               |
- * | Jan 10 17:00| Sam: Plate, Deburr; sent on Jan 12            | 48 h       |                 |
- * | Jan 10 18:30| Tia: Shaft, Groove, on the Lathe              | 22 h       | 1               |
- * | Jan 11 16:00| Bracket (1 step) planned                      |            |                 |
- * | Jan 11 17:00| Sam: Bracket, Rout, on the Router             | 1 h        | 1               |
- */
+/** Plays the example that docs/figures.md works by hand. */
 export async function playWorkedCase(server, shop) {
   const { admin, member: sam, teammate: tia, team } = shop;
   const realClock = server.context.now;
@@ -48,5 +36,5 @@ export async function playWorkedCase(server, shop) {
   await send(sam, mark(plate.steps[1]), '10 17:00', '12 09:00');
 
   server.context.now = realClock;
-  return { lathe, plate, shaft };
+  return { lathe, plate };
 }
