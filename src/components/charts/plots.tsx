@@ -20,6 +20,7 @@ export function BarPlot({ share, tone, ...size }: Size & { share: number; tone: 
       domain={{ x: [0, 2], y: [0, 1] }}
       data={[{ x: 1, y: share }]}
       barWidth={size.height}
+      cornerRadius={{ top: Math.min(size.height, share * size.width) / 2 }}
       style={{ data: { fill: usePalette()[tone] } }}
     />
   );
@@ -30,8 +31,12 @@ export interface Point {
   value: number;
 }
 
-const WIDTH_PER_LABEL = 80;
-const FONT_FAMILY = Platform.select({ web: 'system-ui, sans-serif', default: 'System' });
+const WIDTH_PER_LABEL = 64;
+// The faces that react-native-web gives all other text.
+const FONT_FAMILY = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Helvetica, Arial, sans-serif',
+  default: 'System',
+});
 
 /** Whole numbers at even steps, such as days. */
 export function LinePlot({ points, ...size }: Size & { points: readonly Point[] }): ReactElement {
