@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { Client } from 'pg';
 import { connectionTo } from '../db/postgres';
 import type { CommitSignal } from './commitSignal';
@@ -10,9 +10,8 @@ const RECONNECT_MS = 500;
 /** Tells our advisory locks from any other program's. */
 const KEY_LOCK_CLASS = 0x524f424f;
 
-/** PostgreSQL delivers this with the commit, so no process can die between the two. */
-export const notifyPeers = (teamId: string, version: number): RawBuilder<unknown> =>
-  sql`pg_notify(${CHANNEL}, ${`${teamId} ${version}`})`;
+/** For a new row of `commits`. PostgreSQL delivers it with the commit, so no process can die between the two. */
+export const NOTIFY_PEERS = sql`pg_notify(${CHANNEL}, "teamId" || ' ' || version)`;
 
 /** This process's line to the others on the same PostgreSQL database. */
 export class Peers {

@@ -2,10 +2,11 @@ import { randomBytes } from 'node:crypto';
 import type { CollectionName } from '@/domain/changes';
 import type { Context } from '../context';
 import { isPostgres } from '../db/postgres';
-import type { Db } from '../db/tables';
+import { precompiled } from '../db/precompiled';
+import type { Db, Tables } from '../db/tables';
 import { refreshActor, type Actor } from '../http/access';
 import { teamNotFound } from '../http/refusal';
-import { notifyPeers } from './peers';
+import { NOTIFY_PEERS } from './peers';
 
 /** A device further behind than this takes a fresh copy, which is cheaper by then. */
 export const KEPT_COMMITS = 5000;
@@ -66,6 +67,14 @@ export function writeTeamAs<Result>(
   return writeTeam(context, actor.teamId, async (tx) => work(tx, await refreshActor(tx.db, actor)));
 }
 
+const raiseVersion = precompiled((db, { teamId }: { teamId: string }) =>
+  db
+    .updateTable('teams')
+    .set((row) => ({ version: row('version', '+', 1) }))
+    .where('id', '=', teamId)
+    .returning('version'),
+);
+
 /** `writeTeam` inside a transaction that the caller opened, and announces once it has committed. */
 export async function writeTeamIn<Result>(
   db: Db,
@@ -73,12 +82,7 @@ export async function writeTeamIn<Result>(
   now: Date,
   work: (tx: TeamTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const team = await db
-    .updateTable('teams')
-    .set((row) => ({ version: row('version', '+', 1) }))
-    .where('id', '=', teamId)
-    .returning('version')
-    .executeTakeFirst();
+  const [team] = await raiseVersion(db, { teamId });
   if (!team) throw teamNotFound();
 
   const tx = new TeamTransaction(db, teamId, team.version, now.toISOString());
@@ -87,14 +91,17 @@ export async function writeTeamIn<Result>(
   return result;
 }
 
+const insertCommit = precompiled((db, { teamId, version, tag, touched }: Tables['commits']) =>
+  db
+    .insertInto('commits')
+    .values({ teamId, version, tag, touched })
+    .$if(isPostgres(db), (insert) => insert.returning(NOTIFY_PEERS.as('notified'))),
+);
+
 async function logCommit({ db, teamId, version, touched }: TeamTransaction): Promise<void> {
   // The random tag tells this commit from one that reuses its number after a restore.
   const tag = randomBytes(6).toString('base64url');
-  await db
-    .insertInto('commits')
-    .values({ teamId, version, tag, touched: JSON.stringify(touched) })
-    .$if(isPostgres(db), (insert) => insert.returning(notifyPeers(teamId, version).as('notified')))
-    .execute();
+  await insertCommit(db, { teamId, version, tag, touched: JSON.stringify(touched) });
   if (version % PRUNE_EVERY === 0) {
     await db
       .deleteFrom('commits')

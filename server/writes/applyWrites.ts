@@ -2,7 +2,9 @@ import { idField } from '@/domain/fields';
 import { dateWrite, writeSchema, type WriteBatch, type WriteResult } from '@/domain/writes';
 import { writeTeamAs, type TeamTransaction } from '../changes/teamTransaction';
 import type { Context } from '../context';
-import { inChunks, insertAll } from '../db/bulk';
+import { inChunks } from '../db/bulk';
+import { precompiled } from '../db/precompiled';
+import type { Tables } from '../db/tables';
 import type { Actor } from '../http/access';
 import { describeIssue } from '../http/errors';
 import { adjustStock } from './adjustStock';
@@ -90,14 +92,28 @@ async function loadOutcomes(
   return new Map(rows.map((row) => [row.clientId, row]));
 }
 
+const insertOutcome = precompiled(
+  (db, { userId, clientId, teamId, version, status, message, completionId }: Tables['writeOutcomes']) =>
+    db
+      .insertInto('writeOutcomes')
+      .values({ userId, clientId, teamId, version, status, message, completionId }),
+);
+
 async function storeOutcome(
   tx: TeamTransaction,
   { userId }: Actor,
   clientId: string,
   outcome: Outcome,
 ): Promise<void> {
-  await insertAll(tx.db, 'writeOutcomes', [
-    { userId, clientId, teamId: tx.teamId, version: tx.version, ...outcome },
-  ]);
+  const { status, message = null, completionId = null } = outcome;
+  await insertOutcome(tx.db, {
+    userId,
+    clientId,
+    teamId: tx.teamId,
+    version: tx.version,
+    status,
+    message,
+    completionId,
+  });
   tx.answered(userId, clientId);
 }
