@@ -21,13 +21,13 @@ function contentTypeOf(kind: MediaKind, bytes: Buffer): string {
   return contentType;
 }
 
-/** Replaces a part's file, or removes it given null. New bytes get a new key, so no cache can be stale. */
+/** Replaces a part's file, or removes it given null. Returns the key, which is new so that no cache can be stale. */
 export async function setPartMedia(
   tx: TeamTransaction,
   partId: string,
   kind: MediaKind,
   bytes: Buffer | null,
-): Promise<void> {
+): Promise<string | null> {
   const { db, teamId } = tx;
   const field = MEDIA_KEY_FIELDS[kind];
   const media = bytes && { id: randomUUID(), teamId, contentType: contentTypeOf(kind, bytes), bytes };
@@ -43,4 +43,5 @@ export async function setPartMedia(
     .where('id', '=', partId)
     .execute();
   tx.touch('parts', [partId]);
+  return media?.id ?? null;
 }

@@ -1,0 +1,118 @@
+import { CALL_BUDGET, parseCadUrl } from '@/domain/cadLinks';
+import { MEDIA_KEY_FIELDS, type MediaKind } from '@/domain/media';
+import { writeTeam } from '../../changes/teamTransaction';
+import type { Context } from '../../context';
+import type { Db } from '../../db/tables';
+import { notFound, Refusal } from '../../http/refusal';
+import { setPartMedia } from '../../media/store';
+import { sourceOf } from '../fetchedMedia';
+import { loadShares, modelAmong } from '../reconcile/shares';
+import { loadAccount } from './account';
+import type { Background } from './background';
+import { CadClient } from './client';
+import { CadFailure } from './failures';
+import { fetchDrawing, fetchStep, fetchThumbnail } from './requests';
+
+const RETRY_THUMBNAIL_MS = 24 * 3_600_000;
+
+interface Missing {
+  source: string;
+  fetch: (client: CadClient) => Promise<Buffer>;
+}
+
+/** How to get a file that the part lacks, or null when it has one or cloud CAD doesn't. */
+async function findMissing(db: Db, partId: string, kind: MediaKind): Promise<Missing | null> {
+  const part = await db.selectFrom('parts').selectAll().where('id', '=', partId).executeTakeFirst();
+  if (!part) throw notFound('That part no longer exists.');
+  if (part[MEDIA_KEY_FIELDS[kind]]) return null;
+
+  const model = modelAmong(await loadShares(db, { partId }));
+  const source = sourceOf(kind, model, part.drawingUrl);
+  if (kind === 'drawing') {
+    const drawing = parseCadUrl(part.drawingUrl ?? '');
+    return drawing && { source, fetch: (client) => fetchDrawing(client, drawing) };
+  }
+  return (
+    model && { source, fetch: (client) => (kind === 'thumbnail' ? fetchThumbnail : fetchStep)(client, model) }
+  );
+}
+
+/** Fetches a part's files from cloud CAD, once each, and stores them as if they had been uploaded. */
+export class CloudMedia {
+  private readonly underWay = new Map<string, Promise<void>>();
+
+  constructor(
+    private readonly context: Context,
+    private readonly background: Background,
+  ) {}
+
+  /** People who ask for the same file at once share one fetch. */
+  ensure(teamId: string, partId: string, kind: MediaKind): Promise<void> {
+    const id = `${partId} ${kind}`;
+    const fetching =
+      this.underWay.get(id) ??
+      this.background
+        .run(() => this.fetchAndStore(teamId, partId, kind))
+        .finally(() => this.underWay.delete(id));
+    this.underWay.set(id, fetching);
+    return fetching;
+  }
+
+  /** Nobody asks for a thumbnail by name, so it is the first thing given up. */
+  async canSpareThumbnails(teamId: string): Promise<boolean> {
+    const { keySavedAt, paused, callsThisYear } = await loadAccount(this.context, teamId);
+    return keySavedAt !== null && !paused && callsThisYear < CALL_BUDGET.thumbnail;
+  }
+
+  private async fetchAndStore(teamId: string, partId: string, kind: MediaKind): Promise<void> {
+    const { context } = this;
+    const missing = await findMissing(context.db, partId, kind);
+    if (!missing) return;
+    if (kind === 'thumbnail') {
+      if (!(await this.canSpareThumbnails(teamId))) return;
+      if (!(await this.claimThumbnail(teamId, partId, missing.source))) return;
+    } else if ((await loadAccount(context, teamId)).callsThisYear >= CALL_BUDGET.files) {
+      throw new Refusal(
+        422,
+        'cad_budget',
+        'The team’s last Onshape calls this year are kept for syncing. A mentor can upload the file.',
+      );
+    }
+
+    const bytes = await missing.fetch(await CadClient.open(context, teamId, this.background.stopping));
+    await writeTeam(context, teamId, async (tx) => {
+      // Someone may have uploaded a file, or changed the model or the link, while this one was on its way.
+      const stillMissing = await findMissing(tx.db, partId, kind);
+      if (!stillMissing) return;
+      if (stillMissing.source !== missing.source)
+        throw new CadFailure('The part changed in CAD just now. Try again.');
+      const mediaId = await setPartMedia(tx, partId, kind, bytes);
+      if (mediaId)
+        await tx.db
+          .insertInto('cadMedia')
+          .values({ mediaId, partId, kind, source: missing.source })
+          .execute();
+    });
+  }
+
+  /** One try a day for each model, across processes, so that a part that won't render can't drain the budget. */
+  private async claimThumbnail(teamId: string, partId: string, source: string): Promise<boolean> {
+    const now = this.context.now();
+    const attempt = { source, triedAt: now.toISOString() };
+    const longAgo = new Date(now.getTime() - RETRY_THUMBNAIL_MS).toISOString();
+    const claimed = await this.context.db
+      .insertInto('cadThumbnailTries')
+      .values({ teamId, partId, ...attempt })
+      .onConflict((conflict) =>
+        conflict
+          .column('partId')
+          .doUpdateSet(attempt)
+          .where((row) =>
+            row('cadThumbnailTries.source', '!=', source).or('cadThumbnailTries.triedAt', '<', longAgo),
+          ),
+      )
+      .returning('partId')
+      .executeTakeFirst();
+    return claimed !== undefined;
+  }
+}
