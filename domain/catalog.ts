@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idField, optionalTextField, textField, wholeNumberField } from './fields';
+import { readPrice } from './money';
 
 const MAX_PRICE_CENTS = 100_000_000;
 const MAX_PACK_SIZE = 100_000;
@@ -42,6 +43,38 @@ export const catalogEntrySchema = z.object({
     .nullish(),
 });
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
+
+const isBlank = (text: string): boolean => /^(n\/a|none|null|[-–—]*)$/i.test(text);
+const typedText = z
+  .string()
+  .trim()
+  .transform((text) => (isBlank(text) ? '' : text));
+
+/** "10" or "10.0". Anything else, such as "1.000", is NaN, which the entry's schema explains. */
+const typedWholeNumber = typedText.transform((text) => {
+  if (!text) return null;
+  return /^\d+([.,]0{1,2})?$/.test(text) ? parseInt(text, 10) : NaN;
+});
+
+const typedPrice = z.string().transform((text, context) => {
+  const price = readPrice(text);
+  if ('cents' in price) return price.cents;
+  context.addIssue(price.problem);
+  return z.NEVER;
+});
+
+const entryFields = catalogEntrySchema.shape;
+
+/** An entry as a person writes it, in the form or in a file's row: all text, with the price in dollars. */
+export const typedEntrySchema = catalogEntrySchema.extend({
+  sku: typedText.pipe(entryFields.sku.unwrap()),
+  packSize: typedWholeNumber.pipe(entryFields.packSize.unwrap()),
+  priceCents: typedPrice.pipe(entryFields.priceCents.unwrap()),
+  priceYear: typedWholeNumber.pipe(entryFields.priceYear.unwrap()),
+  url: typedText
+    .transform((url): string | null => url.replace(/^www\./i, 'https://$&'))
+    .pipe(entryFields.url.unwrap()),
+});
 
 export const catalogSearchSchema = z.object({ items: z.array(catalogItemSchema), total: z.number() });
 export type CatalogSearch = z.infer<typeof catalogSearchSchema>;

@@ -45,7 +45,7 @@ export function describePrice({ priceCents, packSize }: CatalogItem): string {
 }
 
 /** The sum of the known prices, or null when none is known, and how many items it leaves out. */
-export function costOf({ lines, unlinked }: Order): { cents: number | null; unpriced: number } {
+function costOf({ lines, unlinked }: Order): { cents: number | null; unpriced: number } {
   const costs = lines.flatMap(({ costCents }) => costCents ?? []);
   return {
     cents: costs.length > 0 ? costs.reduce((sum, cents) => sum + cents) : null,
@@ -53,7 +53,7 @@ export function costOf({ lines, unlinked }: Order): { cents: number | null; unpr
   };
 }
 
-function describeCost(order: Order): string {
+export function describeCost(order: Order): string {
   const { cents, unpriced } = costOf(order);
   if (cents === null) return 'price unknown';
   return formatCents(cents) + (unpriced > 0 ? `, plus ${counted(unpriced, 'item')} of unknown price` : '');

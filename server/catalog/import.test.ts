@@ -7,7 +7,7 @@ beforeAll(async () => {
   server = await startServer();
 });
 beforeEach(async () => {
-  room = stockroomOf(await openShop(server), server);
+  room = stockroomOf(await openShop(server));
 });
 afterAll(() => server.stop());
 

@@ -1,5 +1,6 @@
 import { writeTeam } from '../changes/teamTransaction';
 import { stockroomOf } from '../inventory/testing/stockroom';
+import { fileForm } from '../testing/people';
 import { startServer } from '../testing/server';
 import { adjust, openShop } from '../testing/shop';
 import { autoLinkParts } from './autoLink';
@@ -12,7 +13,7 @@ afterAll(() => server.stop());
 
 beforeEach(async () => {
   shop = await openShop(server);
-  room = stockroomOf(shop, server);
+  room = stockroomOf(shop);
   bearing = await room.addListing({ sku: 'AC-100', name: 'Bearing' });
   collar = await room.addListing({ sku: 'AC-200', name: 'Collar' });
 });
@@ -53,7 +54,6 @@ test('a custom part is never linked, and a part that becomes custom loses its ma
   expect((await choose(custom, bearing)).status).toBe(422);
   const part = await room.addBoughtPart({ partNumber: 'AC-200' });
   await shop.admin.patch(`/parts/${part.id}`, { classification: 'custom' });
-  await relink();
   expect(await room.copy()).toMatchObject({ catalogLinks: [], inventoryItems: [], catalogItems: [] });
 });
 
@@ -78,6 +78,21 @@ test('confirmed and manual links outlast a new part number', async () => {
     confirmed: true,
   });
   expect(await room.linkOf(manual)).toMatchObject({ catalogItemId: collar.id, linkType: 'manual' });
+});
+
+test('a sync links by CAD’s numbers, keeps a person’s links, and stops requiring removed parts', async () => {
+  const bom = (...rows) => fileForm('robot.csv', ['Name,Part Number,Quantity,Vendor', ...rows].join('\n'));
+  const rows = ['Left bearing,AC-100,2,Acme', 'Right bearing,AC-100,3,Acme', 'Clamp,AC-100,1,Acme'];
+  const cadLink = await shop.admin.post(`/robots/${shop.robot.id}/cad-links`, bom(...rows));
+  expect((await room.itemNamed('Bearing')).required).toBe(6);
+
+  const clamp = (await room.copy()).parts.find(({ name }) => name === 'Clamp');
+  await choose(clamp, collar);
+  await shop.admin.post(`/cad-links/${cadLink.id}/sync`, bom(...rows.slice(1)));
+  expect((await room.inventory()).items).toMatchObject([
+    { name: 'Bearing', required: 3 },
+    { name: 'Collar', required: 1 },
+  ]);
 });
 
 test('an unlinked part stays unlinked until someone links it', async () => {
@@ -106,7 +121,7 @@ test('stock that was added by hand under the same name counts once a part is lin
 
 test('a team’s own rows are its alone', async () => {
   const rivals = await openShop(server);
-  const theirs = stockroomOf(rivals, server);
+  const theirs = stockroomOf(rivals);
   const part = await theirs.addBoughtPart({ partNumber: 'AC-100' });
   expect(await theirs.search('acme')).toEqual([]);
   expect(await theirs.linkOf(part)).toBeUndefined();
@@ -133,5 +148,5 @@ test('a team’s row replaces a starter row for that team, with the same link an
   });
   expect((await room.linkOf(part)).catalogItemId).toBe(starter.id);
   expect(await itemNames()).toEqual(['Kraken']);
-  expect(await stockroomOf(await openShop(server), server).search('WCP-0940')).toEqual([starter]);
+  expect(await stockroomOf(await openShop(server)).search('WCP-0940')).toEqual([starter]);
 });

@@ -1,6 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { catalogEntrySchema, type CatalogEntry } from '@/domain/catalog';
-import { readPrice } from '@/domain/money';
+import { typedEntrySchema, type CatalogEntry } from '@/domain/catalog';
 import { readTable, type Table, type TableRow } from '../tables/readTable';
 import { badFile } from '../tables/rows';
 import { catalogItemId } from './identity';
@@ -16,8 +15,6 @@ const HEADINGS: Record<Column, string[]> = {
   priceYear: ['price year', 'year'],
   url: ['url', 'link', 'product url', 'product link', 'website'],
 };
-
-const isBlank = (cell: string): boolean => /^(n\/a|none|null|[-–—]*)$/i.test(cell);
 
 /** A CSV or XLSX file's rows by `catalogItemId`. One bad row refuses the whole file. */
 export async function readCatalogFile(bytes: Buffer): Promise<Map<string, CatalogEntry>> {
@@ -41,25 +38,8 @@ export async function readCatalogFile(bytes: Buffer): Promise<Map<string, Catalo
 }
 
 function readEntry(table: Table<Column>, { number, values }: TableRow<Column>): CatalogEntry {
-  const price = readPrice(values.priceCents);
-  if ('problem' in price) throw table.faultAt(number, 'priceCents', price.problem);
-
-  const { data: entry, error } = catalogEntrySchema.safeParse({
-    vendor: values.vendor,
-    name: values.name,
-    sku: isBlank(values.sku) ? '' : values.sku,
-    priceCents: price.cents,
-    packSize: wholeNumberIn(values.packSize),
-    priceYear: wholeNumberIn(values.priceYear),
-    url: isBlank(values.url) ? null : values.url.replace(/^www\./i, 'https://$&'),
-  });
+  const { data: entry, error } = typedEntrySchema.safeParse(values);
   if (entry) return entry;
   const [issue] = error.issues;
   throw table.faultAt(number, issue?.path[0] as Column, issue?.message ?? '');
-}
-
-/** "10" or "10.0". Anything else, such as "1.000", is NaN, which the schema explains. */
-function wholeNumberIn(cell: string): number | null {
-  if (isBlank(cell)) return null;
-  return /^\d+([.,]0{1,2})?$/.test(cell) ? parseInt(cell, 10) : NaN;
 }

@@ -9,7 +9,7 @@ let server, shop, room, practice, unsorted, shelf, tote;
 beforeAll(async () => {
   server = await startServer();
   shop = await openShop(server);
-  room = stockroomOf(shop, server);
+  room = stockroomOf(shop);
   practice = await room.addRobot('Practice');
   unsorted = await room.unsorted();
   shelf = await room.addBin('Shelf');
@@ -139,7 +139,7 @@ test('members and other teams can’t reach the inventory, and their ids aren’
   }
   expect(await shop.member.get(`${room.team}/changes`)).not.toHaveProperty('catalogItems');
   expect((await room.reserve(item, rivals.robot, 1)).status).toBe(404);
-  expect((await room.move(item, unsorted, await stockroomOf(rivals, server).unsorted(), 1)).status).toBe(422);
+  expect((await room.move(item, unsorted, await stockroomOf(rivals).unsorted(), 1)).status).toBe(422);
   await expect(room.addBin('Theirs', rivals.robot)).rejects.toThrow('422');
 });
 

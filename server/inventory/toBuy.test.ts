@@ -10,7 +10,7 @@ afterAll(() => server.stop());
 
 beforeEach(async () => {
   shop = await openShop(server);
-  room = stockroomOf(shop, server);
+  room = stockroomOf(shop);
   await room.addListing({ sku: 'AC-100', name: 'Bearing' });
   await room.addBoughtPart({ partNumber: 'AC-100', quantity: 6 });
   bearing = await room.itemNamed('Bearing');

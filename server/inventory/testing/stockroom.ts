@@ -1,10 +1,8 @@
-import { autoLinkParts } from '../../catalog/autoLink';
-import { writeTeam } from '../../changes/teamTransaction';
 import { fileForm } from '../../testing/people';
 import { adjust } from '../../testing/shop';
 
 /** A shop's inventory and catalog, as its admin works them. */
-export function stockroomOf(shop, server) {
+export function stockroomOf(shop) {
   const { admin } = shop;
   const team = `/teams/${shop.team.id}`;
   const inventory = () => admin.get(`${team}/inventory`);
@@ -37,7 +35,7 @@ export function stockroomOf(shop, server) {
 
     async addBoughtPart({ robot = shop.robot, ...fields }) {
       partCount += 1;
-      const part = await admin.post(`/robots/${robot.id}/parts`, {
+      return admin.post(`/robots/${robot.id}/parts`, {
         name: `Bought part ${partCount}`,
         partNumber: `BUY-${partCount}`,
         quantity: 1,
@@ -45,8 +43,6 @@ export function stockroomOf(shop, server) {
         subsystem: 'Drive',
         ...fields,
       });
-      await writeTeam(server.context, shop.team.id, autoLinkParts);
-      return part;
     },
   };
 }

@@ -1,3 +1,79 @@
-export default function OrderingScreen(): null {
-  return null;
+import SearchX from 'lucide-react-native/icons/search-x';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Section } from '@/components/ui/card';
+import { ListPage } from '@/components/ui/page';
+import { SearchInput } from '@/components/ui/search-input';
+import { optionsFrom, Select } from '@/components/ui/select';
+import { EmptyState } from '@/components/ui/states';
+import { byName } from '@/domain/inventory';
+import type { Part } from '@/domain/parts';
+import { searchFor } from '@/domain/search';
+import { BoughtPartRow } from '@/src/components/ordering/BoughtPartRow';
+import { CatalogActions } from '@/src/components/ordering/CatalogActions';
+import { LINK_STATUS_LABELS, linkStatus, type LinkStatus } from '@/src/components/ordering/linkStatus';
+import { MatchSheet } from '@/src/components/ordering/MatchSheet';
+import { OrderSummary } from '@/src/components/ordering/OrderSummary';
+import { pullToRefresh } from '@/src/hooks/useAction';
+import { usePartsToSource } from '@/src/hooks/useStock';
+import { useTeamView } from '@/src/stores/team';
+
+const STATUS_OPTIONS = [{ value: null, label: 'All parts' }, ...optionsFrom(LINK_STATUS_LABELS)];
+
+export default function OrderingScreen(): ReactElement {
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState<LinkStatus | null>(null);
+  const [matching, setMatching] = useState<Part | null>(null);
+  const parts = usePartsToSource();
+  const links = useTeamView((view) => view.catalogLinks);
+  const sorted = useMemo(() => [...parts].sort(byName), [parts]);
+  const shown = useMemo(() => {
+    const matches = searchFor(search);
+    return sorted.filter(
+      ({ id, name, partNumber, cadPartNumber, vendor }) =>
+        (!status || linkStatus(links.get(id)) === status) && matches(name, partNumber, cadPartNumber, vendor),
+    );
+  }, [sorted, links, search, status]);
+
+  return (
+    <>
+      <ListPage
+        data={shown}
+        renderItem={({ item }) => <BoughtPartRow part={item} onMatch={setMatching} />}
+        initialNumToRender={5}
+        onRefresh={pullToRefresh}
+        ListHeaderComponent={
+          <View className="gap-3">
+            <OrderSummary />
+            <CatalogActions />
+            {parts.length > 0 && (
+              <Section label={`COTS and hardware · ${shown.length}`}>
+                <SearchInput label="Search parts" value={search} onChange={setSearch} />
+                <Select
+                  appearance="chip"
+                  label="Link status"
+                  options={STATUS_OPTIONS}
+                  value={status}
+                  onChange={setStatus}
+                />
+              </Section>
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          parts.length > 0 ? (
+            <EmptyState icon={SearchX} title="No parts match" message="Try another search or status." />
+          ) : (
+            <EmptyState
+              icon={ShoppingCart}
+              title="No parts to order"
+              message="Link CAD to an active robot, and its COTS and hardware parts show up here."
+            />
+          )
+        }
+      />
+      {matching && <MatchSheet part={matching} onClose={() => setMatching(null)} />}
+    </>
+  );
 }

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { binSchema, newBinSchema } from '@/domain/inventory';
+import { act } from '@/src/hooks/useAction';
+import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { useRobots } from '@/src/hooks/useRobots';
+import { useTeamId } from '@/src/stores/team';
+import { SelectField, TextField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { choicesOf } from './labels';
+
+export function AddBinSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const teamId = useTeamId();
+  const robots = useRobots();
+  const form = useSchemaForm(newBinSchema, { label: '', robotId: null });
+  const submission = useSubmit(form, (data) =>
+    act((api) => api('POST', `/teams/${teamId}/bins`, binSchema, { data })).then(onClose),
+  );
+  return (
+    <FormSheet
+      title="New bin"
+      submitLabel="Save bin"
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <TextField control={form.control} name="label" label="Bin label" autoFocus />
+      <SelectField
+        control={form.control}
+        name="robotId"
+        label="Robot"
+        options={choicesOf(robots, 'Whole team')}
+      />
+    </FormSheet>
+  );
+}

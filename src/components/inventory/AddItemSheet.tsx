@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { inventoryItemSchema, newInventoryItemSchema } from '@/domain/inventory';
+import { act } from '@/src/hooks/useAction';
+import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { useTeamId } from '@/src/stores/team';
+import { TextField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+
+interface Props {
+  onAdded: (itemId: string) => void;
+  onClose: () => void;
+}
+
+export function AddItemSheet({ onAdded, onClose }: Props): ReactElement {
+  const teamId = useTeamId();
+  const form = useSchemaForm(newInventoryItemSchema, { name: '' });
+  const submission = useSubmit(form, async (data) => {
+    const item = await act((api) => api('POST', `/teams/${teamId}/inventory`, inventoryItemSchema, { data }));
+    onClose();
+    onAdded(item.id);
+  });
+  return (
+    <FormSheet
+      title="New item"
+      submitLabel="Save item"
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label="Item name"
+        hint="Parts that are linked to the catalog show up here by themselves."
+        autoFocus
+        onSubmitEditing={submission.submit}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { stockQuantityField, UNSORTED_BIN } from '@/domain/inventory';
+import { stockChangeSchema } from '@/domain/writes';
+import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { useRobots } from '@/src/hooks/useRobots';
+import { useBins } from '@/src/hooks/useStock';
+import { queueTap } from '@/src/hooks/useTap';
+import { NumberField, SelectField, TextField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { choicesOf } from './labels';
+
+/** A phone's number pad has no minus key, so the direction comes from the button that opened the sheet. */
+const formSchema = stockChangeSchema.omit({ delta: true }).extend({ qty: stockQuantityField });
+
+interface Props {
+  itemId: string;
+  direction: 'Add' | 'Take';
+  onClose: () => void;
+}
+
+export function AdjustSheet({ itemId, direction, onClose }: Props): ReactElement {
+  const isTake = direction === 'Take';
+  const bins = useBins();
+  const robots = useRobots();
+  const form = useSchemaForm(formSchema, {
+    inventoryItemId: itemId,
+    qty: NaN,
+    reason: '',
+    binId: null,
+    robotId: null,
+  });
+  const submission = useSubmit(form, ({ qty, ...change }) =>
+    queueTap({ type: 'adjustStock', change: { ...change, delta: isTake ? -qty : qty } }).then(onClose),
+  );
+  const { control } = form;
+  const binChoices = isTake ? choicesOf(bins, 'Any bin') : choicesOf(bins.slice(1), UNSORTED_BIN);
+
+  return (
+    <FormSheet
+      title={`${direction} stock`}
+      submitLabel={direction}
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <NumberField control={control} name="qty" label="Quantity" hint="In pieces, not packs." autoFocus />
+      <TextField
+        control={control}
+        name="reason"
+        label="Reason"
+        placeholder={isTake ? 'Used on the intake' : 'Order arrived'}
+        onSubmitEditing={submission.submit}
+      />
+      {bins.length > 1 && <SelectField control={control} name="binId" label="Bin" options={binChoices} />}
+      {isTake && robots.length > 0 && (
+        <SelectField
+          control={control}
+          name="robotId"
+          label="For robot"
+          hint="Uses up what is reserved for that robot."
+          options={choicesOf(robots, 'No robot')}
+        />
+      )}
+    </FormSheet>
+  );
+}

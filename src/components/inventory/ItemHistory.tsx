@@ -1,0 +1,84 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Section } from '@/components/ui/card';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { stockHistorySchema, type StockAdjustment } from '@/domain/inventory';
+import { useRead } from '@/src/hooks/useRead';
+import { formatMoment } from '@/src/lib/time';
+import { useTeam, useTeamView } from '@/src/stores/team';
+import { nameOf, type ItemView } from '@/src/sync/teamView';
+import { Loaded } from '../Loaded';
+import { dotted } from './labels';
+
+export function ItemHistory({ item }: { item: ItemView }): ReactElement {
+  const [page, setPage] = useState(0);
+  const history = useRead(`/inventory/${item.id}/adjustments`, stockHistorySchema, { page });
+  const offline = useTeam((state) => state.offline);
+  const { refetch } = history;
+
+  // The item changes when an adjustment lands, from this device or another.
+  useEffect(() => {
+    if (!offline && !item.queued) void refetch({ cancelRefetch: false });
+  }, [item, offline, refetch]);
+
+  return (
+    <Section label="History">
+      {offline && !history.data ? (
+        <Text tone="muted">Connect to see this item’s history.</Text>
+      ) : (
+        <Loaded query={history}>
+          {({ adjustments, more }) => (
+            <>
+              {adjustments.length === 0 ? (
+                <Text tone="muted">No adjustments yet.</Text>
+              ) : (
+                <RowGroup>
+                  {adjustments.map((adjustment) => (
+                    <AdjustmentRow key={adjustment.id} {...adjustment} />
+                  ))}
+                </RowGroup>
+              )}
+              <View className="flex-row gap-3">
+                {page > 0 && (
+                  <Button
+                    label="Newer"
+                    variant="quiet"
+                    className="flex-1"
+                    onPress={() => setPage(page - 1)}
+                  />
+                )}
+                {more && (
+                  <Button
+                    label="Older"
+                    variant="quiet"
+                    className="flex-1"
+                    onPress={() => setPage(page + 1)}
+                  />
+                )}
+              </View>
+            </>
+          )}
+        </Loaded>
+      )}
+    </Section>
+  );
+}
+
+function AdjustmentRow({ delta, reason, userId, binId, robotId, at }: StockAdjustment): ReactElement {
+  const detail = useTeamView(({ members, bins, robots }) =>
+    dotted(
+      nameOf(members, userId),
+      formatMoment(at),
+      bins.get(binId ?? '')?.label,
+      robots.get(robotId ?? '')?.name,
+    ),
+  );
+  const change = (
+    <Text variant="strong" tone={delta > 0 ? 'done' : 'ink'}>
+      {delta > 0 ? `+${delta}` : `−${-delta}`}
+    </Text>
+  );
+  return <ListRow title={reason} detail={detail} trailing={change} />;
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { binMoveSchema, countedItemSchema, type InventoryItem } from '@/domain/inventory';
+import { quantityInBin } from '@/domain/stock';
+import { act } from '@/src/hooks/useAction';
+import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { useBins, type NamedBin } from '@/src/hooks/useStock';
+import { NumberField, SelectField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { choicesOf } from './labels';
+
+interface Props {
+  item: InventoryItem;
+  from: NamedBin;
+  onClose: () => void;
+}
+
+export function MoveSheet({ item, from, onClose }: Props): ReactElement {
+  const others = useBins().filter(({ id }) => id !== from.id);
+  const form = useSchemaForm(binMoveSchema, { fromBinId: from.id, toBinId: others[0]?.id, qty: NaN });
+  const submission = useSubmit(form, (data) =>
+    act((api) => api('POST', `/inventory/${item.id}/moves`, countedItemSchema, { data })).then(onClose),
+  );
+  return (
+    <FormSheet
+      title="Move stock"
+      submitLabel="Move"
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <NumberField
+        control={form.control}
+        name="qty"
+        label="Quantity"
+        hint={`${quantityInBin(item, from.id)} in ${from.name}.`}
+        autoFocus
+      />
+      <SelectField control={form.control} name="toBinId" label="To bin" options={choicesOf(others)} />
+    </FormSheet>
+  );
+}

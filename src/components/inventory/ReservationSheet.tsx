@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { countedItemSchema, stockQuantityField, type CountedItem } from '@/domain/inventory';
+import { reservedFor } from '@/domain/stock';
+import { act } from '@/src/hooks/useAction';
+import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { useChosenRobot, useRobots } from '@/src/hooks/useRobots';
+import { NumberField, SelectField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { choicesOf } from './labels';
+
+const formSchema = z.object({ robotId: z.string('Choose a robot.'), qty: stockQuantityField });
+
+interface Props {
+  item: CountedItem;
+  /** The robot whose reservation is being lowered. Without it, the sheet reserves more. */
+  releaseFrom?: string;
+  onClose: () => void;
+}
+
+export function ReservationSheet({ item, releaseFrom, onClose }: Props): ReactElement {
+  const robots = useRobots();
+  const [usualRobot] = useChosenRobot();
+  const form = useSchemaForm(formSchema, {
+    robotId: releaseFrom ?? usualRobot?.id,
+    qty: releaseFrom ? reservedFor(item, releaseFrom) : NaN,
+  });
+  const submission = useSubmit(form, async ({ robotId, qty }) => {
+    const held = reservedFor(item, robotId);
+    if (releaseFrom && qty > held)
+      throw new Error(`Can’t release ${qty}: only ${held} reserved for this robot.`);
+    const data = { qty: releaseFrom ? held - qty : held + qty };
+    await act((api) =>
+      api('PUT', `/inventory/${item.id}/reservations/${robotId}`, countedItemSchema, { data }),
+    );
+    onClose();
+  });
+  const verb = releaseFrom ? 'Release' : 'Reserve';
+  const hint = releaseFrom
+    ? `${reservedFor(item, releaseFrom)} reserved for ${robots.find(({ id }) => id === releaseFrom)?.name}.`
+    : `${item.onHand - item.reserved} free to reserve.`;
+
+  return (
+    <FormSheet
+      title={`${verb} stock`}
+      submitLabel={verb}
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      {!releaseFrom && (
+        <SelectField control={form.control} name="robotId" label="Robot" options={choicesOf(robots)} />
+      )}
+      <NumberField
+        control={form.control}
+        name="qty"
+        label="Quantity"
+        hint={hint}
+        onSubmitEditing={submission.submit}
+      />
+    </FormSheet>
+  );
+}

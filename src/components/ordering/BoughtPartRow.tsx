@@ -1,0 +1,78 @@
+import Check from 'lucide-react-native/icons/check';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge, type SoftTone } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { describePrice } from '@/domain/order';
+import type { Part } from '@/domain/parts';
+import { useCatalogLink } from '@/src/hooks/useCatalogLink';
+import { useTeamView } from '@/src/stores/team';
+import { dotted } from '../inventory/labels';
+import { StatusBadge } from '../part/badges';
+import { LINK_STATUS_LABELS, linkStatus, type LinkStatus } from './linkStatus';
+
+const TONES: Record<LinkStatus, SoftTone> = {
+  unmatched: 'waiting',
+  auto: 'progress',
+  confirmed: 'done',
+  manual: 'done',
+};
+
+interface Props {
+  part: Part;
+  onMatch: (part: Part) => void;
+}
+
+export const BoughtPartRow = memo(function BoughtPartRow({ part, onMatch }: Props): ReactElement {
+  const link = useTeamView((view) => view.catalogLinks.get(part.id));
+  const listing = useTeamView((view) => view.catalogItems.get(link?.catalogItemId ?? ''));
+  const robotName = useTeamView(({ robots }) => robots.size > 1 && robots.get(part.robotId)?.name);
+  const linking = useCatalogLink(part.id);
+  const status = linkStatus(link);
+  const verb = link ? 'Change' : 'Match';
+
+  return (
+    <Card flush role="group" aria-label={part.name} className="gap-3 p-4">
+      <View>
+        <Text variant="strong">{part.name}</Text>
+        <Text variant="small" tone="muted">
+          {dotted(part.partNumber, `Qty ${part.quantity}`, robotName)}
+        </Text>
+      </View>
+      {part.blocked && <StatusBadge status="blocked" />}
+      {listing && (
+        <View className="rounded-xl bg-sunken px-3 py-2">
+          <Text variant="smallStrong">{listing.name}</Text>
+          <Text variant="small" tone="muted">
+            {dotted(listing.vendor, listing.sku, describePrice(listing))}
+          </Text>
+        </View>
+      )}
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className="grow">
+          <Badge label={LINK_STATUS_LABELS[status]} tone={TONES[status]} />
+        </View>
+        {link && !link.confirmed && (
+          <Button
+            label="Confirm"
+            spokenLabel={`Confirm ${part.name}`}
+            icon={Check}
+            variant="outline"
+            size="small"
+            busy={linking.isPending}
+            onPress={() => linking.mutate(link.catalogItemId)}
+          />
+        )}
+        <Button
+          label={verb}
+          spokenLabel={`${verb} ${part.name}`}
+          variant="quiet"
+          size="small"
+          onPress={() => onMatch(part)}
+        />
+      </View>
+    </Card>
+  );
+});

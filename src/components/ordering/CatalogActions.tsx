@@ -1,0 +1,74 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
+import Upload from 'lucide-react-native/icons/upload';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Callout } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Section } from '@/components/ui/card';
+import { catalogImportSchema } from '@/domain/catalog';
+import { counted } from '@/domain/wording';
+import { act, toastFailure } from '@/src/hooks/useAction';
+import { TRANSFER_TIMEOUT_MS } from '@/src/lib/api/client';
+import { messageOf } from '@/src/lib/api/problem';
+import { pickFile, type PickedFile } from '@/src/lib/pickFile';
+import { useTeamId } from '@/src/stores/team';
+import { ListingSheet } from './ListingSheet';
+
+export function CatalogActions(): ReactElement {
+  const teamId = useTeamId();
+  const [adding, setAdding] = useState(false);
+  // Not a toast: a row and column must stay on screen while the file is being fixed.
+  const {
+    mutate,
+    isPending,
+    data: counts,
+    error,
+  } = useMutation({
+    mutationFn: (file: PickedFile) =>
+      act((api) =>
+        api('POST', `/teams/${teamId}/catalog/import`, catalogImportSchema, {
+          data: file.toForm(),
+          timeoutMs: TRANSFER_TIMEOUT_MS,
+        }),
+      ),
+  });
+  const importFile = (): void =>
+    void pickFile(['.csv', '.xlsx']).then((file) => file && mutate(file), toastFailure);
+
+  return (
+    <Section label="Catalog">
+      <View className="flex-row gap-3">
+        <Button
+          label="Add item"
+          spokenLabel="Add item to the catalog"
+          icon={Plus}
+          variant="quiet"
+          className="flex-1"
+          onPress={() => setAdding(true)}
+        />
+        <Button
+          label="Import CSV"
+          icon={Upload}
+          variant="quiet"
+          className="flex-1"
+          busy={isPending}
+          onPress={importFile}
+        />
+      </View>
+      {error && (
+        <Callout tone="danger" icon={CircleAlert}>
+          {messageOf(error)}
+        </Callout>
+      )}
+      {counts && (
+        <Callout tone="done" icon={CircleCheck}>
+          {counted(counts.added, 'item')} added, {counts.updated} updated, {counts.unchanged} unchanged.
+        </Callout>
+      )}
+      {adding && <ListingSheet onClose={() => setAdding(false)} />}
+    </Section>
+  );
+}
