@@ -181,7 +181,7 @@ describe('the network fails', () => {
       await clock.run(1);
       expect(await failure).toMatchObject({ kind: 'timeout' });
       await hungUp;
-      stalling.close();
+      stalling.close().closeAllConnections();
     },
   );
 

@@ -61,6 +61,16 @@ export async function auditCopies(run, where) {
   }
 }
 
+const lastViews = new WeakMap();
+
+/** While an app runs, no part on its screen goes back to an older state. */
+export function auditProgress(run, { sync }, view) {
+  for (const { id, updatedAt } of lastViews.get(sync)?.parts.values() ?? []) {
+    if (!(view?.parts.get(id).updatedAt >= updatedAt)) run.problems.push('A part went back in time');
+  }
+  lastViews.set(sync, view);
+}
+
 const inOrder = (records = []) => JSON.stringify([...records].sort((a, b) => (a.id < b.id ? -1 : 1)));
 
 async function readHistory({ world, team }) {

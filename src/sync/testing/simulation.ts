@@ -3,7 +3,7 @@ import { addMember } from '../../../server/teams/members';
 import { signUp } from '../../../server/testing/people';
 import { adjust } from '../../../server/testing/shop';
 import { ACTIONS } from './actions';
-import { auditCopies, auditTaps } from './audit';
+import { auditCopies, auditProgress, auditTaps } from './audit';
 import { Device } from './device';
 import { htmlPage, type Fate } from './network';
 import { seededRandom } from './random';
@@ -85,7 +85,10 @@ class Run {
       Object.assign(device, deviceOptions, {
         random,
         storageMs: () => 1 + random.below(8),
-        onState: ({ waiting }) => waiting.forEach(({ write }) => this.recordTap(device, write)),
+        onState: ({ waiting, view }) => {
+          for (const { write } of waiting) this.recordTap(device, write);
+          auditProgress(this, device, view);
+        },
         onKilled: () => {
           this.count('restarts');
           this.world.clock.schedule(() => device.alive || device.launch(), random.below(3000));
