@@ -55,7 +55,6 @@ export const accountSchema = z.object({
   /** The teams that have nobody else, and so would be deleted with the account. */
   soleTeams: z.array(teamLabelSchema),
 });
-export type AccountDetails = z.infer<typeof accountSchema>;
 
 export const renameSchema = registerSchema.pick({ displayName: true });
 
@@ -69,3 +68,4 @@ export const accountDeletionSchema = z.object({
   /** The sole teams that the user has agreed to delete. */
   teamIds: z.array(idField).optional(),
 });
+export type AccountDeletion = z.infer<typeof accountDeletionSchema>;

@@ -41,7 +41,6 @@ const ownJoinRequestSchema = z.object({
   status: z.literal('pending'),
   createdAt: z.string(),
 });
-export type OwnJoinRequest = z.infer<typeof ownJoinRequestSchema>;
 
 export const myTeamsSchema = z.object({
   teams: z.array(teamSchema),

@@ -1,12 +1,7 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { Command } from 'commander';
 import { buildApp } from '../app';
-import { openDataFolder } from '../cli/dataFolder';
-import { addSignInLinkCommand } from '../cli/signInLink';
 import { startMailbox } from '../testing/mailbox';
 import { clientFor, PASSWORD, signUp } from '../testing/people';
+import { runCli } from '../testing/process';
 import { startServer } from '../testing/server';
 import { createSignInLink } from './signInLinks';
 
@@ -127,26 +122,22 @@ test('a server without mail says so, and one with mail needs its public address'
 });
 
 test('sign-in-link prints a working link, and names what is wrong otherwise', async () => {
-  const folder = mkdtempSync(join(tmpdir(), 'robot-parts-'));
-  const context = await openDataFolder(folder);
-  const app = await buildApp({ ...context, settings: server.context.settings });
-  const post = (url, body) => app.inject({ method: 'POST', url, body });
-  await post('/auth/register', { email: 'ada@example.org', displayName: 'Ada', password: PASSWORD });
-  const printed = jest.spyOn(console, 'log').mockImplementation();
-  jest.spyOn(console, 'error').mockImplementation();
-  const run = (email, data = folder) => {
-    const program = new Command();
-    addSignInLinkCommand(program);
-    return program.parseAsync(['sign-in-link', email, '--data', data], { from: 'user' });
-  };
+  const { data, databaseUrl } = server.storage;
+  const run = (email) =>
+    runCli(['sign-in-link', email, '--data', data], { DATABASE_URL: databaseUrl, PUBLIC_URL: publicUrl });
 
-  await run('Ada@Example.org');
-  const token = new URL(printed.mock.calls[0][0]).searchParams.get('token');
-  expect((await post('/auth/magic-link/verify', { token })).json().user.displayName).toBe('Ada');
-  await expect(run('nobody@example.org')).rejects.toThrow('No account has the email nobody@example.org.');
-  await expect(run('ada@example.org', join(folder, 'typo'))).rejects.toThrow('There is no folder');
-
-  jest.restoreAllMocks();
-  await context.close();
-  rmSync(folder, { recursive: true });
+  const link = new URL((await run(sam.email.toUpperCase())).stdout);
+  expect(link.origin).toBe(publicUrl);
+  expect((await verify(link.searchParams.get('token'))).body).toMatchObject({
+    user: sam.user,
+    hasPassword: true,
+  });
+  expect(await run('nobody@example.org')).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining('No account has the email'),
+  });
+  expect((await runCli(['sign-in-link', sam.email, '--data', `${data}/typo`])).stderr).toContain(
+    'There is no database in',
+  );
 });

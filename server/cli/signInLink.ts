@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import type { Command } from 'commander';
 import { emailField, SIGN_IN_LINK_MINUTES } from '@/domain/accounts';
 import { createSignInLink } from '../auth/signInLinks';
-import { DEFAULT_DATA_FOLDER, openDataFolder } from './dataFolder';
+import { databaseFileIn, DEFAULT_DATA_FOLDER, openDataFolder } from './dataFolder';
 
 const DEFAULT_SERVER_URL = 'http://127.0.0.1:8080';
 
@@ -18,7 +18,9 @@ export function addSignInLinkCommand(program: Command): void {
 async function printSignInLink(typedEmail: string, { data }: { data: string }): Promise<void> {
   const { data: email } = emailField.safeParse(typedEmail);
   if (!email) throw new Error(`${typedEmail} is not an email address.`);
-  if (!existsSync(data)) throw new Error(`There is no folder ${data}. Name the server’s with --data.`);
+  if (!process.env.DATABASE_URL && !existsSync(databaseFileIn(data))) {
+    throw new Error(`There is no database in ${data}. Name the server’s folder with --data.`);
+  }
 
   const context = await openDataFolder(data);
   const { publicUrl } = context.settings;

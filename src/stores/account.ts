@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { sessionSchema, type Session, type User } from '@/domain/accounts';
+import { sessionSchema, type AccountDeletion, type Session, type User } from '@/domain/accounts';
 import { parseJson } from '../lib/json';
 import { keychain } from '../lib/keychain';
 import { queryClient } from '../lib/queryClient';
+import { queueStorage } from '../lib/storage';
 import { deviceTiming } from '../lib/timing';
 import { protectStorage } from '../lib/webInstall';
+import { accountPrefix, type Account } from '../sync/accountSync';
 import { RetryLoop } from '../sync/retryLoop';
 import { Connection } from './connection';
 import { loadPreferences, setPreferences, usePreferences } from './preferences';
@@ -15,10 +17,17 @@ type SavedSession = z.infer<typeof savedSessionSchema>;
 
 let current: { session: SavedSession; connection: Connection } | null = null;
 
-/** The signed-in person's API client, sync and media. */
-export function connection(): Connection {
+function signedIn(): NonNullable<typeof current> {
   if (!current) throw new Error('Sign in first.');
-  return current.connection;
+  return current;
+}
+
+/** The signed-in person's API client, sync and media. */
+export const connection = (): Connection => signedIn().connection;
+
+export function currentAccount(): Account {
+  const { serverUrl, user } = signedIn().session;
+  return { serverUrl, userId: user.id };
 }
 
 /** Reopens the last session with no network. A keychain that throws is locked, not empty, so it is asked again. */
@@ -43,6 +52,19 @@ export async function signOut(): Promise<void> {
   // Offline, the token can't be revoked, but this device forgets it all the same.
   current?.connection.api('POST', '/auth/logout', z.unknown(), { data: {} }).catch(() => {});
   await disconnect({ expired: false });
+}
+
+/** Unlike signing out, this leaves nothing on the device: nobody will return for the queue. */
+export async function deleteAccount(data: AccountDeletion): Promise<void> {
+  const account = currentAccount();
+  await connection().api('DELETE', '/account', z.unknown(), { data });
+  await disconnect({ expired: false });
+  const choices = Object.entries(usePreferences.getState().choices);
+  setPreferences({
+    lastTeam: null,
+    choices: Object.fromEntries(choices.filter(([key]) => !key.startsWith(account.userId))),
+  });
+  await queueStorage.remove(await queueStorage.keys(accountPrefix(account)));
 }
 
 export async function updateUser(user: User): Promise<void> {

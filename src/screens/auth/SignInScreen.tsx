@@ -1,38 +1,67 @@
-import Mail from 'lucide-react-native/icons/mail';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
+import { Callout } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { sessionSchema, signInSchema } from '@/domain/accounts';
+import { AddressFields } from '@/src/components/auth/AddressFields';
 import { AuthColumn } from '@/src/components/auth/AuthColumn';
-import { PasswordField, TextField } from '@/src/components/form/fields';
+import { signedOutApi, useMailsLinks, useServerAddress } from '@/src/components/auth/signedOutApi';
+import { PasswordField } from '@/src/components/form/fields';
 import { SubmitButton } from '@/src/components/form/SubmitButton';
 import { PlainHttpNote } from '@/src/components/queue/PlainHttpNote';
 import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
-import { createApi } from '@/src/lib/api/client';
-import { FIXED_SERVER_URL } from '@/src/lib/serverAddress';
+import { serverAddressField } from '@/src/lib/serverAddress';
+import type { ScreenProps } from '@/src/navigation/routes';
 import { signIn } from '@/src/stores/account';
+import { setPreferences } from '@/src/stores/preferences';
+import { useSession } from '@/src/stores/session';
 
-export default function SignInScreen(): ReactElement {
-  const form = useSchemaForm(signInSchema, { email: '', password: '' });
-  const submission = useSubmit(form, async (data) => {
-    const serverUrl = FIXED_SERVER_URL ?? '';
-    await signIn(serverUrl, await createApi(serverUrl)('POST', '/auth/login', sessionSchema, { data }));
-  });
+const formSchema = signInSchema.extend({ server: serverAddressField });
+
+export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const expired = useSession((session) => session.expired);
+  const mailsLinks = useMailsLinks();
+  const form = useSchemaForm(formSchema, { server: useServerAddress(), email: '', password: '' });
+  const submission = useSubmit(form, async ({ server, ...data }) =>
+    signIn(server, await signedOutApi(server)('POST', '/auth/login', sessionSchema, { data })),
+  );
+  const leaveFor = (screen: 'CreateAccount' | 'ForgotPassword'): void => {
+    setPreferences({ serverUrl: form.getValues('server') });
+    navigation.navigate(screen);
+  };
+
   return (
     <AuthColumn title="Robot Parts" subtitle="Sign in to see your parts.">
-      <TextField
-        control={form.control}
-        name="email"
-        label="Email"
-        icon={Mail}
-        inputMode="email"
-        autoCapitalize="none"
-      />
+      {expired && (
+        <Callout tone="waiting" icon={Clock}>
+          Your session has ended. Sign in again, and anything that was waiting will be sent.
+        </Callout>
+      )}
+      <AddressFields control={form.control} />
       <PasswordField
         control={form.control}
         name="password"
         label="Password"
+        autoComplete="current-password"
+        returnKeyType="go"
         onSubmitEditing={submission.submit}
       />
       <SubmitButton label="Sign in" {...submission} />
+      <Button label="Create account" variant="outline" onPress={() => leaveFor('CreateAccount')} />
+      {mailsLinks && (
+        <Button
+          label="Email me a sign-in link"
+          variant="plain"
+          size="small"
+          onPress={() => leaveFor('ForgotPassword')}
+        />
+      )}
+      {mailsLinks === false && (
+        <Text variant="small" tone="muted" className="text-center">
+          Forgot your password? Whoever runs your team’s server can give you a link.
+        </Text>
+      )}
       <PlainHttpNote />
     </AuthColumn>
   );

@@ -1,3 +1,82 @@
-export default function AccountScreen(): null {
-  return null;
+import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
+import LogOut from 'lucide-react-native/icons/log-out';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Section } from '@/components/ui/card';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { Page } from '@/components/ui/page';
+import { optionsFrom, Select } from '@/components/ui/select';
+import { Text } from '@/components/ui/text';
+import { accountSchema } from '@/domain/accounts';
+import { DeleteAccountSheet, NameSheet, PasswordSheet } from '@/src/components/account/accountSheets';
+import { TeamSection } from '@/src/components/account/TeamSection';
+import { PlainHttpNote } from '@/src/components/queue/PlainHttpNote';
+import { useRead } from '@/src/hooks/useRead';
+import { useSignOut } from '@/src/hooks/useSignOut';
+import type { ScreenProps } from '@/src/navigation/routes';
+import { setPreferences, usePreferences } from '@/src/stores/preferences';
+import { useSession } from '@/src/stores/session';
+
+const THEMES = optionsFrom({ system: 'System', light: 'Light', dark: 'Dark' });
+
+export default function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement | null {
+  const savedUser = useSession((session) => session.user);
+  const account = useRead('/account', accountSchema);
+  const theme = usePreferences((preferences) => preferences.theme);
+  const signOut = useSignOut();
+  const [sheet, setSheet] = useState<'name' | 'password' | 'delete' | null>(null);
+  if (!savedUser) return null;
+
+  const { user = savedUser, needsCurrentPassword = true, soleTeams = [] } = account.data ?? {};
+  const sheetProps = { needsCurrentPassword, onClose: () => setSheet(null) };
+  const openChecked = (name: 'password' | 'delete'): void => {
+    // What these ask for depends on the moment.
+    void account.refetch();
+    setSheet(name);
+  };
+
+  return (
+    <Page>
+      <View className="gap-1 pb-1">
+        <Text variant="title">{user.displayName}</Text>
+        <Text tone="muted">{user.email}</Text>
+      </View>
+      <RowGroup>
+        <ListRow icon={UserRound} title="Change name" onPress={() => setSheet('name')} />
+        <ListRow icon={Lock} title="Set a new password" onPress={() => openChecked('password')} />
+      </RowGroup>
+      <TeamSection />
+      <Section label="This device">
+        <RowGroup>
+          <ListRow
+            icon={SunMoon}
+            title="Theme"
+            trailing={
+              <View className="w-32">
+                <Select
+                  label="Theme"
+                  options={THEMES}
+                  value={theme}
+                  onChange={(chosen) => setPreferences({ theme: chosen })}
+                />
+              </View>
+            }
+          />
+          <ListRow icon={Clock} title="Waiting changes" onPress={() => navigation.navigate('Queue')} />
+        </RowGroup>
+        <PlainHttpNote />
+      </Section>
+      <View className="gap-3 pt-3">
+        <Button label="Sign out" icon={LogOut} variant="outline" onPress={signOut} />
+        <Button label="Delete account" variant="danger" onPress={() => openChecked('delete')} />
+      </View>
+      {sheet === 'name' && <NameSheet user={user} onClose={sheetProps.onClose} />}
+      {sheet === 'password' && <PasswordSheet {...sheetProps} />}
+      {sheet === 'delete' && <DeleteAccountSheet {...sheetProps} soleTeams={soleTeams} />}
+    </Page>
+  );
 }

@@ -1,3 +1,55 @@
-export default function NotificationsScreen(): null {
-  return null;
+import Bell from 'lucide-react-native/icons/bell';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactElement } from 'react';
+import { Badge } from '@/components/ui/badge';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { Page } from '@/components/ui/page';
+import { EmptyState } from '@/components/ui/states';
+import type { Notification } from '@/domain/notifications';
+import { Loaded } from '@/src/components/Loaded';
+import { openerOf } from '@/src/components/notifications/openNotification';
+import { useMarkRead, useNotifications } from '@/src/hooks/useNotifications';
+import { formatMoment } from '@/src/lib/time';
+
+const ICONS = { assigned: Wrench, joinApproved: UserCheck, joinDenied: UserX };
+
+export default function NotificationsScreen(): ReactElement {
+  const feed = useNotifications();
+  useMarkRead(feed.data);
+  return (
+    <Page onRefresh={feed.refetch}>
+      <Loaded query={feed}>
+        {({ notifications }) =>
+          notifications.length === 0 ? (
+            <EmptyState
+              icon={Bell}
+              title="Nothing yet"
+              message="You’ll hear here when work is assigned to you, or a team answers your request to join."
+            />
+          ) : (
+            <RowGroup>
+              {[...notifications].reverse().map((notification) => (
+                <NotificationRow key={notification.id} notification={notification} />
+              ))}
+            </RowGroup>
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}
+
+function NotificationRow({ notification }: { notification: Notification }): ReactElement {
+  const { kind, message, team, read, createdAt } = notification;
+  return (
+    <ListRow
+      icon={ICONS[kind]}
+      title={message}
+      detail={formatMoment(createdAt) + (kind === 'assigned' ? ` · ${team.name}` : '')}
+      trailing={!read && <Badge label="New" tone="progress" />}
+      onPress={openerOf(notification)}
+    />
+  );
 }

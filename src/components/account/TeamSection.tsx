@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { Section } from '@/components/ui/card';
+import { confirm } from '@/components/ui/confirm';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { Spinner } from '@/components/ui/spinner';
+import { describeTeam } from '@/domain/teams';
+import { counted } from '@/domain/wording';
+import { useAction } from '@/src/hooks/useAction';
+import type { Navigation } from '@/src/navigation/routes';
+import { currentAccount } from '@/src/stores/account';
+import { useQueues } from '@/src/stores/queue';
+import { useTeam } from '@/src/stores/team';
+
+export function TeamSection(): ReactElement | null {
+  const navigation = useNavigation<Navigation>();
+  const team = useTeam((state) => state.team);
+  // The team's own sync hears of it, closes the team and wipes its copy.
+  const leaving = useAction((api, teamId: string) =>
+    api('DELETE', `/teams/${teamId}/members/${currentAccount().userId}`, z.unknown()),
+  );
+  if (!team) return null;
+
+  const leave = async (): Promise<void> => {
+    const waiting = useQueues.getState()[team.id]?.waiting.length;
+    const unsent = waiting ? ` ${counted(waiting, 'change')} not sent yet will be lost.` : '';
+    const message = `Your assignments are cleared, and you’ll need a code to come back.${unsent}`;
+    if (await confirm({ title: `Leave ${team.name}?`, message, action: 'Leave', destructive: true }))
+      leaving.mutate(team.id);
+  };
+  return (
+    <Section label="Team">
+      <RowGroup>
+        <ListRow
+          icon={ArrowLeftRight}
+          title="Switch team"
+          detail={describeTeam(team)}
+          onPress={() => navigation.navigate('TeamPicker')}
+        />
+        <ListRow
+          icon={DoorOpen}
+          title="Leave team"
+          trailing={leaving.isPending && <Spinner />}
+          onPress={() => void leave()}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

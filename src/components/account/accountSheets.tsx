@@ -1,0 +1,120 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { Callout } from '@/components/ui/badge';
+import { Text } from '@/components/ui/text';
+import { toast } from '@/components/ui/toast';
+import {
+  accountDeletionSchema,
+  passwordChangeSchema,
+  renameSchema,
+  userSchema,
+  type User,
+} from '@/domain/accounts';
+import { describeTeam, FORMER_MEMBER, type TeamLabel } from '@/domain/teams';
+import { act } from '@/src/hooks/useAction';
+import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { deleteAccount, updateUser } from '@/src/stores/account';
+import { PasswordField, TextField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+
+export function NameSheet({ user, onClose }: { user: User; onClose: () => void }): ReactElement {
+  const form = useSchemaForm(renameSchema, { displayName: user.displayName });
+  const submission = useSubmit(form, async (data) => {
+    await updateUser(await act((api) => api('PATCH', '/account', userSchema, { data })));
+    onClose();
+  });
+  return (
+    <FormSheet
+      title="Change name"
+      submitLabel="Save"
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="displayName"
+        label="Name"
+        autoCapitalize="words"
+        onSubmitEditing={submission.submit}
+      />
+    </FormSheet>
+  );
+}
+
+interface GuardedProps {
+  needsCurrentPassword: boolean;
+  onClose: () => void;
+}
+
+const CURRENT_PASSWORD = {
+  name: 'currentPassword',
+  label: 'Current password',
+  autoComplete: 'current-password',
+} as const;
+
+export function PasswordSheet({ needsCurrentPassword, onClose }: GuardedProps): ReactElement {
+  const form = useSchemaForm(passwordChangeSchema, { currentPassword: '', password: '' });
+  const submission = useSubmit(form, async (data) => {
+    await act((api) => api('PUT', '/account/password', z.unknown(), { data }));
+    toast({ message: 'Password saved.', tone: 'done' });
+    onClose();
+  });
+  return (
+    <FormSheet
+      title="Set a new password"
+      submitLabel="Save"
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      {(needsCurrentPassword || form.formState.errors.currentPassword) && (
+        <PasswordField control={form.control} {...CURRENT_PASSWORD} />
+      )}
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="New password"
+        hint="At least 8 characters. Your other devices will be signed out."
+        autoComplete="new-password"
+        onSubmitEditing={submission.submit}
+      />
+    </FormSheet>
+  );
+}
+
+export function DeleteAccountSheet({
+  needsCurrentPassword,
+  soleTeams,
+  onClose,
+}: GuardedProps & { soleTeams: TeamLabel[] }): ReactElement {
+  const form = useSchemaForm(accountDeletionSchema, { currentPassword: '' });
+  const submission = useSubmit(form, async ({ currentPassword }) => {
+    await deleteAccount({ currentPassword, teamIds: soleTeams.map(({ id }) => id) });
+    toast({ message: 'Your account is deleted.' });
+  });
+  return (
+    <FormSheet
+      title="Delete your account?"
+      submitLabel="Delete for good"
+      submission={submission}
+      dirty={false}
+      onClose={onClose}
+    >
+      <Text tone="muted">
+        Your name, email and place on every team are removed. The steps that you finished stay done, by “
+        {FORMER_MEMBER}”. This can’t be undone.
+      </Text>
+      {soleTeams.map((team) => (
+        <Callout key={team.id} tone="danger" icon={TriangleAlert}>
+          You are the only person on {describeTeam(team)}, so it is deleted too, with its robots, parts and
+          inventory.
+        </Callout>
+      ))}
+      {(needsCurrentPassword || form.formState.errors.currentPassword) && (
+        <PasswordField control={form.control} {...CURRENT_PASSWORD} />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+import { signInOptionsSchema } from '@/domain/accounts';
+import { createApi, type Api } from '@/src/lib/api/client';
+import { ApiProblem, isProblem } from '@/src/lib/api/problem';
+import { FIXED_SERVER_URL, serverAddressField } from '@/src/lib/serverAddress';
+import { usePreferences } from '@/src/stores/preferences';
+
+const CONNECT = FIXED_SERVER_URL
+  ? 'Connect to sign in'
+  : 'Connect to sign in. If you are online, check the server address.';
+
+/** Calls to a server that nobody is signed in to yet. */
+export function signedOutApi(serverUrl: string): Api {
+  const api = createApi(serverUrl);
+  return (...call) =>
+    api(...call).catch((error: unknown) => {
+      throw isProblem(error, 'unreachable', 'timeout') ? new ApiProblem(error.kind, CONNECT) : error;
+    });
+}
+
+/** The server that a form starts with: on a phone, the last one typed. */
+export const useServerAddress = (): string =>
+  usePreferences(({ serverUrl }) => FIXED_SERVER_URL ?? serverUrl);
+
+/** Whether that server can mail a sign-in link. Undefined until it has said. */
+export function useMailsLinks(): boolean | undefined {
+  const { data: serverUrl = '' } = serverAddressField.safeParse(useServerAddress());
+  return useQuery({
+    queryKey: ['/auth/options', serverUrl],
+    queryFn: ({ signal }) => createApi(serverUrl)('GET', '/auth/options', signInOptionsSchema, { signal }),
+    enabled: serverUrl !== '',
+    refetchInterval: ({ state }) => (state.data ? false : 10_000),
+  }).data?.mailsLinks;
+}

@@ -1,0 +1,56 @@
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { IconButton } from '@/components/ui/button';
+import { Section } from '@/components/ui/card';
+import { confirm } from '@/components/ui/confirm';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { ROLE_LABELS } from '@/domain/roles';
+import { formatCode, type Invite } from '@/domain/teams';
+import { calendarDay } from '@/domain/wording';
+import { useAction } from '@/src/hooks/useAction';
+import { shareCode } from './shareCode';
+
+export const describeInvite = ({ role, expiresAt }: Invite): string =>
+  `${ROLE_LABELS[role]} · Expires ${calendarDay(expiresAt)}`;
+
+export function InviteList({ invites }: { invites: Invite[] }): ReactElement {
+  return (
+    <Section label={`Unused invites · ${invites.length}`}>
+      <RowGroup>
+        {invites.map((invite) => (
+          <InviteRow key={invite.id} invite={invite} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function InviteRow({ invite }: { invite: Invite }): ReactElement {
+  const code = formatCode(invite.code);
+  const revocation = useAction((api) => api('DELETE', `/invites/${invite.id}`, z.unknown()));
+  const revoke = async (): Promise<void> => {
+    const message = `Nobody will be able to join with ${code}.`;
+    if (await confirm({ title: 'Revoke this invite?', message, action: 'Revoke', destructive: true }))
+      revocation.mutate();
+  };
+  return (
+    <ListRow
+      title={code}
+      detail={describeInvite(invite)}
+      trailing={
+        <>
+          <IconButton icon={Share} label={`Share invite ${code}`} onPress={() => shareCode(invite.code)} />
+          <IconButton
+            icon={Trash}
+            label={`Revoke invite ${code}`}
+            tone="muted"
+            disabled={revocation.isPending}
+            onPress={() => void revoke()}
+          />
+        </>
+      }
+    />
+  );
+}

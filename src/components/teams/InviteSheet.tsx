@@ -1,0 +1,57 @@
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { ROLE_LABELS, rolesManagedBy } from '@/domain/roles';
+import { formatCode, inviteSchema, newInviteSchema, type Invite } from '@/domain/teams';
+import { act } from '@/src/hooks/useAction';
+import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { useTeamId, useTeamView } from '@/src/stores/team';
+import { NumberField, SelectField } from '../form/fields';
+import { FormSheet } from '../form/FormSheet';
+import { describeInvite } from './InviteList';
+import { shareCode } from './shareCode';
+
+export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const teamId = useTeamId();
+  const roles = rolesManagedBy(useTeamView(({ viewer }) => viewer.role));
+  const [invite, setInvite] = useState<Invite | null>(null);
+  const form = useSchemaForm(newInviteSchema, { role: 'member', days: 7 });
+  const submission = useSubmit(form, async (data) =>
+    setInvite(await act((api) => api('POST', `/teams/${teamId}/invites`, inviteSchema, { data }))),
+  );
+
+  if (invite) {
+    const share = <Button label="Share" icon={Share} onPress={() => shareCode(invite.code)} />;
+    return (
+      <Sheet title="Invite ready" onClose={onClose} footer={share}>
+        <View className="items-center gap-1 rounded-2xl bg-sunken p-5">
+          <Text selectable variant="title">
+            {formatCode(invite.code)}
+          </Text>
+          <Text tone="muted">{describeInvite(invite)}</Text>
+        </View>
+      </Sheet>
+    );
+  }
+  return (
+    <FormSheet
+      title="Invite someone"
+      submitLabel="Create invite"
+      submission={submission}
+      dirty={false}
+      onClose={onClose}
+    >
+      <Text tone="muted">An invite lets one person in, with no approval.</Text>
+      <SelectField
+        control={form.control}
+        name="role"
+        label="Role"
+        options={roles.map((value) => ({ value, label: ROLE_LABELS[value] }))}
+      />
+      <NumberField control={form.control} name="days" label="Days until it expires" hint="From 1 to 30." />
+    </FormSheet>
+  );
+}

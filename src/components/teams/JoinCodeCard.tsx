@@ -1,0 +1,57 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { Button } from '@/components/ui/button';
+import { HeroCard } from '@/components/ui/card';
+import { confirm } from '@/components/ui/confirm';
+import { Text } from '@/components/ui/text';
+import { formatCode } from '@/domain/teams';
+import { useAction } from '@/src/hooks/useAction';
+import { useTeamId, useTeamView } from '@/src/stores/team';
+import { shareCode } from './shareCode';
+
+export function JoinCodeCard({ joinCode }: { joinCode: string }): ReactElement {
+  const teamId = useTeamId();
+  const isAdmin = useTeamView(({ viewer }) => viewer.role === 'admin');
+  const replacement = useAction((api) =>
+    api('POST', `/teams/${teamId}/join-code`, z.unknown(), { data: {} }),
+  );
+  const replace = async (): Promise<void> => {
+    const message = 'The old code stops working. Members, invites and waiting requests stay as they are.';
+    if (await confirm({ title: 'Replace the join code?', message, action: 'Replace' })) replacement.mutate();
+  };
+
+  return (
+    <HeroCard label="Join code">
+      <Text selectable variant="figure">
+        {formatCode(joinCode)}
+      </Text>
+      <Text variant="small" tone="muted">
+        Anyone with it can ask to join. You approve them here.
+      </Text>
+      <View className="flex-row flex-wrap gap-2 pt-1">
+        <Button
+          label="Share"
+          spokenLabel="Share join code"
+          icon={Share}
+          size="small"
+          variant="outline"
+          onPress={() => shareCode(joinCode)}
+        />
+        {isAdmin && (
+          <Button
+            label="Replace"
+            spokenLabel="Replace join code"
+            icon={RefreshCw}
+            size="small"
+            variant="plain"
+            busy={replacement.isPending}
+            onPress={() => void replace()}
+          />
+        )}
+      </View>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Section } from '@/components/ui/card';
+import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { decisionSchema, type Decision, type Roster } from '@/domain/teams';
+import { useAction } from '@/src/hooks/useAction';
+import { formatMoment } from '@/src/lib/time';
+
+type JoinRequest = Roster['joinRequests'][number];
+
+const CHOICES = [
+  { status: 'denied', label: 'Deny', variant: 'quiet' },
+  { status: 'approved', label: 'Approve', variant: 'primary' },
+] as const;
+
+export function JoinRequestList({ requests }: { requests: JoinRequest[] }): ReactElement {
+  return (
+    <Section label={`Asking to join · ${requests.length}`}>
+      <RowGroup>
+        {requests.map((request) => (
+          <JoinRequestRow key={request.id} {...request} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function JoinRequestRow({ id, displayName, email, createdAt }: JoinRequest): ReactElement {
+  const decision = useAction((api, status: Decision) =>
+    api('PATCH', `/join-requests/${id}`, decisionSchema, { data: { status } }),
+  );
+  return (
+    <>
+      <ListRow title={displayName} detail={`${email} · ${formatMoment(createdAt)}`} />
+      <View className="flex-row gap-2 px-4 pb-4">
+        {CHOICES.map(({ status, label, variant }) => (
+          <Button
+            key={status}
+            label={label}
+            spokenLabel={`${label} ${displayName}`}
+            variant={variant}
+            size="small"
+            className="flex-1"
+            busy={decision.isPending && decision.variables === status}
+            disabled={decision.isPending}
+            onPress={() => decision.mutate(status)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}

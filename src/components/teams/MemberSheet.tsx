@@ -1,0 +1,80 @@
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { Button } from '@/components/ui/button';
+import { confirm } from '@/components/ui/confirm';
+import { Labelled } from '@/components/ui/input';
+import { optionsFrom, Select } from '@/components/ui/select';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { ROLE_LABELS, type Role } from '@/domain/roles';
+import { memberSchema, type Roster } from '@/domain/teams';
+import { calendarDay } from '@/domain/wording';
+import { useAction } from '@/src/hooks/useAction';
+import { useTeamId, useTeamView } from '@/src/stores/team';
+
+const ROLE_HINTS: Record<Role, string> = {
+  member: 'Sees the robot, and marks their own and unassigned steps.',
+  mentor: 'Edits everything, and lets members in or removes them.',
+  admin: 'Does all that a mentor can, and changes roles.',
+};
+
+interface Props {
+  member: Roster['members'][number];
+  onClose: () => void;
+}
+
+export function MemberSheet({ member, onClose }: Props): ReactElement {
+  const viewer = useTeamView((view) => view.viewer);
+  const isSelf = member.id === viewer.userId;
+  const path = `/teams/${useTeamId()}/members/${member.id}`;
+  const roleChange = useAction((api, role: Role) => api('PATCH', path, memberSchema, { data: { role } }));
+  const removal = useAction((api) => api('DELETE', path, z.unknown()));
+  const shownRole = roleChange.isPending ? roleChange.variables : member.role;
+
+  const pickRole = async (role: Role): Promise<void> => {
+    if (role === member.role) return;
+    const message = 'Only another admin can give it back.';
+    if (!isSelf || (await confirm({ title: 'Give up your admin role?', message, action: 'Give it up' })))
+      roleChange.mutate(role);
+  };
+  const remove = async (): Promise<void> => {
+    const message = 'Their assignments are cleared. The steps that they finished stay done.';
+    if (
+      await confirm({ title: `Remove ${member.displayName}?`, message, action: 'Remove', destructive: true })
+    )
+      removal.mutate();
+  };
+
+  return (
+    <Sheet
+      title={member.displayName}
+      onClose={onClose}
+      footer={
+        !isSelf && (
+          <Button
+            label="Remove from team"
+            icon={UserMinus}
+            variant="danger"
+            busy={removal.isPending}
+            onPress={() => void remove()}
+          />
+        )
+      }
+    >
+      <Text selectable tone="muted">
+        {member.email} · Joined {calendarDay(member.joinedAt)}
+      </Text>
+      {viewer.role === 'admin' && (
+        <Labelled label="Role" hint={ROLE_HINTS[shownRole]}>
+          <Select
+            label="Role"
+            options={optionsFrom(ROLE_LABELS)}
+            value={shownRole}
+            onChange={(role) => void pickRole(role)}
+          />
+        </Labelled>
+      )}
+    </Sheet>
+  );
+}

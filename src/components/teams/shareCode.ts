@@ -1,0 +1,13 @@
+import { describeTeam, formatCode } from '@/domain/teams';
+import { toastFailure } from '@/src/hooks/useAction';
+import { shareText } from '@/src/lib/shareText';
+import { currentAccount } from '@/src/stores/account';
+import { useTeam } from '@/src/stores/team';
+
+/** Shares a join code or an invite, with all that a newcomer needs to use it. */
+export function shareCode(code: string): void {
+  const { team } = useTeam.getState();
+  if (!team) return;
+  const text = `Join ${describeTeam(team)} on Robot Parts. Create an account at ${currentAccount().serverUrl} and choose “Join with code”: ${formatCode(code)}`;
+  shareText(text, 'robot-parts-invite.txt').catch(toastFailure);
+}

@@ -1,0 +1,21 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { myTeamsSchema, type MyTeams } from '@/domain/teams';
+import { currentAccount } from '../stores/account';
+import { loadSavedTeams, saveTeams } from '../stores/savedTeams';
+import { useKeptFresh } from './useKeptFresh';
+import { useRead } from './useRead';
+
+/** `list` is the server's answer, or until there is one, what this device last heard. */
+export function useMyTeams(): { list: MyTeams | null; query: UseQueryResult<MyTeams> } {
+  const query = useRead('/teams', myTeamsSchema);
+  const saved = useQuery({ queryKey: ['saved teams'], queryFn: () => loadSavedTeams(currentAccount()) });
+  const list = query.data ?? saved.data ?? null;
+  useKeptFresh(query, list !== null);
+
+  useEffect(() => {
+    // Only a later offline visit misses a list that couldn't be saved.
+    if (query.data) saveTeams(currentAccount(), query.data).catch(() => {});
+  }, [query.data]);
+  return { list, query };
+}
