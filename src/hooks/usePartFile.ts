@@ -5,6 +5,7 @@ import type { Part } from '@/domain/parts';
 import { ApiProblem } from '../lib/api/problem';
 import { connection } from '../stores/account';
 import { useTeamId } from '../stores/team';
+import { fetchFromCad } from './useCadMedia';
 
 const FORMATS = {
   drawing: { extension: 'pdf', mimeType: 'application/pdf' },
@@ -12,23 +13,26 @@ const FORMATS = {
 };
 export type PartFileKind = keyof typeof FORMATS;
 
-/** Saves a part's drawing or CAD file on the device and hands it to the share sheet. */
+/** Saves a part's drawing or CAD file on the device and hands it to the share sheet, from cloud CAD if need be. */
 export function usePartFile(
   part: Part,
   kind: PartFileKind,
 ): { available: boolean; busy: boolean; download: () => void } {
   const teamId = useTeamId();
-  const key = part[MEDIA_KEY_FIELDS[kind]];
+  const field = MEDIA_KEY_FIELDS[kind];
+  const isInCad = kind === 'drawing' ? part.drawingUrl !== null : part.inCloudCad;
   const { extension, mimeType } = FORMATS[kind];
   const { mutate, isPending } = useMutation({
-    mutationFn: () =>
-      connection()
+    mutationFn: async () => {
+      const key = part[field] ?? (await fetchFromCad(part.id, kind))[field];
+      await connection()
         .mediaOf(teamId)
-        .handOver(key ?? '', `${part.partNumber}.${extension}`, mimeType),
+        .handOver(key ?? '', `${part.partNumber}.${extension}`, mimeType);
+    },
     onError: (error) => {
       const cause = error instanceof ApiProblem ? ` ${error.message}` : '';
       toast({ message: `Could not save file.${cause}`, tone: 'danger' });
     },
   });
-  return { available: key !== null, busy: isPending, download: mutate };
+  return { available: part[field] !== null || isInCad, busy: isPending, download: mutate };
 }

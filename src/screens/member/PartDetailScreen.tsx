@@ -11,6 +11,7 @@ import { PartFiles } from '@/src/components/partDetail/PartFiles';
 import { PartSummary } from '@/src/components/partDetail/PartSummary';
 import { StepTimeline } from '@/src/components/partDetail/StepTimeline';
 import { pullToRefresh } from '@/src/hooks/useAction';
+import { useCadThumbnail } from '@/src/hooks/useCadMedia';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
 
@@ -18,6 +19,7 @@ export default function PartDetailScreen({ navigation, route }: ScreenProps<'Par
   const { partId } = route.params;
   const part = useTeamView((view) => view.parts.get(partId));
   const canEdit = useTeamView((view) => isManager(view.viewer.role) && view.parts.has(partId));
+  useCadThumbnail(part);
 
   useLayoutEffect(() => {
     const edit = (): void => navigation.navigate('PartEdit', { partId });

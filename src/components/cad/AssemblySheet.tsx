@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Text } from '@/components/ui/text';
+import { assemblyUrlSchema, cadLinkSchema } from '@/domain/cadLinks';
+import { TextField } from '@/src/components/form/fields';
+import { FormSheet } from '@/src/components/form/FormSheet';
+import { act } from '@/src/hooks/useAction';
+import { useCadAccount } from '@/src/hooks/useCadAccount';
+import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { KeySheet } from './KeySheet';
+
+interface Props {
+  /** Where the link is posted: to a robot for a new link, or to the link that it takes over. */
+  path: string;
+  note: string;
+  onClose: () => void;
+}
+
+/** Takes a pasted Onshape link, after the API key if the team has none yet. */
+export function AssemblySheet({ path, note, onClose }: Props): ReactElement {
+  const { data: account } = useCadAccount();
+  const form = useSchemaForm(assemblyUrlSchema, { url: '' });
+  const submission = useSubmit(form, async (data) => {
+    await act((api) => api('POST', path, cadLinkSchema, { data }));
+    onClose();
+  });
+
+  if (account?.keySavedAt === null) return <KeySheet onClose={onClose} />;
+  return (
+    <FormSheet
+      title="Link Onshape"
+      submitLabel="Link and sync"
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <Text tone="muted">{note}</Text>
+      <TextField
+        control={form.control}
+        name="url"
+        label="Assembly link"
+        hint="Open the assembly’s tab in Onshape and copy the address."
+        placeholder="https://cad.onshape.com/documents/…"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={submission.submit}
+      />
+    </FormSheet>
+  );
+}

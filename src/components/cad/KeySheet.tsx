@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Text } from '@/components/ui/text';
+import { cadAccountSchema, cadKeySchema } from '@/domain/cadLinks';
+import { PasswordField, TextField } from '@/src/components/form/fields';
+import { FormSheet } from '@/src/components/form/FormSheet';
+import { act } from '@/src/hooks/useAction';
+import { cadKeyPath } from '@/src/hooks/useCadAccount';
+import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { useTeamId } from '@/src/stores/team';
+
+export function KeySheet({ onClose, onSaved }: { onClose: () => void; onSaved?: () => void }): ReactElement {
+  const path = cadKeyPath(useTeamId());
+  const form = useSchemaForm(cadKeySchema, { accessKey: '', secretKey: '' });
+  const submission = useSubmit(form, async (data) => {
+    await act((api) => api('PUT', path, cadAccountSchema, { data }));
+    onSaved?.();
+  });
+
+  return (
+    <FormSheet
+      title="Onshape API key"
+      submitLabel="Save key"
+      submission={submission}
+      dirty={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <Text tone="muted">
+        Create a key in your Onshape account’s Developer settings, with permission to read documents. It is
+        stored encrypted and never shown again.
+      </Text>
+      <TextField
+        control={form.control}
+        name="accessKey"
+        label="Access key"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+      <PasswordField
+        control={form.control}
+        name="secretKey"
+        label="Secret key"
+        autoComplete="new-password"
+        onSubmitEditing={submission.submit}
+      />
+    </FormSheet>
+  );
+}

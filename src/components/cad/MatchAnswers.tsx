@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import type { IfMatching } from '@/domain/cadLinks';
+
+/** The two answers for a new link whose parts mostly match an existing one's. */
+export function MatchAnswers({
+  size,
+  onAnswer,
+}: {
+  size?: 'small';
+  onAnswer: (answer: IfMatching) => void;
+}): ReactElement {
+  return (
+    <>
+      <Button label="Replace it" size={size} onPress={() => onAnswer('replace')} />
+      <Button label="Add anyway" size={size} variant="quiet" onPress={() => onAnswer('add')} />
+    </>
+  );
+}

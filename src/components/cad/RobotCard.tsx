@@ -1,0 +1,88 @@
+import Link from 'lucide-react-native/icons/link';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Upload from 'lucide-react-native/icons/upload';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import type { Robot } from '@/domain/robots';
+import { useBomUpload } from '@/src/hooks/useBomUpload';
+import { useTeamView } from '@/src/stores/team';
+import { AssemblySheet } from './AssemblySheet';
+import { LinkRow } from './LinkRow';
+import { RobotSheet } from './RobotSheet';
+import { UploadOutcome } from './UploadOutcome';
+
+/** A robot with its CAD links, and the two ways to add one. */
+export function RobotCard({ robot }: { robot: Robot }): ReactElement {
+  const path = `/robots/${robot.id}/cad-links`;
+  const links = [...useTeamView((view) => view.cadLinks).values()].filter(
+    ({ robotId }) => robotId === robot.id,
+  );
+  const upload = useBomUpload(path);
+  const [sheet, setSheet] = useState<'robot' | 'assembly'>();
+  const close = (): void => setSheet(undefined);
+  const isEmpty = links.length === 0;
+
+  return (
+    <Card flush>
+      <View className="flex-row items-center gap-3 p-4">
+        <View className="flex-1">
+          <Text role="heading" aria-level={2} variant="heading">
+            {robot.name}
+          </Text>
+          <Text variant="small" tone="muted">
+            {robot.season} season · {robot.active ? 'Active' : 'Not active'}
+          </Text>
+        </View>
+        <IconButton
+          icon={Pencil}
+          label={`Edit ${robot.name}`}
+          tone="muted"
+          onPress={() => setSheet('robot')}
+        />
+      </View>
+      {links.map((link) => (
+        <LinkRow key={link.id} link={link} />
+      ))}
+      <View className="gap-3 border-t border-hairline p-4">
+        <Text variant="small" tone="muted">
+          {isEmpty
+            ? 'No CAD yet. Upload a BOM as CSV, XLSX or Onshape’s JSON, or link an Onshape assembly.'
+            : 'Add another file or assembly'}
+        </Text>
+        <UploadOutcome upload={upload} />
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label="Upload BOM"
+            spokenLabel={`Upload BOM for ${robot.name}`}
+            icon={Upload}
+            size="small"
+            variant={isEmpty ? 'primary' : 'outline'}
+            className="grow"
+            busy={upload.busy}
+            onPress={upload.pick}
+          />
+          <Button
+            label="Link Onshape"
+            spokenLabel={`Link Onshape to ${robot.name}`}
+            icon={Link}
+            size="small"
+            variant="outline"
+            className="grow"
+            onPress={() => setSheet('assembly')}
+          />
+        </View>
+      </View>
+      {sheet === 'robot' && <RobotSheet robot={robot} onClose={close} />}
+      {sheet === 'assembly' && (
+        <AssemblySheet
+          path={path}
+          note={`Every part of the assembly joins ${robot.name}’s BOM.`}
+          onClose={close}
+        />
+      )}
+    </Card>
+  );
+}
