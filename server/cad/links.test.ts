@@ -221,6 +221,14 @@ describe('two links that share a part', () => {
     expect(await robot.part('Rail')).toEqual(rail);
   });
 
+  test('part ways when one swaps it for another of the same name', async () => {
+    await robot.replace(arm, csv('Bearing,B-2,4'));
+    expect((await robot.parts()).filter(({ name }) => name === 'Bearing')).toMatchObject([
+      { partNumber: 'B-1', quantity: 8 },
+      { partNumber: 'B-2', quantity: 4 },
+    ]);
+  });
+
   test('refuse a total over 999', async () => {
     const before = await robot.parts();
     await expect(robot.replace(arm, csv('Bearing,B-1,999', 'New,,1'))).rejects.toThrow(

@@ -47,7 +47,7 @@ test('reads a table at the row limit', async () => {
 test.each([
   ['an empty file', () => '', /is empty/],
   ['Windows-1252', () => Buffer.from('Name,Qty\nØ12,1', 'latin1'), /CSV UTF-8/],
-  ['UTF-16', () => Buffer.from('\uFEFFName,Qty\nPlate,1', 'utf16le'), /CSV UTF-8/],
+  ['UTF-16', () => Buffer.from('Name,Qty\nPlate,1', 'utf16le'), /CSV UTF-8/],
   ['a missing column', () => 'Name,Mass\nPlate,1', /“Name”, and one headed “Qty”/],
   ['an open quote', () => 'Name,Qty\nPlate,1\n"Tube,2\nGusset,1', /Row 3, column 1: a quote/],
   ['an unquoted comma', () => 'Name,Qty\nTube, 2,1', /Row 2, column 3/],

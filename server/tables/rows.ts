@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { inMegabytes, LIMITS } from '@/domain/limits';
 import { counted } from '@/domain/wording';
 import { invalid, tooLarge, type Refusal } from '../http/refusal';
@@ -42,9 +43,9 @@ export function filledRows<Cell>(grid: Cell[][], textOf: (cell: Cell) => string)
 
 /** The bytes as UTF-8, less any byte-order mark. Another encoding is refused, since a guess could garble names. */
 export function decodeText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
+  // UTF-16 with no mark passes for UTF-8, but for its zero bytes.
+  if (!isUtf8(bytes) || bytes.includes(0)) {
     throw badFile('That file is neither UTF-8 text nor an XLSX workbook. Save it as “CSV UTF-8” or as XLSX.');
   }
+  return new TextDecoder().decode(bytes);
 }

@@ -55,9 +55,15 @@ export function readDetails(cells: Cells, fault: Fault): PartDetails {
   };
 }
 
+/** Undoes a spreadsheet's scientific format (1.1E+00) and a keyboard's full-width digits. */
+export function plainDigits(text: string): string {
+  const narrow = text.normalize('NFKC');
+  return /^\d(\.\d+)?e[+-]\d+$/i.test(narrow) ? String(Number(narrow)) : narrow;
+}
+
 export function readQuantity(text: string, fault: Fault): number {
   // Exactly three zeros could be a thousand, so "1.000" isn't taken for 1.
-  const quantity = Number(/^\+?(\d+)(?:[.,](?!000$)0+)?$/.exec(text)?.[1]);
+  const quantity = Number(/^\+?(\d+)(?:[.,](?!000$)0+)?$/.exec(plainDigits(text))?.[1]);
   if (quantity >= 1 && quantity <= LIMITS.partQuantity) return quantity;
   const found = text ? `not “${clipped(text, 40)}”` : 'and it is empty';
   throw fault('quantity', `the quantity must be a whole number from 1 to ${LIMITS.partQuantity}, ${found}.`);

@@ -22,6 +22,7 @@ describe('a table', () => {
     ['other letter case', CLEAN.replace(/.*/, (header) => header.toUpperCase())],
     ['a title and blank rows', `Our robot\n\n${CLEAN.replaceAll('\n', '\n,,,\n')}`],
     ['2.0 for a quantity', CLEAN.replace(',2,', ',2.0,')],
+    ['a quantity in scientific format', CLEAN.replace(',2,', ',2.00E+00,')],
     ['a total', `${CLEAN}\nTotal,,3,`],
     [
       'XLSX',

@@ -2,7 +2,7 @@ import { groupBy } from '@/domain/collections';
 import { readTable, type Table, type TableRow } from '../../tables/readTable';
 import { hashOf } from '../hash';
 import { keyOf, ROW_ID_PREFIX, samePartKey, type Bom, type BomPart } from './bom';
-import { clipped, meaningful, readDetails, readQuantity, type Fault } from './details';
+import { clipped, meaningful, plainDigits, readDetails, readQuantity, type Fault } from './details';
 import { ancestorsOf, checkHasParts, DEEPEST_LEVEL, leavesOf, totalUses, type BomRow } from './tree';
 
 const HEADINGS = {
@@ -56,7 +56,7 @@ function readRows(table: Table<Column>): ItemRow[] {
       table.faultAt(number, column === 'name' ? nameColumn : column, problem);
     const details = readDetails(values, fault);
     // Spreadsheets turn item 2 into 2.0, and 1.2 into 1,2.
-    const item = clipped(values.item)
+    const item = plainDigits(clipped(values.item))
       .replaceAll(',', '.')
       .replace(/\.0{0,3}$/, '');
     return { details, quantity: readQuantity(values.quantity, fault), system, fault, item, number };

@@ -76,6 +76,11 @@ export function matchParts(
   const eitherIsTable = (parts: BomPart[], known: Known[]): boolean =>
     [...parts, ...known.map(({ listing }) => listing)].some(isFromTable);
 
+  // While another link lists a part under its old number, the same name with a new number is another part.
+  const numberedElsewhere = new Set(
+    elsewhere.filter(({ listing }) => listing.partNumber).map(({ partId }) => partId),
+  );
+
   pair(listed, (part) => part.cadPartId, always);
   pair(elsewhere, cadId, always);
   pair(former, (part) => part.cadPartId, always);
@@ -90,7 +95,7 @@ export function matchParts(
       oneEach,
     );
     pair(
-      known,
+      known.filter(({ partId }) => !numberedElsewhere.has(partId)),
       unshared((part) => keyOf(part.name), incoming, listings),
       oneEach,
     );
