@@ -9,6 +9,7 @@ import { accessibilityViolations, expect, shownText, test as base } from './supp
 const CAD_LINK = '/app/admin/cad-link';
 
 const test = base.extend<any>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   standIn: async ({}, provide) => {
     const standIn = await startStandIn();
     standIn.setAssembly(1, twelveParts(), 'Main assembly');
@@ -78,7 +79,7 @@ test('check 4: a resync keeps a material that was edited in the app', async ({
   await expect(shownText(page, 'Nothing changed')).toBeVisible();
 
   await page.goto(`/app/bom/part/${plate.id}`);
-  await expect(shownText(page, 'Polycarbonate')).toBeVisible();
+  await expect(shownText(page, /^Polycarbonate$/)).toBeVisible();
   await expect(shownText(page, /CAD.*Aluminum 6061/)).toBeVisible();
 });
 
