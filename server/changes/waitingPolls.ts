@@ -1,4 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { CommitSignal } from './commitSignal';
+
+/**
+ * Node accepts one new connection a turn of its loop, and a mark often arrives on one. Short turns keep marks
+ * quick on an overloaded server, where the polls that fall behind then take several commits in one answer.
+ */
+const WAKES_PER_TURN = 8;
 
 /** One poll's wait for its team to change. It hears commits from the moment that it is made. */
 export class Wait {
@@ -14,28 +21,30 @@ export class Wait {
     this.stirred = false;
   }
 
-  stir(version: number | undefined): void {
+  hear(version: number | undefined): void {
     const unknown = version === undefined || (this.stirred && this.heard === null);
     this.heard = unknown ? null : Math.max(version, this.heard ?? 0);
     this.stirred = true;
-    this.resume?.();
+  }
+
+  wake(): void {
+    if (this.stirred || this.over) this.resume?.();
   }
 
   end(): void {
     this.over = true;
-    this.resume?.();
+    this.wake();
   }
 }
 
 export class WaitingPolls {
   private readonly byTeam = new Map<string, Set<Wait>>();
+  private readonly toWake = new Set<Wait>();
+  private waking = false;
   private closed = false;
 
   constructor(commits: CommitSignal) {
-    // A turn later, so that the writer has its answer before the whole team has theirs.
-    commits.onCommit((teamId, version) => {
-      if (this.byTeam.has(teamId)) setImmediate(() => this.stir(teamId, version));
-    });
+    commits.onCommit((teamId, version) => this.stir(teamId, version));
     commits.onGap(() => {
       for (const teamId of this.byTeam.keys()) this.stir(teamId);
     });
@@ -67,6 +76,23 @@ export class WaitingPolls {
   }
 
   private stir(teamId: string, version?: number): void {
-    for (const wait of this.byTeam.get(teamId) ?? []) wait.stir(version);
+    for (const wait of this.byTeam.get(teamId) ?? []) {
+      wait.hear(version);
+      this.toWake.add(wait);
+    }
+    if (!this.waking) void this.wakeInTurns();
+  }
+
+  /** Starts a turn later, so that the writer has its answer before the whole team has theirs. */
+  private async wakeInTurns(): Promise<void> {
+    this.waking = true;
+    let woken = 0;
+    // Iterating a set also visits what is added to it meanwhile.
+    for (const wait of this.toWake) {
+      if (woken++ % WAKES_PER_TURN === 0) await nextTurn();
+      this.toWake.delete(wait);
+      wait.wake();
+    }
+    this.waking = false;
   }
 }
