@@ -50,11 +50,14 @@ const typedText = z
   .trim()
   .transform((text) => (isBlank(text) ? '' : text));
 
-/** "10" or "10.0". Anything else, such as "1.000", is NaN, which the entry's schema explains. */
-const typedWholeNumber = typedText.transform((text) => {
-  if (!text) return null;
-  return /^\d+([.,]0{1,2})?$/.test(text) ? parseInt(text, 10) : NaN;
-});
+/** "10" or "10.0". "1.000" could be one or a thousand. */
+const typedWholeNumber = typedText
+  .pipe(
+    z
+      .string()
+      .regex(/^(\d+([.,]0{1,2})?)?$/, 'Write a whole number in plain digits, with no separators or units.'),
+  )
+  .transform((text) => (text ? parseInt(text, 10) : null));
 
 const typedPrice = z.string().transform((text, context) => {
   const price = readPrice(text);

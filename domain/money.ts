@@ -13,7 +13,7 @@ const AMOUNT = /^(\d*|[1-9]\d{0,2}([.,'’\s])\d{3}(?:\2\d{3})*)(?:(?!\2\d)[.,](
 
 /** Reads "12.99", "$1,249.99" or "12,99". "1,249" could be two amounts, so it is a problem. */
 export function readPrice(text: string): PriceReading {
-  const amount = text.trim().replace(CURRENCY, '').trim();
+  const amount = text.normalize('NFKC').trim().replace(CURRENCY, '').trim();
   if (UNKNOWN.test(amount)) return { cents: null };
   if (AMBIGUOUS.test(amount)) {
     const whole = amount.replace(/\D/, '');

@@ -1,4 +1,4 @@
-/** A test for texts that together hold every word of the search, in any order and letter case. */
+/** A test for texts that together hold every word of the search, in any order, whatever its case or accents. */
 export function searchFor(search: string): (...texts: (string | null | undefined)[]) => boolean {
   const words = fold(search).split(/\s+/).filter(Boolean);
   if (words.length === 0) return () => true;
@@ -9,4 +9,10 @@ export function searchFor(search: string): (...texts: (string | null | undefined
 }
 
 /** Phone keyboards type an inch mark as a curly quote. */
-const fold = (text: string): string => text.toLowerCase().replace(/[“”″]/g, '"').replace(/[‘’]/g, "'");
+const fold = (text: string): string =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/[“”″]/g, '"')
+    .replace(/[‘’]/g, "'");

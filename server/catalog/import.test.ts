@@ -60,6 +60,11 @@ test.each([
   expect(await room.search('acme')).toEqual([]);
 });
 
+test('a pack size that could be one or a thousand is refused', async () => {
+  const { body } = await importLines('vendor,sku,name,pack size', 'Acme,AC-1,Rivet,1.000');
+  expect(body.message).toContain('Row 2, column “pack size”: Write a whole number in plain digits');
+});
+
 test('a file with no items, or no SKU column, says so', async () => {
   expect((await importLines(HEADER)).body.message).toBe('That file has no items under its header.');
   expect((await importLines('vendor,name', 'Acme,Gear')).body.message).toContain('“sku”');
