@@ -179,6 +179,19 @@ test('a part number that several parts share is no reason to move progress', asy
   ]);
 });
 
+test('a table’s part that CAD has as two keeps its progress on one of them', async () => {
+  const link = await robot.upload('System,Name,Qty\nArm,Belt,1\nDrive,Belt,2');
+  const id = await startWorkOn('Belt');
+  await robot.replace(
+    link,
+    bomOf([assembly('Arm', [part('Belt')]), assembly('Drive', [part('Belt', { partId: 'B', quantity: 2 })])]),
+  );
+  expect(await robot.parts()).toMatchObject([
+    { id, quantity: 1, removedFromCad: false, status: 'in_progress' },
+    { quantity: 2 },
+  ]);
+});
+
 test('two parts can trade numbers', async () => {
   const numbered = (a, b) => bomOf([part('A', { partNumber: a }), part('B', { partNumber: b })]);
   await robot.replace(await robot.upload(numbered('1', '2')), numbered('2', '1'));

@@ -75,6 +75,8 @@ export function matchParts(
   const oneEach = (parts: BomPart[], known: Known[]): boolean => parts.length === 1 && known.length === 1;
   const eitherIsTable = (parts: BomPart[], known: Known[]): boolean =>
     [...parts, ...known.map(({ listing }) => listing)].some(isFromTable);
+  const onlyOneIsTable = ([part]: BomPart[], [other]: Known[]): boolean =>
+    part !== undefined && other !== undefined && isFromTable(part) !== isFromTable(other.listing);
 
   // While another link lists a part under its old number, the same name with a new number is another part.
   const numberedElsewhere = new Set(
@@ -88,6 +90,8 @@ export function matchParts(
     for (const clue of LABELS) pair(known, clue, oneEach);
     // A table's identical rows are interchangeable, so any pairing is right.
     pair(known, everything, eitherIsTable);
+    // A table joins alike parts that CAD keeps apart, so one of them carries its progress on.
+    pair(known, samePartKey, onlyOneIsTable);
     const listings = known.map(({ listing }) => listing);
     pair(
       known,
