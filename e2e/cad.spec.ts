@@ -72,9 +72,14 @@ test('check 3: syncing a linked document gives its 12 parts in subsystems', asyn
 test('check 4: a resync keeps a material that was edited in the app', async ({
   plate,
   cadPage: page,
-  shop,
+  robot,
 }) => {
-  await shop.admin.patch(`/parts/${plate.id}`, { material: 'Polycarbonate' });
+  await page.goto(`/app/bom/part/${plate.id}/edit`);
+  await page.getByLabel('Material').fill('Polycarbonate');
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await expect.poll(async () => (await robot.part(plate.name)).material).toBe('Polycarbonate');
+
+  await page.goto(CAD_LINK);
   await press(page, 'Sync: Main assembly');
   await expect(shownText(page, 'Nothing changed')).toBeVisible();
 
