@@ -15,7 +15,7 @@ import type { ScreenName, TabParams } from './routes';
 import { SCREENS } from './screens';
 import { Stack, STACK_PROPS, stackScreen } from './stack';
 import { TabBar } from './TabBar';
-import { ACCOUNT_SCREENS, canOpen, TABS, type Tab } from './tabs';
+import { ACCOUNT_SCREENS, canOpen, PANEL_TAB, TABS, type Tab } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -42,7 +42,7 @@ function TeamTabs(): ReactElement {
 
   return (
     <Tabs.Navigator
-      initialRouteName={PANEL ? 'BomTab' : firstTab}
+      initialRouteName={PANEL ? PANEL_TAB.name : firstTab}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => (PANEL ? <SyncStrip /> : <TabBar {...props} />)}
     >

@@ -6,20 +6,24 @@ import { useNotificationToasts } from '../hooks/useNotificationToasts';
 import { usePanelTeam } from '../hooks/usePanel';
 import { useSession } from '../stores/session';
 import { useTeam } from '../stores/team';
+import { BlockedPanel } from './BlockedPanel';
 import { HeaderActions } from './HeaderActions';
 import { HomeTabs } from './HomeTabs';
 import { linking, navigationRef } from './linking';
+import { PANEL } from './panel';
 import { Stack, STACK_PROPS, stackScreen } from './stack';
 import { ACCOUNT_SCREENS, SIGNED_OUT_SCREENS } from './tabs';
 
 export function RootNavigator(): ReactElement {
   const signedIn = useSession(({ user }) => user !== null);
   const teamId = useTeam(({ team }) => team?.id);
+  const theme = useNavigationTheme();
   useNotificationToasts();
   usePanelTeam();
 
+  if (PANEL?.storageBlocked) return <BlockedPanel />;
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={useNavigationTheme()}>
+    <NavigationContainer ref={navigationRef} linking={linking} theme={theme}>
       <Stack.Navigator {...STACK_PROPS}>
         {!signedIn && SIGNED_OUT_SCREENS.map((name) => stackScreen(name, { headerShown: name !== 'SignIn' }))}
         {signedIn && teamId && (

@@ -44,7 +44,10 @@ const APP_TABS: Tab[] = [
   },
 ];
 
-export const TABS: Tab[] = PANEL ? [{ ...BOM_TAB, path: '' }] : APP_TABS;
+/** The BOM, under the name of the tab that a notification opens its part in, so that works here too. */
+export const PANEL_TAB: Tab = { ...BOM_TAB, name: 'MyPartsTab', path: '' };
+
+export const TABS: Tab[] = PANEL ? [PANEL_TAB] : APP_TABS;
 
 export const canOpen = (role: Role, screen: ScreenName): boolean =>
   ranksAtLeast(role, SCREENS[screen].needs ?? 'member');
