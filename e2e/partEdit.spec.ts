@@ -201,6 +201,27 @@ test('files are uploaded and removed, and a wrong or oversized one is refused', 
   expect(await reload(shop, part)).toMatchObject({ thumbnailKey: key, drawingKey: null, cadFileKey: key });
 });
 
+test('the drawing’s CAD link is checked, saved and cleared', async ({ shop, open }) => {
+  const part = await shop.addPart([]);
+  const id = 'a1'.repeat(12);
+  const drawingUrl = `https://cad.onshape.com/documents/${id}/w/${id}/e/${id}`;
+  const page = await openEditor(open, shop, part);
+  const saveLink = async (url) => {
+    await input(page, 'Link').fill(url);
+    await button(page, 'Save link').click();
+  };
+
+  await button(page, 'Add Drawing’s CAD link').click();
+  await saveLink('plate drawing');
+  await expect(page.getByRole('alert')).toContainText('copy the whole address');
+  await saveLink(` ${drawingUrl} `);
+  await button(page, 'Change Drawing’s CAD link').click();
+  expect((await reload(shop, part)).drawingUrl).toBe(drawingUrl);
+  await saveLink('');
+  await expect(button(page, 'Add Drawing’s CAD link')).toBeVisible();
+  expect((await reload(shop, part)).drawingUrl).toBeNull();
+});
+
 test('a machine is created, renamed and deleted, and its steps stay', async ({ shop, open }) => {
   const page = await open({ person: shop.mentor, team: shop.team, path: '/app/admin/machines' });
   await button(page, 'Add machine').click();

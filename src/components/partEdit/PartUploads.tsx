@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { Button, IconButton } from '@/components/ui/button';
 import { confirm } from '@/components/ui/confirm';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { toast } from '@/components/ui/toast';
 import { inMegabytes, LIMITS } from '@/domain/limits';
 import { MEDIA_KEY_FIELDS, type MediaKind } from '@/domain/media';
 import { partSchema, type Part } from '@/domain/parts';
-import { toast } from '@/components/ui/toast';
 import { toastFailure, useAction } from '@/src/hooks/useAction';
 import { TRANSFER_TIMEOUT_MS } from '@/src/lib/api/client';
 import { pickFile, type PickedFile } from '@/src/lib/pickFile';
+import { DrawingLinkRow } from './DrawingLinkRow';
 
 const UPLOADS = {
   thumbnail: { title: 'Thumbnail', format: 'PNG or JPEG', extensions: ['.png', '.jpg', '.jpeg'] },
@@ -22,6 +23,7 @@ export function PartUploads({ part }: { part: Part }): ReactElement {
     <RowGroup>
       <UploadRow part={part} kind="thumbnail" />
       <UploadRow part={part} kind="drawing" />
+      <DrawingLinkRow part={part} />
       <UploadRow part={part} kind="cadFile" />
     </RowGroup>
   );
