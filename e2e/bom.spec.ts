@@ -58,7 +58,7 @@ test('a shared part is under each subsystem, and a removed one says so', async (
   await expect(rows(page)).toHaveText([row, row]);
   await expect(shownText(page, /^1 part$/)).toBeVisible();
   await choose(page, 'Subsystem', 'Climber');
-  await expect(page.getByRole('heading', { name: /· 1$/ })).toHaveText(['Climber · 1']);
+  await expect(page.getByRole('heading', { name: /· 1 part$/ })).toHaveText(['Climber · 1 part']);
 });
 
 test('a long list renders only what is near the screen, and all that is shown can be planned', async ({
@@ -68,10 +68,15 @@ test('a long list renders only what is near the screen, and all that is shown ca
 }) => {
   await addManyParts(server, shop, 1000);
   const page = await openBom(open, shop, shop.mentor);
-  await expect(shownText(page, '1,000 parts')).toBeVisible();
+  await expect(shownText(page, 'Frame · 1,000 parts')).toBeVisible();
   expect(await rows(page).count()).toBeLessThan(100);
 
   await search(page, 'brk-9');
+  await expect(async () => {
+    await rows(page).last().scrollIntoViewIfNeeded({ timeout: 1000 });
+    await expect(rows(page).last()).toContainText('BRK-999', { timeout: 100 });
+  }).toPass({ intervals: [100] });
+  expect(await rows(page).count()).toBeLessThan(100);
   await button(page, 'Select').click();
   await button(page, 'Select all shown').click();
   await page.getByTestId('bom-BRK-9').click();
@@ -91,6 +96,16 @@ test('a long list renders only what is near the screen, and all that is shown ca
     fabricatorId: shop.member.id,
     steps: [{ name: 'Route' }],
   });
+});
+
+test('a tall window fills up again after a search that just fitted', async ({ server, shop, open }) => {
+  await addManyParts(server, shop, 100);
+  const viewport = { width: 1200, height: 1800 };
+  const page = await open({ person: shop.member, team: shop.team, path: '/app/bom', viewport });
+  await search(page, 'brk-9');
+  await expect(rows(page)).toHaveCount(11);
+  await search(page, 'brk');
+  await expect(page.getByTestId('bom-BRK-25')).toBeVisible();
 });
 
 test('a plan that changes nothing is refused, and one that drops finished work asks first', async ({

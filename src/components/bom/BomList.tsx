@@ -3,13 +3,17 @@ import { COLUMN, ListPage } from '@/components/ui/page';
 import { SectionLabel } from '@/components/ui/text';
 import type { BomSection } from '@/domain/bom';
 import type { Part } from '@/domain/parts';
+import { counted } from '@/domain/wording';
 import { pullToRefresh } from '@/src/hooks/useAction';
+import { FIRST_LINES, useGrowingList } from '@/src/hooks/useGrowingList';
 import { BomRow } from './BomRow';
 
 type Line = { heading: string } | { part: Part; first: boolean; last: boolean };
 
 interface Props {
   sections: readonly BomSection[];
+  /** Changes with the search and filters, which starts the list over. */
+  query: string;
   /** Null unless parts are being selected. */
   selectedIds: ReadonlySet<string> | null;
   onPressPart: (partId: string) => void;
@@ -19,15 +23,17 @@ interface Props {
 }
 
 const linesOf = ({ subsystem, entries }: BomSection): Line[] => [
-  { heading: `${subsystem.name} · ${entries.length.toLocaleString('en-US')}` },
+  { heading: `${subsystem.name} · ${counted(entries.length, 'part')}` },
   ...entries.map(({ part }, index) => ({ part, first: index === 0, last: index === entries.length - 1 })),
 ];
 
 /** By position, so that a keystroke refills the rows on screen, which is far cheaper than mounting new ones. */
 const positionKey = (_line: Line, index: number): string => String(index);
 
-export function BomList({ sections, selectedIds, onPressPart, header, empty, footer }: Props): ReactElement {
-  const lines = useMemo(() => sections.flatMap(linesOf), [sections]);
+export function BomList(props: Props): ReactElement {
+  const { sections, query, selectedIds, onPressPart, header, empty, footer } = props;
+  const allLines = useMemo(() => sections.flatMap(linesOf), [sections]);
+  const [lines, extend] = useGrowingList(allLines, query);
   const renderLine = useCallback(
     ({ item }: { item: Line }): ReactElement =>
       'heading' in item ? (
@@ -42,7 +48,9 @@ export function BomList({ sections, selectedIds, onPressPart, header, empty, foo
       data={lines}
       keyExtractor={positionKey}
       renderItem={renderLine}
-      initialNumToRender={8}
+      initialNumToRender={FIRST_LINES}
+      onEndReached={extend}
+      onEndReachedThreshold={0.75}
       contentContainerClassName={`${COLUMN} grow p-5`}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

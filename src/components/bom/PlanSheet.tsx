@@ -69,8 +69,8 @@ export function PlanSheet({ robotId, partIds, onSaved, onClose }: Props): ReactE
           </Text>
           {cotsCount > 0 && (
             <Callout tone="waiting" icon={TriangleAlert}>
-              COTS parts can’t be given processes, and this selection has {cotsCount}. Filter by Custom to
-              leave them out.
+              COTS parts can’t be given processes, and this selection has {cotsCount}. To add steps, select
+              only the other parts.
             </Callout>
           )}
           <StepListFields />

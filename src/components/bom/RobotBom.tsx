@@ -65,6 +65,7 @@ export function RobotBom({ robotId, onOpenPart, onOpenCadLink }: Props): ReactEl
       {bom.subsystems.length > 0 ? (
         <BomList
           sections={bom.shown}
+          query={JSON.stringify([bom.search, bom.facets])}
           selectedIds={selectedIds}
           onPressPart={selectedIds ? selection.toggle : onOpenPart}
           header={header}
