@@ -33,7 +33,7 @@ function prepareFolder(folder: string): void {
 }
 
 /** Made on the first start, and kept apart from the database so that a backup alone gives no CAD keys away. */
-function keyIn(folder: string): Buffer {
+export function keyIn(folder: string): Buffer {
   prepareFolder(folder);
   const file = resolve(folder, 'secret.key');
   if (!existsSync(file)) {

@@ -1,6 +1,5 @@
-import { randomBytes } from 'node:crypto';
 import { buildApp } from '../app';
-import { databaseFileIn } from '../cli/dataFolder';
+import { databaseFileIn, keyIn } from '../cli/dataFolder';
 import { openContext } from '../context';
 import { createStorage } from './storage';
 
@@ -10,7 +9,8 @@ export async function startServer(settings = {}) {
   const context = await openContext(
     {
       databaseUrl: storage.databaseUrl,
-      secretKey: randomBytes(32),
+      // From the folder, so that a command run on this storage has the same key.
+      secretKey: keyIn(storage.data),
       passwordCost: 4,
       logRequests: false,
       ...settings,
