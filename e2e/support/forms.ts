@@ -1,5 +1,7 @@
 export const button = (within, name) => within.getByRole('button', { name, exact: true });
 
+export const press = (within, name) => button(within, name).click();
+
 export const input = (within, name) => within.getByRole('textbox', { name, exact: true });
 
 /** Opens the select with this label, in `within` or anywhere on the page, and picks an option. */

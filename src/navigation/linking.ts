@@ -6,6 +6,8 @@ import {
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
+import { useSession } from '../stores/session';
+import { useTeam } from '../stores/team';
 import { PANEL } from './panel';
 import type { RouteParams, ScreenName } from './routes';
 import { SCREENS } from './screens';
@@ -34,12 +36,21 @@ const keepingQuery = (query: string): Partial<LinkingOptions<RouteParams>> => ({
   getPathFromState: (state, config) => withoutQuery(getPathFromState(state, config)) + query,
 });
 
+/** The screen at the bottom of the stack. */
+export function startScreen(): 'SignIn' | 'TeamPicker' | 'Home' {
+  if (!useSession.getState().user) return 'SignIn';
+  return useTeam.getState().team ? 'Home' : 'TeamPicker';
+}
+
 export const linking: LinkingOptions<RouteParams> = {
   prefixes: [createURL('/')],
   ...(PANEL && keepingQuery(PANEL.query)),
   config: {
     path: Platform.OS === 'web' ? WEB_ROOT : undefined,
-    initialRouteName: 'Home',
+    // Read once the session is restored, so that a screen opened by its address has somewhere to go back to.
+    get initialRouteName() {
+      return startScreen();
+    },
     screens: {
       ...pathsOf([...SIGNED_OUT_SCREENS, ...ACCOUNT_SCREENS, 'SignInLink']),
       Home: { screens: tabPaths },

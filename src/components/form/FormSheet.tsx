@@ -15,6 +15,7 @@ export const confirmDiscard = (): Promise<boolean> =>
 interface Props {
   title: string;
   submitLabel: string;
+  destructive?: boolean;
   submission: Submission;
   /** Closing asks first when something has been typed. */
   dirty: boolean;
@@ -30,7 +31,9 @@ export function FormSheet(props: PropsWithChildren<Props>): ReactElement {
     <Sheet
       title={props.title}
       onClose={() => void close()}
-      footer={<SubmitButton label={props.submitLabel} {...props.submission} />}
+      footer={
+        <SubmitButton label={props.submitLabel} destructive={props.destructive} {...props.submission} />
+      }
     >
       {props.children}
     </Sheet>

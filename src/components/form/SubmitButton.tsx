@@ -4,8 +4,13 @@ import { Callout } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import type { Submission } from '@/src/hooks/useForm';
 
+interface Props extends Submission {
+  label: string;
+  destructive?: boolean;
+}
+
 /** A form's main button, under the reason that its last save failed. */
-export function SubmitButton({ label, submit, busy, failure }: Submission & { label: string }): ReactElement {
+export function SubmitButton({ label, destructive, submit, busy, failure }: Props): ReactElement {
   return (
     <>
       {failure ? (
@@ -13,7 +18,7 @@ export function SubmitButton({ label, submit, busy, failure }: Submission & { la
           {failure}
         </Callout>
       ) : null}
-      <Button label={label} busy={busy} onPress={submit} />
+      <Button label={label} variant={destructive ? 'danger' : 'primary'} busy={busy} onPress={submit} />
     </>
   );
 }
