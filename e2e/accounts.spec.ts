@@ -4,11 +4,11 @@ import { clientFor, PASSWORD, signUp } from '@/server/testing/people';
 import { mark } from '@/server/testing/shop';
 import { accessibilityViolations, expect, shownText, test } from './support/fixtures';
 import { clockIn, doneButton, partPath } from './support/myParts';
-import { button, field, press } from './support/controls';
+import { button, input, press } from './support/forms';
 
 async function signIn(page, email, password) {
-  await field(page, 'Email').fill(email);
-  await field(page, 'Password').fill(password);
+  await input(page, 'Email').fill(email);
+  await input(page, 'Password').fill(password);
   await press(page, 'Sign in');
 }
 
@@ -47,16 +47,26 @@ test('sign-in explains a wrong password and no connection, then leads to the tea
 
 test('creating an account says what is wrong beside each field', async ({ open, shop }) => {
   const page = await open({ path: '/app/create-account' });
-  await field(page, 'Password').fill('short');
+  await input(page, 'Password').fill('short');
   await press(page, 'Create account');
   await expect(page.getByRole('alert')).toHaveText([/Name is required/, /Enter an email/, /at least 8/]);
 
-  await field(page, 'Name').fill('Sam Again');
-  await field(page, 'Email').fill(shop.member.email);
-  await field(page, 'Password').fill(PASSWORD);
+  await input(page, 'Name').fill('Sam Again');
+  await input(page, 'Email').fill(shop.member.email);
+  await input(page, 'Password').fill(PASSWORD);
   await press(page, 'Create account');
   await expect(page.getByRole('alert')).toHaveText(/already has an account/);
   expect(await accessibilityViolations(page)).toEqual([]);
+});
+
+test('a screen opened by its address has a way back', async ({ open, shop }) => {
+  const signedOut = await open({ path: '/app/create-account' });
+  await signedOut.getByLabel(/back$/).click();
+  await expect(signedOut.getByText('Sign in to see your parts.')).toBeVisible();
+
+  const withNoTeam = await open({ person: shop.member, path: '/app/account' });
+  await withNoTeam.getByLabel(/back$/).click();
+  await expect(button(withNoTeam, 'Join with code')).toBeVisible();
 });
 
 test('a session that was ended elsewhere says so at sign-in', async ({ open, shop }) => {
@@ -81,7 +91,7 @@ withMail(
   async ({ open, server, shop, mailbox }) => {
     const page = await open();
     await press(page, 'Email me a sign-in link');
-    await field(page, 'Email').fill(shop.member.email);
+    await input(page, 'Email').fill(shop.member.email);
     await press(page, 'Send link');
     await expect(page.getByText('a link is on its way')).toBeVisible();
     const { pathname, search } = new URL((await mailbox.next()).link);
@@ -96,7 +106,7 @@ withMail(
     expect(page.url()).not.toContain('token');
     await press(page, 'Open');
     await press(page, 'Set a new password');
-    await field(page, 'New password').fill('a new password');
+    await input(page, 'New password').fill('a new password');
     await press(page, 'Save');
     await expect(page.getByText('Password saved.')).toBeVisible();
     await clientFor(server.url).post('/auth/login', { email: shop.member.email, password: 'a new password' });
@@ -104,7 +114,7 @@ withMail(
     await press(scanner, 'Sign in');
     await expect(scanner.getByRole('alert')).toHaveText(/expired or was already used/);
     await press(scanner, 'Cancel');
-    await expect(field(scanner, 'Password')).toBeVisible();
+    await expect(input(scanner, 'Password')).toBeVisible();
   },
 );
 
@@ -128,7 +138,7 @@ test('Account changes the name and theme, and signs out', async ({ open, shop })
   const page = await open({ person: shop.member, team: shop.team });
   await press(page, 'Account');
   await press(page, 'Change name');
-  await field(page, 'Name').fill('Sammy');
+  await input(page, 'Name').fill('Sammy');
   await press(page, 'Save');
   await expect(shownText(page, 'Sammy')).toBeVisible();
 
@@ -139,7 +149,7 @@ test('Account changes the name and theme, and signs out', async ({ open, shop })
   expect(await accessibilityViolations(page)).toEqual([]);
 
   await press(page, 'Sign out');
-  await expect(field(page, 'Password')).toBeVisible();
+  await expect(input(page, 'Password')).toBeVisible();
   await expect.poll(async () => (await shop.member.call('GET', '/teams')).status).toBe(401);
 });
 
@@ -159,7 +169,7 @@ test('deleting an account leaves nothing on the device, and its marks as Former 
   expect(await storedKeys(page)).toContain(shop.member.id);
   await press(page, 'Account');
   await press(page, 'Delete account');
-  await field(page, 'Current password').fill(PASSWORD);
+  await input(page, 'Current password').fill(PASSWORD);
   await press(page, 'Delete for good');
 
   await expect(page.getByText('Your account is deleted.')).toBeVisible();
@@ -175,7 +185,7 @@ test('a team’s only person is told that the team goes with their account', asy
   const page = await open({ person: founder, team, path: '/app/account' });
   await press(page, 'Delete account');
   await expect(page.getByText('You are the only person on Solo (7), so it is deleted too')).toBeVisible();
-  await field(page, 'Current password').fill(PASSWORD);
+  await input(page, 'Current password').fill(PASSWORD);
   await press(page, 'Delete for good');
   await expect(page.getByText('Your account is deleted.')).toBeVisible();
   expect(await server.context.db.selectFrom('teams').selectAll().execute()).toEqual([]);

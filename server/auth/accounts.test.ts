@@ -1,4 +1,5 @@
 import crypto from 'node:crypto';
+import { everythingStored } from '../testing/everythingStored';
 import { clientFor, PASSWORD } from '../testing/people';
 import { startServer } from '../testing/server';
 import { mark, openShop, undo } from '../testing/shop';
@@ -18,14 +19,6 @@ const logIn = (email, password) => anyone.call('POST', '/auth/login', { email, p
 const changes = (since = '') => admin.get(`/teams/${team.id}/changes?since=${since}`);
 const deleteAccount = (person, fields = {}) =>
   person.call('DELETE', '/account', { currentPassword: PASSWORD, ...fields });
-
-async function everythingStored() {
-  const { db } = server.context;
-  const tables = await db.introspection.getTables();
-  return JSON.stringify(
-    await Promise.all(tables.map(({ name }) => db.selectFrom(name).selectAll().execute())),
-  );
-}
 
 describe('signing in', () => {
   test('emails ignore case and outer spaces', async () => {
@@ -52,7 +45,7 @@ describe('signing in', () => {
   });
 
   test('the database holds no password or token', async () => {
-    const stored = await everythingStored();
+    const stored = await everythingStored(server);
     expect(stored).toContain(member.email);
     expect(stored).not.toContain(PASSWORD);
     expect(stored).not.toContain(member.token);
@@ -124,16 +117,16 @@ describe('deleting an account', () => {
       { assigneeId: null },
     ]);
     expect(await messages()).toEqual(Array(5).fill(expect.stringContaining('Former member')));
-    expect(await everythingStored()).not.toMatch(new RegExp(`Sam |${member.email}`));
+    expect(await everythingStored(server)).not.toMatch(new RegExp(`Sam |${member.email}`));
     expect((await member.call('GET', '/teams')).status).toBe(401);
   });
 
   test('is refused for the last admin of a team with other people, and changes nothing', async () => {
     const solo = await admin.post('/teams', { name: 'Solo', number: 1 });
-    const before = await everythingStored();
+    const before = await everythingStored(server);
     const { status, body } = await deleteAccount(admin, { teamIds: [team.id, solo.id] });
     expect([status, body.message]).toEqual([422, expect.stringContaining('Test Team (9999) must keep')]);
-    expect(await everythingStored()).toBe(before);
+    expect(await everythingStored(server)).toBe(before);
   });
 
   test('deletes a team that has nobody else, once that is confirmed', async () => {
@@ -145,7 +138,7 @@ describe('deleting an account', () => {
     ]);
     expect((await deleteAccount(admin)).status).toBe(409);
     expect((await deleteAccount(admin, { teamIds: [team.id] })).status).toBe(200);
-    expect(await everythingStored()).not.toContain(team.id);
+    expect(await everythingStored(server)).not.toContain(team.id);
   });
 
   test('takes the password', async () => {

@@ -64,8 +64,12 @@ test('ten wrong codes stop that person only', async () => {
 });
 
 describe('a second server on the same database', () => {
+  let afterTest;
+  afterEach(() => afterTest());
+
   const serverWith = async (settings) => {
     const app = await buildApp({ ...server.context, settings: { ...server.context.settings, ...settings } });
+    afterTest = () => app.close();
     return async (email, password, forwardedFor = '192.0.2.1') => {
       const headers = { 'x-forwarded-for': forwardedFor };
       return (await app.inject({ method: 'POST', url: '/auth/login', headers, body: { email, password } }))

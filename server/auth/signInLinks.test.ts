@@ -118,15 +118,22 @@ test('a server without mail says so, and one with mail needs its public address'
     buildApp({ ...server.context, settings: { ...server.context.settings, ...settings } });
   const app = await withSettings({ smtpUrl: undefined });
   expect((await app.inject('/auth/options')).json()).toEqual({ mailsLinks: false });
+  await app.close();
   await expect(withSettings({ publicUrl: undefined })).rejects.toThrow('needs PUBLIC_URL');
 });
 
 test('sign-in-link prints a working link, and names what is wrong otherwise', async () => {
   const { data, databaseUrl } = server.storage;
   const run = (email) =>
-    runCli(['sign-in-link', email, '--data', data], { DATABASE_URL: databaseUrl, PUBLIC_URL: publicUrl });
+    runCli(['sign-in-link', email, '--data', data], {
+      DATABASE_URL: databaseUrl,
+      PUBLIC_URL: publicUrl,
+      SECRET_KEY: server.context.settings.secretKey.toString('hex'),
+    });
 
-  const link = new URL((await run(sam.email.toUpperCase())).stdout);
+  const printed = await run(sam.email.toUpperCase());
+  expect(printed).toMatchObject({ status: 0, stderr: expect.stringContaining('It works once') });
+  const link = new URL(printed.stdout);
   expect(link.origin).toBe(publicUrl);
   expect((await verify(link.searchParams.get('token'))).body).toMatchObject({
     user: sam.user,

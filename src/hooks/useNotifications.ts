@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { notificationFeedSchema, type NotificationFeed } from '@/domain/notifications';
 import { queryClient } from '../lib/queryClient';
@@ -12,15 +12,19 @@ export const useNotifications = (): UseQueryResult<NotificationFeed> => useRead(
 
 export const refreshNotifications = (): Promise<void> => queryClient.invalidateQueries({ queryKey: [PATH] });
 
-/** Marks what is on screen as read. It stays highlighted until the screen is left. */
-export function useMarkRead(feed: NotificationFeed | undefined): void {
-  const upTo = feed?.notifications.findLast(({ read }) => !read)?.id;
+/** Marks what is on screen as read. Returns the first id that was new on this visit, to keep those highlighted. */
+export function useMarkRead(feed: NotificationFeed | undefined): number {
+  const unreadIds = feed?.notifications.filter(({ read }) => !read).map(({ id }) => id) ?? [];
+  const [firstNewId, setFirstNewId] = useState(Infinity);
+  if (unreadIds[0] !== undefined && unreadIds[0] < firstNewId) setFirstNewId(unreadIds[0]);
+
+  const upTo = unreadIds.at(-1);
   useEffect(() => {
     if (!upTo) return;
-    const marking = connection()
+    connection()
       .api('POST', `${PATH}/read`, z.unknown(), { data: { upTo } })
-      // They stay unread, and are marked on the next visit.
-      .catch(() => {});
-    return () => void marking.then(refreshNotifications);
+      // After a failure they stay unread, and are marked on the next visit.
+      .then(refreshNotifications, () => {});
   }, [upTo]);
+  return firstNewId;
 }

@@ -98,6 +98,7 @@ export function DeleteAccountSheet({
     <FormSheet
       title="Delete your account?"
       submitLabel="Delete for good"
+      destructive
       submission={submission}
       dirty={false}
       onClose={onClose}

@@ -29,7 +29,7 @@ export function JoinCodeCard({ joinCode }: { joinCode: string }): ReactElement {
         {formatCode(joinCode)}
       </Text>
       <Text variant="small" tone="muted">
-        Anyone with it can ask to join. You approve them here.
+        Anyone with this code can ask to join.
       </Text>
       <View className="flex-row flex-wrap gap-2 pt-1">
         <Button

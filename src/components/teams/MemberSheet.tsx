@@ -14,7 +14,7 @@ import { useAction } from '@/src/hooks/useAction';
 import { useTeamId, useTeamView } from '@/src/stores/team';
 
 const ROLE_HINTS: Record<Role, string> = {
-  member: 'Sees the robot, and marks their own and unassigned steps.',
+  member: 'Marks their own and unassigned steps.',
   mentor: 'Edits everything, and lets members in or removes them.',
   admin: 'Does all that a mentor can, and changes roles.',
 };

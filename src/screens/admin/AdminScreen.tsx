@@ -16,7 +16,7 @@ const LINKS = [
   { screen: 'Analytics', icon: ChartLine, detail: 'Burndown, cycle times and throughput' },
   { screen: 'Members', icon: Users, detail: 'Roles, invites and join requests' },
   { screen: 'Machines', icon: Drill, detail: 'What your shop makes parts on' },
-  { screen: 'CadLink', icon: Link, detail: 'Robots, and where their parts come from' },
+  { screen: 'CadLink', icon: Link, detail: 'Robots and their parts lists' },
   { screen: 'Ordering', icon: ShoppingCart, detail: 'Catalog matches and what to buy' },
 ] as const;
 

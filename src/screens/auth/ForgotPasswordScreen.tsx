@@ -24,10 +24,7 @@ export default function ForgotPasswordScreen(): ReactElement {
     setSentTo(data.email);
   });
   return (
-    <AuthColumn
-      title="Forgot your password?"
-      subtitle="Sign in with a link, then set a new one under Account."
-    >
+    <AuthColumn title="Forgot your password?" subtitle="Sign in with a link, then set a new one.">
       <AddressFields control={form.control} onSubmitEditing={submission.submit} />
       {sentTo && (
         <Callout tone="done" icon={MailCheck}>

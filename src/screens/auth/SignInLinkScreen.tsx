@@ -11,7 +11,7 @@ import { AuthColumn } from '@/src/components/auth/AuthColumn';
 import { signedOutApi } from '@/src/components/auth/signedOutApi';
 import { SubmitButton } from '@/src/components/form/SubmitButton';
 import { FIXED_SERVER_URL, serverAddressField } from '@/src/lib/serverAddress';
-import { navigationRef } from '@/src/navigation/linking';
+import { navigationRef, startScreen } from '@/src/navigation/linking';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { signIn } from '@/src/stores/account';
 import { useSession } from '@/src/stores/session';
@@ -23,11 +23,7 @@ export default function SignInLinkScreen({ navigation, route }: ScreenProps<'Sig
   const { data: server } = serverAddressField.safeParse(FIXED_SERVER_URL ?? route.params?.server);
   const { mutate, isPending, isSuccess, error } = useMutation({ mutationFn: signInWithLink });
 
-  const leave = useCallback(() => {
-    // Whichever screen the app starts on now: sign-in, the team picker or the tabs.
-    const [start = 'SignIn'] = navigation.getState().routeNames;
-    navigation.reset({ routes: [{ name: start }] });
-  }, [navigation]);
+  const leave = useCallback(() => navigation.reset({ routes: [{ name: startScreen() }] }), [navigation]);
   useEffect(() => {
     if (isSuccess) leave();
   }, [isSuccess, leave]);

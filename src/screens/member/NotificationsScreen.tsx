@@ -17,7 +17,7 @@ const ICONS = { assigned: Wrench, joinApproved: UserCheck, joinDenied: UserX };
 
 export default function NotificationsScreen(): ReactElement {
   const feed = useNotifications();
-  useMarkRead(feed.data);
+  const firstNewId = useMarkRead(feed.data);
   return (
     <Page onRefresh={feed.refetch}>
       <Loaded query={feed}>
@@ -31,7 +31,11 @@ export default function NotificationsScreen(): ReactElement {
           ) : (
             <RowGroup>
               {[...notifications].reverse().map((notification) => (
-                <NotificationRow key={notification.id} notification={notification} />
+                <NotificationRow
+                  key={notification.id}
+                  notification={notification}
+                  isNew={notification.id >= firstNewId}
+                />
               ))}
             </RowGroup>
           )
@@ -41,14 +45,20 @@ export default function NotificationsScreen(): ReactElement {
   );
 }
 
-function NotificationRow({ notification }: { notification: Notification }): ReactElement {
-  const { kind, message, team, read, createdAt } = notification;
+function NotificationRow({
+  notification,
+  isNew,
+}: {
+  notification: Notification;
+  isNew: boolean;
+}): ReactElement {
+  const { kind, message, team, createdAt } = notification;
   return (
     <ListRow
       icon={ICONS[kind]}
       title={message}
       detail={formatMoment(createdAt) + (kind === 'assigned' ? ` · ${team.name}` : '')}
-      trailing={!read && <Badge label="New" tone="progress" />}
+      trailing={isNew && <Badge label="New" tone="progress" />}
       onPress={openerOf(notification)}
     />
   );

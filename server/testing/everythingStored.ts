@@ -1,0 +1,14 @@
+import { sql } from 'kysely';
+
+/** Every row of the server's database as text, in a fixed order. */
+export async function everythingStored({ context: { db }, storage }, { except = [] } = {}) {
+  const listing = storage.databaseUrl
+    ? sql`select tablename as name from pg_tables where schemaname = current_schema()`
+    : sql`select name from sqlite_master where type = 'table'`;
+  const lines = [];
+  for (const { name } of (await listing.execute(db)).rows as any[]) {
+    if (except.includes(name)) continue;
+    for (const row of await db.selectFrom(name).selectAll().execute()) lines.push(name + JSON.stringify(row));
+  }
+  return lines.sort().join('\n');
+}
