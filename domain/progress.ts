@@ -1,3 +1,4 @@
+import { firstInOrder } from './firstInOrder';
 import { PART_STATUSES, type Part, type PartStatus } from './parts';
 import { countDone } from './status';
 
@@ -43,10 +44,14 @@ export interface Completion<P extends Pick<Part, 'steps'>> {
 
 /** Newest first. Of one part's steps marked in the same instant, the later step leads. */
 export function recentCompletions<P extends Pick<Part, 'steps'>>(parts: readonly P[]): Completion<P>[] {
-  return parts
-    .flatMap((part) =>
-      part.steps.flatMap((step) => (step.doneAt ? [{ part, step, doneAt: Date.parse(step.doneAt) }] : [])),
-    )
-    .sort((a, b) => b.doneAt - a.doneAt || b.step.order - a.step.order || a.step.id.localeCompare(b.step.id))
-    .slice(0, RECENT_COMPLETIONS);
+  const completions: Completion<P>[] = [];
+  for (const part of parts) {
+    for (const step of part.steps)
+      if (step.doneAt) completions.push({ part, step, doneAt: Date.parse(step.doneAt) });
+  }
+  return firstInOrder(
+    completions,
+    RECENT_COMPLETIONS,
+    (a, b) => b.doneAt - a.doneAt || b.step.order - a.step.order || a.step.id.localeCompare(b.step.id),
+  );
 }

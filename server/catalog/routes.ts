@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import {
-  CATALOG_PAGE,
   catalogEntrySchema,
   catalogImportSchema,
   catalogItemSchema,
@@ -9,18 +8,17 @@ import {
   linkChoiceSchema,
 } from '@/domain/catalog';
 import { idParams, optionalTextField } from '@/domain/fields';
-import { byName } from '@/domain/inventory';
 import { LIMITS } from '@/domain/limits';
-import { searchFor } from '@/domain/search';
 import { writeTeamAs } from '../changes/teamTransaction';
 import type { Context } from '../context';
 import type { App } from '../http/types';
 import { readUpload } from '../http/upload';
 import { catalogItemId } from './identity';
 import { chooseLink, unlinkPart } from './links';
-import { findCatalogItem, loadCatalog } from './load';
+import { findCatalogItem } from './load';
 import { readCatalogFile } from './readCatalogFile';
 import { saveCatalogEntries } from './save';
+import { searchCatalog } from './search';
 
 const OF_TEAM = { access: { role: 'mentor', of: 'teams' } } as const;
 const OF_PART = { access: { role: 'mentor', of: 'parts' } } as const;
@@ -34,14 +32,7 @@ export function catalogRoutes(app: App, context: Context): void {
       config: OF_TEAM,
       schema: { params: idParams, querystring: searchQuery, response: { 200: catalogSearchSchema } },
     },
-    async ({ actor: { teamId }, query: { search } }) => {
-      const matches = searchFor(search);
-      const catalog = await loadCatalog(context.db, { teamId });
-      const found = [...catalog.values()]
-        .filter(({ name, sku, vendor }) => matches(name, sku, vendor))
-        .sort(byName);
-      return { items: found.slice(0, CATALOG_PAGE), total: found.length };
-    },
+    ({ actor, query }) => searchCatalog(context.db, actor.teamId, query.search),
   );
 
   app.post(

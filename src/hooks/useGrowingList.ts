@@ -1,20 +1,29 @@
 import { useEffect, useMemo, useState } from 'react';
+import type { FlatListProps } from 'react-native';
 
-export const FIRST_LINES = 12;
 const MORE_LINES = 40;
 const TYPING_PAUSE_MS = 250;
 
+type GrowingList<Line> = Pick<
+  FlatListProps<Line>,
+  'data' | 'initialNumToRender' | 'onEndReached' | 'onEndReachedThreshold'
+>;
+
+/** For rows with no state: a keystroke then refills those on screen, far more cheaply than mounting new ones. */
+export const positionKey = (_line: unknown, index: number): string => String(index);
+
 /**
- * A searched list's lines, handed out as it is scrolled and starting over with each `query`, so that a
+ * Props that hand a searched list its lines as it is scrolled, starting over with each `query`, so that a
  * keystroke renders one screenful. Given them all, a FlatList on the web misses rows that move without
  * resizing, loses its place and renders every one.
  */
 export function useGrowingList<Line>(
   all: readonly Line[],
   query: string,
-): [lines: Line[], extend: () => void] {
-  const [reached, setReached] = useState({ query, count: FIRST_LINES });
-  if (reached.query !== query) setReached({ query, count: FIRST_LINES });
+  screenful: number,
+): GrowingList<Line> {
+  const [reached, setReached] = useState({ query, count: screenful });
+  if (reached.query !== query) setReached({ query, count: screenful });
 
   // A FlatList reports its end once for each length, so results as tall as the last ones would never grow.
   useEffect(() => {
@@ -24,5 +33,10 @@ export function useGrowingList<Line>(
   }, [query]);
 
   const lines = useMemo(() => all.slice(0, reached.count), [all, reached.count]);
-  return [lines, () => setReached({ query, count: lines.length + MORE_LINES })];
+  return {
+    data: lines,
+    initialNumToRender: screenful,
+    onEndReached: () => setReached({ query, count: lines.length + MORE_LINES }),
+    onEndReachedThreshold: 0.75,
+  };
 }

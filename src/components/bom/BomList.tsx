@@ -5,7 +5,7 @@ import type { BomSection } from '@/domain/bom';
 import type { Part } from '@/domain/parts';
 import { counted } from '@/domain/wording';
 import { pullToRefresh } from '@/src/hooks/useAction';
-import { FIRST_LINES, useGrowingList } from '@/src/hooks/useGrowingList';
+import { positionKey, useGrowingList } from '@/src/hooks/useGrowingList';
 import { BomRow } from './BomRow';
 
 type Line = { heading: string } | { part: Part; first: boolean; last: boolean };
@@ -27,13 +27,12 @@ const linesOf = ({ subsystem, entries }: BomSection): Line[] => [
   ...entries.map(({ part }, index) => ({ part, first: index === 0, last: index === entries.length - 1 })),
 ];
 
-/** By position, so that a keystroke refills the rows on screen, which is far cheaper than mounting new ones. */
-const positionKey = (_line: Line, index: number): string => String(index);
+const SCREENFUL = 12;
 
 export function BomList(props: Props): ReactElement {
   const { sections, query, selectedIds, onPressPart, header, empty, footer } = props;
   const allLines = useMemo(() => sections.flatMap(linesOf), [sections]);
-  const [lines, extend] = useGrowingList(allLines, query);
+  const list = useGrowingList(allLines, query, SCREENFUL);
   const renderLine = useCallback(
     ({ item }: { item: Line }): ReactElement =>
       'heading' in item ? (
@@ -45,12 +44,9 @@ export function BomList(props: Props): ReactElement {
   );
   return (
     <ListPage
-      data={lines}
+      {...list}
       keyExtractor={positionKey}
       renderItem={renderLine}
-      initialNumToRender={FIRST_LINES}
-      onEndReached={extend}
-      onEndReachedThreshold={0.75}
       contentContainerClassName={`${COLUMN} grow p-5`}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

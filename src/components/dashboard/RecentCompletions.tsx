@@ -1,10 +1,10 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Section } from '@/components/ui/card';
 import { RowGroup } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { describeStep } from '@/domain/parts';
-import { recentCompletions, type Completion } from '@/domain/progress';
+import { RECENT_COMPLETIONS, recentCompletions, type Completion } from '@/domain/progress';
 import { formatMoment } from '@/src/lib/time';
 import { useTeamView } from '@/src/stores/team';
 import { nameOf, type PartView } from '@/src/sync/teamView';
@@ -13,15 +13,19 @@ import { Thumbnail } from '../part/Thumbnail';
 
 type Open = (partId: string) => void;
 
+const FIRST_PAINTED = 3;
+
 export function RecentCompletions({ parts, onOpen }: { parts: PartView[]; onOpen: Open }): ReactElement {
   const completions = useMemo(() => recentCompletions(parts), [parts]);
+  // The rest are below the fold, so the screen opens without waiting for them.
+  const shownCount = useDeferredValue(RECENT_COMPLETIONS, FIRST_PAINTED);
   return (
     <Section label="Recent completions">
       {completions.length === 0 ? (
         <Text tone="muted">Nothing yet. Steps show up here as the team marks them done.</Text>
       ) : (
         <RowGroup>
-          {completions.map((completion) => (
+          {completions.slice(0, shownCount).map((completion) => (
             <CompletionRow key={completion.step.id} {...completion} onOpen={onOpen} />
           ))}
         </RowGroup>

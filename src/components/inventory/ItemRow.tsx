@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -16,7 +16,7 @@ interface Props {
   onOpen: (itemId: string) => void;
 }
 
-export function ItemRow({ item, inBin, onOpen }: Props): ReactElement {
+export const ItemRow = memo(function ItemRow({ item, inBin, onOpen }: Props): ReactElement {
   const listing = useTeamView((view) => view.catalogItems.get(item.catalogItemId ?? ''));
   return (
     <Card flush>
@@ -37,4 +37,4 @@ export function ItemRow({ item, inBin, onOpen }: Props): ReactElement {
       </Pressable>
     </Card>
   );
-}
+});

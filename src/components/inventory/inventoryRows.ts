@@ -1,12 +1,10 @@
 import { groupBy } from '@/domain/collections';
 import type { CountedItemView, NamedBin } from '@/src/hooks/useStock';
 
-export type InventoryRow = { key: string } & (
-  { heading: string; empty: boolean } | { item: CountedItemView; inBin?: number }
-);
+export type InventoryRow = { heading: string; empty: boolean } | { item: CountedItemView; inBin?: number };
 
 export const itemRows = (items: readonly CountedItemView[]): InventoryRow[] =>
-  items.map((item) => ({ key: item.id, item }));
+  items.map((item) => ({ item }));
 
 /** Box mode: each bin with what it holds, then the items that are in none. */
 export function rowsByBin(
@@ -15,17 +13,15 @@ export function rowsByBin(
   withEmptyBins: boolean,
 ): InventoryRow[] {
   const held = groupBy(
-    items.flatMap((item) =>
-      item.stock.map(({ binId, qty }) => ({ key: binId + item.id, binId, item, inBin: qty })),
-    ),
+    items.flatMap((item) => item.stock.map(({ binId, qty }) => ({ binId, item, inBin: qty }))),
     ({ binId }) => binId,
   );
   const rows = bins.flatMap(({ id, name }): InventoryRow[] => {
     const contents = held.get(id) ?? [];
     const empty = contents.length === 0;
-    return empty && !withEmptyBins ? [] : [{ key: id, heading: name, empty }, ...contents];
+    return empty && !withEmptyBins ? [] : [{ heading: name, empty }, ...contents];
   });
   const unstocked = itemRows(items.filter(({ onHand }) => onHand === 0));
   if (unstocked.length === 0) return rows;
-  return [...rows, { key: 'unstocked', heading: 'Not in stock', empty: false }, ...unstocked];
+  return [...rows, { heading: 'Not in stock', empty: false }, ...unstocked];
 }

@@ -1,7 +1,7 @@
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ListPage } from '@/components/ui/page';
@@ -16,10 +16,13 @@ import { itemRows, rowsByBin, type InventoryRow } from '@/src/components/invento
 import { ItemRow } from '@/src/components/inventory/ItemRow';
 import { dotted } from '@/src/components/inventory/labels';
 import { pullToRefresh } from '@/src/hooks/useAction';
+import { positionKey, useGrowingList } from '@/src/hooks/useGrowingList';
 import { useRemembered } from '@/src/hooks/useRemembered';
 import { useBins, useCountedItems } from '@/src/hooks/useStock';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
+
+const SCREENFUL = 8;
 
 export default function InventoryScreen({ navigation }: ScreenProps<'Inventory'>): ReactElement {
   const [search, setSearch] = useState('');
@@ -27,7 +30,11 @@ export default function InventoryScreen({ navigation }: ScreenProps<'Inventory'>
   const [boxChoice, chooseBoxMode] = useRemembered('boxMode');
   const boxMode = boxChoice !== null;
   const rows = useInventoryRows(search, boxMode);
-  const open = (itemId: string): void => navigation.navigate('InventoryItem', { itemId });
+  const list = useGrowingList(rows, JSON.stringify([search, boxMode]), SCREENFUL);
+  const open = useCallback(
+    (itemId: string) => navigation.navigate('InventoryItem', { itemId }),
+    [navigation],
+  );
   const close = (): void => setSheet(null);
 
   const renderRow = ({ item: row }: { item: InventoryRow }): ReactElement =>
@@ -40,7 +47,8 @@ export default function InventoryScreen({ navigation }: ScreenProps<'Inventory'>
   return (
     <>
       <ListPage
-        data={rows}
+        {...list}
+        keyExtractor={positionKey}
         renderItem={renderRow}
         onRefresh={pullToRefresh}
         ListHeaderComponent={

@@ -16,9 +16,11 @@ import { LINK_STATUS_LABELS, linkStatus, type LinkStatus } from '@/src/component
 import { MatchSheet } from '@/src/components/ordering/MatchSheet';
 import { OrderSummary } from '@/src/components/ordering/OrderSummary';
 import { pullToRefresh } from '@/src/hooks/useAction';
+import { useGrowingList } from '@/src/hooks/useGrowingList';
 import { usePartsToSource } from '@/src/hooks/useStock';
 import { useTeamView } from '@/src/stores/team';
 
+const SCREENFUL = 5;
 const STATUS_OPTIONS = [{ value: null, label: 'All parts' }, ...optionsFrom(LINK_STATUS_LABELS)];
 
 export default function OrderingScreen(): ReactElement {
@@ -35,13 +37,13 @@ export default function OrderingScreen(): ReactElement {
         (!status || linkStatus(links.get(id)) === status) && matches(name, partNumber, cadPartNumber, vendor),
     );
   }, [sorted, links, search, status]);
+  const list = useGrowingList(shown, JSON.stringify([search, status]), SCREENFUL);
 
   return (
     <>
       <ListPage
-        data={shown}
+        {...list}
         renderItem={({ item }) => <BoughtPartRow part={item} onMatch={setMatching} />}
-        initialNumToRender={5}
         onRefresh={pullToRefresh}
         ListHeaderComponent={
           <View className="gap-3">
