@@ -1,3 +1,4 @@
+import { RELEASE } from '@/domain/release';
 import type { Role } from '@/domain/roles';
 
 export interface Position {
@@ -5,11 +6,12 @@ export interface Position {
   tag: string;
 }
 
-/** The role is part of a cursor because another role sees another copy. */
-export const formatCursor = ({ version, tag }: Position, role: Role): string => `${version}.${tag}.${role}`;
+/** Another role sees another copy, and another release may have changed records without a commit. */
+export const formatCursor = ({ version, tag }: Position, role: Role): string =>
+  `${version}.${tag}.${role}.${RELEASE}`;
 
-/** Null for a cursor that isn't ours, or was made for another role. */
+/** Null for a cursor that isn't ours, or was made for another role or release. */
 export function parseCursor(cursor: string | null | undefined, role: Role): Position | null {
-  const [, version, tag, madeFor] = /^(\d{1,9})\.([\w-]{1,16})\.(\w+)$/.exec(cursor ?? '') ?? [];
-  return tag && madeFor === role ? { version: Number(version), tag } : null;
+  const [, version, tag, madeFor] = /^(\d{1,9})\.([\w-]{1,16})\.(.+)$/.exec(cursor ?? '') ?? [];
+  return tag && madeFor === `${role}.${RELEASE}` ? { version: Number(version), tag } : null;
 }

@@ -14,9 +14,11 @@ export interface AccountEvents {
   onRemoved: (teamId: string) => void;
 }
 
-/** Everything on a device is stored under a server, a user and then a team. */
-export const accountPrefix = ({ serverUrl, userId }: Account): string =>
-  `${encodeURIComponent(serverUrl)}/${userId}/`;
+/**
+ * Everything on a device is stored under a user and then a team. A user's id is random and made by one
+ * server, so it names that server too, and unlike its address stays the same when the shop's network changes.
+ */
+export const accountPrefix = ({ userId }: Pick<Account, 'userId'>): string => `${userId}/`;
 
 /** One signed-in person's syncing. Every team's queue drains, whichever team is on screen. */
 export class AccountSync {

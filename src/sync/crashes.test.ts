@@ -104,6 +104,19 @@ describe('storage fails', () => {
     },
   );
 
+  test('a copy that couldn’t be read at launch is read again while there is no signal', async () => {
+    const device = await openDevice();
+    device.online = false;
+    device.copyDisk.fails = () => true;
+    device.launch();
+    await clock.run(1000);
+    expect(device.state.view).toBeNull();
+
+    device.copyDisk.fails = () => false;
+    await clock.run(5000);
+    expect(device.step(part).status).toBe('todo');
+  });
+
   test('a damaged write becomes a notice, and those behind it land', async () => {
     const device = await openDevice();
     device.online = false;
@@ -144,6 +157,7 @@ describe('storage fails', () => {
     await clock.run(20_000);
     expect(device.state.notices).toHaveLength(1);
     expect(waitingIds(device)).toEqual([accepted.clientId]);
+    expect(device.state.stuck.message).toContain('storage is full');
 
     device.online = false;
     await device.open();
@@ -155,7 +169,7 @@ describe('storage fails', () => {
     const clientId = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
     const write = `{"clientId":"${clientId}","tappedAt":"2027-01-06T16:12:00.000Z","type":"completeStep","stepId":"${part.steps[0].id}","undoCount":0,"queuedUndoIds":[]}`;
     device.queueDisk.entries.set(
-      `http%3A%2F%2Fshop.test/${shop.member.id}/${shop.team.id}/001799251920001_${clientId}`,
+      `${shop.member.id}/${shop.team.id}/001799251920001_${clientId}`,
       `{"format":1,"write":${write},"label":"Mark Cut on 27-INT-001 done"}`,
     );
     await device.launch().drain();
@@ -183,6 +197,20 @@ describe('two tabs share the storage', () => {
     expect(counts).toEqual([[4], [7, 4]]);
     expect(tabs.map(waitingIds)).toEqual([[], []]);
     expect(storedIds(first)).toEqual([]);
+  });
+
+  test('with no signal, a tab left in the background takes up what the other has saved', async () => {
+    const first = await openDevice();
+    const second = await first.newTab().open();
+    second.sync.watch(null);
+    await clock.run(5000);
+    await first.mark(part);
+    await first.drain();
+
+    second.online = false;
+    second.sync.watch(shop.team.id);
+    await clock.run(1000);
+    expect(second.step(part).status).toBe('done');
   });
 
   test('a tab that is behind shows the other’s undo after the mark that it reverses', async () => {

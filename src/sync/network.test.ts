@@ -222,3 +222,21 @@ describe('the network fails', () => {
     expect(device.state.view.inventoryItems.get(item.id).onHand).toBe(210);
   });
 });
+
+test('a reconnect doesn’t wait for a send that hangs on the connection before it', async () => {
+  const device = await openDevice(shop.member, { network: onWrites({ lose: 'request', silently: true }, 1) });
+  await device.mark(part);
+  await clock.run(4000);
+  device.sync.nudge();
+  await clock.run(500);
+  expect(statuses(await savedSteps())).toEqual(['done', 'todo', 'todo']);
+});
+
+test('writes follow their person when the server moves to another address', async () => {
+  const device = await openDevice();
+  device.online = false;
+  await device.mark(part);
+  device.serverUrl = 'http://pit-laptop.test';
+  await device.launch().drain();
+  expect(statuses(await savedSteps())).toEqual(['done', 'todo', 'todo']);
+});

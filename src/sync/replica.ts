@@ -10,6 +10,9 @@ import { markTimes } from './teamView';
 // Past the window, or Undo would come back for as long as the mark had spent in transit.
 const OWN_MARKS_KEPT_MS = 2 * UNDO_WINDOW_MS;
 
+// Two replies this close together may have read the database in either order.
+const SAME_MOMENT_MS = 1000;
+
 /** The copy in memory and on disk, and the turn-taking that keeps it moving only forwards. */
 export class Replica {
   copy: TeamCopy | null = null;
@@ -25,9 +28,11 @@ export class Replica {
     this.saved = new SavedCopy(ports, prefix);
   }
 
-  load(): Promise<void> {
+  /** Takes up the saved copy when there is none in memory, or another tab has saved a later one. */
+  loadIfNewer(): Promise<void> {
     return this.inTurn(async () => {
-      this.copy = await this.saved.load();
+      if (this.copy && (await this.saved.asOf()) <= this.copy.asOf + SAME_MOMENT_MS) return;
+      this.copy = (await this.saved.load()) ?? this.copy;
       this.onChange();
     });
   }

@@ -100,3 +100,12 @@ test('a save cut short at any point leaves the old copy or the new one', async (
     RUNS,
   );
 });
+
+test('a copy saved by another release still opens, without its cursor', async () => {
+  const disk = new Disk();
+  const copy = applyChanges(null, sampleChanges({ reset: true, parts: [samplePart('plate')] }), 0);
+  await open(disk).save(copy);
+  for (const [key, text] of disk.entries)
+    disk.entries.set(key, JSON.stringify({ ...JSON.parse(text), release: '0.0.1' }));
+  expect(await open(disk).load()).toEqual({ ...copy, cursor: '' });
+});

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { changesSchema } from '@/domain/changes';
+import { RELEASE } from '@/domain/release';
 import { parseJson } from '../lib/json';
 import type { SyncPorts } from './ports';
 import { randomUuid } from './support';
 import { applyChanges, changesBetween, type TeamCopy } from './teamCopy';
 
 const layerSchema = z.object({
+  release: z.string(),
   baseKey: z.string(),
+  clockOffsetMs: z.number(),
   changes: changesSchema,
   ownMarks: z.record(z.string(), z.number()),
 });
@@ -45,6 +48,12 @@ export class SavedCopy {
     return patch?.baseKey === key ? applyLayer(this.base.copy, patch) : this.base.copy;
   }
 
+  /** How recent the saved copy is, without reading all of it. 0 when there is none. */
+  async asOf(): Promise<number> {
+    const patch = await this.readLayer(this.patchKey);
+    return patch ? Date.parse(patch.changes.serverTime) : 0;
+  }
+
   async save(copy: TeamCopy): Promise<void> {
     const { copyStorage, random } = this.ports;
     const baseKeys = await copyStorage.keys(this.basePrefix);
@@ -80,12 +89,15 @@ export class SavedCopy {
     key: string,
     baseKey: string,
     changes: Layer['changes'],
-    { ownMarks }: TeamCopy,
+    { clockOffsetMs, ownMarks }: TeamCopy,
   ): Promise<void> {
-    return this.ports.copyStorage.set(key, JSON.stringify({ baseKey, changes, ownMarks } satisfies Layer));
+    const layer: Layer = { release: RELEASE, baseKey, changes, clockOffsetMs, ownMarks };
+    return this.ports.copyStorage.set(key, JSON.stringify(layer));
   }
 }
 
-function applyLayer(copy: TeamCopy | null, { changes, ownMarks }: Layer): TeamCopy {
-  return { ...applyChanges(copy, changes, 0), clockOffsetMs: Date.parse(changes.serverTime), ownMarks };
+function applyLayer(copy: TeamCopy | null, { release, changes, clockOffsetMs, ownMarks }: Layer): TeamCopy {
+  // Another release of the app kept only the fields that it knew: show its copy, but ask for a whole new one.
+  const cursor = release === RELEASE ? changes.cursor : '';
+  return { ...applyChanges(copy, changes, 0), cursor, clockOffsetMs, ownMarks };
 }

@@ -5,7 +5,7 @@ import type { SyncPorts } from './ports';
 import type { Replica } from './replica';
 import type { WaitingWrite, WriteQueue } from './writeQueue';
 
-/** The write at the head of the queue that the server fails on even when it is sent alone. */
+/** The write at the head of the queue, when the server fails on it alone or its effect can't be saved. */
 export interface StuckWrite {
   key: string;
   message: string;
@@ -36,6 +36,14 @@ export class Sender {
     const answered = [...gone, ...batch].map(({ write }) => write);
     try {
       await this.replica.advance(changes, this.ports.now(), answered);
+    } catch (error) {
+      const accepted = batch.find((_, index) => results[index]?.status === 200);
+      if (accepted)
+        this.stuck = {
+          key: accepted.key,
+          message: 'The server has this, but this device’s storage is full.',
+        };
+      throw error;
     } finally {
       // The screen has rolled these back by now, even if the copy couldn't be saved.
       await this.noticeRefusals(batch, results);

@@ -13,6 +13,8 @@ export type Records = { [Name in CollectionName]: ReadonlyMap<string, RecordOf<N
 export interface TeamCopy {
   records: Records;
   cursor: string;
+  /** The server's time when it last vouched for this copy. */
+  asOf: number;
   role: Role;
   includedWrites: readonly string[];
   /** The server's clock minus this device's. */
@@ -33,6 +35,7 @@ export function applyChanges(copy: TeamCopy | null, changes: Changes, deviceNow:
   return {
     records,
     cursor: changes.cursor,
+    asOf: Date.parse(changes.serverTime),
     role: changes.role,
     includedWrites: [...new Set([...(base?.includedWrites ?? []), ...changes.includedWrites])].slice(
       -REMEMBERED_WRITES,
@@ -68,8 +71,7 @@ export function changesBetween(base: TeamCopy | null, copy: TeamCopy): { changes
     cursor: copy.cursor,
     reset: base === null,
     role: copy.role,
-    // The server's time when the device's is 0, which is the offset.
-    serverTime: new Date(copy.clockOffsetMs).toISOString(),
+    serverTime: new Date(copy.asOf).toISOString(),
     includedWrites: [...copy.includedWrites],
     removed,
   };

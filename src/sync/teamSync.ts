@@ -27,6 +27,9 @@ export interface TeamEvents {
   onRemoved: () => void;
 }
 
+/** A request unanswered for this long when the network changes is taken to be on a dead connection. */
+const HUNG_MS = 3000;
+
 /** Keeps one person's device in step with one team: queued writes go out, changes come in. */
 export class TeamSync {
   private readonly queue: WriteQueue;
@@ -38,6 +41,7 @@ export class TeamSync {
   private readonly lifetime = new AbortController();
   private readonly loading: Promise<void>;
   private currentPoll?: AbortController;
+  private currentRequest?: { controller: AbortController; startedAt: number };
   private view: TeamView | null = null;
   private watching = false;
   private offline = false;
@@ -57,7 +61,7 @@ export class TeamSync {
     this.polling = new RetryLoop(ports, () => this.poll());
     // The queue first, so that the copy never shows without the taps made on it. Sending retries a failed read.
     this.replica.inTurn(() => this.queue.read()).catch(() => {});
-    this.loading = this.replica.load();
+    this.loading = this.replica.loadIfNewer();
     this.sending.prompt();
   }
 
@@ -91,15 +95,16 @@ export class TeamSync {
   nudge(): void {
     // The poll under way may be on a connection that has died.
     this.currentPoll?.abort();
+    const request = this.currentRequest;
+    if (request && this.ports.now() - request.startedAt > HUNG_MS) request.controller.abort();
     this.sending.prompt();
     this.polling.prompt();
   }
 
   /** Takes in the latest changes now. Throws when the server can't be reached. */
   async refresh(): Promise<void> {
-    await this.replica.inTurn(async () => {
+    await this.requestInTurn(async (signal) => {
       const params = { since: this.replica.copy?.cursor };
-      const { signal } = this.lifetime;
       const changes = await this.ports.api('GET', this.changesPath, changesSchema, { params, signal });
       await this.replica.advance(changes, this.ports.now());
     });
@@ -109,6 +114,7 @@ export class TeamSync {
   async stop(): Promise<void> {
     this.lifetime.abort();
     this.currentPoll?.abort();
+    this.currentRequest?.controller.abort();
     this.sending.stop();
     this.polling.stop();
     await this.replica.inTurn(async () => {});
@@ -118,9 +124,19 @@ export class TeamSync {
     return `/teams/${this.identity.teamId}/changes`;
   }
 
+  /** Everything else waits for such a request, so `nudge` and `stop` can cut it short. */
+  private requestInTurn<Result>(request: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+    return this.replica.inTurn(() => {
+      const controller = new AbortController();
+      if (this.lifetime.signal.aborted) controller.abort();
+      this.currentRequest = { controller, startedAt: this.ports.now() };
+      return request(controller.signal);
+    });
+  }
+
   private async send(): Promise<'again' | 'done'> {
     try {
-      if (!(await this.replica.inTurn(() => this.sender.sendBatch(this.lifetime.signal)))) return 'done';
+      if (!(await this.requestInTurn((signal) => this.sender.sendBatch(signal)))) return 'done';
       this.setOffline(false);
       if (this.polling.isFailing) this.polling.prompt();
       return 'again';
@@ -150,9 +166,10 @@ export class TeamSync {
       });
       return 'again';
     } catch (error) {
-      return signal.aborted
-        ? 'again'
-        : this.handleFailure(error, isOffline(error) || isProblem(error, 'serverFault'));
+      if (signal.aborted) return 'again';
+      // With the server out of reach, the disk is the only place left to find something newer.
+      if (isOffline(error)) void this.replica.loadIfNewer();
+      return this.handleFailure(error, isOffline(error) || isProblem(error, 'serverFault'));
     }
   }
 

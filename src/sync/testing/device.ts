@@ -3,8 +3,6 @@ import { AccountSync } from '../accountSync';
 import { Disk } from './disk';
 import { faultyAdapter, type Fate } from './network';
 
-const SERVER_URL = 'http://shop.test';
-
 /** One phone or browser tab running the real sync, with its storage, network and clock in the test's hands. */
 export class Device {
   queueDisk = new Disk();
@@ -12,6 +10,7 @@ export class Device {
   /** How far this device's clock is ahead of the true time. */
   skewMs = 0;
   online = true;
+  serverUrl = 'http://shop.test';
   network: (request) => Fate = () => ({});
   random = Math.random;
   storageMs = () => 1;
@@ -45,14 +44,19 @@ export class Device {
     Object.assign(this, { states: new Map(), signedOut: false, removedFrom: [] });
     this.sync = new AccountSync(
       {
-        api: createApi(SERVER_URL, this.person.token, { adapter: faultyAdapter(this, life) }, life.schedule),
+        api: createApi(
+          this.serverUrl,
+          this.person.token,
+          { adapter: faultyAdapter(this, life) },
+          life.schedule,
+        ),
         queueStorage: this.wrapQueueStorage(this.queueDisk.open(pause)),
         copyStorage: this.copyDisk.open(pause),
         now: () => this.now,
         random: this.random,
         schedule: life.schedule,
       },
-      { serverUrl: SERVER_URL, userId: this.person.id },
+      { serverUrl: this.serverUrl, userId: this.person.id },
       {
         onState: (teamId, state) => {
           if (!life.alive) return;
