@@ -96,6 +96,28 @@ test('a double tap finishes one step, and nothing moves under the finger', async
   await expect(rowOf(page, single)).toContainText('All steps done');
 });
 
+test('a tap aimed at a step that a teammate has just finished doesn’t mark the one after it', async ({
+  shop,
+  open,
+}) => {
+  const part = await ownPart(shop);
+  const page = await open({ person: shop.member, team: shop.team });
+  await expect(doneButton(page)).toBeEnabled();
+  const tapAsItChanges = await doneButton(page).evaluateHandle((button) => ({
+    tapped: new Promise((resolve) =>
+      new MutationObserver(() => resolve(button.click())).observe(button, {
+        attributeFilter: ['aria-label'],
+      }),
+    ),
+  }));
+  await shop.send(shop.teammate, mark(part.steps[0]));
+  await tapAsItChanges.evaluate(({ tapped }) => tapped);
+
+  await expect(doneButton(page)).toBeEnabled();
+  await expect(rowOf(page, part)).toContainText('Next: Deburr');
+  expect(await stepStatuses(shop, part)).toEqual(['done', 'todo', 'todo']);
+});
+
 test('undo reverses a mark, counts down, and goes at 10:00', async ({ shop, open }) => {
   const part = await ownPart(shop);
   const page = await open({ person: shop.member, team: shop.team });

@@ -6,17 +6,17 @@ import { connection } from '../stores/account';
 import { useTeam, useTeamId, useTeamView } from '../stores/team';
 import type { TeamView } from '../sync/teamView';
 
-/** A local address for a picture, or undefined while there is none to be had. */
-export function useMediaUri(key: string | null): string | undefined {
+/** A local address for a picture, or nothing while there is none to be had. */
+export function useMediaUri(key: string | null): string | null | undefined {
   const teamId = useTeamId();
   const offline = useTeam((state) => state.offline);
   return useQuery({
     // Asked again on reconnecting, in case it failed before.
     queryKey: ['media', teamId, key, offline],
-    queryFn: () =>
+    queryFn: ({ signal }) =>
       connection()
         .mediaOf(teamId)
-        .uri(key ?? ''),
+        .pictureUri(key ?? '', signal),
     enabled: key !== null,
     staleTime: 'static',
     placeholderData: (previous, query) => (query?.queryKey[2] === key ? previous : undefined),

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { connection } from '../stores/account';
 import { useTeam } from '../stores/team';
@@ -48,4 +48,18 @@ export function useStepTap(): { tap: (tap: StepTap) => void; resting: StepTap | 
     setResting(null);
   };
   return { tap: (made) => void tap(made), resting };
+}
+
+/** About as long as a finger takes to land, and over before the rest that follows the viewer's own tap. */
+const RETARGET_MS = 500;
+
+/** True for a moment after a button's target changes, as when a teammate finishes the step that it offered. */
+export function useJustRetargeted(target: string | null): boolean {
+  const [settled, setSettled] = useState(target);
+  useEffect(() => {
+    if (target === settled) return;
+    const timer = setTimeout(() => setSettled(target), RETARGET_MS);
+    return () => clearTimeout(timer);
+  }, [target, settled]);
+  return target !== settled;
 }

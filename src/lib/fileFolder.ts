@@ -1,22 +1,22 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 // iOS looks for a picture without an extension under ".png" instead.
-const EXTENSION = '.bin';
+const SAVED = '.bin';
+const WRITING = '.draft';
+const WRITTEN = '.ready';
 
 /** A folder in the app's sandbox holding one file per key, for what is too big for AsyncStorage. */
 export class FileFolder {
+  private opened?: Directory;
+
   constructor(private readonly name: string) {}
 
-  file(key: string): File {
-    return new File(this.folder(), toFileName(key) + EXTENSION);
+  file(key: string, extension = SAVED): File {
+    return new File(this.folder(), toFileName(key) + extension);
   }
 
   async keys(prefix: string): Promise<string[]> {
-    return this.folder()
-      .list()
-      .filter(({ name }) => name.endsWith(EXTENSION))
-      .map(({ name }) => fromFileName(name.slice(0, -EXTENSION.length)))
-      .filter((key) => key.startsWith(prefix));
+    return keysIn(this.folder(), SAVED).filter((key) => key.startsWith(prefix));
   }
 
   async get(key: string): Promise<string | null> {
@@ -24,22 +24,44 @@ export class FileFolder {
     return file.exists ? file.text() : null;
   }
 
-  /** Written aside and then moved, so that a kill midway leaves the old contents. */
+  /** Replacing a file deletes it first, so the new one is whole and marked as such before that. */
   async set(key: string, contents: string | Uint8Array): Promise<void> {
-    const draft = new File(this.folder(), `${toFileName(key)}.draft`);
-    draft.write(contents);
-    await draft.move(this.file(key), { overwrite: true });
+    const file = this.file(key, WRITING);
+    try {
+      file.write(contents);
+    } catch (error) {
+      if (file.exists) file.delete();
+      throw error;
+    }
+    file.moveSync(this.file(key, WRITTEN), { overwrite: true });
+    this.putInPlace(key);
   }
 
   async remove(keys: string[]): Promise<void> {
     for (const file of keys.map((key) => this.file(key))) if (file.exists) file.delete();
   }
 
+  private putInPlace(key: string): void {
+    this.file(key, WRITTEN).moveSync(this.file(key), { overwrite: true });
+  }
+
+  /** On first use, tidies up after any save that a kill cut short. */
   private folder(): Directory {
+    if (this.opened) return this.opened;
     const folder = new Directory(Paths.document, this.name);
     folder.create({ idempotent: true });
+    this.opened = folder;
+    for (const key of keysIn(folder, WRITING)) this.file(key, WRITING).delete();
+    for (const key of keysIn(folder, WRITTEN)) this.putInPlace(key);
     return folder;
   }
+}
+
+function keysIn(folder: Directory, extension: string): string[] {
+  const names = folder.list().map(({ name }) => name);
+  return names
+    .filter((name) => name.endsWith(extension))
+    .map((name) => fromFileName(name.slice(0, -extension.length)));
 }
 
 // Not plain percent-encoding: a file's URI would decode that again.

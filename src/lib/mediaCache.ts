@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Turns } from '../sync/support';
 import { TRANSFER_TIMEOUT_MS, type Api } from './api/client';
 import { isOffline } from './api/problem';
 
@@ -15,6 +16,7 @@ export interface MediaFiles {
 /** One team's thumbnails and files on this device. A replaced file has a new key, so none is ever stale. */
 export class MediaCache {
   private readonly downloads = new Map<string, Promise<void>>();
+  private readonly pictureTurns = new Turns();
 
   constructor(
     private readonly files: MediaFiles,
@@ -24,8 +26,17 @@ export class MediaCache {
     private readonly signal: AbortSignal,
   ) {}
 
+  /**
+   * Pictures download one at a time, and not at all once scrolled away: a list's worth at once would
+   * take every connection to the server, and leave a mark waiting behind them.
+   */
+  async pictureUri(key: string, unwanted: AbortSignal): Promise<string | null> {
+    const held = await this.files.uri(this.prefix + key);
+    return held ?? this.pictureTurns.take(async () => (unwanted.aborted ? null : this.uri(key)));
+  }
+
   /** A local address for the file, downloading it first if need be. */
-  async uri(key: string): Promise<string> {
+  private async uri(key: string): Promise<string> {
     const held = await this.files.uri(this.prefix + key);
     if (held) return held;
     await this.download(key);

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import App from '@/App';
@@ -20,4 +21,11 @@ test('case 19: a keychain that throws while the phone is locked signs nobody out
   stopWatching();
   expect(read).toHaveBeenCalledTimes(2);
   expect([...usersOnceRestored]).toEqual(['me']);
+});
+
+test('a reinstall doesn’t open the account that the keychain still holds', async () => {
+  await prepareDevice([part('A', ['Cut'])]);
+  await AsyncStorage.clear();
+  render(<App />);
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, render } from '@testing-library/react-native';
-import * as SecureStore from 'expo-secure-store';
 import App from '@/App';
 import { deriveStatus } from '@/domain/status';
+import { keychain } from '../lib/keychain';
 import { copyStorage } from '../lib/storage';
 import { signOut } from '../stores/account';
 import { useSession } from '../stores/session';
@@ -18,7 +18,7 @@ const TEAM = { id: 'team', name: 'Test Team', number: 9999 };
 const NOW = new Date().toISOString();
 export const ME = { id: 'me', email: 'sam@example.org', displayName: 'Sam Student', createdAt: NOW };
 export const TEAMMATE = { id: 'teammate', displayName: 'Tia Teammate', role: 'member' };
-export const TEAM_PREFIX = `${accountPrefix({ serverUrl: SERVER_URL, userId: ME.id })}${TEAM.id}/`;
+export const TEAM_PREFIX = `${accountPrefix({ userId: ME.id })}${TEAM.id}/`;
 
 let idCount = 0;
 const newId = () => `00000000-0000-4000-8000-${String((idCount += 1)).padStart(12, '0')}`;
@@ -57,10 +57,7 @@ export function part(partNumber, stepFields, fields = {}) {
 
 /** Leaves on the phone what an earlier, online visit would have: a session and a copy of the team. */
 export async function prepareDevice(parts, role = 'member') {
-  await SecureStore.setItemAsync(
-    'session',
-    JSON.stringify({ serverUrl: SERVER_URL, token: 'token', user: ME }),
-  );
+  await keychain.write(JSON.stringify({ serverUrl: SERVER_URL, token: 'token', user: ME }));
   await AsyncStorage.setItem('preferences', JSON.stringify({ lastTeam: { ...TEAM, userId: ME.id } }));
   const team = {
     ...{ cursor: '1', reset: true, role, serverTime: new Date().toISOString(), includedWrites: [], parts },

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import type { Standing } from '@/domain/myParts';
 import { describeStep } from '@/domain/parts';
 import { UNDO_WINDOW_MS } from '@/domain/rights';
-import { useStepTap } from '@/src/hooks/useTap';
+import { useJustRetargeted, useStepTap } from '@/src/hooks/useTap';
 import { useTeamView } from '@/src/stores/team';
 import { markedAt } from '@/src/sync/stepControl';
 import type { PartView, TeamView } from '@/src/sync/teamView';
@@ -24,6 +24,8 @@ interface Props {
 export function NextStepActions({ part, standing, waitingOn }: Props): ReactElement {
   const { tap, resting } = useStepTap();
   const lastMark = useTeamView(useShallow((view) => lastOwnMark(view, part)));
+  const retargeted = useJustRetargeted(standing.kind === 'ready' ? standing.step.id : null);
+  const disabled = resting !== null || retargeted;
   const justMarked = resting?.type === 'mark' && lastMark?.stepId === resting.stepId;
 
   return (
@@ -34,7 +36,7 @@ export function NextStepActions({ part, standing, waitingOn }: Props): ReactElem
           compact
           stepName={describeStep(lastMark.name, part.partNumber)}
           expiresAt={lastMark.expiresAt}
-          disabled={resting !== null}
+          disabled={disabled}
           onPress={() =>
             tap({
               type: 'undo',
@@ -54,7 +56,7 @@ export function NextStepActions({ part, standing, waitingOn }: Props): ReactElem
           icon={Check}
           size="step"
           variant={justMarked ? 'done' : 'primary'}
-          disabled={resting !== null}
+          disabled={disabled}
           className="flex-1"
           onPress={() => tap({ type: 'mark', partId: part.id, stepId: standing.step.id })}
         />

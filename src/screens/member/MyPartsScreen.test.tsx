@@ -49,7 +49,7 @@ test('a double tap queues one mark, which shows the clock and can be undone', as
   expect(row('A').getByText('1 of 3 done')).toBeOnTheScreen();
   expect(screen.getByText('Offline · 1 change waiting')).toBeOnTheScreen();
 
-  await findDoneButton();
+  await screen.findByRole('button', { name: /^Done next step/, disabled: false });
   fireEvent.press(screen.getByRole('button', { name: 'Undo: Cut on A' }));
   await screen.findByText('0 of 3 done');
   const [mark, ...rest] = await queuedWrites();
