@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { countDays, dayReader } from './analyticsDays';
+import { countDays } from './analyticsDays';
 import { MACHINE_TYPE_LABELS, machineTypeSchema, type MachineType } from './machines';
+import { isTimeZone } from './wording';
 
 export const MAX_RANGE_DAYS = 366;
 
@@ -11,7 +12,11 @@ const dayField = (label: string): z.ZodType<string, string> =>
     .string(`${label} is required.`)
     .trim()
     .pipe(z.iso.date(`${label} must be a date written like 2027-01-09.`))
-    .pipe(z.string().refine((day) => day >= '1992' && day < '2101', `${label} must be in a year from 1992 to 2100.`));
+    .pipe(
+      z
+        .string()
+        .refine((day) => day >= '1992' && day < '2101', `${label} must be in a year from 1992 to 2100.`),
+    );
 
 const bothDaysAreValid = ({ issues }: z.core.ParsePayload): boolean => issues.length === 0;
 
@@ -29,14 +34,6 @@ export const dayRangeSchema = z
     when: bothDaysAreValid,
   });
 export type DayRange = z.infer<typeof dayRangeSchema>;
-
-function isTimeZone(name: string): boolean {
-  try {
-    return Boolean(dayReader(name));
-  } catch {
-    return false;
-  }
-}
 
 const TIME_ZONE_MESSAGE = 'The time zone must be an IANA name, such as America/Chicago.';
 

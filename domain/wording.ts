@@ -12,3 +12,11 @@ export const clockTime = (time: string | number, timeZone?: string): string =>
 /** "Jan 6" */
 export const calendarDay = (time: string | number, timeZone?: string): string =>
   new Date(time).toLocaleDateString('en-US', { month: 'short', day: 'numeric', timeZone });
+
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone }));
+  } catch {
+    return false;
+  }
+}

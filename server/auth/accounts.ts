@@ -6,7 +6,6 @@ import type { Db } from '../db/tables';
 import { conflict, signedOut } from '../http/refusal';
 import { loadMembers, loadTeam } from '../teams/load';
 import { findMember, removeMember } from '../teams/members';
-import { renameInRefusals } from '../teams/refusalNames';
 import { hashPassword } from './passwords';
 
 export function loadSoleTeams(db: Db, userId: string): Promise<TeamLabel[]> {
@@ -25,10 +24,7 @@ export function loadSoleTeams(db: Db, userId: string): Promise<TeamLabel[]> {
 export function renameAccount(context: Context, userId: string, displayName: string): Promise<User> {
   return writeAcrossTeams(context, userId, {
     async inEachTeam(tx) {
-      const member = await findMember(tx, userId);
-      if (!member) return;
-      await renameInRefusals(tx, member.displayName, displayName);
-      tx.touch('members', [userId]);
+      if (await findMember(tx, userId)) tx.touch('members', [userId]);
     },
     last: (db) =>
       db

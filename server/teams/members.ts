@@ -1,10 +1,9 @@
 import { rolesManagedBy, type Role } from '@/domain/roles';
-import { describeTeam, FORMER_MEMBER, type Member } from '@/domain/teams';
+import { describeTeam, type Member } from '@/domain/teams';
 import type { TeamTransaction } from '../changes/teamTransaction';
 import { inChunks } from '../db/bulk';
 import { invalid, notFound } from '../http/refusal';
 import { loadMembers, loadTeam } from './load';
-import { renameInRefusals } from './refusalNames';
 
 export async function addMember(tx: TeamTransaction, userId: string, role: Role): Promise<void> {
   await tx.db
@@ -55,7 +54,6 @@ export async function removeMember(tx: TeamTransaction, member: Member): Promise
   }
   await clearAssignments(tx, member.id);
   await revokeInvitesBy(tx, member.id, []);
-  await renameInRefusals(tx, member.displayName, FORMER_MEMBER);
   tx.touch('members', [member.id]);
 }
 

@@ -31,6 +31,9 @@ export interface TeamTables {
     version: number;
     status: WriteResult['status'];
     message: string | null;
+    /** A refusal that names someone reads `message`, their name, then `afterName`. */
+    namedUserId: string | null;
+    afterName: string | null;
     /** The completion that a mark made, or joined when its owner had already marked the step elsewhere. */
     completionId: string | null;
   };

@@ -9,7 +9,7 @@ import type { Actor } from '../http/access';
 import { describeIssue } from '../http/errors';
 import { adjustStock } from './adjustStock';
 import { completeStep } from './completeStep';
-import { refused, type Outcome, type Tap } from './outcome';
+import { explainRefusal, refused, type Outcome, type Tap } from './outcome';
 import { undoStep } from './undoStep';
 
 /**
@@ -38,7 +38,12 @@ export async function applyWrites(
           outcomes.set(clientId, outcome);
         }
       }
-      results.push({ clientId, status: outcome.status, message: outcome.message ?? undefined });
+      const { status } = outcome;
+      results.push({
+        clientId,
+        status,
+        message: status === 200 ? undefined : await explainRefusal(tx, outcome),
+      });
     }
     return results;
   });
@@ -84,7 +89,7 @@ async function loadOutcomes(
   const rows = await inChunks(clientIds, (ids) =>
     db
       .selectFrom('writeOutcomes')
-      .select(['clientId', 'status', 'message'])
+      .select(['clientId', 'status', 'message', 'namedUserId', 'afterName'])
       .where('userId', '=', userId)
       .where('clientId', 'in', ids)
       .execute(),
@@ -93,10 +98,23 @@ async function loadOutcomes(
 }
 
 const insertOutcome = precompiled(
-  (db, { userId, clientId, teamId, version, status, message, completionId }: Tables['writeOutcomes']) =>
+  (
+    db,
+    {
+      userId,
+      clientId,
+      teamId,
+      version,
+      status,
+      message,
+      namedUserId,
+      afterName,
+      completionId,
+    }: Tables['writeOutcomes'],
+  ) =>
     db
       .insertInto('writeOutcomes')
-      .values({ userId, clientId, teamId, version, status, message, completionId }),
+      .values({ userId, clientId, teamId, version, status, message, namedUserId, afterName, completionId }),
 );
 
 async function storeOutcome(
@@ -105,7 +123,7 @@ async function storeOutcome(
   clientId: string,
   outcome: Outcome,
 ): Promise<void> {
-  const { status, message = null, completionId = null } = outcome;
+  const { status, message = null, namedUserId = null, afterName = null, completionId = null } = outcome;
   await insertOutcome(tx.db, {
     userId,
     clientId,
@@ -113,6 +131,8 @@ async function storeOutcome(
     version: tx.version,
     status,
     message,
+    namedUserId,
+    afterName,
     completionId,
   });
   tx.answered(userId, clientId);

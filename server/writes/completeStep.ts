@@ -1,8 +1,8 @@
 import { denyMark, explainDenial } from '@/domain/rights';
 import type { CompleteStep } from '@/domain/writes';
 import type { TeamTransaction } from '../changes/teamTransaction';
-import { refused, type Outcome, type Tap } from './outcome';
-import { describeMoment, findStep, nameOf, saveStep, type TargetStep } from './steps';
+import { PERSON, refusedNaming, type Outcome, type Tap } from './outcome';
+import { describeMoment, findStep, saveStep, type TargetStep } from './steps';
 
 export async function completeStep(tx: TeamTransaction, tap: Tap, write: CompleteStep): Promise<Outcome> {
   const { actor, timeZone } = tap;
@@ -10,21 +10,25 @@ export async function completeStep(tx: TeamTransaction, tap: Tap, write: Complet
   if ('status' in step) return step;
 
   if (step.doneAt && step.doneBy !== actor.userId) {
-    const who = await nameOf(tx, step.doneBy);
-    return refused(409, `${step.label} was already done by ${who} ${describeMoment(step.doneAt, timeZone)}.`);
+    const when = describeMoment(step.doneAt, timeZone);
+    return refusedNaming(409, step.doneBy, `${step.label} was already done by ${PERSON} ${when}.`);
   }
 
   const undo = await findUnseenUndo(tx, step, write);
   if (undo) {
-    const sentBack = `sent back by ${await nameOf(tx, undo.undoneBy)} ${describeMoment(undo.undoneAt, timeZone)}`;
-    return refused(409, `${step.label} was ${sentBack}, which this device hadn’t seen when you marked it.`);
+    const sentBack = `sent back by ${PERSON} ${describeMoment(undo.undoneAt, timeZone)}`;
+    return refusedNaming(
+      409,
+      undo.undoneBy,
+      `${step.label} was ${sentBack}, which this device hadn’t seen when you marked it.`,
+    );
   }
 
   // Their own mark from another device: join it, so that this device can undo it too.
   if (step.completionId) return { status: 200, completionId: step.completionId };
 
   const denial = denyMark(actor, step);
-  if (denial) return refused(403, explainDenial(denial, step.label, await nameOf(tx, step.assigneeId)));
+  if (denial) return refusedNaming(403, step.assigneeId, explainDenial(denial, step.label, PERSON));
 
   const done = { doneBy: actor.userId, doneAt: tap.at };
   await tx.db

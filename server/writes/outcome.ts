@@ -1,5 +1,8 @@
+import { FORMER_MEMBER } from '@/domain/teams';
 import type { WriteResult } from '@/domain/writes';
+import type { TeamTransaction } from '../changes/teamTransaction';
 import type { Actor } from '../http/access';
+import { findMember } from '../teams/members';
 
 /** Who made a write, and when by the server's clock. */
 export interface Tap {
@@ -12,6 +15,8 @@ export interface Tap {
 export interface Outcome {
   status: WriteResult['status'];
   message?: string | null;
+  namedUserId?: string | null;
+  afterName?: string | null;
   completionId?: string;
 }
 
@@ -21,3 +26,26 @@ export const refused = (status: Exclude<Outcome['status'], 200>, message: string
   status,
   message,
 });
+
+/** No stored text holds this character, so a step's name can't be mistaken for it. */
+export const PERSON = '\0';
+
+/** Outcomes are stored, so one that names a `PERSON` keeps their id: a name can change or be deleted. */
+export function refusedNaming(
+  status: Exclude<Outcome['status'], 200>,
+  namedUserId: string | null,
+  wording: string,
+): Outcome {
+  const [message, afterName] = wording.split(PERSON);
+  return { status, message, namedUserId, afterName };
+}
+
+/** A refusal's whole message, with the name that its person has now. */
+export async function explainRefusal(
+  tx: TeamTransaction,
+  { message, namedUserId, afterName }: Outcome,
+): Promise<string | undefined> {
+  if (!afterName) return message ?? undefined;
+  const member = namedUserId ? await findMember(tx, namedUserId) : undefined;
+  return `${message}${member?.displayName ?? FORMER_MEMBER}${afterName}`;
+}

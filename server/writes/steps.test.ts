@@ -1,3 +1,4 @@
+import { addPerson } from '../testing/people';
 import { startServer } from '../testing/server';
 import { mark, openShop, undo } from '../testing/shop';
 
@@ -32,6 +33,26 @@ test('the second person to mark a step is told who and when, before rights are l
   expect(result.message).toMatch(
     /^Deburr on 27-INT-\d+ was already done by Sam Student at \d+:\d\d [ap]m UTC on /,
   );
+});
+
+test('a resent refusal follows the person that it named, and not their namesake', async () => {
+  const twins = [await addPerson(server, shop.team, 'Alex'), await addPerson(server, shop.team, 'Alex')];
+  const { steps } = await shop.addPart(
+    twins.map(({ id }) => ({ name: 'Hand to Alex. Cut', assigneeId: id })),
+  );
+  const writes = steps.map((step) => mark(step));
+  const first = await shop.send(shop.member, ...writes);
+  expect(first[0].message).toContain('is assigned to Alex. Only they');
+  expect(await shop.send(shop.member, ...writes)).toEqual(first);
+
+  const firstAs = (name) => [
+    { ...first[0], message: first[0].message.replace('assigned to Alex', `assigned to ${name}`) },
+    first[1],
+  ];
+  await twins[0].patch('/account', { displayName: 'Alexis' });
+  expect(await shop.send(shop.member, ...writes)).toEqual(firstAs('Alexis'));
+  await shop.admin.delete(`/teams/${shop.team.id}/members/${twins[0].id}`);
+  expect(await shop.send(shop.member, ...writes)).toEqual(firstAs('Former member'));
 });
 
 test('one person marking from two devices succeeds twice, and either mark undoes it', async () => {

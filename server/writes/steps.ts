@@ -1,7 +1,6 @@
 import type { Updateable } from 'kysely';
 import { describeStep } from '@/domain/parts';
-import { FORMER_MEMBER } from '@/domain/teams';
-import { calendarDay, clockTime } from '@/domain/wording';
+import { calendarDay, clockTime, isTimeZone } from '@/domain/wording';
 import type { TeamTransaction } from '../changes/teamTransaction';
 import type { Tables } from '../db/tables';
 import { refused, type Outcome } from './outcome';
@@ -46,27 +45,8 @@ export async function saveStep(
   tx.touch('parts', [step.partId]);
 }
 
-export async function nameOf({ db, teamId }: TeamTransaction, userId: string | null): Promise<string> {
-  const member = await db
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select('displayName')
-    .where('teamId', '=', teamId)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  return member?.displayName ?? FORMER_MEMBER;
-}
-
 /** "at 4:12 pm on Jan 6". The day is always given, because a notice can wait days to be read. */
 export function describeMoment(time: string, timeZone: string | undefined): string {
   const zone = timeZone && isTimeZone(timeZone) ? timeZone : undefined;
   return `at ${clockTime(time, zone ?? 'UTC')}${zone ? '' : ' UTC'} on ${calendarDay(time, zone ?? 'UTC')}`;
-}
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone }));
-  } catch {
-    return false;
-  }
 }

@@ -1,8 +1,8 @@
 import { denyUndo, explainDenial } from '@/domain/rights';
 import type { UndoStep } from '@/domain/writes';
 import type { TeamTransaction } from '../changes/teamTransaction';
-import { ACCEPTED, refused, type Outcome, type Tap } from './outcome';
-import { describeMoment, findStep, nameOf, saveStep } from './steps';
+import { ACCEPTED, PERSON, refused, refusedNaming, type Outcome, type Tap } from './outcome';
+import { describeMoment, findStep, saveStep } from './steps';
 
 export async function undoStep(tx: TeamTransaction, tap: Tap, write: UndoStep): Promise<Outcome> {
   const { actor } = tap;
@@ -29,14 +29,13 @@ export async function undoStep(tx: TeamTransaction, tap: Tap, write: UndoStep): 
 
   if (completion.undoneAt) {
     if (completion.undoneBy === actor.userId) return ACCEPTED;
-    const who = await nameOf(tx, completion.undoneBy);
     const when = describeMoment(completion.undoneAt, tap.timeZone);
-    return refused(409, `${step.label} was already undone by ${who} ${when}.`);
+    return refusedNaming(409, completion.undoneBy, `${step.label} was already undone by ${PERSON} ${when}.`);
   }
 
   const elapsedMs = write.elapsedMs ?? Date.parse(tap.at) - Date.parse(completion.doneAt);
   const denial = denyUndo(actor, completion, elapsedMs);
-  if (denial) return refused(403, explainDenial(denial, step.label, await nameOf(tx, completion.doneBy)));
+  if (denial) return refusedNaming(403, completion.doneBy, explainDenial(denial, step.label, PERSON));
 
   const undoneAt = tap.at > completion.doneAt ? tap.at : completion.doneAt;
   await tx.db

@@ -52,6 +52,8 @@ export async function createTeams(schema: Schema): Promise<void> {
     .addColumn('version', 'integer', required)
     .addColumn('status', 'integer', required)
     .addColumn('message', 'text')
+    .addColumn('namedUserId', 'text')
+    .addColumn('afterName', 'text')
     .addColumn('completionId', 'text')
     .addPrimaryKeyConstraint('writeOutcomes_key', ['userId', 'clientId'])
     .execute();
