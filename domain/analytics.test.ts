@@ -64,7 +64,7 @@ it('agrees with counting each day on its own, across a clock change', () => {
   });
   const zone = fc.constantFrom('America/Los_Angeles', 'America/Havana', 'Asia/Kolkata', 'Pacific/Auckland');
   const members = [{ id: 'sam', name: 'Sam' }];
-  const machines = [{ id: 'mill', name: 'Mill', type: 'mill' as const }];
+  const machines = [{ id: 'mill', teamId: 'team', name: 'Mill', type: 'mill' as const }];
 
   const property = fc.property(fc.array(step, { size: 'medium' }), zone, (steps, timeZone) => {
     const query = { from: '2027-03-11', to: '2027-03-17', timeZone };

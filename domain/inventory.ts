@@ -6,6 +6,7 @@ export const UNSORTED_BIN = 'Unsorted';
 
 export const binSchema = z.object({
   id: z.string(),
+  teamId: z.string(),
   robotId: z.string().nullable(),
   label: z.string(),
   /** The order in which takes draw on bins. Unsorted is 0. */
@@ -15,6 +16,7 @@ export type Bin = z.infer<typeof binSchema>;
 
 export const inventoryItemSchema = z.object({
   id: z.string(),
+  teamId: z.string(),
   catalogItemId: z.string().nullable(),
   name: z.string(),
   onHand: z.number(),

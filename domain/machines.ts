@@ -17,5 +17,10 @@ export const newMachineSchema = z.object({ name: textField('Machine name'), type
 
 export const machineEditSchema = newMachineSchema.partial().strict();
 
-export const machineSchema = z.object({ id: z.string(), name: z.string(), type: machineTypeSchema });
+export const machineSchema = z.object({
+  id: z.string(),
+  teamId: z.string(),
+  name: z.string(),
+  type: machineTypeSchema,
+});
 export type Machine = z.infer<typeof machineSchema>;

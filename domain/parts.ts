@@ -32,6 +32,7 @@ export const RECEIVED_STEP = 'Received';
 
 export const stepSchema = z.object({
   id: z.string(),
+  partId: z.string(),
   order: z.number(),
   name: z.string(),
   machineId: z.string().nullable(),

@@ -79,6 +79,7 @@ export const newInviteSchema = z.object({
 
 export const inviteSchema = z.object({
   id: z.string(),
+  teamId: z.string(),
   code: z.string(),
   role: roleSchema,
   expiresAt: z.string(),
@@ -92,7 +93,7 @@ export const decisionSchema = z.object({
 });
 export type Decision = z.infer<typeof decisionSchema>['status'];
 
-const personSchema = z.object({ displayName: z.string(), email: z.string() });
+const personSchema = z.object({ teamId: z.string(), displayName: z.string(), email: z.string() });
 
 /** The team's people as mentors and admins see them. */
 export const rosterSchema = z.object({

@@ -23,7 +23,7 @@ export async function loadRobotHistory(db: Db, teamId: string, robotId: string):
     .execute();
   const machines = await db
     .selectFrom('machines')
-    .select(['id', 'name', 'type'])
+    .select(['id', 'teamId', 'name', 'type'])
     .where('teamId', '=', teamId)
     .execute();
 

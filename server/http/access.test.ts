@@ -152,6 +152,16 @@ describe('every route', () => {
   });
 });
 
+test('records name the team or part that they belong to', async () => {
+  const { admin, team, part, item, bin, machine } = ours;
+  const { items, bins } = await admin.get(`/teams/${team.id}/inventory`);
+  const { members, joinRequests, invites } = await admin.get(`/teams/${team.id}/members`);
+  for (const record of [item, bin, machine, items[0], bins[0], members[0], joinRequests[0], invites[0]]) {
+    expect(record.teamId).toBe(team.id);
+  }
+  expect(part.steps.map(({ partId }) => partId)).toEqual(Array(3).fill(part.id));
+});
+
 const call = async (...request) => (await ours.admin.call(...request)).status;
 const send = async (write) => (await ours.send(ours.admin, write))[0].status;
 const editPart = (edit) => call('PATCH', `/parts/${ours.part.id}`, edit);

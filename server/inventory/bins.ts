@@ -18,11 +18,8 @@ export async function addBin(tx: TeamTransaction, { label, robotId = null }: New
   if (bins.some((bin) => bin.robotId === robotId && bin.label.toLowerCase() === label.toLowerCase())) {
     throw conflict(`There is already a bin labelled ${label}.`, 'label');
   }
-  const bin = { id: randomUUID(), label, robotId, position: bins.length };
-  await db
-    .insertInto('bins')
-    .values({ ...bin, teamId })
-    .execute();
+  const bin = { id: randomUUID(), teamId, label, robotId, position: bins.length };
+  await db.insertInto('bins').values(bin).execute();
   tx.touch('bins', [bin.id]);
   return bin;
 }

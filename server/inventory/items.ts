@@ -15,8 +15,8 @@ export async function findItem(tx: TeamTransaction, id: string): Promise<Invento
 
 /** An item added by hand, with none on hand. */
 export async function addItem(tx: TeamTransaction, name: string): Promise<InventoryItem> {
-  const item = { id: randomUUID(), name, catalogItemId: null, onHand: 0 };
-  await insertAll(tx.db, 'inventoryItems', [{ ...item, teamId: tx.teamId }]);
+  const item = { id: randomUUID(), teamId: tx.teamId, name, catalogItemId: null, onHand: 0 };
+  await insertAll(tx.db, 'inventoryItems', [item]);
   tx.touch('inventoryItems', [item.id]);
   return { ...item, stock: [], reservations: [] };
 }

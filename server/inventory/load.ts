@@ -7,7 +7,7 @@ export async function loadInventoryItems(db: Db, scope: Scope): Promise<Inventor
   const ofItems = inScope(scope, 'inventoryItemId');
   const items = await db
     .selectFrom('inventoryItems')
-    .select(['id', 'catalogItemId', 'name', 'onHand'])
+    .select(['id', 'teamId', 'catalogItemId', 'name', 'onHand'])
     .where(inScope(scope))
     .execute();
   const stock = groupBy(
@@ -26,7 +26,11 @@ export async function loadInventoryItems(db: Db, scope: Scope): Promise<Inventor
 }
 
 export function loadBins(db: Db, scope: Scope): Promise<Bin[]> {
-  return db.selectFrom('bins').select(['id', 'robotId', 'label', 'position']).where(inScope(scope)).execute();
+  return db
+    .selectFrom('bins')
+    .select(['id', 'teamId', 'robotId', 'label', 'position'])
+    .where(inScope(scope))
+    .execute();
 }
 
 /** One page of an item's adjustments, newest first. */

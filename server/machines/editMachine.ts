@@ -6,12 +6,12 @@ import { loadMachines } from './load';
 export async function editMachine(
   tx: TeamTransaction,
   id: string,
-  edit: Partial<Omit<Machine, 'id'>>,
+  edit: Partial<Pick<Machine, 'name' | 'type'>>,
 ): Promise<Machine> {
   const { name, type } = { ...(await findMachine(tx, id)), ...edit };
   await tx.db.updateTable('machines').set({ name, type }).where('id', '=', id).execute();
   tx.touch('machines', [id]);
-  return { id, name, type };
+  return { id, teamId: tx.teamId, name, type };
 }
 
 /** Its steps stay, with no machine. Completions keep pointing at its row, so history can still name it. */

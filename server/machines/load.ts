@@ -5,7 +5,7 @@ import type { Db } from '../db/tables';
 export function loadMachines(db: Db, scope: Scope): Promise<Machine[]> {
   return db
     .selectFrom('machines')
-    .select(['id', 'name', 'type'])
+    .select(['id', 'teamId', 'name', 'type'])
     .where(inScope(scope))
     .where('removedAt', 'is', null)
     .execute();

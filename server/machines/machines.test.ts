@@ -22,11 +22,12 @@ test('a machine is renamed or retyped, one field at a time', async () => {
   const { id } = await addMill();
   expect(await shop.mentor.patch(`/machines/${id}`, { type: 'router' })).toEqual({
     id,
+    teamId: shop.team.id,
     name: 'Mill',
     type: 'router',
   });
   const { machines } = await changesFrom(() => shop.mentor.patch(`/machines/${id}`, { name: 'Omio' }));
-  expect(machines).toEqual([{ id, name: 'Omio', type: 'router' }]);
+  expect(machines).toEqual([{ id, teamId: shop.team.id, name: 'Omio', type: 'router' }]);
 });
 
 test.each([

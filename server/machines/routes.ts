@@ -15,11 +15,8 @@ export function machineRoutes(app: App, context: Context): void {
     },
     ({ actor, body }) =>
       writeTeamAs(context, actor, async (tx) => {
-        const machine = { ...body, id: randomUUID() };
-        await tx.db
-          .insertInto('machines')
-          .values({ ...machine, teamId: tx.teamId })
-          .execute();
+        const machine = { ...body, id: randomUUID(), teamId: tx.teamId };
+        await tx.db.insertInto('machines').values(machine).execute();
         tx.touch('machines', [machine.id]);
         return machine;
       }),

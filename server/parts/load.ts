@@ -31,6 +31,7 @@ export async function loadPart(db: Db, teamId: string, id: string): Promise<Part
 function toStep(row: StepRow): Step {
   return {
     id: row.id,
+    partId: row.partId,
     order: row.order,
     name: row.name,
     machineId: row.machineId,

@@ -15,10 +15,10 @@ export async function createInvite(
   if (!rolesManagedBy(inviter.role).includes(role))
     throw forbidden('Only admins can invite a mentor or admin.');
   const expiresAt = new Date(Date.parse(now) + days * DAY_MS).toISOString();
-  const invite = { id: randomUUID(), code: randomCode(INVITE_CODE_LENGTH), role, expiresAt };
+  const invite = { id: randomUUID(), teamId, code: randomCode(INVITE_CODE_LENGTH), role, expiresAt };
   await db
     .insertInto('invites')
-    .values({ ...invite, teamId, createdBy: inviter.userId })
+    .values({ ...invite, createdBy: inviter.userId })
     .execute();
   return invite;
 }

@@ -52,20 +52,20 @@ export async function loadRoster(db: Db, { teamId, role }: Actor, now: Date): Pr
   const members = await db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['id', 'displayName', 'email', 'role', 'joinedAt'])
+    .select(['id', 'teamId', 'displayName', 'email', 'role', 'joinedAt'])
     .where('teamId', '=', teamId)
     .execute();
   const joinRequests = await db
     .selectFrom('joinRequests')
     .innerJoin('users', 'users.id', 'joinRequests.userId')
-    .select(['joinRequests.id', 'userId', 'displayName', 'email', 'joinRequests.createdAt'])
+    .select(['joinRequests.id', 'teamId', 'userId', 'displayName', 'email', 'joinRequests.createdAt'])
     .where('teamId', '=', teamId)
     .where('status', '=', 'pending')
     .orderBy('joinRequests.createdAt')
     .execute();
   const invites = await db
     .selectFrom('invites')
-    .select(['id', 'code', 'role', 'expiresAt'])
+    .select(['id', 'teamId', 'code', 'role', 'expiresAt'])
     .where('teamId', '=', teamId)
     .where('usedAt', 'is', null)
     .where('expiresAt', '>', now.toISOString())

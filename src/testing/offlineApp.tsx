@@ -32,17 +32,18 @@ export const doneBy = (userId, minutesAgo) => ({
 });
 
 /** A part of mine, as the server would send it. */
-export function part(partNumber, stepFields, fields = {}) {
+export function part(partNumber, stepFields, fields: { id?: string; [field: string]: unknown } = {}) {
+  const { id = newId() } = fields;
   const steps = stepFields.map((step, index) => ({
     ...nulls('machineId', 'assigneeId', 'designerId', 'doneBy', 'doneAt', 'completionId'),
-    ...{ id: newId(), order: index + 1, status: 'todo', undoCount: 0 },
+    ...{ id: newId(), partId: id, order: index + 1, status: 'todo', undoCount: 0 },
     ...(typeof step === 'string' ? { name: step } : step),
   }));
   const record = {
     ...nulls('cadPartId', 'description', 'vendor', 'material', 'designerId', 'drawingUrl'),
     ...nulls('thumbnailKey', 'drawingKey', 'cadFileKey', 'cadPartNumber', 'cadMaterial', 'cadQuantity'),
     ...{
-      id: newId(),
+      id,
       robotId: 'robot',
       subsystemId: 'intake',
       subsystemIds: ['intake'],
@@ -64,7 +65,7 @@ export async function prepareDevice(parts, role = 'member') {
     members: [{ ...ME, role }, TEAMMATE],
     robots: [{ id: 'robot', teamId: TEAM.id, name: 'Test Robot', season: 2027, active: true }],
     subsystems: [{ id: 'intake', robotId: 'robot', name: 'Intake', cadElementId: null }],
-    machines: [{ id: 'router', name: 'Router', type: 'router' }],
+    machines: [{ id: 'router', teamId: TEAM.id, name: 'Router', type: 'router' }],
   };
   await new SavedCopy({ copyStorage, random: Math.random }, TEAM_PREFIX).save(
     applyChanges(null, team, Date.now()),

@@ -22,6 +22,7 @@ export function samplePart(id, name = 'Plate') {
     steps: [0, 1, 2].map((order) => ({
       ...unset('machineId', 'assigneeId', 'designerId', 'doneBy', 'doneAt', 'completionId'),
       id: `${id}/${order}`,
+      partId: id,
       order,
       name: 'Cut',
       status: 'todo',
