@@ -93,6 +93,10 @@ export const decisionSchema = z.object({
 });
 export type Decision = z.infer<typeof decisionSchema>['status'];
 
+/** Only its maker gets the code: anyone else could note it down, and use it once removed or demoted. */
+const listedInviteSchema = inviteSchema.partial({ code: true }).extend({ makerName: z.string() });
+export type ListedInvite = z.infer<typeof listedInviteSchema>;
+
 const personSchema = z.object({ teamId: z.string(), displayName: z.string(), email: z.string() });
 
 /** The team's people as mentors and admins see them. */
@@ -100,6 +104,6 @@ export const rosterSchema = z.object({
   joinCode: z.string(),
   members: z.array(personSchema.extend({ ...memberSchema.shape, joinedAt: z.string() })),
   joinRequests: z.array(personSchema.extend({ id: z.string(), userId: z.string(), createdAt: z.string() })),
-  invites: z.array(inviteSchema),
+  invites: z.array(listedInviteSchema),
 });
 export type Roster = z.infer<typeof rosterSchema>;

@@ -110,7 +110,7 @@ function keyRoutes(app: App, context: Context): void {
   const config = { access: { role: 'mentor', of: 'teams' } } as const;
   const schema = { params: idParams, response: { 200: cadAccountSchema } };
   const save = async (actor: Actor, key: CadKey | null): Promise<CadAccount> => {
-    await writeTeamAs(context, actor, (tx) => saveKey(tx, context.settings.secretKey, key));
+    await writeTeamAs(context, actor, (tx) => saveKey(tx, context.settings.secretKey, key, actor.userId));
     return loadAccount(context, actor.teamId);
   };
 

@@ -25,6 +25,7 @@ export interface CadTables {
   cadKeys: {
     teamId: string;
     sealed: string;
+    savedBy: string;
     savedAt: string;
     /** Thumbnails wait until then, because the service turned this key away. */
     pausedUntil: string | null;

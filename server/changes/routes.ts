@@ -18,10 +18,10 @@ const syncRoute = {
   config: { access: { role: 'member', of: 'teams' } },
   // The loaders build these replies field by field; checking a whole team again would double their cost.
   serializerCompiler: () => (reply: unknown) => JSON.stringify(reply),
-  // A page's security headers would be most of each reply, and JSON needs only these.
+  // A page's security headers would be most of each reply, and JSON needs only this one.
   helmet: false,
   onRequest(_request: FastifyRequest, reply: FastifyReply, done: () => void) {
-    void reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+    void reply.header('x-content-type-options', 'nosniff');
     done();
   },
 } as const;

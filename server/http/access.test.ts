@@ -143,6 +143,15 @@ describe('every route', () => {
       expect(await notAnswering(403, ours.mentor, routesFor('admin'))).toEqual([]);
     }));
 
+  test('that takes a session is kept out of caches', async () => {
+    const reads = routesFor('signedIn', 'member', 'mentor', 'admin').filter(({ verb }) => verb === 'GET');
+    expect(reads).not.toHaveLength(0);
+    for (const route of reads) {
+      const { headers } = await ours.admin.call('GET', await pathOf(route));
+      expect([route.name, headers.get('cache-control')]).toEqual([route.name, 'no-store']);
+    }
+  });
+
   test('that members may read shows them no email or code', async () => {
     const { joinCode, invites } = await ours.admin.get(`/teams/${ours.team.id}/members`);
     for (const route of routesFor('member').filter(({ verb }) => verb === 'GET')) {

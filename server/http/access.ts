@@ -44,9 +44,11 @@ export function guardRoutes(app: App, context: Context): void {
   });
 
   // Before the body is read, so that outsiders learn nothing from validation and can't upload.
-  app.addHook('onRequest', async (request) => {
+  app.addHook('onRequest', async (request, reply) => {
     const { access } = request.routeOptions.config;
     if (request.is404 || !access || access === 'anyone') return;
+    // A shared tablet's HTTP cache would outlive signing out.
+    void reply.header('cache-control', 'no-store');
 
     const userId = await signedInUser(context, request);
     request.userId = userId;

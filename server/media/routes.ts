@@ -33,11 +33,7 @@ export function mediaRoutes(app: App, context: Context): void {
         .where('id', '=', params.id)
         .executeTakeFirst();
       if (!media) throw notFound('That file was replaced or removed.');
-      // The app keeps its own copy, which signing out wipes; a shared tablet's HTTP cache would outlive that.
-      return reply
-        .headers({ 'cache-control': 'no-store', 'content-disposition': 'attachment' })
-        .type(media.contentType)
-        .send(media.bytes);
+      return reply.header('content-disposition', 'attachment').type(media.contentType).send(media.bytes);
     },
   );
 

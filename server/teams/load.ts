@@ -48,7 +48,7 @@ export async function loadMyTeams(db: Db, userId: string): Promise<MyTeams> {
   return { teams: teams.map(hidingCodeFromMembers), joinRequests };
 }
 
-export async function loadRoster(db: Db, { teamId, role }: Actor, now: Date): Promise<Roster> {
+export async function loadRoster(db: Db, { teamId, userId, role }: Actor, now: Date): Promise<Roster> {
   const members = await db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
@@ -63,16 +63,19 @@ export async function loadRoster(db: Db, { teamId, role }: Actor, now: Date): Pr
     .where('status', '=', 'pending')
     .orderBy('joinRequests.createdAt')
     .execute();
-  const invites = await db
+  const unusedInvites = await db
     .selectFrom('invites')
-    .select(['id', 'teamId', 'code', 'role', 'expiresAt'])
+    .innerJoin('users', 'users.id', 'invites.createdBy')
+    .select(['invites.id', 'teamId', 'code', 'role', 'expiresAt', 'createdBy', 'displayName as makerName'])
     .where('teamId', '=', teamId)
     .where('usedAt', 'is', null)
     .where('expiresAt', '>', now.toISOString())
-    // A mentor who could read an admin's invite could use it from a second account.
     .where('role', 'in', rolesManagedBy(role))
     .orderBy('expiresAt')
     .execute();
+  const invites = unusedInvites.map(({ code, createdBy, ...invite }) =>
+    createdBy === userId ? { ...invite, code } : invite,
+  );
   members.sort((a, b) => a.displayName.localeCompare(b.displayName) || a.id.localeCompare(b.id));
   return { joinCode: (await loadTeam(db, teamId)).joinCode, members, joinRequests, invites };
 }

@@ -1,4 +1,5 @@
-import { addPerson } from '../testing/people';
+import { KEY } from '../cad/testing/standIn';
+import { addPerson, PASSWORD } from '../testing/people';
 import { startServer } from '../testing/server';
 import { mark, openShop } from '../testing/shop';
 
@@ -95,4 +96,17 @@ test('removal from one team leaves their work on another alone', async () => {
   await remove(admin, member);
   const { parts } = await member.get(`/robots/${other.robot.id}/parts`);
   expect(parts).toMatchObject([{ fabricatorId: member.id, steps: [{ assigneeId: member.id }] }]);
+});
+
+test.each([
+  ['is removed', () => remove(admin, mentor)],
+  ['leaves', () => remove(mentor, mentor)],
+  ['deletes their account', () => mentor.delete('/account', { currentPassword: PASSWORD })],
+])('the CAD key is deleted when whoever saved it %s', async (_, go) => {
+  const path = `/teams/${team.id}/cad-key`;
+  await mentor.put(path, KEY);
+  await remove(admin, member);
+  expect((await admin.get(path)).keySavedAt).not.toBeNull();
+  await go();
+  expect((await admin.get(path)).keySavedAt).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { rolesManagedBy, type Role } from '@/domain/roles';
 import { describeTeam, type Member } from '@/domain/teams';
+import { dropKeySavedBy } from '../cad/cloud/account';
 import type { TeamTransaction } from '../changes/teamTransaction';
 import { inChunks } from '../db/bulk';
 import { invalid, notFound } from '../http/refusal';
@@ -54,6 +55,7 @@ export async function removeMember(tx: TeamTransaction, member: Member): Promise
   }
   await clearAssignments(tx, member.id);
   await revokeInvitesBy(tx, member.id, []);
+  await dropKeySavedBy(tx, member.id);
   tx.touch('members', [member.id]);
 }
 

@@ -32,14 +32,20 @@ export async function saveKey(
   { db, teamId, now }: TeamTransaction,
   secretKey: Buffer,
   key: CadKey | null,
+  savedBy: string,
 ): Promise<void> {
   await db.deleteFrom('cadKeys').where('teamId', '=', teamId).execute();
   await db.deleteFrom('cadThumbnailTries').where('teamId', '=', teamId).execute();
   if (!key) return;
   await db
     .insertInto('cadKeys')
-    .values({ teamId, sealed: seal(secretKey, teamId, key), savedAt: now })
+    .values({ teamId, sealed: seal(secretKey, teamId, key), savedBy, savedAt: now })
     .execute();
+}
+
+/** A key opens its owner's own documents, so it leaves the team with them. */
+export async function dropKeySavedBy({ db, teamId }: TeamTransaction, userId: string): Promise<void> {
+  await db.deleteFrom('cadKeys').where('teamId', '=', teamId).where('savedBy', '=', userId).execute();
 }
 
 const needsKey = (message: string): Refusal => new Refusal(422, 'no_cad_key', message);

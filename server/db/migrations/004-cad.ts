@@ -36,6 +36,7 @@ export async function createCad(schema: Schema): Promise<void> {
 
   await teamTable(schema, 'cadKeys')
     .addColumn('sealed', 'text', required)
+    .addColumn('savedBy', 'text', ownedBy('users'))
     .addColumn('savedAt', 'text', required)
     .addColumn('pausedUntil', 'text')
     .addPrimaryKeyConstraint('cadKeys_key', ['teamId'])

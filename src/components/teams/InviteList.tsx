@@ -7,15 +7,15 @@ import { Section } from '@/components/ui/card';
 import { confirm } from '@/components/ui/confirm';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { ROLE_LABELS } from '@/domain/roles';
-import { formatCode, type Invite } from '@/domain/teams';
+import { formatCode, type Invite, type ListedInvite } from '@/domain/teams';
 import { calendarDay } from '@/domain/wording';
 import { useAction } from '@/src/hooks/useAction';
 import { shareCode } from './shareCode';
 
-export const describeInvite = ({ role, expiresAt }: Invite): string =>
+export const describeInvite = ({ role, expiresAt }: Pick<Invite, 'role' | 'expiresAt'>): string =>
   `${ROLE_LABELS[role]} · Expires ${calendarDay(expiresAt)}`;
 
-export function InviteList({ invites }: { invites: Invite[] }): ReactElement {
+export function InviteList({ invites }: { invites: ListedInvite[] }): ReactElement {
   return (
     <Section label={`Unused invites · ${invites.length}`}>
       <RowGroup>
@@ -27,24 +27,25 @@ export function InviteList({ invites }: { invites: Invite[] }): ReactElement {
   );
 }
 
-function InviteRow({ invite }: { invite: Invite }): ReactElement {
-  const code = formatCode(invite.code);
+function InviteRow({ invite }: { invite: ListedInvite }): ReactElement {
+  const { code, makerName } = invite;
+  const name = code ? formatCode(code) : `from ${makerName}`;
   const revocation = useAction((api) => api('DELETE', `/invites/${invite.id}`, z.unknown()));
   const revoke = async (): Promise<void> => {
-    const message = `Nobody will be able to join with ${code}.`;
+    const message = `Nobody will be able to join with the invite ${name}.`;
     if (await confirm({ title: 'Revoke this invite?', message, action: 'Revoke', destructive: true }))
       revocation.mutate();
   };
   return (
     <ListRow
-      title={code}
+      title={code ? name : `Invite ${name}`}
       detail={describeInvite(invite)}
       trailing={
         <>
-          <IconButton icon={Share} label={`Share invite ${code}`} onPress={() => shareCode(invite.code)} />
+          {code && <IconButton icon={Share} label={`Share invite ${name}`} onPress={() => shareCode(code)} />}
           <IconButton
             icon={Trash}
-            label={`Revoke invite ${code}`}
+            label={`Revoke invite ${name}`}
             tone="muted"
             disabled={revocation.isPending}
             onPress={() => void revoke()}
