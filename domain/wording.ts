@@ -2,6 +2,12 @@
 export const counted = (count: number, noun: string, plural = `${noun}s`): string =>
   `${count.toLocaleString('en-US')} ${count === 1 ? noun : plural}`;
 
+/** "5 minutes", "3 hours", rounded up. */
+export function describeWait(ms: number): string {
+  const minutes = Math.ceil(ms / 60_000);
+  return minutes > 90 ? counted(Math.ceil(minutes / 60), 'hour') : counted(minutes, 'minute');
+}
+
 /** "4:12 pm", in the given zone or the device's own. */
 export const clockTime = (time: string | number, timeZone?: string): string =>
   new Date(time)

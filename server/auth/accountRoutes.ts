@@ -9,7 +9,7 @@ import {
 } from '@/domain/accounts';
 import type { Context } from '../context';
 import { bearerToken } from '../http/access';
-import { invalid, signedOut } from '../http/refusal';
+import { forbidden, invalid, signedOut } from '../http/refusal';
 import type { App } from '../http/types';
 import { deleteAccount, loadSoleTeams, renameAccount, replacePassword } from './accounts';
 import { passwordMatches } from './passwords';
@@ -23,9 +23,9 @@ const config = { access: 'signedIn' } as const;
 
 export function accountRoutes(app: App, context: Context): void {
   app.get('/account', { config, schema: { response: { 200: accountSchema } } }, async (request) => {
-    const { user, hashToMatch } = await loadCaller(context, request);
+    const { user, passwordHash, vouchedFor } = await loadCaller(context, request);
     const soleTeams = await loadSoleTeams(context.db, user.id);
-    return { user, needsCurrentPassword: hashToMatch !== null, soleTeams };
+    return { user, needsCurrentPassword: passwordHash !== null && !vouchedFor, soleTeams };
   });
 
   app.patch(
@@ -53,7 +53,7 @@ const tokenHashOf = (request: FastifyRequest): string => hashToken(bearerToken(r
 async function loadCaller(
   { db, now }: Context,
   request: FastifyRequest,
-): Promise<{ user: User; hashToMatch: string | null }> {
+): Promise<{ user: User; passwordHash: string | null; vouchedFor: boolean }> {
   const { linkUsedAt, passwordHash, ...user } = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -61,7 +61,7 @@ async function loadCaller(
     .where('tokenHash', '=', tokenHashOf(request))
     .executeTakeFirstOrThrow(signedOut);
   const vouchedFor = linkUsedAt !== null && now().getTime() - Date.parse(linkUsedAt) < LINK_VOUCHES_MS;
-  return { user, hashToMatch: vouchedFor ? null : passwordHash };
+  return { user, passwordHash, vouchedFor };
 }
 
 /** A shop's tablet is often left signed in, so a session alone can't take an account over or delete it. */
@@ -70,11 +70,16 @@ async function confirmOwner(
   request: FastifyRequest,
   password: string | undefined,
 ): Promise<void> {
-  const { user, hashToMatch } = await loadCaller(context, request);
-  if (!hashToMatch) return;
+  const { user, passwordHash, vouchedFor } = await loadCaller(context, request);
+  if (vouchedFor) return;
+  if (!passwordHash) {
+    throw forbidden(
+      'This account has no password yet. Sign in again with a new link, then do this within an hour.',
+    );
+  }
   if (!password) throw invalid('Enter your current password.', 'currentPassword');
   const matches = await limitGuesses(context, { passwordsPerAccount: user.id }, () =>
-    passwordMatches(password, hashToMatch, context.settings.passwordCost),
+    passwordMatches(password, passwordHash, context.settings.passwordCost),
   );
   if (!matches) throw invalid('That isn’t your current password.', 'currentPassword');
 }

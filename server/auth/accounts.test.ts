@@ -1,8 +1,11 @@
 import crypto from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { everythingStored } from '../testing/everythingStored';
 import { clientFor, PASSWORD } from '../testing/people';
 import { startServer } from '../testing/server';
 import { mark, openShop, undo } from '../testing/shop';
+import { TEST_DATABASE_URL } from '../testing/storage';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -119,6 +122,19 @@ describe('deleting an account', () => {
     expect(await messages()).toEqual(Array(5).fill(expect.stringContaining('Former member')));
     expect(await everythingStored(server)).not.toMatch(new RegExp(`Sam |${member.email}`));
     expect((await member.call('GET', '/teams')).status).toBe(401);
+  });
+
+  (TEST_DATABASE_URL ? test.skip : test)('leaves no name or email in SQLite’s files', async () => {
+    const { data } = server.storage;
+    const traces = () => {
+      const bytes = readdirSync(data)
+        .map((name) => readFileSync(join(data, name), 'latin1'))
+        .join();
+      return [member.email, member.displayName].filter((text) => bytes.includes(text));
+    };
+    expect(traces()).toHaveLength(2);
+    await deleteAccount(member);
+    expect(traces()).toEqual([]);
   });
 
   test('is refused for the last admin of a team with other people, and changes nothing', async () => {

@@ -2,6 +2,7 @@ import type { User } from '@/domain/accounts';
 import { describeTeam, type TeamLabel } from '@/domain/teams';
 import { writeTeamIn, type TeamTransaction } from '../changes/teamTransaction';
 import type { Context } from '../context';
+import { emptySqliteLog } from '../db/sqlite';
 import type { Db } from '../db/tables';
 import { conflict, signedOut } from '../http/refusal';
 import { loadMembers, loadTeam } from '../teams/load';
@@ -101,6 +102,7 @@ export async function deleteAccount(
       await db.deleteFrom('users').where('id', '=', userId).execute();
     },
   });
+  if (!context.settings.databaseUrl) await emptySqliteLog(context.db);
 }
 
 /**

@@ -13,6 +13,8 @@ beforeEach(async () => {
 afterEach(() => server.stop());
 
 const logIn = ({ email }, password) => clientFor(server.url).call('POST', '/auth/login', { email, password });
+const register = ({ email }) =>
+  clientFor(server.url).call('POST', '/auth/register', { email, displayName: 'Twin', password: PASSWORD });
 const times = (count, act) => Promise.all(Array.from({ length: count }, (_, index) => act(index)));
 const countOf = (replies, status) => replies.filter((reply) => reply.status === status).length;
 
@@ -20,6 +22,7 @@ test('60 people on one address sign up, mistype, sign in and join at once, with 
   const replies = await times(60, async (index) => {
     const student = await signUp(server, `Student ${index}`);
     const mistakes = [
+      await register(student),
       await logIn(student, 'typo'),
       await student.call('POST', '/join', { code: 'AAAAAAAA' }),
     ];
@@ -29,7 +32,7 @@ test('60 people on one address sign up, mistype, sign in and join at once, with 
     ];
     return [...mistakes, ...joining].map(({ status }) => status);
   });
-  expect(replies).toEqual(Array(60).fill([401, 404, 200, 200]));
+  expect(replies).toEqual(Array(60).fill([409, 401, 404, 200, 200]));
 });
 
 test('ten wrong passwords, even at once, close one account’s sign-in for five minutes', async () => {
@@ -64,6 +67,31 @@ test('ten wrong codes stop that person only', async () => {
   expect((await join(other, shop.team.joinCode)).status).toBe(200);
 });
 
+test('a network’s wrong codes stop only people who typed one', async () => {
+  const join = (person, code) => person.call('POST', '/join', { code });
+  const { codesPerNetwork, codesPerUser } = RATE_LIMITS;
+  await times(codesPerNetwork.max / codesPerUser.max, async () => {
+    const guesser = await signUp(server, 'Gus');
+    await times(codesPerUser.max, () => join(guesser, 'AAAAAAAA'));
+  });
+  const [careful, careless] = [await signUp(server, 'Olive'), await signUp(server, 'Otto')];
+  expect((await join(careful, shop.team.joinCode)).status).toBe(200);
+  await join(careless, 'AAAAAAAA');
+  expect((await join(careless, shop.team.joinCode)).status).toBe(429);
+});
+
+test('past its limit, sign-up stops telling a network which emails are taken', async () => {
+  const { max, minutes } = RATE_LIMITS.takenEmailsPerNetwork;
+  const fresh = { email: 'fresh@example.org' };
+  expect(countOf(await times(max, () => register(shop.member)), 409)).toBe(max);
+  const taken = await register(shop.member);
+  expect(taken.status).toBe(429);
+  expect((await register(fresh)).body).toEqual(taken.body);
+  expect((await logIn(shop.member, PASSWORD)).status).toBe(200);
+  server.advanceClock(minutes * 60_000);
+  expect((await register(fresh)).status).toBe(200);
+});
+
 test('another process on the same database shares the count', async () => {
   await times(10, () => logIn(shop.member, 'wrong'));
   const env = { SECRET_KEY: server.context.settings.secretKey.toString('hex') };
@@ -96,6 +124,8 @@ describe('the limit by network', () => {
     await times(RATE_LIMITS.passwordsPerNetwork.max, (index) =>
       tryPassword(`student${index}@example.org`, 'wrong'),
     );
+    expect(await tryPassword(shop.teammate.email, PASSWORD)).toBe(200);
+    await tryPassword(shop.member.email, 'wrong');
     expect(await tryPassword(shop.member.email, PASSWORD)).toBe(429);
     expect(await tryPassword(shop.member.email, PASSWORD, '192.0.2.2')).toBe(statusElsewhere);
   });

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { counted } from '@/domain/wording';
+import { describeWait } from '@/domain/wording';
 import type { Context } from '../context';
 import { Refusal } from '../http/refusal';
 
@@ -11,6 +11,7 @@ export const RATE_LIMITS = {
   passwordsPerNetwork: { max: 300, minutes: 5, of: 'wrong passwords from this network' },
   codesPerUser: { max: 10, minutes: 5, of: 'wrong codes' },
   codesPerNetwork: { max: 300, minutes: 5, of: 'wrong codes from this network' },
+  takenEmailsPerNetwork: { max: 200, minutes: 15, of: 'sign-ups with a taken email from this network' },
   mailsPerEmail: { max: 3, minutes: 15, of: 'links asked for' },
   mailsPerEmailDaily: { max: 10, minutes: 24 * 60, of: 'links asked for today' },
   mailsPerNetwork: { max: 200, minutes: 60, of: 'links asked for from this network' },
@@ -61,22 +62,25 @@ export async function limitGuesses<Found>(
   return found;
 }
 
-async function refuseIfSpent({ db, now }: Context, subjects: Subjects): Promise<void> {
+/**
+ * A wider limit holds only against someone whom the narrower ones have counted lately, so that one student
+ * can't lock a school out.
+ */
+export async function refuseIfSpent({ db, now }: Context, subjects: Subjects): Promise<void> {
   const at = now();
   for (const { name, key } of countersOf(subjects)) {
-    const spent = await db
+    const counter = await db
       .selectFrom('attempts')
-      .select('resetsAt')
+      .select(['count', 'resetsAt'])
       .where('key', '=', key)
-      .where('count', '>=', RATE_LIMITS[name].max)
       .where('resetsAt', '>', at.toISOString())
       .executeTakeFirst();
-    if (spent) throw tooMany(name, spent.resetsAt, at);
+    if (!counter) return;
+    if (counter.count >= RATE_LIMITS[name].max) throw tooMany(name, counter.resetsAt, at);
   }
 }
 
 function tooMany(name: LimitName, resetsAt: string, now: Date): Refusal {
-  const minutes = Math.ceil((Date.parse(resetsAt) - now.getTime()) / MINUTE_MS);
-  const wait = minutes > 90 ? counted(Math.ceil(minutes / 60), 'hour') : counted(minutes, 'minute');
+  const wait = describeWait(Date.parse(resetsAt) - now.getTime());
   return new Refusal(429, 'rate_limited', `Too many ${RATE_LIMITS[name].of}. Try again in ${wait}.`);
 }

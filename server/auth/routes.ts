@@ -7,7 +7,7 @@ import type { App } from '../http/types';
 import { accountRoutes } from './accountRoutes';
 import { linkRoutes } from './linkRoutes';
 import { hashPassword, passwordMatches } from './passwords';
-import { limitGuesses } from './rateLimits';
+import { countAttempt, limitGuesses, refuseIfSpent } from './rateLimits';
 import { endSession, startSession } from './sessions';
 
 const wrongCredentials = (): Refusal => new Refusal(401, 'wrong_credentials', 'Wrong email or password.');
@@ -18,8 +18,11 @@ export function authRoutes(app: App, context: Context): void {
   app.post(
     '/auth/register',
     { config: { access: 'anyone' }, schema: { body: registerSchema, response: { 200: sessionSchema } } },
-    async ({ body: { email, displayName, password } }) => {
+    async ({ body: { email, displayName, password }, ip }) => {
       const passwordHash = await hashPassword(password, settings.passwordCost);
+      const network = { takenEmailsPerNetwork: ip };
+      // Fresh emails are refused too, or the difference would still tell which have accounts.
+      await refuseIfSpent(context, network);
       const user = await db
         .insertInto('users')
         .values({
@@ -32,7 +35,10 @@ export function authRoutes(app: App, context: Context): void {
         .onConflict((clash) => clash.column('email').doNothing())
         .returningAll()
         .executeTakeFirst();
-      if (!user) throw conflict('That email already has an account. Sign in instead.', 'email');
+      if (!user) {
+        await countAttempt(context, network);
+        throw conflict('That email already has an account. Sign in instead.', 'email');
+      }
       return { token: await startSession(context, user.id), user };
     },
   );

@@ -80,6 +80,20 @@ test('the first mailed link ends other sessions and clears the password; later o
   expect(await logIn('a new password')).toBe(200);
 });
 
+test('an account with no password needs a fresh link to set one, or to be deleted', async () => {
+  const tablet = await signInByMail();
+  server.advanceClock(60 * MINUTE_MS);
+  const change = { password: 'a new password' };
+  for (const { status, body } of [
+    await tablet.call('PUT', '/account/password', change),
+    await tablet.call('DELETE', '/account'),
+  ]) {
+    expect([status, body.message]).toEqual([403, expect.stringContaining('new link')]);
+  }
+  await (await signInByMail()).put('/account/password', change);
+  expect(await logIn(change.password)).toBe(200);
+});
+
 test('a printed link proves nothing, and stands in for a forgotten password for an hour', async () => {
   const link = await createSignInLink(server.context, {
     email: sam.email,

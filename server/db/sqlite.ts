@@ -1,6 +1,6 @@
 import { existsSync, writeFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect, type SqliteDatabase } from 'kysely';
+import { Kysely, sql, SqliteAdapter, SqliteDialect, type SqliteDatabase } from 'kysely';
 import type { Db, Tables } from './tables';
 
 const CACHED_STATEMENTS = 500;
@@ -21,9 +21,16 @@ export function openSqlite(file: string): Db {
   // An acknowledged mark must survive a power cut.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // Otherwise a deleted account stays readable in the file's free space.
+  sqlite.pragma('secure_delete = ON');
   const dialect = new SqliteDialect({ database: withStatementCache(sqlite) });
   dialect.createAdapter = () => new AtomicMigrationsAdapter();
   return new Kysely<Tables>({ dialect });
+}
+
+/** The write-ahead log keeps earlier versions of pages, deleted rows included, until it is emptied. */
+export async function emptySqliteLog(db: Db): Promise<void> {
+  await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }
 
 /** Kysely prepares every query anew, which costs more than running most of them. */
@@ -31,10 +38,10 @@ function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, Sqlite.Statement>();
   return {
     close: () => void sqlite.close(),
-    prepare(sql) {
-      const statement = statements.get(sql) ?? sqlite.prepare(sql);
+    prepare(text) {
+      const statement = statements.get(text) ?? sqlite.prepare(text);
       if (statements.size >= CACHED_STATEMENTS) statements.clear();
-      if (sql.length <= LONGEST_CACHED_SQL) statements.set(sql, statement);
+      if (text.length <= LONGEST_CACHED_SQL) statements.set(text, statement);
       return statement;
     },
   };
