@@ -27,11 +27,19 @@ export interface CadTables {
     sealed: string;
     savedBy: string;
     savedAt: string;
-    /** Thumbnails wait until then, because the service turned this key away. */
+    /** Thumbnails and files wait until then, because the service turned this key away. */
     pausedUntil: string | null;
   };
   cadCalls: { teamId: string; day: string; calls: number };
   /** Marks a part's file as fetched and not uploaded. `source` names the model or drawing that it shows. */
   cadMedia: { mediaId: string; partId: string; kind: MediaKind; source: string };
+  cadExportFailures: {
+    partId: string;
+    teamId: string;
+    kind: MediaKind;
+    source: string;
+    message: string;
+    retryAt: string;
+  };
   cadThumbnailTries: { partId: string; teamId: string; source: string; triedAt: string };
 }

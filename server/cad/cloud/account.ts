@@ -27,15 +27,16 @@ function unseal(secretKey: Buffer, teamId: string, sealed: string): CadKey {
   return cadKeySchema.parse(JSON.parse(text.toString()));
 }
 
-/** Replaces the team's key, or removes it given null. Thumbnails that failed under the old one get another try. */
+/** Replaces the team's key, or removes it given null. Fetches that failed under the old one get another try. */
 export async function saveKey(
   { db, teamId, now }: TeamTransaction,
   secretKey: Buffer,
   key: CadKey | null,
   savedBy: string,
 ): Promise<void> {
-  await db.deleteFrom('cadKeys').where('teamId', '=', teamId).execute();
-  await db.deleteFrom('cadThumbnailTries').where('teamId', '=', teamId).execute();
+  for (const table of ['cadKeys', 'cadThumbnailTries', 'cadExportFailures'] as const) {
+    await db.deleteFrom(table).where('teamId', '=', teamId).execute();
+  }
   if (!key) return;
   await db
     .insertInto('cadKeys')
@@ -74,7 +75,7 @@ export async function countCall({ db, now }: Context, teamId: string): Promise<v
     .execute();
 }
 
-export async function pauseThumbnails({ db, now }: Context, teamId: string, seconds: number): Promise<void> {
+export async function pauseMedia({ db, now }: Context, teamId: string, seconds: number): Promise<void> {
   const pausedUntil = new Date(now().getTime() + seconds * 1000).toISOString();
   await db.updateTable('cadKeys').set({ pausedUntil }).where('teamId', '=', teamId).execute();
 }
@@ -83,7 +84,7 @@ export async function pauseThumbnails({ db, now }: Context, teamId: string, seco
 export async function loadAccount(
   { db, now }: Context,
   teamId: string,
-): Promise<CadAccount & { paused: boolean }> {
+): Promise<CadAccount & { pauseLeftMs: number }> {
   const key = await db
     .selectFrom('cadKeys')
     .select(['savedAt', 'pausedUntil'])
@@ -98,6 +99,6 @@ export async function loadAccount(
   return {
     keySavedAt: key?.savedAt ?? null,
     callsThisYear: Number(calls),
-    paused: (key?.pausedUntil ?? '') > now().toISOString(),
+    pauseLeftMs: key?.pausedUntil ? Math.max(0, Date.parse(key.pausedUntil) - now().getTime()) : 0,
   };
 }

@@ -3,8 +3,8 @@ import { isOnshapeUrl, type CadKey } from '@/domain/cadLinks';
 import { inMegabytes, LIMITS } from '@/domain/limits';
 import type { Context } from '../../context';
 import { Refusal } from '../../http/refusal';
-import { countCall, loadKey, pauseThumbnails } from './account';
-import { CadFailure, cutOff, failureFor, interrupted } from './failures';
+import { countCall, loadKey, pauseMedia } from './account';
+import { CadFailure, cutOff, failureFor, interrupted, LastingFailure } from './failures';
 import { signedHeaders } from './signing';
 
 const API_ROOT = '/api/v16';
@@ -66,7 +66,7 @@ export class CadClient {
       const response = await this.send(call, accept, controller.signal);
       if (response.ok) return await readBody(response, maxBytes);
       const failure = failureFor(response);
-      if (failure.pauseSeconds) await pauseThumbnails(this.context, this.teamId, failure.pauseSeconds);
+      if (failure.pauseSeconds) await pauseMedia(this.context, this.teamId, failure.pauseSeconds);
       throw failure;
     } catch (error) {
       throw controller.signal.aborted ? controller.signal.reason : error;
@@ -122,7 +122,7 @@ function destinationFor(url: URL, standInUrl: string | undefined): URL {
 }
 
 export const overLimit = (maxBytes: number): CadFailure =>
-  new CadFailure(`That is over the limit of ${inMegabytes(maxBytes)}. Export it from Onshape yourself.`);
+  new LastingFailure(`That is over the limit of ${inMegabytes(maxBytes)}. Export it from Onshape yourself.`);
 
 async function readBody({ body }: Response, maxBytes: number): Promise<Buffer> {
   const chunks: Uint8Array[] = [];

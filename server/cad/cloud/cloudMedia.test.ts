@@ -107,11 +107,54 @@ test('a file whose link changed on its way is not kept', async () => {
   expect(await download('drawing')).toContain(tabId(6));
 });
 
-test('a failed export says why, and an oversized file names the limit', async () => {
-  const failed = { id: '0', requestState: 'FAILED', failureReason: 'Empty part' };
-  standIn.interceptNext((response) => response.end(JSON.stringify(failed)));
-  await expect(open('cadFile')).rejects.toThrow(/Empty part/);
+const failNextExport = () =>
+  standIn.interceptNext((response) =>
+    response.end(JSON.stringify({ id: '0', requestState: 'FAILED', failureReason: 'Empty part' })),
+  );
 
+test.each([
+  ['a day has passed', () => server.advanceClock(24 * 3_600_000)],
+  ['a new key is entered', () => robot.saveKey()],
+  [
+    'the model changes',
+    () => {
+      standIn.setAssembly(1, model('second'));
+      return robot.sync(link);
+    },
+  ],
+])('a failed export says why, and costs no more calls until %s', async (_, change) => {
+  failNextExport();
+  await expect(open('cadFile')).rejects.toThrow(/Empty part/);
+  await expect(open('cadFile')).rejects.toThrow(/Empty part.*24 hours/);
+  expect(standIn.calls).toHaveLength(1);
+  await change();
+  expect((await open('cadFile')).cadFileKey).not.toBeNull();
+});
+
+test('passing trouble holds one file back for five minutes', async () => {
+  await setDrawing(tabUrl(5));
+  standIn.interceptNext((response) => response.writeHead(500).end());
+  await expect(open('drawing')).rejects.toThrow(/error 500/);
+  await expect(open('drawing')).rejects.toThrow(/5 minutes/);
+  expect((await open('cadFile')).cadFileKey).not.toBeNull();
+  server.advanceClock(5 * 60_000);
+  expect((await open('drawing')).drawingKey).not.toBeNull();
+});
+
+test.each([
+  [402, '24 hours', 24 * 3_600_000],
+  [429, '2 minutes', 120_000],
+])('files wait out a %i', async (status, wait, waitMs) => {
+  await setDrawing(tabUrl(5));
+  standIn.interceptNext((response) => response.writeHead(status, { 'retry-after': '120' }).end());
+  await expect(open('cadFile')).rejects.toThrow('cad_failed');
+  await expect(open('drawing')).rejects.toThrow(`Try again in ${wait}`);
+  expect(standIn.calls).toHaveLength(1);
+  server.advanceClock(waitMs);
+  expect((await open('cadFile')).cadFileKey).not.toBeNull();
+});
+
+test('an oversized file names the limit', async () => {
   standIn.interceptNext(() => {});
   standIn.interceptNext((response) => response.end(Buffer.alloc(LIMITS.mediaBytes + 1)));
   await expect(open('cadFile')).rejects.toThrow(/25 MB/);

@@ -3,13 +3,14 @@ import { MEDIA_KEY_FIELDS, type MediaKind } from '@/domain/media';
 import { writeTeam } from '../../changes/teamTransaction';
 import type { Context } from '../../context';
 import type { Db } from '../../db/tables';
-import { notFound, Refusal } from '../../http/refusal';
+import { notFound } from '../../http/refusal';
 import { setPartMedia } from '../../media/store';
 import { sourceOf } from '../fetchedMedia';
 import { loadShares, modelAmong } from '../reconcile/shares';
 import { loadAccount } from './account';
 import type { Background } from './background';
 import { CadClient } from './client';
+import { refuseWastefulExport, rememberFailure } from './exportLimits';
 import { CadFailure } from './failures';
 import { fetchDrawing, fetchStep, fetchThumbnail } from './requests';
 
@@ -60,26 +61,27 @@ export class CloudMedia {
 
   /** Nobody asks for a thumbnail by name, so it is the first thing given up. */
   async canSpareThumbnails(teamId: string): Promise<boolean> {
-    const { keySavedAt, paused, callsThisYear } = await loadAccount(this.context, teamId);
-    return keySavedAt !== null && !paused && callsThisYear < CALL_BUDGET.thumbnail;
+    const { keySavedAt, pauseLeftMs, callsThisYear } = await loadAccount(this.context, teamId);
+    return keySavedAt !== null && pauseLeftMs === 0 && callsThisYear < CALL_BUDGET.thumbnail;
   }
 
   private async fetchAndStore(teamId: string, partId: string, kind: MediaKind): Promise<void> {
     const { context } = this;
     const missing = await findMissing(context.db, partId, kind);
     if (!missing) return;
+    const attempt = { teamId, partId, kind, source: missing.source };
     if (kind === 'thumbnail') {
       if (!(await this.canSpareThumbnails(teamId))) return;
       if (!(await this.claimThumbnail(teamId, partId, missing.source))) return;
-    } else if ((await loadAccount(context, teamId)).callsThisYear >= CALL_BUDGET.files) {
-      throw new Refusal(
-        422,
-        'cad_budget',
-        'The team’s last Onshape calls this year are kept for syncing. A mentor can upload the file.',
-      );
+    } else {
+      await refuseWastefulExport(context, attempt);
     }
 
-    const bytes = await missing.fetch(await CadClient.open(context, teamId, this.background.stopping));
+    const client = await CadClient.open(context, teamId, this.background.stopping);
+    const bytes = await missing.fetch(client).catch(async (error: unknown) => {
+      if (kind !== 'thumbnail' && !client.stopping.aborted) await rememberFailure(context, attempt, error);
+      throw error;
+    });
     await writeTeam(context, teamId, async (tx) => {
       // Someone may have uploaded a file, or changed the model or the link, while this one was on its way.
       const stillMissing = await findMissing(tx.db, partId, kind);

@@ -14,6 +14,9 @@ export class CadFailure extends Refusal {
   }
 }
 
+/** The fault is in what was asked for, so asking again soon would end the same way. */
+export class LastingFailure extends CadFailure {}
+
 export const cutOff = (): CadFailure =>
   new CadFailure('Onshape’s answer was cut off or unreadable. Try again.');
 

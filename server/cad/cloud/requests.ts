@@ -9,7 +9,7 @@ import { readAssemblyBom } from '../bom/assemblyBom';
 import type { Bom, CadModel } from '../bom/bom';
 import { clipped } from '../bom/details';
 import { overLimit, type CadClient } from './client';
-import { CadFailure, cutOff, interrupted } from './failures';
+import { CadFailure, cutOff, interrupted, LastingFailure } from './failures';
 
 const segments = (...values: string[]): string =>
   values.map((value) => `/${encodeURIComponent(value)}`).join('');
@@ -103,10 +103,10 @@ async function translate(
 
   const [resultId] = job.resultExternalDataIds ?? [];
   if (job.requestState === 'ACTIVE')
-    throw new CadFailure('Onshape took too long over the export. Try again later.');
+    throw new LastingFailure('Onshape took too long over the export. A mentor can upload the file instead.');
   if (job.requestState !== 'DONE' || !resultId) {
     const reason = clipped(asOneLine(job.failureReason ?? 'no reason given'));
-    throw new CadFailure(`Onshape couldn’t export it (${reason}). A mentor can upload the file instead.`);
+    throw new LastingFailure(`Onshape couldn’t export it (${reason}). A mentor can upload the file instead.`);
   }
   const path = segments('documents', 'd', job.documentId ?? tab.documentId, 'externaldata', resultId);
   const bytes = await client.file({ host, path });

@@ -58,6 +58,15 @@ export async function createCad(schema: Schema): Promise<void> {
     .execute();
   await addIndex(schema, 'cadMedia', 'partId');
 
+  await teamTable(schema, 'cadExportFailures')
+    .addColumn('partId', 'text', ownedBy('parts'))
+    .addColumn('kind', 'text', required)
+    .addColumn('source', 'text', required)
+    .addColumn('message', 'text', required)
+    .addColumn('retryAt', 'text', required)
+    .addPrimaryKeyConstraint('cadExportFailures_key', ['partId', 'kind'])
+    .execute();
+
   await teamTable(schema, 'cadThumbnailTries')
     .addColumn('partId', 'text', ownedBy('parts'))
     .addColumn('source', 'text', required)
