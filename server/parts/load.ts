@@ -7,13 +7,28 @@ import type { Db, Tables } from '../db/tables';
 import { notFound } from '../http/refusal';
 
 export type PartRow = Selectable<Tables['parts']>;
-export type StepRow = Selectable<Tables['steps']>;
+
+/** Only what a `Step` needs: over a team's thousands of steps, every column read counts. */
+const STEP_COLUMNS = [
+  'id',
+  'partId',
+  'order',
+  'name',
+  'machineId',
+  'assigneeId',
+  'designerId',
+  'doneBy',
+  'doneAt',
+  'completionId',
+  'undoCount',
+] as const;
+type StepRow = Pick<Selectable<Tables['steps']>, (typeof STEP_COLUMNS)[number]>;
 
 export async function loadParts(db: Db, scope: Scope): Promise<Part[]> {
   const parts = await db.selectFrom('parts').selectAll().where(inScope(scope)).execute();
   const steps = await db
     .selectFrom('steps')
-    .selectAll()
+    .select(STEP_COLUMNS)
     .where(inScope(scope, 'partId'))
     .where('removedAt', 'is', null)
     .orderBy('order')
