@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Section } from '@/components/ui/card';
 import { RowGroup } from '@/components/ui/list-row';
@@ -25,8 +25,14 @@ export function RecentCompletions({ parts, onOpen }: { parts: PartView[]; onOpen
         <Text tone="muted">Nothing yet. Steps show up here as the team marks them done.</Text>
       ) : (
         <RowGroup>
-          {completions.slice(0, shownCount).map((completion) => (
-            <CompletionRow key={completion.step.id} {...completion} onOpen={onOpen} />
+          {completions.slice(0, shownCount).map(({ part, step, doneAt }) => (
+            <CompletionRow
+              key={step.id}
+              part={part}
+              step={step}
+              moment={formatMoment(doneAt)}
+              onOpen={onOpen}
+            />
           ))}
         </RowGroup>
       )}
@@ -34,12 +40,9 @@ export function RecentCompletions({ parts, onOpen }: { parts: PartView[]; onOpen
   );
 }
 
-function CompletionRow({
-  part,
-  step,
-  doneAt,
-  onOpen,
-}: Completion<PartView> & { onOpen: Open }): ReactElement {
+type RowProps = Omit<Completion<PartView>, 'doneAt'> & { moment: string; onOpen: Open };
+
+const CompletionRow = memo(function CompletionRow({ part, step, moment, onOpen }: RowProps): ReactElement {
   const doneBy = useTeamView((view) => nameOf(view.members, step.doneBy));
   return (
     <Pressable
@@ -53,7 +56,7 @@ function CompletionRow({
         <Text className="font-medium">{part.name}</Text>
         <Text variant="small">{describeStep(step.name, part.partNumber)}</Text>
         <Text variant="small" tone="muted">
-          {doneBy} · {formatMoment(doneAt)}
+          {doneBy} · {moment}
         </Text>
         {part.blocked && <StatusBadge status="blocked" />}
         <RemovedBadge part={part} />
@@ -61,4 +64,4 @@ function CompletionRow({
       {step.queued && <QueuedClock />}
     </Pressable>
   );
-}
+});

@@ -22,7 +22,7 @@ import { useBins, useCountedItems } from '@/src/hooks/useStock';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
 
-const SCREENFUL = 8;
+const SCREENFUL = 6;
 
 export default function InventoryScreen({ navigation }: ScreenProps<'Inventory'>): ReactElement {
   const [search, setSearch] = useState('');

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ListTree from 'lucide-react-native/icons/list-tree';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/states';
@@ -29,6 +29,10 @@ function RobotDashboard({ robotId }: { robotId: string }): ReactElement {
   const canLink = useTeamView(({ viewer }) => isManager(viewer.role));
   const parts = useRobotPartsInFocus(robotId);
   const progress = useMemo(() => progressOf(parts), [parts]);
+  const openPart = useCallback(
+    (partId: string) => navigation.navigate('PartDetail', { partId }),
+    [navigation],
+  );
   return (
     <>
       <RobotSelect />
@@ -44,10 +48,7 @@ function RobotDashboard({ robotId }: { robotId: string }): ReactElement {
       ) : (
         <>
           <StatusChart counts={progress.partsByStatus} />
-          <RecentCompletions
-            parts={parts}
-            onOpen={(partId) => navigation.navigate('PartDetail', { partId })}
-          />
+          <RecentCompletions parts={parts} onOpen={openPart} />
         </>
       )}
     </>
