@@ -1,5 +1,6 @@
 import { byPartNumber, type Classification, type Part, type PartStatus } from './parts';
 import type { Subsystem } from './robots';
+import { fold } from './search';
 
 /** Null lets everything through. */
 export interface Facets {
@@ -16,13 +17,6 @@ export interface BomSection {
   entries: { part: Part; searchText: string }[];
 }
 
-/** Letter case and accents don't count in a search. */
-const folded = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 /** A robot's parts under each subsystem that uses them. Sorts and folds once, so that a keystroke only filters. */
 export function arrangeBom(
   robotId: string,
@@ -32,7 +26,7 @@ export function arrangeBom(
   const sections = new Map<string, BomSection>();
   for (const subsystem of subsystems) sections.set(subsystem.id, { subsystem, entries: [] });
   for (const part of [...parts].filter((one) => one.robotId === robotId).sort(byPartNumber)) {
-    const entry = { part, searchText: folded([part.name, part.partNumber, part.cadPartNumber].join('\n')) };
+    const entry = { part, searchText: fold([part.name, part.partNumber, part.cadPartNumber].join('\n')) };
     for (const id of part.subsystemIds) sections.get(id)?.entries.push(entry);
   }
   return [...sections.values()]
@@ -42,7 +36,7 @@ export function arrangeBom(
 
 /** A part matches a search that has each of its words, in any order, in the part's name or numbers. */
 export function filterBom(sections: readonly BomSection[], search: string, facets: Facets): BomSection[] {
-  const words = folded(search).split(/\s+/);
+  const words = fold(search).split(/\s+/);
   const chosen = (['status', 'priority', 'classification'] as const).filter(
     (facet) => facets[facet] !== null,
   );

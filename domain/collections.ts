@@ -15,3 +15,6 @@ export function chunked<Item>(items: readonly Item[], size: number): Item[][] {
     items.slice(index * size, (index + 1) * size),
   );
 }
+
+/** "Part 2" before "Part 10", whatever the letter case. */
+export const naturalOrder = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });

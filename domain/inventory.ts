@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { naturalOrder } from './collections';
 import { idField, textField, wholeNumberField } from './fields';
 import { LIMITS } from './limits';
 
@@ -69,8 +70,6 @@ export const stockHistorySchema = z.object({
   more: z.boolean(),
 });
 export type StockHistory = z.infer<typeof stockHistorySchema>;
-
-const naturalOrder = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
 
 export const byName = (a: { name: string }, b: { name: string }): number =>
   naturalOrder.compare(a.name, b.name);

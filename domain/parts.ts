@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { naturalOrder } from './collections';
 
 export const CLASSIFICATIONS = ['custom', 'cots', 'hardware'] as const;
 export const classificationSchema = z.enum(
@@ -86,8 +87,6 @@ export type Part = z.infer<typeof partSchema>;
 
 /** Part numbers are unique on a robot whatever their letter case. */
 export const partNumberKey = (partNumber: string): string => partNumber.toLowerCase();
-
-const naturalOrder = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
 
 export const byPartNumber = (a: Part, b: Part): number => naturalOrder.compare(a.partNumber, b.partNumber);
 

@@ -8,8 +8,8 @@ export function searchFor(search: string): (...texts: (string | null | undefined
   };
 }
 
-/** Phone keyboards type an inch mark as a curly quote. */
-const fold = (text: string): string =>
+/** Drops case and accents. Phone keyboards type an inch mark as a curly quote. */
+export const fold = (text: string): string =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
