@@ -6,6 +6,8 @@ const colors = Object.fromEntries(
 
 module.exports = {
   darkMode: 'class',
+  // Otherwise every element carries fifty CSS variables, which each restyle pays for.
+  experimental: { optimizeUniversalDefaults: true },
   content: ['App.tsx', 'components/**/*.tsx', 'src/**/*.tsx'],
   presets: [require('nativewind/preset')],
   theme: {

@@ -26,3 +26,7 @@ export function isTimeZone(timeZone: string): boolean {
     return false;
   }
 }
+
+/** "WCP · WCP-0940", skipping whatever is missing. */
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');

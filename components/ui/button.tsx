@@ -1,5 +1,5 @@
 import { createButton } from '@gluestack-ui/core/button/creator';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import type { Tone } from './palette';
@@ -13,6 +13,29 @@ const Base = createButton({
   Spinner,
   Icon,
 });
+
+const Tappable = ({ className, ...props }: PressableProps): ReactElement => (
+  <Base {...props} className={`${className} active:opacity-70`} />
+);
+
+/** Long enough for a tap to be saved and shown. */
+const HELD_MS = 150;
+
+/**
+ * Draws nothing as the finger lifts, so that the very next frame can be the one that shows the step done.
+ * gluestack's hover, press and focus states would each render before it.
+ */
+function StepPressable({ className, ...props }: PressableProps): ReactElement {
+  const [held, setHeld] = useState(false);
+  return (
+    <Pressable
+      {...props}
+      onPressIn={() => setHeld(true)}
+      onPressOut={() => setTimeout(() => setHeld(false), HELD_MS)}
+      className={`${className} ${held ? 'opacity-70' : ''}`}
+    />
+  );
+}
 
 const VARIANTS = {
   primary: { frame: 'bg-primary', tone: 'on-primary' },
@@ -52,24 +75,22 @@ export function Button(props: ButtonProps): ReactElement {
     className = '',
   } = props;
   const { frame, tone } = VARIANTS[variant];
-  const dimmed = disabled && variant !== 'done' ? 'opacity-40' : '';
+  const dimmed = disabled ? 'opacity-40' : '';
+  const Root = size === 'step' ? StepPressable : Tappable;
   return (
-    <Base
+    <Root
+      role="button"
       aria-label={props.spokenLabel ?? label}
       aria-busy={busy}
-      isDisabled={disabled || busy}
+      disabled={disabled || busy}
       onPress={() => props.onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-xl py-2 active:opacity-70 ${SIZES[size]} ${frame} ${dimmed} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-xl py-2 ${SIZES[size]} ${frame} ${dimmed} ${className}`}
     >
-      {busy ? <Base.Spinner tone={tone} /> : icon && <Base.Icon as={icon} tone={tone} />}
-      <Base.Text
-        variant={size === 'small' ? 'smallStrong' : 'strong'}
-        tone={tone}
-        className="shrink text-center"
-      >
+      {busy ? <Spinner tone={tone} /> : icon && <Icon as={icon} tone={tone} />}
+      <Text variant={size === 'small' ? 'smallStrong' : 'strong'} tone={tone} className="shrink text-center">
         {label}
-      </Base.Text>
-    </Base>
+      </Text>
+    </Root>
   );
 }
 

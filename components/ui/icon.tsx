@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from './palette';
 import { usePalette } from './theme';
@@ -13,7 +13,7 @@ interface Props {
   label?: string;
 }
 
-export function Icon({ as: Drawing, tone = 'ink', size = 20, label }: Props): ReactElement {
+export const Icon = memo(function Icon({ as: Drawing, tone = 'ink', size = 20, label }: Props): ReactElement {
   const spoken = label
     ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
     : { 'aria-hidden': true };
@@ -22,4 +22,4 @@ export function Icon({ as: Drawing, tone = 'ink', size = 20, label }: Props): Re
       <Drawing color={usePalette()[tone]} size={size} />
     </View>
   );
-}
+});

@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** 20 px gutters, 12 px between cards, and a centred column on wide screens. */
 export const COLUMN = 'w-full max-w-2xl self-center';
-const CONTENTS = `${COLUMN} grow gap-3 p-5`;
+const CONTENTS = `${COLUMN} grow p-5`;
 
 interface PageProps {
   /** Turns on pull to refresh, which the web doesn't have. */
@@ -28,7 +28,7 @@ export function Page({ onRefresh, footer, children }: PropsWithChildren<PageProp
       <ScrollView
         refreshControl={useRefreshControl(onRefresh)}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName={CONTENTS}
+        contentContainerClassName={`${CONTENTS} gap-3`}
       >
         {children}
       </ScrollView>
@@ -38,6 +38,9 @@ export function Page({ onRefresh, footer, children }: PropsWithChildren<PageProp
 
 type ListProps<Item> = PageProps & Omit<FlatListProps<Item>, 'onRefresh'>;
 
+// Not a CSS gap: a FlatList whose window ends between two cells loses its place and renders every row.
+const RowGap = (): ReactElement => <View className="h-3" />;
+
 /** A page that is one long virtualised list. */
 export function ListPage<Item>({ onRefresh, footer, ...list }: ListProps<Item>): ReactElement {
   return (
@@ -45,7 +48,11 @@ export function ListPage<Item>({ onRefresh, footer, ...list }: ListProps<Item>):
       <FlatList
         refreshControl={useRefreshControl(onRefresh)}
         keyboardShouldPersistTaps="handled"
+        // A change in one row then lays out only the list, not the whole page around it.
+        className="web:[contain:strict]"
         contentContainerClassName={CONTENTS}
+        ItemSeparatorComponent={RowGap}
+        ListHeaderComponentStyle={{ paddingBottom: 12 }}
         windowSize={5}
         {...list}
       />

@@ -16,6 +16,15 @@ export interface Option<Value> {
 export const optionsFrom = <Value extends string>(labels: Record<Value, string>): Option<Value>[] =>
   (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 
+/** Choices for a select, after one for none of them where `noneLabel` is given. */
+export function choicesOf(
+  named: readonly { id: string; name: string }[],
+  noneLabel?: string,
+): Option<string | null>[] {
+  const choices = named.map(({ id, name }) => ({ value: id, label: name }));
+  return noneLabel ? [{ value: null, label: noneLabel }, ...choices] : choices;
+}
+
 export interface SelectProps<Value> {
   label: string;
   options: readonly Option<Value>[];

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { arrangeBom, filterBom, NO_FACETS, partIdsIn, type BomSection, type Facets } from '@/domain/bom';
 import type { Subsystem } from '@/domain/robots';
 import { useTeamView } from '../stores/team';
+import { useAllParts } from './useAllParts';
 
 interface Bom {
   /** Those with parts, whatever the filters. */
@@ -17,7 +18,7 @@ interface Bom {
 
 /** A robot's parts from the offline copy, searched and filtered. */
 export function useBom(robotId: string): Bom {
-  const parts = useTeamView((view) => view.parts);
+  const parts = useAllParts();
   const teamSubsystems = useTeamView((view) => view.subsystems);
   const [search, setSearch] = useState('');
   const [facets, setFacets] = useState(NO_FACETS);

@@ -5,6 +5,7 @@ import { isAssignedTo } from '@/domain/status';
 import { connection } from '../stores/account';
 import { useTeam, useTeamId, useTeamView } from '../stores/team';
 import type { TeamView } from '../sync/teamView';
+import { useAllParts } from './useAllParts';
 
 /** A local address for a picture, or nothing while there is none to be had. */
 export function useMediaUri(key: string | null): string | null | undefined {
@@ -24,9 +25,9 @@ export function useMediaUri(key: string | null): string | null | undefined {
 }
 
 /** Thumbnails first: they are small, and on show. */
-function ownMediaKeys({ parts, viewer }: TeamView): string[] {
+function ownMediaKeys(parts: TeamView['parts'], userId: string): string[] {
   const own = [...parts.values()].filter(
-    (part) => (part.thumbnailKey ?? part.drawingKey) && isAssignedTo(part, viewer.userId),
+    (part) => (part.thumbnailKey ?? part.drawingKey) && isAssignedTo(part, userId),
   );
   return [...own.map((part) => part.thumbnailKey), ...own.map((part) => part.drawingKey)].filter(
     (key) => key !== null,
@@ -37,7 +38,10 @@ function ownMediaKeys({ parts, viewer }: TeamView): string[] {
 export function useMediaPrefetch(): void {
   const teamId = useTeamId();
   const offline = useTeam((state) => state.offline);
-  const wanted = useTeamView(useShallow(ownMediaKeys));
+  const parts = useAllParts();
+  const userId = useTeamView((view) => view.viewer.userId);
+  // The same array for as long as the keys are the same.
+  const wanted = useShallow(() => ownMediaKeys(parts, userId))(null);
 
   useEffect(() => {
     const { view } = useTeam.getState();

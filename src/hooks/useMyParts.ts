@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { byUrgency, groupMyParts, type MyPartsFilter } from '@/domain/myParts';
 import type { Part } from '@/domain/parts';
 import { useTeamView } from '../stores/team';
+import { useAllParts } from './useAllParts';
 import { useRemembered } from './useRemembered';
 
 type Choose = (id: string | null) => void;
@@ -28,7 +29,7 @@ const NO_PARTS: MyPartIds = { ready: [], waiting: [], finished: [] };
  */
 export function useMyPartIds(visit: number): MyPartIds {
   const { robotId, machineId } = useMyPartsFilter();
-  const parts = useTeamView((view) => view.parts);
+  const parts = useAllParts();
   const userId = useTeamView((view) => view.viewer.userId);
   const groups = useMemo(
     () => groupMyParts(parts.values(), userId, { robotId, machineId }),

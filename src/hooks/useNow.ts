@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-/** The device's time, advancing each second until `until` has passed. */
-export function useNow(until: number): number {
+/** The device's time, advancing every `tickMs` until `until` has passed. */
+export function useNow(until: number, tickMs: number): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     if (now > until) return;
-    // Tick as the countdown's second turns over, so that it ends on time.
-    const timer = setTimeout(() => setNow(Date.now()), (Math.max(0, until - Date.now()) % 1000) + 1);
+    // Ticks are counted back from the end, so that the last one is on time.
+    const timer = setTimeout(() => setNow(Date.now()), (Math.max(0, until - Date.now()) % tickMs) + 1);
     return () => clearTimeout(timer);
-  }, [now, until]);
+  }, [now, until, tickMs]);
   return now;
 }

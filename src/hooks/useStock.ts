@@ -2,14 +2,15 @@ import { useMemo } from 'react';
 import { byName, type Bin, type ItemFigures } from '@/domain/inventory';
 import type { Part } from '@/domain/parts';
 import { figuresOf, partsToSource, requirementsOf, type Requirements } from '@/domain/toBuy';
-import { dotted } from '../components/inventory/labels';
+import { dotted } from '@/domain/wording';
 import { useTeamView } from '../stores/team';
+import { useAllParts } from './useAllParts';
 import type { ItemView } from '../sync/teamView';
 
 export type CountedItemView = ItemView & ItemFigures;
 
 export function usePartsToSource(): Part[] {
-  const parts = useTeamView((view) => view.parts);
+  const parts = useAllParts();
   const robots = useTeamView((view) => view.robots);
   return useMemo(() => partsToSource(parts.values(), robots.values()), [parts, robots]);
 }

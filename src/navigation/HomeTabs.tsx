@@ -15,6 +15,7 @@ import type { ScreenName, TabParams } from './routes';
 import { SCREENS } from './screens';
 import { Stack, STACK_PROPS, stackScreen } from './stack';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 import { ACCOUNT_SCREENS, canOpen, PANEL_TAB, TABS, type Tab } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -48,7 +49,11 @@ function TeamTabs(): ReactElement {
     >
       {TABS.filter(({ screens }) => canOpen(role, screens[0])).map((tab) => (
         <Tabs.Screen key={tab.name} name={tab.name}>
-          {() => <TabStack tab={tab} />}
+          {() => (
+            <TabScene>
+              <TabStack tab={tab} />
+            </TabScene>
+          )}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

@@ -22,6 +22,8 @@ const EMPTY_VIEW = {
   ownMarks: {},
 } as TeamView;
 
+export const currentView = (): TeamView => useTeam.getState().view ?? EMPTY_VIEW;
+
 /** Part of the open team, offline too. Select something that the view holds, and derive from it in `useMemo`. */
 export const useTeamView = <Slice>(select: (view: TeamView) => Slice): Slice =>
   useTeam(({ view }) => select(view ?? EMPTY_VIEW));

@@ -37,11 +37,13 @@ export const markTimes = (writes: readonly Write[]): Record<string, number> =>
 /** Builds each view from the one before, so that a tap changes the identity of only the part it touched. */
 export class ViewBuilder {
   private viewer?: Viewer;
+  private readonly partIdsByStep = new Map<string, string>();
   private readonly overlaidParts = new WeakMap<Part, { writeIds: string; part: PartView }>();
 
   constructor(private readonly userId: string) {}
 
   build(copy: TeamCopy, queued: readonly Write[]): TeamView {
+    if (!this.viewer) this.indexSteps(copy);
     const included = new Set(queued.length > 0 ? copy.includedWrites : []);
     const writes = queued.filter(({ clientId }) => !included.has(clientId));
     if (this.viewer?.role !== copy.role) this.viewer = { userId: this.userId, role: copy.role };
@@ -65,12 +67,19 @@ export class ViewBuilder {
     if (writes.length === 0) return copy.records.parts;
     const writesByStep = groupBy(writes, ({ stepId }) => stepId);
     const parts = new Map<string, PartView>(copy.records.parts);
-    for (const part of copy.records.parts.values()) {
-      if (part.steps.some(({ id }) => writesByStep.has(id))) {
+    if (writes.some(({ stepId }) => !this.partIdsByStep.has(stepId))) this.indexSteps(copy);
+    for (const stepId of writesByStep.keys()) {
+      const part = copy.records.parts.get(this.partIdsByStep.get(stepId) ?? '');
+      if (part?.steps.some(({ id }) => id === stepId))
         parts.set(part.id, this.overlayPart(part, writesByStep, copy.clockOffsetMs));
-      }
     }
     return parts;
+  }
+
+  /** A step never moves to another part, so nothing here goes stale. */
+  private indexSteps({ records }: TeamCopy): void {
+    for (const part of records.parts.values())
+      for (const { id } of part.steps) this.partIdsByStep.set(id, part.id);
   }
 
   private overlayPart(base: Part, writesByStep: Map<string, StepWrite[]>, clockOffsetMs: number): PartView {

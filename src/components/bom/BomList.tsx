@@ -1,5 +1,5 @@
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import { COLUMN, ListPage } from '@/components/ui/page';
+import { ListPage } from '@/components/ui/page';
 import { SectionLabel } from '@/components/ui/text';
 import type { BomSection } from '@/domain/bom';
 import type { Part } from '@/domain/parts';
@@ -47,7 +47,8 @@ export function BomList(props: Props): ReactElement {
       {...list}
       keyExtractor={positionKey}
       renderItem={renderLine}
-      contentContainerClassName={`${COLUMN} grow p-5`}
+      ItemSeparatorComponent={null}
+      ListHeaderComponentStyle={null}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       footer={footer}

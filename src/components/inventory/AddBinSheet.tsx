@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { choicesOf } from '@/components/ui/select';
 import { binSchema, newBinSchema } from '@/domain/inventory';
 import { act } from '@/src/hooks/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
@@ -6,7 +7,6 @@ import { useRobots } from '@/src/hooks/useRobots';
 import { useTeamId } from '@/src/stores/team';
 import { SelectField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
-import { choicesOf } from './labels';
 
 export function AddBinSheet({ onClose }: { onClose: () => void }): ReactElement {
   const teamId = useTeamId();

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { choicesOf } from '@/components/ui/select';
 import { stockQuantityField, UNSORTED_BIN } from '@/domain/inventory';
 import { stockChangeSchema } from '@/domain/writes';
 import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
@@ -7,7 +8,6 @@ import { useBins } from '@/src/hooks/useStock';
 import { queueTap } from '@/src/hooks/useTap';
 import { NumberField, SelectField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
-import { choicesOf } from './labels';
 
 /** A phone's number pad has no minus key, so the direction comes from the button that opened the sheet. */
 const formSchema = stockChangeSchema.omit({ delta: true }).extend({ qty: stockQuantityField });

@@ -5,12 +5,12 @@ import { Section } from '@/components/ui/card';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { stockHistorySchema, type StockAdjustment } from '@/domain/inventory';
+import { dotted } from '@/domain/wording';
 import { useRead } from '@/src/hooks/useRead';
 import { formatMoment } from '@/src/lib/time';
 import { useTeam, useTeamView } from '@/src/stores/team';
 import { nameOf, type ItemView } from '@/src/sync/teamView';
 import { Loaded } from '../Loaded';
-import { dotted } from './labels';
 
 export function ItemHistory({ item }: { item: ItemView }): ReactElement {
   const [page, setPage] = useState(0);

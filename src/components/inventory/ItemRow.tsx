@@ -3,10 +3,10 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { dotted } from '@/domain/wording';
 import type { CountedItemView } from '@/src/hooks/useStock';
 import { useTeamView } from '@/src/stores/team';
 import { QueuedClock } from '../part/badges';
-import { dotted } from './labels';
 import { StockFigures } from './StockFigures';
 
 interface Props {

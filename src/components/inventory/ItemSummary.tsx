@@ -6,11 +6,11 @@ import { Button } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { describePrice } from '@/domain/order';
+import { dotted } from '@/domain/wording';
 import type { CountedItemView } from '@/src/hooks/useStock';
 import { useTeamView } from '@/src/stores/team';
 import { QueuedClock } from '../part/badges';
 import { AdjustSheet } from './AdjustSheet';
-import { dotted } from './labels';
 import { StockFigures } from './StockFigures';
 
 export function ItemSummary({ item }: { item: CountedItemView }): ReactElement {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { choicesOf } from '@/components/ui/select';
 import { binMoveSchema, countedItemSchema, type InventoryItem } from '@/domain/inventory';
 import { quantityInBin } from '@/domain/stock';
 import { act } from '@/src/hooks/useAction';
@@ -6,7 +7,6 @@ import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
 import { useBins, type NamedBin } from '@/src/hooks/useStock';
 import { NumberField, SelectField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
-import { choicesOf } from './labels';
 
 interface Props {
   item: InventoryItem;

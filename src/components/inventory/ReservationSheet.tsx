@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
+import { choicesOf } from '@/components/ui/select';
 import { countedItemSchema, stockQuantityField, type CountedItem } from '@/domain/inventory';
 import { reservedFor } from '@/domain/stock';
 import { act } from '@/src/hooks/useAction';
@@ -7,7 +8,6 @@ import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
 import { useChosenRobot, useRobots } from '@/src/hooks/useRobots';
 import { NumberField, SelectField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
-import { choicesOf } from './labels';
 
 const formSchema = z.object({ robotId: z.string('Choose a robot.'), qty: stockQuantityField });
 

@@ -9,6 +9,7 @@ import { nameOf, type PartView, type TeamView } from '@/src/sync/teamView';
 import { PriorityBadge, QueuedClock, RemovedBadge, StatusBadge } from '../part/badges';
 import { StepMeter } from '../part/StepMeter';
 import { Thumbnail } from '../part/Thumbnail';
+import { AfterPaint } from './AfterPaint';
 import { NextStepActions } from './NextStepActions';
 
 interface Props {
@@ -33,16 +34,26 @@ export const MyPartRow = memo(function MyPartRow({
   const standing = standingOf(part, userId);
   const waitingOn = standing.kind === 'waitingOnOther' ? nameOf(members, standing.step.assigneeId) : null;
   return (
-    <Card flush testID={`part-${part.partNumber}`}>
+    <Card flush className="web:[contain:content]" testID={`part-${part.partNumber}`}>
       <Pressable role="link" onPress={() => onOpen(partId)} className="gap-3 p-4 active:bg-sunken">
-        <Identity part={part} />
+        <Identity
+          thumbnailKey={part.thumbnailKey}
+          partNumber={part.partNumber}
+          name={part.name}
+          quantity={part.quantity}
+          priority={part.priority}
+          blocked={part.blocked}
+          removedFromCad={part.removedFromCad}
+        />
         <View className="flex-row items-center gap-2">
           {/* One line beside a button, so that the row keeps its height from step to step. */}
           <Text numberOfLines={withActions ? 1 : undefined} className="flex-1">
             <Text variant="strong">{headline(standing)}</Text>
             <Text tone="muted">{machineNote(standing, machines)}</Text>
           </Text>
-          {part.queued && <QueuedClock />}
+          <AfterPaint when={part.queued === true}>
+            <QueuedClock />
+          </AfterPaint>
         </View>
         {waitingOn && !withActions && (
           <Text variant="smallStrong" tone="waiting" className="-mt-2">
@@ -63,7 +74,13 @@ export const MyPartRow = memo(function MyPartRow({
   );
 });
 
-function Identity({ part }: { part: PartView }): ReactElement {
+type IdentityProps = Pick<
+  PartView,
+  'thumbnailKey' | 'partNumber' | 'name' | 'quantity' | 'priority' | 'blocked' | 'removedFromCad'
+>;
+
+/** Takes only what a mark never changes, so a tap skips it. */
+const Identity = memo(function Identity(part: IdentityProps): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
       <Thumbnail mediaKey={part.thumbnailKey} size={56} />
@@ -83,7 +100,7 @@ function Identity({ part }: { part: PartView }): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const HEADLINES = {
   blocked: 'On hold: check with a mentor',

@@ -1,12 +1,13 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { HeroCard } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Select } from '@/components/ui/select';
+import { choicesOf, Select } from '@/components/ui/select';
 import { Text } from '@/components/ui/text';
 import { ownProgress } from '@/domain/myParts';
 import { counted } from '@/domain/wording';
+import { useAllParts } from '@/src/hooks/useAllParts';
+import { useMachines } from '@/src/hooks/useMachines';
 import { useMyPartsFilter } from '@/src/hooks/useMyParts';
 import { useRobots } from '@/src/hooks/useRobots';
 import { useTeamView } from '@/src/stores/team';
@@ -14,11 +15,7 @@ import { useTeamView } from '@/src/stores/team';
 export function MyPartsHeader(): ReactElement {
   const { robotId, machineId, chooseRobot, chooseMachine } = useMyPartsFilter();
   const robots = useRobots();
-  const machines = useTeamView((view) => view.machines);
-  const machinesByName = useMemo(
-    () => [...machines.values()].sort((a, b) => a.name.localeCompare(b.name)),
-    [machines],
-  );
+  const machines = useMachines();
 
   return (
     <View className="gap-3">
@@ -28,7 +25,7 @@ export function MyPartsHeader(): ReactElement {
         <Filter
           label="Machine"
           anyLabel="All machines"
-          choices={machinesByName}
+          choices={machines}
           value={machineId}
           onChange={chooseMachine}
         />
@@ -38,9 +35,8 @@ export function MyPartsHeader(): ReactElement {
 }
 
 function OwnProgress({ robotId }: { robotId: string | null }): ReactElement {
-  const { done, total } = useTeamView(
-    useShallow((view) => ownProgress(view.parts.values(), view.viewer.userId, robotId)),
-  );
+  const userId = useTeamView((view) => view.viewer.userId);
+  const { done, total } = ownProgress(useAllParts().values(), userId, robotId);
   return (
     <HeroCard label="Your progress">
       <Text tone="muted">
@@ -61,9 +57,5 @@ interface FilterProps {
 
 function Filter({ anyLabel, choices, ...select }: FilterProps): ReactElement | null {
   if (choices.length === 0) return null;
-  const options = [
-    { value: null, label: anyLabel },
-    ...choices.map(({ id, name }) => ({ value: id, label: name })),
-  ];
-  return <Select appearance="chip" options={options} {...select} />;
+  return <Select appearance="chip" options={choicesOf(choices, anyLabel)} {...select} />;
 }

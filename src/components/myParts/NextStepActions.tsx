@@ -8,11 +8,13 @@ import { Text } from '@/components/ui/text';
 import type { Standing } from '@/domain/myParts';
 import { describeStep } from '@/domain/parts';
 import { UNDO_WINDOW_MS } from '@/domain/rights';
-import { useJustRetargeted, useStepTap } from '@/src/hooks/useTap';
+import { useSettled } from '@/src/hooks/useSettled';
+import { tapStep } from '@/src/hooks/useTap';
 import { useTeamView } from '@/src/stores/team';
 import { markedAt } from '@/src/sync/stepControl';
 import type { PartView, TeamView } from '@/src/sync/teamView';
 import { UndoButton } from '../part/UndoButton';
+import { AfterPaint } from './AfterPaint';
 
 interface Props {
   part: PartView;
@@ -22,31 +24,33 @@ interface Props {
 
 /** "Done next step", with Undo beside it for ten minutes after the viewer's last mark on the part. */
 export function NextStepActions({ part, standing, waitingOn }: Props): ReactElement {
-  const { tap, resting } = useStepTap();
   const lastMark = useTeamView(useShallow((view) => lastOwnMark(view, part)));
-  const retargeted = useJustRetargeted(standing.kind === 'ready' ? standing.step.id : null);
-  const disabled = resting !== null || retargeted;
-  const justMarked = resting?.type === 'mark' && lastMark?.stepId === resting.stepId;
+  const nextStepId = standing.kind === 'ready' ? standing.step.id : undefined;
+  const settledStepId = useSettled(nextStepId);
+  const settledMarkId = useSettled(lastMark?.completionId);
+  const disabled = settledStepId !== nextStepId || settledMarkId !== lastMark?.completionId;
+  const justMarked = disabled && lastMark !== undefined && lastMark.stepId === settledStepId;
 
   return (
     <View className="flex-row gap-2 px-4 pb-4">
-      {lastMark && (
-        <UndoButton
-          key={lastMark.completionId}
-          compact
-          stepName={describeStep(lastMark.name, part.partNumber)}
-          expiresAt={lastMark.expiresAt}
-          disabled={disabled}
-          onPress={() =>
-            tap({
-              type: 'undo',
-              partId: part.id,
-              stepId: lastMark.stepId,
-              completionId: lastMark.completionId,
-            })
-          }
-        />
-      )}
+      <AfterPaint when={lastMark !== undefined}>
+        {lastMark && (
+          <UndoButton
+            compact
+            stepName={describeStep(lastMark.name, part.partNumber)}
+            expiresAt={lastMark.expiresAt}
+            disabled={disabled}
+            onPress={() =>
+              tapStep({
+                type: 'undo',
+                partId: part.id,
+                stepId: lastMark.stepId,
+                completionId: lastMark.completionId,
+              })
+            }
+          />
+        )}
+      </AfterPaint>
       {standing.kind === 'ready' ? (
         <Button
           label={justMarked ? 'Marked' : 'Done next step'}
@@ -56,9 +60,10 @@ export function NextStepActions({ part, standing, waitingOn }: Props): ReactElem
           icon={Check}
           size="step"
           variant={justMarked ? 'done' : 'primary'}
-          disabled={disabled}
+          // Just after its own tap it only ignores presses: disabling it would drop the keyboard's focus.
+          disabled={disabled && !justMarked}
           className="flex-1"
-          onPress={() => tap({ type: 'mark', partId: part.id, stepId: standing.step.id })}
+          onPress={() => !disabled && tapStep({ type: 'mark', partId: part.id, stepId: standing.step.id })}
         />
       ) : (
         <Outcome finished={standing.kind === 'finished'} waitingOn={waitingOn} />

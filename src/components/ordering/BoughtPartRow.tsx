@@ -7,9 +7,9 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { describePrice } from '@/domain/order';
 import type { Part } from '@/domain/parts';
+import { dotted } from '@/domain/wording';
 import { useCatalogLink } from '@/src/hooks/useCatalogLink';
 import { useTeamView } from '@/src/stores/team';
-import { dotted } from '../inventory/labels';
 import { StatusBadge } from '../part/badges';
 import { LINK_STATUS_LABELS, linkStatus, type LinkStatus } from './linkStatus';
 

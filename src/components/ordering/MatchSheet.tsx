@@ -8,11 +8,10 @@ import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { describePrice } from '@/domain/order';
 import type { Part } from '@/domain/parts';
-import { counted } from '@/domain/wording';
+import { dotted, counted } from '@/domain/wording';
 import { useCatalogLink } from '@/src/hooks/useCatalogLink';
 import { useCatalogSearch } from '@/src/hooks/useCatalogSearch';
 import { useTeamView } from '@/src/stores/team';
-import { dotted } from '../inventory/labels';
 import { Loaded } from '../Loaded';
 import { ListingSheet } from './ListingSheet';
 

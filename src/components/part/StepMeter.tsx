@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { StepView } from '@/src/sync/teamView';
 
@@ -7,11 +7,12 @@ export function StepMeter({ steps }: { steps: readonly StepView[] }): ReactEleme
   return (
     <View aria-hidden className="flex-1 flex-row gap-1">
       {steps.map(({ id, status }) => (
-        <View
-          key={id}
-          className={`h-1.5 flex-1 rounded-full ${status === 'done' ? 'bg-done' : 'bg-hairline'}`}
-        />
+        <Segment key={id} done={status === 'done'} />
       ))}
     </View>
   );
 }
+
+const Segment = memo(function Segment({ done }: { done: boolean }): ReactElement {
+  return <View className={`h-1.5 flex-1 rounded-full ${done ? 'bg-done' : 'bg-hairline'}`} />;
+});

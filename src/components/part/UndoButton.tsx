@@ -1,6 +1,7 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
+import { UNDO_WINDOW_MS } from '@/domain/rights';
 import { useNow } from '@/src/hooks/useNow';
 import { formatCountdown } from '@/src/lib/time';
 
@@ -14,9 +15,9 @@ interface Props {
   onPress: () => void;
 }
 
-/** Shows the time left, and goes when it runs out. Key it by the mark that it undoes. */
+/** Shows the time left, and goes when it runs out. */
 export function UndoButton({ stepName, expiresAt, compact, disabled, onPress }: Props): ReactElement | null {
-  const now = useNow(expiresAt ?? 0);
+  const now = useNow(expiresAt ?? 0, compact ? 2 * UNDO_WINDOW_MS : 1000);
   if (expiresAt !== null && now >= expiresAt) return null;
   const timeLeft = expiresAt === null || compact ? '' : ` · ${formatCountdown(expiresAt - now)} left`;
   return (

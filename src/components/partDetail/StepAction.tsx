@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useStepTap } from '@/src/hooks/useTap';
+import { useSettled } from '@/src/hooks/useSettled';
+import { tapStep } from '@/src/hooks/useTap';
 import { useTeamView } from '@/src/stores/team';
 import { denialMessage, stepControl } from '@/src/sync/stepControl';
 import type { StepView } from '@/src/sync/teamView';
@@ -19,10 +20,10 @@ interface Props {
 
 /** What the viewer can do with a step. `children` say who finished it. */
 export function StepAction({ partId, step, isNext, children }: PropsWithChildren<Props>): ReactElement {
-  const { tap, resting } = useStepTap();
   const members = useTeamView((view) => view.members);
   const { denial, expiresAt } = useTeamView(useShallow((view) => stepControl(view, step, Date.now())));
   const { id: stepId, completionId } = step;
+  const resting = useSettled(completionId) !== completionId;
 
   if (completionId) {
     return (
@@ -33,11 +34,10 @@ export function StepAction({ partId, step, isNext, children }: PropsWithChildren
         {children}
         {!denial && (
           <UndoButton
-            key={completionId}
             stepName={step.name}
             expiresAt={expiresAt}
-            disabled={resting !== null}
-            onPress={() => tap({ type: 'undo', partId, stepId, completionId })}
+            disabled={resting}
+            onPress={() => tapStep({ type: 'undo', partId, stepId, completionId })}
           />
         )}
       </View>
@@ -51,8 +51,8 @@ export function StepAction({ partId, step, isNext, children }: PropsWithChildren
         icon={denial ? Lock : Check}
         variant={denial ? 'locked' : isNext ? 'primary' : 'outline'}
         size="step"
-        disabled={resting !== null}
-        onPress={() => tap({ type: 'mark', partId, stepId })}
+        disabled={resting}
+        onPress={() => tapStep({ type: 'mark', partId, stepId })}
       />
       {denial && (
         <Text variant="small" tone="muted">

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { isManager } from '@/domain/roles';
 import { nextStep } from '@/domain/status';
+import { dotted } from '@/domain/wording';
 import { formatMoment } from '@/src/lib/time';
 import { useTeamView } from '@/src/stores/team';
 import { nameOf, type PartView, type StepView } from '@/src/sync/teamView';
@@ -71,7 +72,7 @@ function TimelineStep({ partId, step, isNext, isLast }: StepProps): ReactElement
             {step.queued && <QueuedClock />}
           </View>
           <Text variant="small" tone="muted">
-            {plan.filter(Boolean).join(' · ')}
+            {dotted(...plan)}
           </Text>
         </View>
         <StepAction partId={partId} step={step} isNext={isNext}>

@@ -9,7 +9,7 @@ import { SOFT_FILLS } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN } from '@/components/ui/page';
 import { Text } from '@/components/ui/text';
-import { counted } from '@/domain/wording';
+import { dotted, counted } from '@/domain/wording';
 import { REOPENS_OFFLINE } from '@/src/lib/webInstall';
 import type { Navigation } from '@/src/navigation/routes';
 import { countQueued, useQueues } from '@/src/stores/queue';
@@ -40,7 +40,7 @@ export function SyncStrip(): ReactElement | null {
       <View className={`${COLUMN} min-h-11 flex-row items-center gap-2 px-5 py-1`}>
         <Icon as={notices > 0 ? CircleAlert : offline ? CloudOff : Clock} tone={tone} size={18} />
         <Text aria-live="polite" variant="smallStrong" tone={tone} className="flex-1">
-          {summary.filter(Boolean).join(' · ')}
+          {dotted(...summary)}
         </Text>
         <Icon as={ChevronRight} tone={tone} size={18} />
       </View>

@@ -12,7 +12,7 @@ import { StatusChart } from '@/src/components/dashboard/StatusChart';
 import { NoRobotPrompt } from '@/src/components/NoRobotPrompt';
 import { RobotSelect } from '@/src/components/RobotSelect';
 import { pullToRefresh } from '@/src/hooks/useAction';
-import { useRobotPartsInFocus } from '@/src/hooks/useRobotPartsInFocus';
+import { useAllParts } from '@/src/hooks/useAllParts';
 import { useChosenRobot } from '@/src/hooks/useRobots';
 import type { Navigation } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
@@ -27,7 +27,11 @@ export default function DashboardScreen(): ReactElement {
 function RobotDashboard({ robotId }: { robotId: string }): ReactElement {
   const navigation = useNavigation<Navigation>();
   const canLink = useTeamView(({ viewer }) => isManager(viewer.role));
-  const parts = useRobotPartsInFocus(robotId);
+  const allParts = useAllParts();
+  const parts = useMemo(
+    () => [...allParts.values()].filter((part) => part.robotId === robotId),
+    [allParts, robotId],
+  );
   const progress = useMemo(() => progressOf(parts), [parts]);
   const openPart = useCallback(
     (partId: string) => navigation.navigate('PartDetail', { partId }),

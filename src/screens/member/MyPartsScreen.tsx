@@ -12,6 +12,7 @@ import { isAssignedTo } from '@/domain/status';
 import { MyPartRow } from '@/src/components/myParts/MyPartRow';
 import { MyPartsHeader } from '@/src/components/myParts/MyPartsHeader';
 import { pullToRefresh } from '@/src/hooks/useAction';
+import { useAllParts } from '@/src/hooks/useAllParts';
 import { useMyPartIds, type MyPartIds } from '@/src/hooks/useMyParts';
 import { useVisit } from '@/src/hooks/useVisit';
 import type { ScreenProps } from '@/src/navigation/routes';
@@ -20,9 +21,8 @@ import { useTeamView } from '@/src/stores/team';
 export default function MyPartsScreen({ navigation }: ScreenProps<'MyParts'>): ReactElement {
   const [visit, regroup] = useVisit();
   const ids = useMyPartIds(visit);
-  const hasParts = useTeamView(({ parts, viewer }) =>
-    [...parts.values()].some((part) => isAssignedTo(part, viewer.userId)),
-  );
+  const userId = useTeamView((view) => view.viewer.userId);
+  const hasParts = [...useAllParts().values()].some((part) => isAssignedTo(part, userId));
   const open = useCallback((partId: string) => navigation.navigate('PartDetail', { partId }), [navigation]);
   const refresh = useCallback(() => pullToRefresh().then(regroup), [regroup]);
 

@@ -1,0 +1,34 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState } from 'react';
+import { currentView, useTeam } from '../stores/team';
+import type { TeamView } from '../sync/teamView';
+
+/** A few frames: long enough for the tapped row to be painted first, too short to notice. */
+export const AFTER_PAINT_MS = 80;
+
+/**
+ * Every part, for totals and lists. Going through thousands mustn't delay a tap, so this follows a moment
+ * behind, and not at all while its screen is covered. A row reads its own part with `useTeamView`.
+ */
+export function useAllParts(): TeamView['parts'] {
+  const navigation = useContext(NavigationContext);
+  const [parts, setParts] = useState(() => currentView().parts);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const catchUp = (): void => {
+      timer = undefined;
+      if (navigation?.isFocused() ?? true) setParts(currentView().parts);
+    };
+    const catchUpSoon = (): void => void (timer ??= setTimeout(catchUp, AFTER_PAINT_MS));
+    const stopStore = useTeam.subscribe(catchUpSoon);
+    const stopFocus = navigation?.addListener('focus', catchUp);
+    catchUpSoon();
+    return () => {
+      clearTimeout(timer);
+      stopStore();
+      stopFocus?.();
+    };
+  }, [navigation]);
+  return parts;
+}

@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+
+/** Longer than a double tap, shorter than reading the next step. */
+const SETTLE_MS = 700;
+
+/**
+ * A button's target as it was a moment ago. A step button rests while the two differ: otherwise a double tap
+ * would finish two steps or undo itself, and a tap aimed at a step that a teammate has just finished would
+ * land on the next.
+ */
+export function useSettled<Target>(target: Target, delayMs = SETTLE_MS): Target {
+  const [settled, setSettled] = useState(target);
+  useEffect(() => {
+    if (target === settled) return;
+    const timer = setTimeout(() => setSettled(target), delayMs);
+    return () => clearTimeout(timer);
+  }, [target, settled, delayMs]);
+  return settled;
+}
