@@ -1,0 +1,37 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { RELEASE } from '@/domain/release';
+import { clientFor } from '@/server/testing/people';
+import { startProcess } from '@/server/testing/process';
+import { createStorage } from '@/server/testing/storage';
+import { runDevice } from './testing/runDevice';
+
+const releases = readdirSync(__dirname).filter((name) => /^\d/.test(name));
+
+test('this release has saved its formats', () => expect(releases).toContain(RELEASE));
+
+test.each(releases)('the database and the device queue that %s saved open whole', async (release) => {
+  const read = (file) => readFileSync(join(__dirname, release, file));
+  const { email, password, teamId, partId, itemId, queue, records } = JSON.parse(String(read('saved.json')));
+  const storage = await createStorage({ postgres: false });
+  writeFileSync(join(storage.data, 'robot-parts.sqlite'), gunzipSync(read('robot-parts.sqlite.gz')));
+  const server = await startProcess(storage);
+  try {
+    const session = await clientFor(server.url).post('/auth/login', { email, password });
+    const mentor = clientFor(server.url, session.token);
+    expect(await mentor.get(`/teams/${teamId}/changes`)).toMatchObject(records);
+
+    // The queue is sent before anything else that a device asks for.
+    expect(queue).toHaveLength(4);
+    expect(await runDevice(server, session, teamId, queue, (sync) => sync.refresh())).toEqual([]);
+    const { steps, drawingKey } = await mentor.get(`/parts/${partId}`);
+    expect(steps).toMatchObject([{ status: 'done' }, { status: 'done' }, { status: 'todo', undoCount: 1 }]);
+    expect(String(await mentor.get(`/media/${drawingKey}`))).toBe('%PDF-1.4 plate');
+    const { items } = await mentor.get(`/teams/${teamId}/inventory`);
+    expect(items.find(({ id }) => id === itemId)).toMatchObject({ onHand: 8, reserved: 3 });
+  } finally {
+    await server.kill();
+    await storage.remove();
+  }
+});
