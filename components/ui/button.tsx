@@ -48,7 +48,7 @@ const VARIANTS = {
   locked: { frame: 'border border-dashed border-outline', tone: 'muted' },
 } satisfies Record<string, { frame: string; tone: Tone }>;
 
-const SIZES = { small: 'min-h-11 px-3', regular: 'min-h-12 px-4', step: 'min-h-14 px-4' };
+const SIZES = { small: 'min-h-11 px-3', regular: 'min-h-12 px-4', step: 'min-h-14 px-3' };
 
 interface ButtonProps {
   label: string;

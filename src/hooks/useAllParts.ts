@@ -2,9 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
 import { currentView, useTeam } from '../stores/team';
 import type { TeamView } from '../sync/teamView';
-
-/** A few frames: long enough for the tapped row to be painted first, too short to notice. */
-export const AFTER_PAINT_MS = 80;
+import { AFTER_PAINT_MS } from './useSettled';
 
 /**
  * Every part, for totals and lists. Going through thousands mustn't delay a tap, so this follows a moment

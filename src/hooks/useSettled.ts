@@ -1,12 +1,15 @@
 import { useEffect, useState } from 'react';
 
+/** A few frames: long enough for the tapped row to be painted first, too short to notice. */
+export const AFTER_PAINT_MS = 80;
+
 /** Longer than a double tap, shorter than reading the next step. */
 const SETTLE_MS = 700;
 
 /**
- * A button's target as it was a moment ago. A step button rests while the two differ: otherwise a double tap
- * would finish two steps or undo itself, and a tap aimed at a step that a teammate has just finished would
- * land on the next.
+ * A value once it has held still for a moment. A step button rests until its target has: otherwise a double
+ * tap would finish two steps or undo itself, and a tap aimed at a step that a teammate has just finished
+ * would land on the next.
  */
 export function useSettled<Target>(target: Target, delayMs = SETTLE_MS): Target {
   const [settled, setSettled] = useState(target);

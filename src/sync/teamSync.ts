@@ -74,7 +74,8 @@ export class TeamSync {
       const clientId = randomUuid(this.ports.random);
       return composeWrite(tap, { view: this.view, waiting: this.queue.waiting, clientId, tappedAt });
     });
-    this.sending.prompt();
+    // In a task of its own, so that showing the tap comes first.
+    this.ports.schedule(() => this.sending.prompt(), 0);
     return write;
   }
 

@@ -24,7 +24,7 @@ export function UndoButton({ stepName, expiresAt, compact, disabled, onPress }: 
     <Button
       label={`Undo${timeLeft}`}
       spokenLabel={`Undo${timeLeft}: ${stepName}`}
-      icon={Undo2}
+      icon={compact ? undefined : Undo2}
       variant="quiet"
       size={compact ? 'step' : 'small'}
       className={compact ? '' : 'self-start'}

@@ -77,7 +77,7 @@ function TimelineStep({ partId, step, isNext, isLast }: StepProps): ReactElement
         </View>
         <StepAction partId={partId} step={step} isNext={isNext}>
           {step.doneAt && (
-            <Text variant="smallStrong" tone="done" className="shrink">
+            <Text variant="smallStrong" tone="done" className="min-w-24 flex-1">
               Done by {person(step.doneBy)}, {formatMoment(step.doneAt)}
             </Text>
           )}

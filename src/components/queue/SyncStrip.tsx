@@ -3,27 +3,43 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { SOFT_FILLS } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN } from '@/components/ui/page';
 import { Text } from '@/components/ui/text';
 import { dotted, counted } from '@/domain/wording';
+import { AFTER_PAINT_MS, useSettled } from '@/src/hooks/useSettled';
 import { REOPENS_OFFLINE } from '@/src/lib/webInstall';
 import type { Navigation } from '@/src/navigation/routes';
 import { countQueued, useQueues } from '@/src/stores/queue';
 import { useTeam } from '@/src/stores/team';
 
+const LINGER_MS = 1500;
+
 /** Says when the app is offline, writes are waiting or one was refused. It sits at the bottom, where appearing moves no row. */
 export function SyncStrip(): ReactElement | null {
-  const navigation = useNavigation<Navigation>();
   const offline = useTeam((state) => state.offline);
-  const waiting = useQueues((queues) => countQueued(queues, 'waiting'));
+  const waiting = useSettled(
+    useQueues((queues) => countQueued(queues, 'waiting')),
+    AFTER_PAINT_MS,
+  );
   const notices = useQueues((queues) => countQueued(queues, 'notices'));
-  const lingering = useLingering(waiting > 0);
+  // On a good connection a write is gone in a blink, and the strip shouldn't flash for it.
+  const lingering = useSettled(waiting > 0, LINGER_MS) && waiting > 0;
   if (!offline && !lingering && notices === 0) return null;
+  return <Strip offline={offline} waiting={waiting} notices={notices} />;
+}
 
+interface StripProps {
+  offline: boolean;
+  waiting: number;
+  notices: number;
+}
+
+const Strip = memo(function Strip({ offline, waiting, notices }: StripProps): ReactElement {
+  const navigation = useNavigation<Navigation>();
   const tone = notices > 0 ? 'danger' : 'waiting';
   const summary = [
     notices > 0 && `${counted(notices, 'change')} not saved`,
@@ -46,18 +62,4 @@ export function SyncStrip(): ReactElement | null {
       </View>
     </Pressable>
   );
-}
-
-/** On a good connection a write is gone in a blink, and the strip shouldn't flash for it. */
-function useLingering(condition: boolean): boolean {
-  const [lingering, setLingering] = useState(false);
-  useEffect(() => {
-    if (!condition) return;
-    const timer = setTimeout(() => setLingering(true), 1500);
-    return () => {
-      clearTimeout(timer);
-      setLingering(false);
-    };
-  }, [condition]);
-  return lingering;
-}
+});
