@@ -33,7 +33,11 @@ test('shows the case worked by hand, in the viewer’s own days', async ({ serve
     /Router · 2 steps.*1 h 30 min/,
   ]);
   await expect(lines(page, 'Steps per member')).toHaveText([/Sam Student.*3/, /Tia Teammate.*2/]);
-  await expect(lines(page, 'Steps per machine')).toHaveText([/Big router.*2/, /Old lathe.*2/, /No machine.*1/]);
+  await expect(lines(page, 'Steps per machine')).toHaveText([
+    /Big router.*2/,
+    /Old lathe.*2/,
+    /No machine.*1/,
+  ]);
   await expect(page.getByTestId('plot').first()).toContainText('Jan 11');
   expect(await accessibilityViolations(page)).toEqual([]);
 });

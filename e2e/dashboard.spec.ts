@@ -6,7 +6,10 @@ const path = '/app/dashboard';
 const statuses = (page) => page.getByRole('list', { name: 'Parts by status' }).getByRole('listitem');
 const completions = (page) => page.getByTestId('completion');
 
-test('shows completion, statuses and the last 20 completions, and follows the team live', async ({ shop, open }) => {
+test('shows completion, statuses and the last 20 completions, and follows the team live', async ({
+  shop,
+  open,
+}) => {
   const { member, teammate, team } = shop;
   const long = await shop.addPart(Array.from({ length: 22 }, (_, index) => `Pass ${index + 1}`));
   const plate = await shop.addPart(['Cut', 'Tap'], { quantity: 4 });
@@ -28,7 +31,10 @@ test('shows completion, statuses and the last 20 completions, and follows the te
   expect(await accessibilityViolations(page)).toEqual([]);
 
   await shop.send(teammate, mark(plate.steps[0]));
-  await expect(page.getByRole('progressbar', { name: 'Robot completion' })).toHaveAttribute('aria-valuenow', '86');
+  await expect(page.getByRole('progressbar', { name: 'Robot completion' })).toHaveAttribute(
+    'aria-valuenow',
+    '86',
+  );
   await expect(completions(page).first()).toContainText(`Cut on ${plate.partNumber}Tia Teammate`);
 
   await completions(page).first().click();
@@ -76,7 +82,10 @@ test('prompts a team with no robot', async ({ server, open }) => {
   await expect(shownText(page, 'Add a robot and link CAD.')).toBeVisible();
 });
 
-test('the chart library stays out of the first load, and the figures stand without it', async ({ shop, open }) => {
+test('the chart library stays out of the first load, and the figures stand without it', async ({
+  shop,
+  open,
+}) => {
   await shop.addPart(['Cut'], { fabricatorId: shop.member.id });
   const page = await open({ person: shop.member, team: shop.team, serviceWorkers: 'block' });
   await expect(shownText(page, 'Next: Cut')).toBeVisible();

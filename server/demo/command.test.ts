@@ -10,7 +10,12 @@ let folder, demo;
 beforeEach(() => {
   folder = mkdtempSync(join(tmpdir(), 'robot-parts-'));
   // The server would refuse to start on either setting, had it read them.
-  demo = spawnCli(['demo', '--port', '0'], { TMPDIR: folder, TEMP: folder, DATABASE_URL: 'unusable', SMTP_URL: 'unusable' });
+  demo = spawnCli(['demo', '--port', '0'], {
+    TMPDIR: folder,
+    TEMP: folder,
+    DATABASE_URL: 'unusable',
+    SMTP_URL: 'unusable',
+  });
 });
 afterEach(async () => {
   demo.child.kill('SIGKILL');
