@@ -213,6 +213,27 @@ describe('two tabs share the storage', () => {
     expect(second.step(part).status).toBe('done');
   });
 
+  test('a tab never trades its copy for an older one when the disk reads only in part', async () => {
+    const first = await openDevice();
+    await first.mark(part, 0);
+    await first.drain();
+    const second = await first.newTab().open();
+    second.sync.watch(null);
+    await clock.run(5000);
+    await first.mark(part, 1);
+    await first.drain();
+
+    // The patch is read once to see that it is newer, and fails when it is loaded.
+    let reads = 0;
+    second.copyDisk.fails = (call) => call === 'get' && (reads += 1) === 2;
+    const shown = follow(second, () => second.step(part, 0).status);
+    second.online = false;
+    second.sync.watch(shop.team.id);
+    await clock.run(5000);
+    expect(shown).toEqual(['done']);
+    expect(second.step(part, 1).status).toBe('done');
+  });
+
   test('a tab that is behind shows the other’s undo after the mark that it reverses', async () => {
     const first = await openDevice();
     const second = await first.newTab().open();

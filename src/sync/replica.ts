@@ -31,8 +31,11 @@ export class Replica {
   /** Takes up the saved copy when there is none in memory, or another tab has saved a later one. */
   loadIfNewer(): Promise<void> {
     return this.inTurn(async () => {
-      if (this.copy && (await this.saved.asOf()) <= this.copy.asOf + SAME_MOMENT_MS) return;
-      this.copy = (await this.saved.load()) ?? this.copy;
+      const isNewer = (asOf: number): boolean => !this.copy || asOf > this.copy.asOf + SAME_MOMENT_MS;
+      if (this.copy && !isNewer(await this.saved.asOf())) return;
+      // Asked again of what was loaded, which is only the older base when the patch can't be read.
+      const saved = await this.saved.load();
+      if (saved && isNewer(saved.asOf)) this.copy = saved;
       this.onChange();
     });
   }
