@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
-import { byUrgency, groupMyParts, type MyPartsFilter } from '@/domain/myParts';
+import { byUrgency, groupMyParts, standingOf, type MyPartsFilter, type Standing } from '@/domain/myParts';
 import type { Part } from '@/domain/parts';
 import { useTeamView } from '../stores/team';
+import { nameOf, type PartView } from '../sync/teamView';
 import { useAllParts } from './useAllParts';
 import { useRemembered } from './useRemembered';
 
@@ -54,4 +55,21 @@ export function useMyPartIds(visit: number): MyPartIds {
   if (shown.layoutKey === layoutKey && JSON.stringify(ids) === JSON.stringify(shown.ids)) return shown.ids;
   setShown({ layoutKey, ids });
   return ids;
+}
+
+export interface PartStanding {
+  part: PartView;
+  standing: Standing;
+  /** The name of whoever has the next step, when that isn't the viewer. */
+  waitingOn: string | null;
+}
+
+export function useStanding(partId: string): PartStanding | null {
+  const part = useTeamView((view) => view.parts.get(partId));
+  const userId = useTeamView((view) => view.viewer.userId);
+  const members = useTeamView((view) => view.members);
+  if (!part) return null;
+  const standing = standingOf(part, userId);
+  const waitingOn = standing.kind === 'waitingOnOther' ? nameOf(members, standing.step.assigneeId) : null;
+  return { part, standing, waitingOn };
 }

@@ -5,9 +5,9 @@ import { useShallow } from 'zustand/react/shallow';
 import { SOFT_FILLS } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import type { Standing } from '@/domain/myParts';
 import { describeStep } from '@/domain/parts';
 import { UNDO_WINDOW_MS } from '@/domain/rights';
+import { useStanding, type PartStanding } from '@/src/hooks/useMyParts';
 import { useSettled } from '@/src/hooks/useSettled';
 import { tapStep } from '@/src/hooks/useTap';
 import { useTeamView } from '@/src/stores/team';
@@ -16,14 +16,13 @@ import type { PartView, TeamView } from '@/src/sync/teamView';
 import { UndoButton } from '../part/UndoButton';
 import { AfterPaint } from './AfterPaint';
 
-interface Props {
-  part: PartView;
-  standing: Standing;
-  waitingOn: string | null;
+/** "Done next step", with Undo beside it for ten minutes after the viewer's last mark on the part. */
+export function NextStepActions({ partId }: { partId: string }): ReactElement | null {
+  const row = useStanding(partId);
+  return row && <Actions {...row} />;
 }
 
-/** "Done next step", with Undo beside it for ten minutes after the viewer's last mark on the part. */
-export function NextStepActions({ part, standing, waitingOn }: Props): ReactElement {
+function Actions({ part, standing, waitingOn }: PartStanding): ReactElement {
   const lastMark = useTeamView(useShallow((view) => lastOwnMark(view, part)));
   const nextStepId = standing.kind === 'ready' ? standing.step.id : undefined;
   const settledStepId = useSettled(nextStepId);
@@ -32,7 +31,7 @@ export function NextStepActions({ part, standing, waitingOn }: Props): ReactElem
   const justMarked = disabled && lastMark !== undefined && lastMark.stepId === settledStepId;
 
   return (
-    <View className="flex-row gap-2 px-4 pb-4">
+    <>
       <AfterPaint when={lastMark !== undefined}>
         {lastMark && (
           <UndoButton
@@ -68,7 +67,7 @@ export function NextStepActions({ part, standing, waitingOn }: Props): ReactElem
       ) : (
         <Outcome finished={standing.kind === 'finished'} waitingOn={waitingOn} />
       )}
-    </View>
+    </>
   );
 }
 
