@@ -21,6 +21,8 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
 export interface Submission {
   submit: () => void;
   busy: boolean;
+  /** Whether anything has been typed or changed. */
+  dirty: boolean;
   /** Why the last save failed, when no one field is to blame. */
   failure: string | undefined;
 }
@@ -30,7 +32,7 @@ export function useSubmit<Input extends FieldValues, Output extends FieldValues>
   form: UseFormReturn<Input, unknown, Output>,
   save: (values: Output) => Promise<unknown>,
 ): Submission {
-  const { isSubmitting, errors } = form.formState;
+  const { isSubmitting, isDirty, errors } = form.formState;
   const trySave = async (values: Output): Promise<void> => {
     try {
       await save(values);
@@ -44,5 +46,5 @@ export function useSubmit<Input extends FieldValues, Output extends FieldValues>
   const submit = (): void => {
     if (!isSubmitting) void form.handleSubmit(trySave)();
   };
-  return { submit, busy: isSubmitting, failure: errors.root?.message };
+  return { submit, busy: isSubmitting, dirty: isDirty, failure: errors.root?.message };
 }

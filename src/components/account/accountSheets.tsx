@@ -25,13 +25,7 @@ export function NameSheet({ user, onClose }: { user: User; onClose: () => void }
     onClose();
   });
   return (
-    <FormSheet
-      title="Change name"
-      submitLabel="Save"
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title="Change name" submitLabel="Save" submission={submission} onClose={onClose}>
       <TextField
         control={form.control}
         name="displayName"
@@ -62,13 +56,7 @@ export function PasswordSheet({ needsCurrentPassword, onClose }: GuardedProps): 
     onClose();
   });
   return (
-    <FormSheet
-      title="Set a new password"
-      submitLabel="Save"
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title="Set a new password" submitLabel="Save" submission={submission} onClose={onClose}>
       {(needsCurrentPassword || form.formState.errors.currentPassword) && (
         <PasswordField control={form.control} {...CURRENT_PASSWORD} />
       )}
@@ -100,7 +88,7 @@ export function DeleteAccountSheet({
       submitLabel="Delete for good"
       destructive
       submission={submission}
-      dirty={false}
+      closesFreely
       onClose={onClose}
     >
       <Text tone="muted">

@@ -48,13 +48,7 @@ function RangeSheet(props: {
     onClose();
   });
   return (
-    <FormSheet
-      title="Choose dates"
-      submitLabel="Show these dates"
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title="Choose dates" submitLabel="Show these dates" submission={submission} onClose={onClose}>
       <TextField control={form.control} name="from" label="From" hint="Year, month, day." {...DAY_INPUT} />
       <TextField
         control={form.control}

@@ -43,13 +43,7 @@ export function AddPartSheet({ robotId, subsystems, onAdded, onClose }: Props): 
   };
 
   return (
-    <FormSheet
-      title="Add a part"
-      submitLabel="Add part"
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title="Add a part" submitLabel="Add part" submission={submission} onClose={onClose}>
       <TextField control={control} name="name" label="Name" />
       <TextField
         control={control}

@@ -57,7 +57,6 @@ export function PlanSheet({ robotId, partIds, onSaved, onClose }: Props): ReactE
       title={`Plan ${counted(partIds.length, 'part')}`}
       submitLabel="Save"
       submission={submission}
-      dirty={form.formState.isDirty}
       onClose={onClose}
     >
       <FormProvider {...form}>

@@ -26,13 +26,7 @@ export function AssemblySheet({ path, note, onClose }: Props): ReactElement {
 
   if (account?.keySavedAt === null) return <KeySheet onClose={onClose} />;
   return (
-    <FormSheet
-      title="Link Onshape"
-      submitLabel="Link and sync"
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title="Link Onshape" submitLabel="Link and sync" submission={submission} onClose={onClose}>
       <Text tone="muted">{note}</Text>
       <TextField
         control={form.control}

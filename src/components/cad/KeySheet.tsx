@@ -17,13 +17,7 @@ export function KeySheet({ onClose, onSaved }: { onClose: () => void; onSaved?: 
   });
 
   return (
-    <FormSheet
-      title="Onshape API key"
-      submitLabel="Save key"
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title="Onshape API key" submitLabel="Save key" submission={submission} onClose={onClose}>
       <Text tone="muted">
         Create a key in your Onshape account’s Developer settings, with permission to read documents. It is
         stored encrypted and never shown again.

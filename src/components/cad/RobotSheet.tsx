@@ -26,7 +26,7 @@ export function RobotSheet({ robot, onClose }: { robot?: Robot; onClose: () => v
     season: robot?.season ?? comingSeason(),
     active: robot?.active ?? true,
   });
-  const { control, formState } = form;
+  const { control } = form;
   const submission = useSubmit(form, async (data) => {
     await act((api) =>
       robot
@@ -41,7 +41,6 @@ export function RobotSheet({ robot, onClose }: { robot?: Robot; onClose: () => v
       title={robot ? 'Edit robot' : 'Add a robot'}
       submitLabel={robot ? 'Save' : 'Add robot'}
       submission={submission}
-      dirty={formState.isDirty}
       onClose={onClose}
     >
       <TextField control={control} name="name" label="Robot name" onSubmitEditing={submission.submit} />

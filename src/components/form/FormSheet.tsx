@@ -17,15 +17,15 @@ interface Props {
   submitLabel: string;
   destructive?: boolean;
   submission: Submission;
-  /** Closing asks first when something has been typed. */
-  dirty: boolean;
+  /** For a form with nothing worth keeping. Any other asks before it closes on what was typed. */
+  closesFreely?: boolean;
   onClose: () => void;
 }
 
 /** A short form in a sheet. */
 export function FormSheet(props: PropsWithChildren<Props>): ReactElement {
   const close = async (): Promise<void> => {
-    if (!props.dirty || (await confirmDiscard())) props.onClose();
+    if (props.closesFreely || !props.submission.dirty || (await confirmDiscard())) props.onClose();
   };
   return (
     <Sheet

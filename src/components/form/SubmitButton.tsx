@@ -4,7 +4,7 @@ import { Callout } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import type { Submission } from '@/src/hooks/useForm';
 
-interface Props extends Submission {
+interface Props extends Omit<Submission, 'dirty'> {
   label: string;
   destructive?: boolean;
 }

@@ -16,13 +16,7 @@ export function AddBinSheet({ onClose }: { onClose: () => void }): ReactElement 
     act((api) => api('POST', `/teams/${teamId}/bins`, binSchema, { data })).then(onClose),
   );
   return (
-    <FormSheet
-      title="New bin"
-      submitLabel="Save bin"
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title="New bin" submitLabel="Save bin" submission={submission} onClose={onClose}>
       <TextField control={form.control} name="label" label="Bin label" autoFocus />
       <SelectField
         control={form.control}

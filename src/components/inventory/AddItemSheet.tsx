@@ -20,13 +20,7 @@ export function AddItemSheet({ onAdded, onClose }: Props): ReactElement {
     onAdded(item.id);
   });
   return (
-    <FormSheet
-      title="New item"
-      submitLabel="Save item"
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title="New item" submitLabel="Save item" submission={submission} onClose={onClose}>
       <TextField
         control={form.control}
         name="name"

@@ -36,13 +36,7 @@ export function AdjustSheet({ itemId, direction, onClose }: Props): ReactElement
   const binChoices = isTake ? choicesOf(bins, 'Any bin') : choicesOf(bins.slice(1), UNSORTED_BIN);
 
   return (
-    <FormSheet
-      title={`${direction} stock`}
-      submitLabel={direction}
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title={`${direction} stock`} submitLabel={direction} submission={submission} onClose={onClose}>
       <NumberField control={control} name="qty" label="Quantity" hint="In pieces, not packs." autoFocus />
       <TextField
         control={control}

@@ -21,13 +21,7 @@ export function MoveSheet({ item, from, onClose }: Props): ReactElement {
     act((api) => api('POST', `/inventory/${item.id}/moves`, countedItemSchema, { data })).then(onClose),
   );
   return (
-    <FormSheet
-      title="Move stock"
-      submitLabel="Move"
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title="Move stock" submitLabel="Move" submission={submission} onClose={onClose}>
       <NumberField
         control={form.control}
         name="qty"

@@ -41,13 +41,7 @@ export function ReservationSheet({ item, releaseFrom, onClose }: Props): ReactEl
     : `${item.onHand - item.reserved} free to reserve.`;
 
   return (
-    <FormSheet
-      title={`${verb} stock`}
-      submitLabel={verb}
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title={`${verb} stock`} submitLabel={verb} submission={submission} onClose={onClose}>
       {!releaseFrom && (
         <SelectField control={form.control} name="robotId" label="Robot" options={choicesOf(robots)} />
       )}

@@ -32,7 +32,6 @@ export function MachineSheet({ machine, onClose }: Props): ReactElement {
       title={machine ? 'Edit machine' : 'New machine'}
       submitLabel="Save"
       submission={submission}
-      dirty={form.formState.isDirty}
       onClose={onClose}
     >
       <TextField control={form.control} name="name" label="Name" onSubmitEditing={submission.submit} />

@@ -38,13 +38,7 @@ export function ListingSheet({ forPart, onClose }: Props): ReactElement {
   const { control } = form;
 
   return (
-    <FormSheet
-      title="New catalog item"
-      submitLabel="Save item"
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title="New catalog item" submitLabel="Save item" submission={submission} onClose={onClose}>
       <TextField control={control} name="name" label="Item name" />
       <TextField control={control} name="vendor" label="Vendor" />
       <TextField

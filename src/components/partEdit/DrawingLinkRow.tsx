@@ -46,13 +46,7 @@ function DrawingLinkSheet({ part, onClose }: { part: Part; onClose: () => void }
     onClose();
   });
   return (
-    <FormSheet
-      title={TITLE}
-      submitLabel="Save link"
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title={TITLE} submitLabel="Save link" submission={submission} onClose={onClose}>
       <TextField
         control={form.control}
         name="url"

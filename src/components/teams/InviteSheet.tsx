@@ -41,7 +41,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
       title="Invite someone"
       submitLabel="Create invite"
       submission={submission}
-      dirty={false}
+      closesFreely
       onClose={onClose}
     >
       <Text tone="muted">An invite lets one person in, with no approval.</Text>

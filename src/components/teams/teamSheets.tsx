@@ -18,13 +18,7 @@ export function CreateTeamSheet({ onOpen, onClose }: Props): ReactElement {
     onOpen(team);
   });
   return (
-    <FormSheet
-      title="Create team"
-      submitLabel="Create"
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title="Create team" submitLabel="Create" submission={submission} onClose={onClose}>
       <TextField control={form.control} name="name" label="Team name" autoCapitalize="words" />
       <NumberField
         control={form.control}
@@ -45,13 +39,7 @@ export function JoinTeamSheet({ onOpen, onClose }: Props): ReactElement {
     if (result.status === 'joined') onOpen(result.team);
   });
   return (
-    <FormSheet
-      title="Join with code"
-      submitLabel="Join"
-      submission={submission}
-      dirty={form.formState.isDirty}
-      onClose={onClose}
-    >
+    <FormSheet title="Join with code" submitLabel="Join" submission={submission} onClose={onClose}>
       <TextField
         control={form.control}
         name="code"
