@@ -18,7 +18,7 @@ export async function runDevice({ url }, { token, user }, teamId, entries, work)
       copyStorage: new Disk().open(noPause),
       ...deviceTiming,
     },
-    { serverUrl: url, userId: user.id },
+    user.id,
     { onState: ignore, onSignedOut: ignore, onRemoved: ignore },
   );
   await work(sync.team(teamId), () => (api = () => Promise.reject(unreachable())));

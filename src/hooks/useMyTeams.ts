@@ -9,13 +9,16 @@ import { useRead } from './useRead';
 /** `list` is the server's answer, or until there is one, what this device last heard. */
 export function useMyTeams(): { list: MyTeams | null; query: UseQueryResult<MyTeams> } {
   const query = useRead('/teams', myTeamsSchema);
-  const saved = useQuery({ queryKey: ['saved teams'], queryFn: () => loadSavedTeams(currentAccount()) });
+  const saved = useQuery({
+    queryKey: ['saved teams'],
+    queryFn: () => loadSavedTeams(currentAccount().userId),
+  });
   const list = query.data ?? saved.data ?? null;
   useKeptFresh(query, list !== null);
 
   useEffect(() => {
     // Only a later offline visit misses a list that couldn't be saved.
-    if (query.data) saveTeams(currentAccount(), query.data).catch(() => {});
+    if (query.data) saveTeams(currentAccount().userId, query.data).catch(() => {});
   }, [query.data]);
   return { list, query };
 }

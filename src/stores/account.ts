@@ -6,9 +6,9 @@ import { queryClient } from '../lib/queryClient';
 import { queueStorage } from '../lib/storage';
 import { deviceTiming } from '../lib/timing';
 import { protectStorage } from '../lib/webInstall';
-import { accountPrefix, type Account } from '../sync/accountSync';
+import { accountPrefix } from '../sync/accountSync';
 import { RetryLoop } from '../sync/retryLoop';
-import { Connection } from './connection';
+import { Connection, type Account } from './connection';
 import { loadPreferences, setPreferences, usePreferences } from './preferences';
 import { useSession } from './session';
 
@@ -56,15 +56,15 @@ export async function signOut(): Promise<void> {
 
 /** Unlike signing out, this leaves nothing on the device: nobody will return for the queue. */
 export async function deleteAccount(data: AccountDeletion): Promise<void> {
-  const account = currentAccount();
+  const { userId } = currentAccount();
   await connection().api('DELETE', '/account', z.unknown(), { data });
   await disconnect({ expired: false });
   const choices = Object.entries(usePreferences.getState().choices);
   setPreferences({
     lastTeam: null,
-    choices: Object.fromEntries(choices.filter(([key]) => !key.startsWith(account.userId))),
+    choices: Object.fromEntries(choices.filter(([key]) => !key.startsWith(userId))),
   });
-  await queueStorage.remove(await queueStorage.keys(accountPrefix(account)));
+  await queueStorage.remove(await queueStorage.keys(accountPrefix(userId)));
 }
 
 export async function updateUser(user: User): Promise<void> {

@@ -7,11 +7,16 @@ import { MediaCache } from '../lib/mediaCache';
 import { mediaFiles } from '../lib/mediaFiles';
 import { copyStorage, queueStorage } from '../lib/storage';
 import { deviceTiming } from '../lib/timing';
-import { accountPrefix, AccountSync, type Account } from '../sync/accountSync';
+import { accountPrefix, AccountSync } from '../sync/accountSync';
 import type { TeamState } from '../sync/teamSync';
 import { setPreferences, type OpenTeam } from './preferences';
 import { useQueues } from './queue';
 import { NO_TEAM, useTeam } from './team';
+
+export interface Account {
+  serverUrl: string;
+  userId: string;
+}
 
 /** One signed-in person's link to their server: runs the sync and mirrors it into the stores. */
 export class Connection {
@@ -32,7 +37,7 @@ export class Connection {
         if (isProblem(error, 'signedOut')) onSignedOut();
         throw error;
       });
-    this.sync = new AccountSync({ api, queueStorage, copyStorage, ...deviceTiming }, account, {
+    this.sync = new AccountSync({ api, queueStorage, copyStorage, ...deviceTiming }, account.userId, {
       onState: (teamId, state) => this.mirror(teamId, state),
       onRemoved: (teamId) => this.leave(teamId),
       onSignedOut,
@@ -68,7 +73,7 @@ export class Connection {
     const cache = new MediaCache(
       mediaFiles,
       this.api,
-      `${accountPrefix(this.account)}${teamId}/`,
+      `${accountPrefix(this.account.userId)}${teamId}/`,
       wiped.signal,
     );
     this.media.set(teamId, { cache, wiped });
@@ -111,6 +116,6 @@ export class Connection {
       wiped.abort();
       this.media.delete(id);
     }
-    await mediaFiles.remove(await mediaFiles.keys(accountPrefix(this.account) + teamId));
+    await mediaFiles.remove(await mediaFiles.keys(accountPrefix(this.account.userId) + teamId));
   }
 }

@@ -2,11 +2,6 @@ import type { SyncPorts } from './ports';
 import { RetryLoop } from './retryLoop';
 import { TeamSync, type TeamState } from './teamSync';
 
-export interface Account {
-  serverUrl: string;
-  userId: string;
-}
-
 export interface AccountEvents {
   onState: (teamId: string, state: TeamState) => void;
   /** The session has ended. Nothing more is sent; the queue waits for this person to sign in again. */
@@ -18,7 +13,7 @@ export interface AccountEvents {
  * Everything on a device is stored under a user and then a team. A user's id is random and made by one
  * server, so it names that server too, and unlike its address stays the same when the shop's network changes.
  */
-export const accountPrefix = ({ userId }: Pick<Account, 'userId'>): string => `${userId}/`;
+export const accountPrefix = (userId: string): string => `${userId}/`;
 
 /** One signed-in person's syncing. Every team's queue drains, whichever team is on screen. */
 export class AccountSync {
@@ -29,10 +24,10 @@ export class AccountSync {
 
   constructor(
     private readonly ports: SyncPorts,
-    private readonly account: Account,
+    private readonly userId: string,
     private readonly events: AccountEvents,
   ) {
-    this.prefix = accountPrefix(account);
+    this.prefix = accountPrefix(userId);
     this.discovery = new RetryLoop(ports, () => this.openTeamsWithWrites());
     this.discovery.prompt();
   }
@@ -80,7 +75,7 @@ export class AccountSync {
   private openTeam(teamId: string): TeamSync {
     return new TeamSync(
       this.ports,
-      { userId: this.account.userId, teamId, prefix: `${this.prefix}${teamId}/` },
+      { userId: this.userId, teamId, prefix: `${this.prefix}${teamId}/` },
       {
         onState: (state) => this.events.onState(teamId, state),
         onRemoved: () => this.events.onRemoved(teamId),

@@ -18,7 +18,7 @@ const TEAM = { id: 'team', name: 'Test Team', number: 9999 };
 const NOW = new Date().toISOString();
 export const ME = { id: 'me', email: 'sam@example.org', displayName: 'Sam Student', createdAt: NOW };
 export const TEAMMATE = { id: 'teammate', displayName: 'Tia Teammate', role: 'member' };
-export const TEAM_PREFIX = `${accountPrefix({ userId: ME.id })}${TEAM.id}/`;
+export const TEAM_PREFIX = `${accountPrefix(ME.id)}${TEAM.id}/`;
 
 let idCount = 0;
 const newId = () => `00000000-0000-4000-8000-${String((idCount += 1)).padStart(12, '0')}`;

@@ -56,7 +56,7 @@ export class Device {
         random: this.random,
         schedule: life.schedule,
       },
-      { serverUrl: this.serverUrl, userId: this.person.id },
+      this.person.id,
       {
         onState: (teamId, state) => {
           if (!life.alive) return;
