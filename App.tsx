@@ -9,6 +9,8 @@ import { toast } from '@/components/ui/toast';
 import { ErrorBoundary } from '@/src/components/ErrorBoundary';
 import { queryClient } from '@/src/lib/queryClient';
 import { keepInstalled } from '@/src/lib/webInstall';
+import { BlockedPanel } from '@/src/navigation/BlockedPanel';
+import { PANEL } from '@/src/navigation/panel';
 import { RootNavigator } from '@/src/navigation/RootNavigator';
 import { sessionRestorer } from '@/src/stores/account';
 import { usePreferences } from '@/src/stores/preferences';
@@ -36,7 +38,9 @@ export default function App(): ReactElement {
       <QueryClientProvider client={queryClient}>
         <UiProvider scheme={scheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <ErrorBoundary>{restored && <RootNavigator />}</ErrorBoundary>
+          <ErrorBoundary>
+            {PANEL?.storageBlocked ? <BlockedPanel /> : restored && <RootNavigator />}
+          </ErrorBoundary>
         </UiProvider>
       </QueryClientProvider>
     </SafeAreaProvider>

@@ -6,11 +6,9 @@ import { useNotificationToasts } from '../hooks/useNotificationToasts';
 import { usePanelTeam } from '../hooks/usePanel';
 import { useSession } from '../stores/session';
 import { useTeam } from '../stores/team';
-import { BlockedPanel } from './BlockedPanel';
 import { HeaderActions } from './HeaderActions';
 import { HomeTabs } from './HomeTabs';
 import { linking, navigationRef } from './linking';
-import { PANEL } from './panel';
 import { Stack, STACK_PROPS, stackScreen } from './stack';
 import { ACCOUNT_SCREENS, SIGNED_OUT_SCREENS } from './tabs';
 
@@ -21,7 +19,6 @@ export function RootNavigator(): ReactElement {
   useNotificationToasts();
   usePanelTeam();
 
-  if (PANEL?.storageBlocked) return <BlockedPanel />;
   return (
     <NavigationContainer ref={navigationRef} linking={linking} theme={theme}>
       <Stack.Navigator {...STACK_PROPS}>

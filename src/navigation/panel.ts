@@ -1,6 +1,5 @@
 import { Platform } from 'react-native';
 import { isPanelPath, type CadPlace } from '@/domain/panel';
-import { useSession } from '../stores/session';
 
 interface Panel extends CadPlace {
   query: string;
@@ -30,6 +29,3 @@ function readPanel(): Panel | null {
 
 /** Set when this page was opened as cloud CAD's side panel, which shows the BOM tab alone. */
 export const PANEL = readPanel();
-
-// There can be no saved session, and waiting for one would leave the panel blank.
-if (PANEL?.storageBlocked) useSession.setState({ restored: true });
