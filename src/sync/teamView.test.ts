@@ -33,6 +33,7 @@ test('a tap, a dropped write or a server edit changes the identity of its own pa
         const next = views.build(copy, queued);
         for (const id of PART_IDS.filter((other) => other !== partId))
           expect(next.parts.get(id)).toBe(view.parts.get(id));
+        expect([...next.parts.values()]).toEqual(PART_IDS.map((id) => next.parts.get(id)));
         expect(next.viewer).toBe(view.viewer);
         expect(next.members).toBe(view.members);
         expect(next).toEqual(new ViewBuilder('me').build(copy, queued));

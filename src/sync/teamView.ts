@@ -6,6 +6,7 @@ import { deriveStatus } from '@/domain/status';
 import { adjustItem } from '@/domain/stock';
 import { FORMER_MEMBER } from '@/domain/teams';
 import type { AdjustStock, CompleteStep, UndoStep, Write } from '@/domain/writes';
+import { Overlay, type Lookup } from './overlay';
 import type { Records, TeamCopy } from './teamCopy';
 
 /** `queued` is set while a write to the record waits to be sent. */
@@ -15,7 +16,7 @@ export type ItemView = InventoryItem & { queued?: true };
 
 /** What is on screen: the last server copy with the queued writes applied on top. */
 export interface TeamView extends Omit<Records, 'parts' | 'inventoryItems'> {
-  parts: ReadonlyMap<string, PartView>;
+  parts: Lookup<PartView>;
   inventoryItems: ReadonlyMap<string, ItemView>;
   viewer: Viewer;
   clockOffsetMs: number;
@@ -66,14 +67,14 @@ export class ViewBuilder {
   private overlayParts(copy: TeamCopy, writes: StepWrite[]): TeamView['parts'] {
     if (writes.length === 0) return copy.records.parts;
     const writesByStep = groupBy(writes, ({ stepId }) => stepId);
-    const parts = new Map<string, PartView>(copy.records.parts);
+    const changed = new Map<string, PartView>();
     if (writes.some(({ stepId }) => !this.partIdsByStep.has(stepId))) this.indexSteps(copy);
     for (const stepId of writesByStep.keys()) {
       const part = copy.records.parts.get(this.partIdsByStep.get(stepId) ?? '');
       if (part?.steps.some(({ id }) => id === stepId))
-        parts.set(part.id, this.overlayPart(part, writesByStep, copy.clockOffsetMs));
+        changed.set(part.id, this.overlayPart(part, writesByStep, copy.clockOffsetMs));
     }
-    return parts;
+    return new Overlay(copy.records.parts, changed);
   }
 
   /** A step never moves to another part, so nothing here goes stale. */
