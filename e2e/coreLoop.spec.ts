@@ -1,11 +1,7 @@
 import { mark } from '@/server/testing/shop';
 import { installed } from './support/device';
 import { accessibilityViolations, expect, shownText, test } from './support/fixtures';
-import { clockIn, doneButton, partPath, rowOf } from './support/myParts';
-
-const stepStatuses = async (shop, part) =>
-  (await shop.admin.get(`/parts/${part.id}`)).steps.map(({ status }) => status);
-const ownPart = (shop, steps?, fields?) => shop.addPart(steps, { fabricatorId: shop.member.id, ...fields });
+import { clockIn, doneButton, ownPart, partPath, rowOf, stepStatuses } from './support/myParts';
 
 test('check 6: one tap finishes step 1, the part is in progress and the dashboard rises', async ({
   shop,

@@ -1,9 +1,10 @@
 import { createButton } from '@gluestack-ui/core/button/creator';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import type { Tone } from './palette';
 import { Spinner } from './spinner';
+import { StepPressable } from './step-pressable';
 import { Text } from './text';
 
 const Base = createButton({
@@ -18,32 +19,13 @@ const Tappable = ({ className, ...props }: PressableProps): ReactElement => (
   <Base {...props} className={`${className} active:opacity-70`} />
 );
 
-/** Long enough for a tap to be saved and shown. */
-const HELD_MS = 150;
-
-/**
- * Draws nothing as the finger lifts, so that the very next frame can be the one that shows the step done.
- * gluestack's hover, press and focus states would each render before it.
- */
-function StepPressable({ className, ...props }: PressableProps): ReactElement {
-  const [held, setHeld] = useState(false);
-  return (
-    <Pressable
-      {...props}
-      onPressIn={() => setHeld(true)}
-      onPressOut={() => setTimeout(() => setHeld(false), HELD_MS)}
-      className={`${className} ${held ? 'opacity-70' : ''}`}
-    />
-  );
-}
-
 const VARIANTS = {
   primary: { frame: 'bg-primary', tone: 'on-primary' },
   outline: { frame: 'border border-outline', tone: 'ink' },
   quiet: { frame: 'bg-sunken', tone: 'ink' },
   plain: { frame: '', tone: 'ink' },
   danger: { frame: 'bg-danger-soft', tone: 'danger' },
-  done: { frame: 'bg-done-soft', tone: 'done' },
+  done: { frame: 'bg-done', tone: 'on-primary' },
   /** Can't do its job, but answers a press by saying why. */
   locked: { frame: 'border border-dashed border-outline', tone: 'muted' },
 } satisfies Record<string, { frame: string; tone: Tone }>;
@@ -79,7 +61,6 @@ export function Button(props: ButtonProps): ReactElement {
   const Root = size === 'step' ? StepPressable : Tappable;
   return (
     <Root
-      role="button"
       aria-label={props.spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}

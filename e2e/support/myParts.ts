@@ -5,3 +5,8 @@ export const doneButton = (scope) => scope.getByRole('button', { name: /^Done ne
 export const clockIn = (scope) => scope.getByRole('img', { name: 'Waiting to send' });
 
 export const partPath = (part) => `/app/my-parts/part/${part.id}`;
+
+export const stepStatuses = async (shop, part) =>
+  (await shop.admin.get(`/parts/${part.id}`)).steps.map(({ status }) => status);
+export const ownPart = (shop, steps?, fields?) =>
+  shop.addPart(steps, { fabricatorId: shop.member.id, ...fields });

@@ -1,32 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useState } from 'react';
+import { useContext } from 'react';
 import { currentView, useTeam } from '../stores/team';
 import type { TeamView } from '../sync/teamView';
-import { AFTER_PAINT_MS } from './useSettled';
+import { useLagging } from './useLagging';
 
-/**
- * Every part, for totals and lists. Going through thousands mustn't delay a tap, so this follows a moment
- * behind, and not at all while its screen is covered. A row reads its own part with `useTeamView`.
- */
-export function useAllParts(): TeamView['parts'] {
-  const navigation = useContext(NavigationContext);
-  const [parts, setParts] = useState(() => currentView().parts);
+const allParts = (): TeamView['parts'] => currentView().parts;
 
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const catchUp = (): void => {
-      timer = undefined;
-      if (navigation?.isFocused() ?? true) setParts(currentView().parts);
-    };
-    const catchUpSoon = (): void => void (timer ??= setTimeout(catchUp, AFTER_PAINT_MS));
-    const stopStore = useTeam.subscribe(catchUpSoon);
-    const stopFocus = navigation?.addListener('focus', catchUp);
-    catchUpSoon();
-    return () => {
-      clearTimeout(timer);
-      stopStore();
-      stopFocus?.();
-    };
-  }, [navigation]);
-  return parts;
-}
+/** Every part, for totals and lists: a frame behind, since going through thousands mustn't delay a tap. */
+export const useAllParts = (): TeamView['parts'] =>
+  useLagging(useTeam, allParts, useContext(NavigationContext));

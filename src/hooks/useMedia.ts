@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import { isAssignedTo } from '@/domain/status';
 import { connection } from '../stores/account';
 import { useTeam, useTeamId, useTeamView } from '../stores/team';
@@ -40,8 +39,8 @@ export function useMediaPrefetch(): void {
   const offline = useTeam((state) => state.offline);
   const parts = useAllParts();
   const userId = useTeamView((view) => view.viewer.userId);
-  // The same array for as long as the keys are the same.
-  const wanted = useShallow(() => ownMediaKeys(parts, userId))(null);
+  // As text, so that the effect runs again only when the keys do change.
+  const wantedKeys = ownMediaKeys(parts, userId).join();
 
   useEffect(() => {
     const { view } = useTeam.getState();
@@ -54,7 +53,7 @@ export function useMediaPrefetch(): void {
     // Losing the connection changes `offline`, and regaining it runs this again.
     connection()
       .mediaOf(teamId)
-      .stock(wanted, new Set(inUse))
+      .stock(ownMediaKeys(view.parts, userId), new Set(inUse))
       .catch(() => {});
-  }, [teamId, offline, wanted]);
+  }, [teamId, offline, userId, wantedKeys]);
 }

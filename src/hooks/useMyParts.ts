@@ -1,9 +1,8 @@
 import { useMemo, useState } from 'react';
-import { byUrgency, groupMyParts, standingOf, type MyPartsFilter, type Standing } from '@/domain/myParts';
+import { byUrgency, groupMyParts, type MyPartsFilter } from '@/domain/myParts';
 import type { Part } from '@/domain/parts';
 import { useTeamView } from '../stores/team';
-import { nameOf, type PartView } from '../sync/teamView';
-import { useAllParts } from './useAllParts';
+import type { TeamView } from '../sync/teamView';
 import { useRemembered } from './useRemembered';
 
 type Choose = (id: string | null) => void;
@@ -28,9 +27,8 @@ const NO_PARTS: MyPartIds = { ready: [], waiting: [], finished: [] };
  * The viewer's parts, grouped. Rows must not move under a finger, so within one `visit` the ready group
  * only grows, at its end: a part that is finished or passed on keeps its place until the next visit.
  */
-export function useMyPartIds(visit: number): MyPartIds {
+export function useMyPartIds(parts: TeamView['parts'], visit: number): MyPartIds {
   const { robotId, machineId } = useMyPartsFilter();
-  const parts = useAllParts();
   const userId = useTeamView((view) => view.viewer.userId);
   const groups = useMemo(
     () => groupMyParts(parts.values(), userId, { robotId, machineId }),
@@ -55,21 +53,4 @@ export function useMyPartIds(visit: number): MyPartIds {
   if (shown.layoutKey === layoutKey && JSON.stringify(ids) === JSON.stringify(shown.ids)) return shown.ids;
   setShown({ layoutKey, ids });
   return ids;
-}
-
-export interface PartStanding {
-  part: PartView;
-  standing: Standing;
-  /** The name of whoever has the next step, when that isn't the viewer. */
-  waitingOn: string | null;
-}
-
-export function useStanding(partId: string): PartStanding | null {
-  const part = useTeamView((view) => view.parts.get(partId));
-  const userId = useTeamView((view) => view.viewer.userId);
-  const members = useTeamView((view) => view.members);
-  if (!part) return null;
-  const standing = standingOf(part, userId);
-  const waitingOn = standing.kind === 'waitingOnOther' ? nameOf(members, standing.step.assigneeId) : null;
-  return { part, standing, waitingOn };
 }

@@ -1,8 +1,5 @@
 import { useEffect, useState } from 'react';
 
-/** A few frames: long enough for the tapped row to be painted first, too short to notice. */
-export const AFTER_PAINT_MS = 80;
-
 /** Longer than a double tap, shorter than reading the next step. */
 const SETTLE_MS = 700;
 

@@ -1,12 +1,12 @@
 import { confirm } from '@/components/ui/confirm';
 import { counted } from '@/domain/wording';
 import { signOut } from '../stores/account';
-import { countQueued, useQueues } from '../stores/queue';
+import { countWaiting, useQueues } from '../stores/queue';
 import { toastFailure } from './useAction';
 
 /** Signs out, asking first when writes are still waiting. */
 export function useSignOut(): () => void {
-  const waiting = useQueues((queues) => countQueued(queues, 'waiting'));
+  const waiting = useQueues(countWaiting);
   const ask = (): Promise<boolean> =>
     confirm({
       title: `${counted(waiting, 'change')} not sent yet`,

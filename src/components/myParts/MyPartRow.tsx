@@ -1,39 +1,50 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { Card } from '@/components/ui/card';
+import { FixedStrip } from '@/components/ui/fixed-strip';
 import { Text } from '@/components/ui/text';
-import { useTeamView } from '@/src/stores/team';
-import type { PartView } from '@/src/sync/teamView';
+import { useLagging } from '@/src/hooks/useLagging';
+import { currentView, useTeam } from '@/src/stores/team';
 import { PriorityBadge, RemovedBadge, StatusBadge } from '../part/badges';
 import { Thumbnail } from '../part/Thumbnail';
 import { NextStepActions } from './NextStepActions';
 import { RowProgress } from './RowProgress';
+import type { Shop } from './shop';
 
 interface Props {
   partId: string;
+  shop: Shop;
   /** Rows in the ready group keep their button's place even once there is nothing to press. */
   withActions: boolean;
   onOpen: (partId: string) => void;
 }
 
-function identityOf(part: PartView | undefined) {
-  if (!part) return undefined;
-  const { thumbnailKey, partNumber, name, quantity, priority, blocked, removedFromCad } = part;
-  return { thumbnailKey, partNumber, name, quantity, priority, blocked, removedFromCad };
-}
-
-/** Reads only what a mark never changes, so a tap renders just this row's progress and buttons. */
+/**
+ * A tap's own frame renders only `RowProgress`, and the rest follows. The buttons can lag safely: a tap names
+ * its step, so one on a button that is out of date finishes no other.
+ */
 export const MyPartRow = memo(function MyPartRow({
   partId,
+  shop,
   withActions,
   onOpen,
 }: Props): ReactElement | null {
-  const part = useTeamView(useShallow((view) => identityOf(view.parts.get(partId))));
+  const ownPart = useCallback(() => currentView().parts.get(partId), [partId]);
+  const part = useLagging(useTeam, ownPart);
   if (!part) return null;
+  const ProgressArea = withActions ? FixedStrip : View;
   return (
-    <Card flush className="web:[contain:content]" testID={`part-${part.partNumber}`}>
-      <Pressable role="link" onPress={() => onOpen(partId)} className="gap-3 p-4 active:bg-sunken">
+    // On the web, a rounded clip would cost every paint of the list.
+    <Card
+      flush
+      className="unlayered web:overflow-visible web:[contain:layout]"
+      testID={`part-${part.partNumber}`}
+    >
+      <Pressable
+        role="link"
+        onPress={() => onOpen(partId)}
+        className="gap-3 rounded-2xl p-4 active:bg-sunken"
+      >
         <View className="flex-row items-center gap-3">
           <Thumbnail mediaKey={part.thumbnailKey} size={56} />
           <View className="flex-1 gap-0.5">
@@ -51,11 +62,13 @@ export const MyPartRow = memo(function MyPartRow({
             ×{part.quantity}
           </Text>
         </View>
-        <RowProgress partId={partId} fixedHeight={withActions} />
+        <ProgressArea className={withActions ? 'gap-2 web:h-[3.25rem]' : 'gap-2'}>
+          <RowProgress partId={partId} shop={shop} queued={part.queued} fixedHeight={withActions} />
+        </ProgressArea>
       </Pressable>
       {withActions && (
         <View className="flex-row gap-2 px-4 pb-4">
-          <NextStepActions partId={partId} />
+          <NextStepActions part={part} shop={shop} />
         </View>
       )}
     </Card>

@@ -1,29 +1,25 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { SOFT_FILLS } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { describeStep } from '@/domain/parts';
 import { UNDO_WINDOW_MS } from '@/domain/rights';
-import { useStanding, type PartStanding } from '@/src/hooks/useMyParts';
 import { useSettled } from '@/src/hooks/useSettled';
 import { tapStep } from '@/src/hooks/useTap';
-import { useTeamView } from '@/src/stores/team';
+import { currentView } from '@/src/stores/team';
 import { markedAt } from '@/src/sync/stepControl';
 import type { PartView, TeamView } from '@/src/sync/teamView';
 import { UndoButton } from '../part/UndoButton';
-import { AfterPaint } from './AfterPaint';
+import { standingIn, type Shop } from './shop';
+
+const WIDE_STEP = { icon: Check, size: 'step', className: 'flex-1' } as const;
 
 /** "Done next step", with Undo beside it for ten minutes after the viewer's last mark on the part. */
-export function NextStepActions({ partId }: { partId: string }): ReactElement | null {
-  const row = useStanding(partId);
-  return row && <Actions {...row} />;
-}
-
-function Actions({ part, standing, waitingOn }: PartStanding): ReactElement {
-  const lastMark = useTeamView(useShallow((view) => lastOwnMark(view, part)));
+export function NextStepActions({ part, shop }: { part: PartView; shop: Shop }): ReactElement {
+  const { standing, waitingOn } = standingIn(shop, part);
+  const lastMark = lastOwnMark(currentView(), part);
   const nextStepId = standing.kind === 'ready' ? standing.step.id : undefined;
   const settledStepId = useSettled(nextStepId);
   const settledMarkId = useSettled(lastMark?.completionId);
@@ -32,37 +28,32 @@ function Actions({ part, standing, waitingOn }: PartStanding): ReactElement {
 
   return (
     <>
-      <AfterPaint when={lastMark !== undefined}>
-        {lastMark && (
-          <UndoButton
-            compact
-            stepName={describeStep(lastMark.name, part.partNumber)}
-            expiresAt={lastMark.expiresAt}
-            disabled={disabled}
-            onPress={() =>
-              tapStep({
-                type: 'undo',
-                partId: part.id,
-                stepId: lastMark.stepId,
-                completionId: lastMark.completionId,
-              })
-            }
-          />
-        )}
-      </AfterPaint>
-      {standing.kind === 'ready' ? (
-        <Button
-          label={justMarked ? 'Marked' : 'Done next step'}
-          spokenLabel={
-            justMarked ? undefined : `Done next step: ${describeStep(standing.step.name, part.partNumber)}`
+      {lastMark && (
+        <UndoButton
+          compact
+          stepName={describeStep(lastMark.name, part.partNumber)}
+          expiresAt={lastMark.expiresAt}
+          disabled={disabled}
+          onPress={() =>
+            tapStep({
+              type: 'undo',
+              partId: part.id,
+              stepId: lastMark.stepId,
+              completionId: lastMark.completionId,
+            })
           }
-          icon={Check}
-          size="step"
-          variant={justMarked ? 'done' : 'primary'}
-          // Just after its own tap it only ignores presses: disabling it would drop the keyboard's focus.
-          disabled={disabled && !justMarked}
-          className="flex-1"
-          onPress={() => !disabled && tapStep({ type: 'mark', partId: part.id, stepId: standing.step.id })}
+        />
+      )}
+      {justMarked ? (
+        // Not disabled, which would dim it.
+        <Button label="Marked" variant="done" onPress={() => {}} {...WIDE_STEP} />
+      ) : standing.kind === 'ready' ? (
+        <Button
+          label="Done next step"
+          spokenLabel={`Done next step: ${describeStep(standing.step.name, part.partNumber)}`}
+          disabled={disabled}
+          {...WIDE_STEP}
+          onPress={() => tapStep({ type: 'mark', partId: part.id, stepId: standing.step.id })}
         />
       ) : (
         <Outcome finished={standing.kind === 'finished'} waitingOn={waitingOn} />

@@ -3,26 +3,26 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import type { Standing } from '@/domain/myParts';
 import { countDone } from '@/domain/status';
-import { useStanding } from '@/src/hooks/useMyParts';
 import { useTeamView } from '@/src/stores/team';
 import { QueuedClock } from '../part/badges';
 import { StepMeter } from '../part/StepMeter';
-import { AfterPaint } from './AfterPaint';
+import { standingIn, type Shop } from './shop';
 
 interface Props {
   partId: string;
+  shop: Shop;
+  queued?: boolean;
   /** Above a button, the row must keep its height from step to step. */
   fixedHeight: boolean;
 }
 
 /** The next step with its machine, and how many steps are done. */
-export function RowProgress({ partId, fixedHeight }: Props): ReactElement | null {
-  const row = useStanding(partId);
-  const machines = useTeamView((view) => view.machines);
-  if (!row) return null;
+export function RowProgress({ partId, shop, queued, fixedHeight }: Props): ReactElement | null {
+  const part = useTeamView((view) => view.parts.get(partId));
+  if (!part) return null;
 
-  const { part, standing, waitingOn } = row;
-  const machine = 'step' in standing && machines.get(standing.step.machineId ?? '');
+  const { standing, waitingOn } = standingIn(shop, part);
+  const machine = 'step' in standing && shop.machines.get(standing.step.machineId ?? '');
   return (
     <>
       <View className="flex-row items-center gap-2">
@@ -35,17 +35,15 @@ export function RowProgress({ partId, fixedHeight }: Props): ReactElement | null
             </Text>
           )}
         </Text>
-        <AfterPaint when={part.queued === true}>
-          <QueuedClock />
-        </AfterPaint>
+        {queued && <QueuedClock />}
       </View>
       {waitingOn && !fixedHeight && (
-        <Text variant="smallStrong" tone="waiting" className="-mt-2">
+        <Text variant="smallStrong" tone="waiting" className="-mt-1">
           Waiting on {waitingOn}
         </Text>
       )}
       {part.steps.length > 0 && (
-        <View className="-mt-1 flex-row items-center gap-3">
+        <View className="flex-row items-center gap-3">
           <StepMeter steps={part.steps} />
           <Text variant="small" tone="muted">
             {`${countDone(part.steps)} of ${part.steps.length} done`}

@@ -10,10 +10,11 @@ import { Icon } from '@/components/ui/icon';
 import { COLUMN } from '@/components/ui/page';
 import { Text } from '@/components/ui/text';
 import { dotted, counted } from '@/domain/wording';
-import { AFTER_PAINT_MS, useSettled } from '@/src/hooks/useSettled';
+import { useLagging } from '@/src/hooks/useLagging';
+import { useSettled } from '@/src/hooks/useSettled';
 import { REOPENS_OFFLINE } from '@/src/lib/webInstall';
 import type { Navigation } from '@/src/navigation/routes';
-import { countQueued, useQueues } from '@/src/stores/queue';
+import { countNotices, countWaiting, useQueues } from '@/src/stores/queue';
 import { useTeam } from '@/src/stores/team';
 
 const LINGER_MS = 1500;
@@ -21,11 +22,8 @@ const LINGER_MS = 1500;
 /** Says when the app is offline, writes are waiting or one was refused. It sits at the bottom, where appearing moves no row. */
 export function SyncStrip(): ReactElement | null {
   const offline = useTeam((state) => state.offline);
-  const waiting = useSettled(
-    useQueues((queues) => countQueued(queues, 'waiting')),
-    AFTER_PAINT_MS,
-  );
-  const notices = useQueues((queues) => countQueued(queues, 'notices'));
+  const waiting = useLagging(useQueues, countWaiting);
+  const notices = useQueues(countNotices);
   // On a good connection a write is gone in a blink, and the strip shouldn't flash for it.
   const lingering = useSettled(waiting > 0, LINGER_MS) && waiting > 0;
   if (!offline && !lingering && notices === 0) return null;

@@ -11,6 +11,7 @@ import { SectionLabel, Text } from '@/components/ui/text';
 import { isAssignedTo } from '@/domain/status';
 import { MyPartRow } from '@/src/components/myParts/MyPartRow';
 import { MyPartsHeader } from '@/src/components/myParts/MyPartsHeader';
+import { useShop } from '@/src/components/myParts/shop';
 import { pullToRefresh } from '@/src/hooks/useAction';
 import { useAllParts } from '@/src/hooks/useAllParts';
 import { useMyPartIds, type MyPartIds } from '@/src/hooks/useMyParts';
@@ -20,9 +21,10 @@ import { useTeamView } from '@/src/stores/team';
 
 export default function MyPartsScreen({ navigation }: ScreenProps<'MyParts'>): ReactElement {
   const [visit, regroup] = useVisit();
-  const ids = useMyPartIds(visit);
+  const parts = useAllParts();
+  const ids = useMyPartIds(parts, visit);
   const userId = useTeamView((view) => view.viewer.userId);
-  const hasParts = [...useAllParts().values()].some((part) => isAssignedTo(part, userId));
+  const hasParts = [...parts.values()].some((part) => isAssignedTo(part, userId));
   const open = useCallback((partId: string) => navigation.navigate('PartDetail', { partId }), [navigation]);
   const refresh = useCallback(() => pullToRefresh().then(regroup), [regroup]);
 
@@ -51,13 +53,15 @@ interface ListProps {
 
 const MyPartsList = memo(function MyPartsList({ ids, onOpen, onRefresh }: ListProps): ReactElement {
   const [finishedShown, setFinishedShown] = useState(false);
+  const shop = useShop();
   const items = (Object.keys(TITLES) as Group[]).flatMap((group): Item[] => {
     const partIds = group === 'finished' && !finishedShown ? [] : ids[group];
     return ids[group].length > 0 ? [{ group }, ...partIds.map((partId) => ({ group, partId }))] : [];
   });
 
   const renderItem = ({ item: { group, partId } }: { item: Item }): ReactElement => {
-    if (partId) return <MyPartRow partId={partId} withActions={group === 'ready'} onOpen={onOpen} />;
+    if (partId)
+      return <MyPartRow partId={partId} shop={shop} withActions={group === 'ready'} onOpen={onOpen} />;
     if (group !== 'finished') return <SectionLabel className="pt-2">{TITLES[group]}</SectionLabel>;
     return (
       <Pressable

@@ -1,0 +1,84 @@
+import { expect, test } from './support/fixtures';
+import { doneButton, ownPart, rowOf, stepStatuses } from './support/myParts';
+import { touch, TOUCH_SCREEN } from './support/touch';
+
+/** Longer than a button rests, and than a tap takes to reach the server. */
+const QUIET_MS = 1000;
+
+async function openList(shop, open, options: object = TOUCH_SCREEN) {
+  const parts = [];
+  for (let count = 0; count < 6; count += 1) parts.push(await ownPart(shop));
+  const page = await open({ person: shop.member, team: shop.team, ...options });
+  const row = rowOf(page, parts[0]);
+  const { x, y, width, height } = await doneButton(row).boundingBox();
+  const marks = async () => {
+    await page.waitForTimeout(QUIET_MS);
+    const statuses = await Promise.all(parts.map((part) => stepStatuses(shop, part)));
+    return statuses.flat().filter((status) => status === 'done').length;
+  };
+  return { page, row, marks, centre: { x: x + width / 2, y: y + height / 2 } };
+}
+
+for (const [kind, holdMs] of Object.entries({ quick: 0, slow: 1200 })) {
+  test(`a ${kind} press with a finger finishes one step`, async ({ shop, open }) => {
+    const { page, row, marks, centre } = await openList(shop, open);
+    await touch(page, [centre], holdMs);
+    await expect(row).toContainText('1 of 3 done');
+    expect(await marks()).toBe(1);
+  });
+}
+
+for (const gapMs of [0, 30, 250]) {
+  test(`two touches ${gapMs} ms apart finish one step`, async ({ shop, open }) => {
+    const { page, marks, centre } = await openList(shop, open);
+    await touch(page, [centre]);
+    await page.waitForTimeout(gapMs);
+    await touch(page, [centre]);
+    expect(await marks()).toBe(1);
+  });
+}
+
+test('a finger that slides off the button, or scrolls the list by it, marks nothing', async ({
+  shop,
+  open,
+}) => {
+  const { page, row, marks, centre } = await openList(shop, open);
+  const path = (right, down, offsets = [0, 20, 40, 80]) =>
+    offsets.map((offset) => ({ x: centre.x + right * offset, y: centre.y + down * offset }));
+  await touch(page, path(1, 0), 200);
+  await touch(page, path(1, 0, [0, 20, 60, 20, 0]), 200);
+  const before = await row.boundingBox();
+  await touch(page, path(0, -1), 200);
+  expect((await row.boundingBox()).y).toBeLessThan(before.y);
+  expect(await marks()).toBe(0);
+});
+
+test('a touch just after the list has moved is left to the browser', async ({ shop, open }) => {
+  const { page, row, marks, centre } = await openList(shop, open);
+  // As browsers do with a touch that stops a coasting list, give it no click.
+  await page.evaluate(() => addEventListener('click', (event) => event.stopPropagation(), { capture: true }));
+  await row.evaluate((card) =>
+    addEventListener('pointerdown', () => card.dispatchEvent(new Event('scroll')), { once: true }),
+  );
+  await touch(page, [centre]);
+  expect(await marks()).toBe(0);
+
+  await touch(page, [centre]);
+  expect(await marks()).toBe(1);
+});
+
+test('Enter and Space each finish a step and keep the focus, and a held key finishes no more', async ({
+  shop,
+  open,
+}) => {
+  const { page, row, marks } = await openList(shop, open, {});
+  await doneButton(row).focus();
+  await page.keyboard.press('Space');
+  expect(await marks()).toBe(1);
+  await expect(doneButton(row)).toBeFocused();
+
+  await page.keyboard.down('Enter');
+  expect(await marks()).toBe(2);
+  await page.keyboard.down('Enter');
+  expect(await marks()).toBe(2);
+});
