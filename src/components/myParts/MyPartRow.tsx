@@ -66,11 +66,7 @@ export const MyPartRow = memo(function MyPartRow({
           <RowProgress partId={partId} shop={shop} queued={part.queued} fixedHeight={withActions} />
         </ProgressArea>
       </Pressable>
-      {withActions && (
-        <View className="flex-row gap-2 px-4 pb-4">
-          <NextStepActions part={part} shop={shop} />
-        </View>
-      )}
+      {withActions && <NextStepActions part={part} shop={shop} />}
     </Card>
   );
 });

@@ -14,7 +14,8 @@ import type { PartView, TeamView } from '@/src/sync/teamView';
 import { UndoButton } from '../part/UndoButton';
 import { standingIn, type Shop } from './shop';
 
-const WIDE_STEP = { icon: Check, size: 'step', className: 'flex-1' } as const;
+const WIDE = 'min-w-0 shrink grow basis-36';
+const WIDE_STEP = { icon: Check, size: 'step', className: WIDE } as const;
 
 /** "Done next step", with Undo beside it for ten minutes after the viewer's last mark on the part. */
 export function NextStepActions({ part, shop }: { part: PartView; shop: Shop }): ReactElement {
@@ -27,7 +28,8 @@ export function NextStepActions({ part, shop }: { part: PartView; shop: Shop }):
   const justMarked = disabled && lastMark !== undefined && lastMark.stepId === settledStepId;
 
   return (
-    <>
+    // With large text, Undo drops below and the step button keeps its place.
+    <View className="flex-row flex-wrap-reverse gap-2 px-4 pb-4">
       {lastMark && (
         <UndoButton
           compact
@@ -58,14 +60,14 @@ export function NextStepActions({ part, shop }: { part: PartView; shop: Shop }):
       ) : (
         <Outcome finished={standing.kind === 'finished'} waitingOn={waitingOn} />
       )}
-    </>
+    </View>
   );
 }
 
 function Outcome({ finished, waitingOn }: { finished: boolean; waitingOn: string | null }): ReactElement {
   const tone = finished ? 'done' : 'waiting';
   return (
-    <View className={`min-h-14 flex-1 items-center justify-center rounded-xl px-3 ${SOFT_FILLS[tone]}`}>
+    <View className={`${WIDE} min-h-14 items-center justify-center rounded-xl px-3 ${SOFT_FILLS[tone]}`}>
       <Text variant="smallStrong" tone={tone} numberOfLines={2} className="text-center">
         {finished ? 'Finished' : waitingOn ? `Waiting on ${waitingOn}` : 'Waiting'}
       </Text>
