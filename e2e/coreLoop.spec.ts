@@ -176,6 +176,14 @@ test('two tabs keep each other’s offline marks', async ({ shop, open }) => {
   await expect(first.getByText('not saved')).toHaveCount(0);
 });
 
+test('the list fills even while the browser is never idle', async ({ shop, open }) => {
+  for (let count = 0; count < 8; count += 1) await ownPart(shop);
+  const page = await open({ person: shop.member, team: shop.team });
+  await page.addInitScript('requestIdleCallback = () => 1');
+  await page.reload();
+  await expect(page.getByTestId(/^part-/)).toHaveCount(8);
+});
+
 test('the machine filter is remembered', async ({ shop, open }) => {
   const lathe = await shop.admin.post(`/teams/${shop.team.id}/machines`, { name: 'Lathe', type: 'lathe' });
   await ownPart(shop);

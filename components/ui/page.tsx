@@ -2,6 +2,7 @@ import { HeaderHeightContext } from '@react-navigation/elements';
 import { useContext, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import {
   FlatList,
+  InteractionManager,
   KeyboardAvoidingView,
   Platform,
   RefreshControl,
@@ -37,6 +38,9 @@ export function Page({ onRefresh, footer, children }: PropsWithChildren<PageProp
 }
 
 type ListProps<Item> = PageProps & Omit<FlatListProps<Item>, 'onRefresh'>;
+
+// Given a deadline, lists add rows on a timer. Without one they wait for the browser to be idle, which can take seconds.
+if (Platform.OS === 'web') InteractionManager.setDeadline(8);
 
 // Not a CSS gap: a FlatList whose window ends between two cells loses its place and renders every row.
 const RowGap = (): ReactElement => <View className="h-3" />;
