@@ -1,7 +1,6 @@
 import { memo, useCallback, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/card';
-import { FixedStrip } from '@/components/ui/fixed-strip';
 import { Text } from '@/components/ui/text';
 import { useLagging } from '@/src/hooks/useLagging';
 import { currentView, useTeam } from '@/src/stores/team';
@@ -20,8 +19,8 @@ interface Props {
 }
 
 /**
- * A tap's own frame renders only `RowProgress`, and the rest follows. The buttons can lag safely: a tap names
- * its step, so one on a button that is out of date finishes no other.
+ * A tap's own frame changes only the live parts of `RowProgress`, and the rest follows. The buttons can lag
+ * safely: a tap names its step, so one on a button that is out of date finishes no other.
  */
 export const MyPartRow = memo(function MyPartRow({
   partId,
@@ -32,7 +31,6 @@ export const MyPartRow = memo(function MyPartRow({
   const ownPart = useCallback(() => currentView().parts.get(partId), [partId]);
   const part = useLagging(useTeam, ownPart);
   if (!part) return null;
-  const ProgressArea = withActions ? FixedStrip : View;
   return (
     // On the web, a rounded clip would cost every paint of the list.
     <Card
@@ -62,9 +60,7 @@ export const MyPartRow = memo(function MyPartRow({
             ×{part.quantity}
           </Text>
         </View>
-        <ProgressArea className={withActions ? 'gap-2 web:h-[3.25rem]' : 'gap-2'}>
-          <RowProgress partId={partId} shop={shop} queued={part.queued} fixedHeight={withActions} />
-        </ProgressArea>
+        <RowProgress part={part} shop={shop} fixedHeight={withActions} />
       </Pressable>
       {withActions && <NextStepActions part={part} shop={shop} />}
     </Card>
