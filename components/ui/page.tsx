@@ -52,7 +52,7 @@ export function ListPage<Item>({ onRefresh, footer, ...list }: ListProps<Item>):
       <FlatList
         refreshControl={useRefreshControl(onRefresh)}
         keyboardShouldPersistTaps="handled"
-        // A change in one row then lays out only the list, not the whole page around it.
+        // The list's size and painting then never depend on its rows.
         className="web:[contain:strict]"
         contentContainerClassName={CONTENTS}
         ItemSeparatorComponent={RowGap}
