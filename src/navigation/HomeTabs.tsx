@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { SafeAreaInsetsContext, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
@@ -22,7 +22,19 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 export function HomeTabs(): ReactElement {
   const teamId = useTeam(({ team, view }) => view && team?.id);
-  return teamId ? <TeamTabs key={teamId} /> : <AwaitingFirstCopy />;
+  if (!teamId) return <AwaitingFirstCopy />;
+  return (
+    <Fragment key={teamId}>
+      <TeamTabs />
+      <MediaPrefetch />
+    </Fragment>
+  );
+}
+
+/** Apart from the tabs, since it renders whenever any part changes. */
+function MediaPrefetch(): null {
+  useMediaPrefetch();
+  return null;
 }
 
 function TeamTabs(): ReactElement {
@@ -30,7 +42,6 @@ function TeamTabs(): ReactElement {
   const [firstTab] = useState<Tab['name']>(() =>
     useTeam.getState().view?.robots.size ? 'MyPartsTab' : 'DashboardTab',
   );
-  useMediaPrefetch();
 
   // Over plain HTTP no service worker holds the other screens, so fetch them while there is a connection.
   useEffect(() => {
