@@ -35,6 +35,7 @@ const SIZES = { small: 'min-h-11 px-3', regular: 'min-h-12 px-4', step: 'min-h-1
 interface ButtonProps {
   label: string;
   onPress: () => void;
+  onPressIn?: () => void;
   icon?: Glyph;
   variant?: keyof typeof VARIANTS;
   /** `step` is the shop-floor size, for a gloved thumb. */
@@ -65,6 +66,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => props.onPress()}
+      onPressIn={props.onPressIn}
       className={`flex-row items-center justify-center gap-2 rounded-xl py-2 ${SIZES[size]} ${frame} ${dimmed} ${className}`}
     >
       {busy ? <Spinner tone={tone} /> : icon && <Icon as={icon} tone={tone} />}

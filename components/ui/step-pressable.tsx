@@ -6,6 +6,7 @@ export type StepPressableProps = PropsWithChildren<{
   'aria-busy': boolean;
   disabled: boolean;
   onPress: () => void;
+  onPressIn?: () => void;
   className: string;
 }>;
 

@@ -1,4 +1,4 @@
-import { useState, type KeyboardEvent, type PointerEvent, type ReactElement } from 'react';
+import { useState, type KeyboardEvent, type ReactElement } from 'react';
 import type { StepPressableProps } from './step-pressable';
 import { useTouchRelease } from './touch-release';
 
@@ -9,12 +9,17 @@ const HELD_MS = 150;
  * Draws nothing as the finger lifts, so that the next frame can be the one that shows the step done.
  * A `Pressable` renders then, and a `<button>` is restyled: either costs a frame that the save waits behind.
  */
-export function StepPressable({ onPress, disabled, className, ...props }: StepPressableProps): ReactElement {
+export function StepPressable({
+  onPress,
+  onPressIn,
+  disabled,
+  className,
+  ...props
+}: StepPressableProps): ReactElement {
   const [held, setHeld] = useState(false);
-  const hold = ({ target, pointerId }: PointerEvent): void => {
-    // A touch is captured by default, which adds two events to its release.
-    (target as Element).releasePointerCapture(pointerId);
+  const hold = (): void => {
     setHeld(true);
+    onPressIn?.();
   };
   const release = (): void => {
     if (held) setTimeout(() => setHeld(false), HELD_MS);
@@ -36,7 +41,9 @@ export function StepPressable({ onPress, disabled, className, ...props }: StepPr
       role="button"
       tabIndex={0}
       aria-disabled={disabled}
+      onTouchEndCapture={release}
       onPointerUp={release}
+      onPointerCancel={release}
       onPointerLeave={release}
       className={`flex touch-manipulation select-none ${disabled ? '' : 'cursor-pointer'} ${held ? 'opacity-70' : ''} ${className}`}
       {...(!disabled && handlers)}

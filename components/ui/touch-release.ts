@@ -8,6 +8,15 @@ const COASTING_MS = 300;
 let scrolledAt = -Infinity;
 document.addEventListener('scroll', ({ timeStamp }) => (scrolledAt = timeStamp), { capture: true });
 
+// A lift is four pointer events before it is `touchend`. Nothing needs them, and React would work through each.
+let touched: EventTarget | undefined;
+for (const type of ['gotpointercapture', 'pointerup', 'lostpointercapture', 'pointerout'] as const) {
+  const skip = (event: PointerEvent): void => {
+    if (event.pointerType === 'touch' && event.target === touched) event.stopPropagation();
+  };
+  window.addEventListener(type, skip, { capture: true });
+}
+
 type Handlers = Pick<DOMAttributes<Element>, 'onTouchStart' | 'onTouchEnd'>;
 
 /**
@@ -17,7 +26,10 @@ type Handlers = Pick<DOMAttributes<Element>, 'onTouchStart' | 'onTouchEnd'>;
 export function useTouchRelease(onPress: () => void): Handlers {
   const landing = useRef<TouchEvent>(undefined);
   return {
-    onTouchStart: (event) => (landing.current = event),
+    onTouchStart(event) {
+      landing.current = event;
+      touched = event.target;
+    },
     onTouchEnd(event) {
       const start = landing.current;
       landing.current = undefined;

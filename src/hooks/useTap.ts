@@ -18,6 +18,12 @@ export async function queueTap(tap: Tap): Promise<void> {
   }
 }
 
+/** For a step button, as it is pressed in. */
+export function expectTap(): void {
+  const { team } = useTeam.getState();
+  if (team) connection().sync.team(team.id).expectTap();
+}
+
 /** For a step button: a tap that wasn't saved says why. */
 export function tapStep(tap: Extract<Tap, { stepId: string }>): void {
   const announce = (): void =>

@@ -199,6 +199,45 @@ describe('two tabs share the storage', () => {
     expect(storedIds(first)).toEqual([]);
   });
 
+  describe('a press that has read the queue as it began', () => {
+    let first, second;
+    beforeEach(async () => {
+      first = await openDevice();
+      second = await first.newTab().open();
+      first.online = second.online = false;
+    });
+    const land = (holdMs) => {
+      second.team.expectTap();
+      return clock.run(holdMs);
+    };
+
+    test('has only to save, and goes after the other tab’s writes even with the clock set back', async () => {
+      const earlier = await first.mark(part, 0);
+      first.kill();
+      second.skewMs = -60_000;
+      await land(80);
+      second.queueDisk.fails = (call) => call === 'keys';
+      const later = await second.mark(part, 1);
+      expect(storedIds(second)).toEqual([earlier.clientId, later.clientId]);
+    });
+
+    test('reads again when it lasts long enough for a tap in the other tab', async () => {
+      await land(600);
+      const write = await first.mark(part);
+      expect(await second.mark(part)).toBeUndefined();
+      expect(storedIds(second)).toEqual([write.clientId]);
+    });
+
+    test('reads again when that read failed', async () => {
+      const write = await first.mark(part);
+      second.queueDisk.fails = (call) => call === 'keys';
+      await land(80);
+      second.queueDisk.fails = () => false;
+      expect(await second.mark(part)).toBeUndefined();
+      expect(storedIds(second)).toEqual([write.clientId]);
+    });
+  });
+
   test('with no signal, a tab left in the background takes up what the other has saved', async () => {
     const first = await openDevice();
     const second = await first.newTab().open();

@@ -21,7 +21,7 @@ interface Moment {
   tappedAt: number;
 }
 
-type Composed = Omit<WaitingWrite, 'key'> | undefined;
+export type Composed = Omit<WaitingWrite, 'key'> | undefined;
 
 /** Turns a tap into a write, or into nothing when what it asks for is already so, as after a double tap. */
 export function composeWrite(tap: Tap, moment: Moment): Composed {

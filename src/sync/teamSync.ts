@@ -7,7 +7,7 @@ import { Replica } from './replica';
 import { RetryLoop } from './retryLoop';
 import { Sender, type StuckWrite } from './sender';
 import { randomUuid } from './support';
-import { composeWrite, TapRefused, type Tap } from './taps';
+import { composeWrite, TapRefused, type Composed, type Tap } from './taps';
 import { ViewBuilder, type TeamView } from './teamView';
 import { WriteQueue, type Notice, type WaitingWrite } from './writeQueue';
 
@@ -29,6 +29,10 @@ export interface TeamEvents {
 
 /** A request unanswered for this long when the network changes is taken to be on a dead connection. */
 const HUNG_MS = 3000;
+/** Longer than most presses, and too short for anyone to have tapped in another tab meanwhile. */
+const PRESS_MS = 500;
+/** Just over a frame, so that showing a tap comes before sending it. */
+const SHOWING_MS = 20;
 
 /** Keeps one person's device in step with one team: queued writes go out, changes come in. */
 export class TeamSync {
@@ -46,6 +50,7 @@ export class TeamSync {
   private watching = false;
   private offline = false;
   private lastPollAnswered = false;
+  private readAheadAt = -Infinity;
 
   constructor(
     private readonly ports: SyncPorts,
@@ -65,17 +70,22 @@ export class TeamSync {
     this.sending.prompt();
   }
 
+  /** A finger has landed: reads the queue now, so that its tap has only to save. If this fails, the tap reads. */
+  expectTap(): void {
+    const landedAt = this.ports.now();
+    this.queue.read().then(
+      () => (this.readAheadAt = landedAt),
+      () => {},
+    );
+  }
+
   /** The one path for every tap, online or not: give it an id, save it, show it, send it. */
   async tap(tap: Tap): Promise<Write | undefined> {
     const tappedAt = this.ports.now();
     await this.loading;
-    const write = await this.queue.add(() => {
-      if (!this.view) throw new TapRefused('Connect once to load this team.');
-      const clientId = randomUuid(this.ports.random);
-      return composeWrite(tap, { view: this.view, waiting: this.queue.waiting, clientId, tappedAt });
-    });
-    // In a task of its own, so that showing the tap comes first.
-    this.ports.schedule(() => this.sending.prompt(), 0);
+    const justRead = tappedAt >= this.readAheadAt && tappedAt < this.readAheadAt + PRESS_MS;
+    const write = await this.queue.add(() => this.compose(tap, tappedAt), { justRead });
+    this.ports.schedule(() => this.sending.prompt(), SHOWING_MS);
     return write;
   }
 
@@ -119,6 +129,12 @@ export class TeamSync {
     this.sending.stop();
     this.polling.stop();
     await this.replica.inTurn(async () => {});
+  }
+
+  private compose(tap: Tap, tappedAt: number): Composed {
+    if (!this.view) throw new TapRefused('Connect once to load this team.');
+    const clientId = randomUuid(this.ports.random);
+    return composeWrite(tap, { view: this.view, waiting: this.queue.waiting, clientId, tappedAt });
   }
 
   private get changesPath(): string {

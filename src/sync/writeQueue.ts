@@ -63,9 +63,12 @@ export class WriteQueue {
   }
 
   /** Saves a write, and only then shows it. `compose` runs once all earlier taps show, and may decline. */
-  add(compose: () => Omit<WaitingWrite, 'key'> | undefined): Promise<Write | undefined> {
+  add(
+    compose: () => Omit<WaitingWrite, 'key'> | undefined,
+    { justRead }: { justRead: boolean },
+  ): Promise<Write | undefined> {
     return this.turns.take(async () => {
-      await this.takeInStorage();
+      if (!justRead) await this.takeInStorage();
       const tap = compose();
       if (!tap) return undefined;
       await this.save({ ...tap, key: this.nextKey(tap.write) });

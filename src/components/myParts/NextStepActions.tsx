@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { describeStep } from '@/domain/parts';
 import { UNDO_WINDOW_MS } from '@/domain/rights';
 import { useSettled } from '@/src/hooks/useSettled';
-import { tapStep } from '@/src/hooks/useTap';
+import { expectTap, tapStep } from '@/src/hooks/useTap';
 import { currentView } from '@/src/stores/team';
 import { markedAt } from '@/src/sync/stepControl';
 import type { PartView, TeamView } from '@/src/sync/teamView';
@@ -55,6 +55,7 @@ export function NextStepActions({ part, shop }: { part: PartView; shop: Shop }):
           spokenLabel={`Done next step: ${describeStep(standing.step.name, part.partNumber)}`}
           disabled={disabled}
           {...WIDE_STEP}
+          onPressIn={expectTap}
           onPress={() => tapStep({ type: 'mark', partId: part.id, stepId: standing.step.id })}
         />
       ) : (

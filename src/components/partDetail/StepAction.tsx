@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useSettled } from '@/src/hooks/useSettled';
-import { tapStep } from '@/src/hooks/useTap';
+import { expectTap, tapStep } from '@/src/hooks/useTap';
 import { useTeamView } from '@/src/stores/team';
 import { denialMessage, stepControl } from '@/src/sync/stepControl';
 import type { StepView } from '@/src/sync/teamView';
@@ -52,6 +52,7 @@ export function StepAction({ partId, step, isNext, children }: PropsWithChildren
         variant={denial ? 'locked' : isNext ? 'primary' : 'outline'}
         size="step"
         disabled={resting}
+        onPressIn={expectTap}
         onPress={() => tapStep({ type: 'mark', partId, stepId })}
       />
       {denial && (

@@ -25,6 +25,13 @@ function pressStep(run, device) {
   tap(run, device, { type: completionId ? 'undo' : 'mark', partId: part.id, stepId, completionId });
 }
 
+/** The finger lands first, and may be down while another tab taps. */
+async function landAndPressStep(run, device) {
+  device.team.expectTap();
+  await run.world.clock.run(run.random.below(700));
+  if (device.alive) pressStep(run, device);
+}
+
 async function pressStepAgainAndAgain(run, device) {
   for (let press = 0; press < 3 && device.alive; press += 1) {
     pressStep(run, device);
@@ -84,7 +91,8 @@ function outlastTheUndoWindow(run) {
 }
 
 const WEIGHTS = [
-  [pressStep, 16],
+  [pressStep, 8],
+  [landAndPressStep, 8],
   [pressStepAgainAndAgain, 5],
   [adjustStock, 6],
   [dieSoonAfterATap, 6],
