@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { doneButton, ownPart, rowOf, stepStatuses } from './support/myParts';
+import { watchRenders } from './support/renders';
 import { touch, TOUCH_SCREEN } from './support/touch';
 
 /** Longer than a button rests, and than a tap takes to reach the server. */
@@ -51,6 +52,31 @@ test('a finger that slides off the button, or scrolls the list by it, marks noth
   await touch(page, path(0, -1), 200);
   expect((await row.boundingBox()).y).toBeLessThan(before.y);
   expect(await marks()).toBe(0);
+});
+
+test('the button dims under a finger, and recovers after a tap or a scroll', async ({ shop, open }) => {
+  const { page, row, centre } = await openList(shop, open);
+  const pressing = touch(page, [centre], 600);
+  await expect(doneButton(row)).toHaveCSS('opacity', '0.7');
+  await pressing;
+  await expect(row).toContainText('1 of 3 done');
+  await expect(doneButton(row)).toHaveCSS('opacity', '1');
+
+  await touch(page, [centre, { x: centre.x, y: centre.y - 40 }], 200);
+  await expect(doneButton(row)).toHaveCSS('opacity', '1');
+});
+
+test('a mark renders neither the other rows nor the tab bar', async ({ shop, open }) => {
+  const { page, row, marks, centre } = await openList(shop, open);
+  await page.waitForTimeout(QUIET_MS);
+  const rowId = await row.getAttribute('data-testid');
+  const countRendered = await watchRenders(
+    page,
+    `[role="tablist"] *, [data-testid^="part-"]:not([data-testid="${rowId}"]) *`,
+  );
+  await touch(page, [centre]);
+  expect(await marks()).toBe(1);
+  expect(await countRendered()).toBe(0);
 });
 
 test('a touch just after the list has moved is left to the browser', async ({ shop, open }) => {

@@ -23,7 +23,7 @@ export function RowProgress({ part, shop, fixedHeight }: Props): ReactElement {
   return (
     <Area className={fixedHeight ? 'gap-2 web:h-[3.25rem]' : 'gap-2'}>
       <View className="flex-row items-center gap-2">
-        <Text variant="strong" numberOfLines={fixedHeight ? 1 : undefined} className="flex-1">
+        <Text variant="strong" numberOfLines={fixedHeight ? 1 : undefined} className="steady flex-1">
           <LiveWords partId={part.id} read={(latest) => headline(standingIn(shop, latest).standing)} />
           <Text tone="muted" className="font-normal">
             <LiveWords partId={part.id} read={(latest) => machineNote(shop, latest)} />

@@ -3,6 +3,15 @@ import { currentView, useTeam } from '@/src/stores/team';
 import type { PartView } from '@/src/sync/teamView';
 import type { LiveProps } from './live';
 
+/** Each brings one element up to date, and says whether that changed it. */
+const followers = new Set<() => boolean>();
+
+useTeam.subscribe(() => {
+  const changed = [...followers].filter((draw) => draw());
+  // Measuring lays the page out during the wait for the next frame, which then has only to paint.
+  if (changed.length > 0) document.body.getBoundingClientRect();
+});
+
 /**
  * Writes straight to an element, in a place that React leaves alone. Even the smallest render would walk
  * the two hundred components above a row.
@@ -14,15 +23,18 @@ const follow =
   ): RefCallback<HTMLElement> =>
   (element) => {
     let drawn: { part?: PartView; value?: string } = {};
-    const draw = (): void => {
+    const draw = (): boolean => {
       const part = currentView().parts.get(partId);
-      if (!element || !part || part === drawn.part) return;
+      if (!element || !part || part === drawn.part) return false;
       const value = read(part);
-      if (value !== drawn.value) write(element, value);
+      const changed = value !== drawn.value;
+      if (changed) write(element, value);
       drawn = { part, value };
+      return changed;
     };
     draw();
-    return useTeam.subscribe(draw);
+    followers.add(draw);
+    return () => void followers.delete(draw);
   };
 
 /** Keeps the text node, since a new one is slower to lay out. */
