@@ -17,7 +17,7 @@ export type ItemView = InventoryItem & { queued?: true };
 /** What is on screen: the last server copy with the queued writes applied on top. */
 export interface TeamView extends Omit<Records, 'parts' | 'inventoryItems'> {
   parts: Lookup<PartView>;
-  inventoryItems: ReadonlyMap<string, ItemView>;
+  inventoryItems: Lookup<ItemView>;
   viewer: Viewer;
   clockOffsetMs: number;
   ownMarks: TeamCopy['ownMarks'];
@@ -118,12 +118,13 @@ function applyToStep(step: Step, write: StepWrite, userId: string, clockOffsetMs
 
 function overlayItems({ inventoryItems, bins }: Records, writes: AdjustStock[]): TeamView['inventoryItems'] {
   if (writes.length === 0) return inventoryItems;
-  const items = new Map<string, ItemView>(inventoryItems);
+  const changed = new Map<string, ItemView>();
+  const items = new Overlay<ItemView>(inventoryItems, changed);
   for (const write of writes) {
     const item = items.get(write.inventoryItemId);
     if (!item) continue;
     const outcome = adjustItem(item, write, [...bins.values()]);
-    items.set(item.id, { ...('item' in outcome ? outcome.item : item), queued: true });
+    changed.set(item.id, { ...('item' in outcome ? outcome.item : item), queued: true });
   }
   return items;
 }
