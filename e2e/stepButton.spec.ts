@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { doneButton, ownPart, rowOf, stepStatuses } from './support/myParts';
 import { watchRenders } from './support/renders';
-import { touch, TOUCH_SCREEN } from './support/touch';
+import { touch, touchWithTwo, TOUCH_SCREEN } from './support/touch';
 
 /** Longer than a button rests, and than a tap takes to reach the server. */
 const QUIET_MS = 1000;
@@ -77,6 +77,17 @@ test('a mark renders neither the other rows nor the tab bar', async ({ shop, ope
   await touch(page, [centre]);
   expect(await marks()).toBe(1);
   expect(await countRendered()).toBe(0);
+});
+
+test('two fingers at once mark nothing, and the row still opens afterwards', async ({ shop, open }) => {
+  const { page, row, marks, centre } = await openList(shop, open);
+  const onRow = { x: centre.x, y: centre.y - 120 };
+  await touchWithTwo(page, centre, onRow);
+  expect(await marks()).toBe(0);
+  await expect(doneButton(row)).toHaveCSS('opacity', '1');
+
+  await touch(page, [onRow]);
+  await expect(page).toHaveURL(/\/part\//);
 });
 
 test('a touch just after the list has moved is left to the browser', async ({ shop, open }) => {

@@ -3,8 +3,13 @@ const SLOP_PX = 10;
 /** A finger that lands this soon after a scroll was stopping the list. */
 const COASTING_MS = 300;
 
-let scrolledAt = -Infinity;
-document.addEventListener('scroll', ({ timeStamp }) => (scrolledAt = timeStamp), { capture: true });
+/** When the page last scrolled, or gained a second finger. */
+let disturbedAt = -Infinity;
+const disturb = ({ timeStamp }: Event): void => void (disturbedAt = timeStamp);
+window.addEventListener('scroll', disturb, { capture: true });
+window.addEventListener('touchstart', (event) => event.touches.length > 1 && disturb(event), {
+  capture: true,
+});
 
 interface Outcomes {
   /** Called as the finger lifts: the browser's click comes a frame later, and never after a slow press. */
@@ -49,7 +54,7 @@ for (const type of [
 
 function isPlainTap(start: TouchEvent, end: TouchEvent): boolean {
   const [from, to] = [start.changedTouches[0], end.changedTouches[0]];
-  if (!from || !to || start.touches.length > 1 || end.touches.length > 0) return false;
+  if (!from || !to) return false;
   const strayed = Math.hypot(to.clientX - from.clientX, to.clientY - from.clientY) > SLOP_PX;
-  return end.cancelable && !strayed && scrolledAt < start.timeStamp - COASTING_MS;
+  return end.cancelable && !strayed && disturbedAt < start.timeStamp - COASTING_MS;
 }
