@@ -10,14 +10,3 @@
   position: static;
   z-index: auto;
 }
-
-/*
- * When clipped words change length, Chromium regroups the whole page's layers. An unseen line across a `steady`
- * text keeps its painted area the same.
- */
-.steady::before {
-  content: '';
-  display: block;
-  margin-bottom: -1px;
-  border-top: 1px solid transparent;
-}

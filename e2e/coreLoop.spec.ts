@@ -1,7 +1,15 @@
 import { mark } from '@/server/testing/shop';
 import { installed } from './support/device';
 import { accessibilityViolations, expect, shownText, test } from './support/fixtures';
-import { clockIn, doneButton, ownPart, partPath, rowOf, stepStatuses } from './support/myParts';
+import {
+  clockIn,
+  doneButton,
+  expectRowToSay,
+  ownPart,
+  partPath,
+  rowOf,
+  stepStatuses,
+} from './support/myParts';
 
 test('check 6: one tap finishes step 1, the part is in progress and the dashboard rises', async ({
   shop,
@@ -14,7 +22,7 @@ test('check 6: one tap finishes step 1, the part is in progress and the dashboar
 
   await page.getByRole('tab', { name: 'My Parts' }).click();
   await doneButton(page).click();
-  await expect(rowOf(page, part)).toContainText('Next: Deburr');
+  await expectRowToSay(rowOf(page, part), 'Next: Deburr');
   await expect.poll(() => stepStatuses(shop, part)).toEqual(['done', 'todo', 'todo']);
 
   await rowOf(page, part).getByRole('link').click();
@@ -57,7 +65,7 @@ test('check 11: an offline mark shows the clock, survives a reload and reaches a
   await expect(clockIn(rowOf(page, part))).toBeVisible();
   await page.reload();
   await expect(clockIn(rowOf(page, part))).toBeVisible();
-  await expect(rowOf(page, part)).toContainText('1 of 3 done');
+  await expectRowToSay(rowOf(page, part), '1 of 3 done');
   await expect(page.getByText('Offline · 1 change waiting')).toBeVisible();
   expect(await stepStatuses(shop, part)).toEqual(['todo', 'todo', 'todo']);
 
@@ -89,7 +97,7 @@ test('a double tap finishes one step, and nothing moves under the finger', async
   await page.getByRole('tab', { name: 'My Parts' }).click();
   await expect(page.getByTestId(/^part-/)).toHaveText([/Plate 3/, /Plate 2/]);
   await page.getByRole('button', { name: 'Finished · 1' }).click();
-  await expect(rowOf(page, single)).toContainText('All steps done');
+  await expectRowToSay(rowOf(page, single), 'All steps done');
 });
 
 test('a tap aimed at a step that a teammate has just finished doesn’t mark the one after it', async ({
@@ -110,7 +118,7 @@ test('a tap aimed at a step that a teammate has just finished doesn’t mark the
   await tapAsItChanges.evaluate(({ tapped }) => tapped);
 
   await expect(doneButton(page)).toBeEnabled();
-  await expect(rowOf(page, part)).toContainText('Next: Deburr');
+  await expectRowToSay(rowOf(page, part), 'Next: Deburr');
   expect(await stepStatuses(shop, part)).toEqual(['done', 'todo', 'todo']);
 });
 
@@ -120,7 +128,7 @@ test('undo reverses a mark, counts down, and goes at 10:00', async ({ shop, open
   await page.clock.install();
   await doneButton(page).click();
   await page.getByRole('button', { name: /^Undo/ }).click();
-  await expect(rowOf(page, part)).toContainText('Next: Cut');
+  await expectRowToSay(rowOf(page, part), 'Next: Cut');
   await expect.poll(async () => (await shop.admin.get(`/parts/${part.id}`)).steps[0].undoCount).toBe(1);
 
   await page.context().setOffline(true);

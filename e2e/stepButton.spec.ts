@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { doneButton, ownPart, rowOf, stepStatuses } from './support/myParts';
+import { doneButton, expectRowToSay, ownPart, rowOf, stepStatuses } from './support/myParts';
 import { watchRenders } from './support/renders';
 import { touch, touchWithTwo, TOUCH_SCREEN } from './support/touch';
 
@@ -24,7 +24,7 @@ for (const [kind, holdMs] of Object.entries({ quick: 0, slow: 1200 })) {
   test(`a ${kind} press with a finger finishes one step`, async ({ shop, open }) => {
     const { page, row, marks, centre } = await openList(shop, open);
     await touch(page, [centre], holdMs);
-    await expect(row).toContainText('1 of 3 done');
+    await expectRowToSay(row, '1 of 3 done');
     expect(await marks()).toBe(1);
   });
 }
@@ -59,11 +59,34 @@ test('the button dims under a finger, and recovers after a tap or a scroll', asy
   const pressing = touch(page, [centre], 600);
   await expect(doneButton(row)).toHaveCSS('opacity', '0.7');
   await pressing;
-  await expect(row).toContainText('1 of 3 done');
+  await expectRowToSay(row, '1 of 3 done');
   await expect(doneButton(row)).toHaveCSS('opacity', '1');
 
   await touch(page, [centre, { x: centre.x, y: centre.y - 40 }], 200);
   await expect(doneButton(row)).toHaveCSS('opacity', '1');
+});
+
+test('what a press draws ahead shows only once its tap is saved', async ({ shop, open }) => {
+  const { page, row, centre } = await openList(shop, open);
+  const ahead = row.locator('[aria-hidden]', { hasText: '1 of 3 done' });
+  await page.waitForTimeout(QUIET_MS);
+  await page.evaluate(() => {
+    // With no frames, the row never catches up.
+    window.requestAnimationFrame = () => 0;
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      IDBObjectStore.prototype.put = put;
+      throw new DOMException('Full, this once.', 'QuotaExceededError');
+    };
+  });
+  await touch(page, [centre], 100);
+  await expect(page.getByText(/^That wasn’t saved/)).toBeAttached();
+  await expect(ahead).toHaveCSS('opacity', '0.001');
+
+  await touch(page, [centre], 100);
+  await expect(ahead).toHaveCSS('opacity', '0.999');
+  await expect(ahead).toContainText('Next: Deburr');
+  await expectRowToSay(row, '0 of 3 done');
 });
 
 test('a mark renders neither the other rows nor the tab bar', async ({ shop, open }) => {

@@ -1,4 +1,10 @@
+import { expect } from '@playwright/test';
+
 export const rowOf = (page, part) => page.getByTestId(`part-${part.partNumber}`);
+
+/** By the row's spoken name: its text would also match what a press has drawn ahead, unseen. */
+export const expectRowToSay = (row, words) =>
+  expect(row.getByRole('link')).toHaveAccessibleName(new RegExp(words));
 
 export const doneButton = (scope) => scope.getByRole('button', { name: /^Done next step/ });
 
@@ -8,5 +14,6 @@ export const partPath = (part) => `/app/my-parts/part/${part.id}`;
 
 export const stepStatuses = async (shop, part) =>
   (await shop.admin.get(`/parts/${part.id}`)).steps.map(({ status }) => status);
+
 export const ownPart = (shop, steps?, fields?) =>
   shop.addPart(steps, { fabricatorId: shop.member.id, ...fields });

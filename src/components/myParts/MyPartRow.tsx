@@ -7,6 +7,7 @@ import { currentView, useTeam } from '@/src/stores/team';
 import { PriorityBadge, RemovedBadge, StatusBadge } from '../part/badges';
 import { Thumbnail } from '../part/Thumbnail';
 import { NextStepActions } from './NextStepActions';
+import { ProgressAhead } from './ProgressAhead';
 import { RowProgress } from './RowProgress';
 import type { Shop } from './shop';
 
@@ -19,7 +20,7 @@ interface Props {
 }
 
 /**
- * A tap's own frame changes only the live parts of `RowProgress`, and the rest follows. The buttons can lag
+ * A tap's own frame only uncovers `ProgressAhead`, and the rest follows. The buttons can lag
  * safely: a tap names its step, so one on a button that is out of date finishes no other.
  */
 export const MyPartRow = memo(function MyPartRow({
@@ -60,7 +61,10 @@ export const MyPartRow = memo(function MyPartRow({
             ×{part.quantity}
           </Text>
         </View>
-        <RowProgress part={part} shop={shop} fixedHeight={withActions} />
+        <View className="web:!relative">
+          <RowProgress part={part} shop={shop} fixedHeight={withActions} />
+          {withActions && <ProgressAhead part={part} shop={shop} />}
+        </View>
       </Pressable>
       {withActions && <NextStepActions part={part} shop={shop} />}
     </Card>

@@ -12,6 +12,7 @@ import { currentView } from '@/src/stores/team';
 import { markedAt } from '@/src/sync/stepControl';
 import type { PartView, TeamView } from '@/src/sync/teamView';
 import { UndoButton } from '../part/UndoButton';
+import { drawAhead, type Press } from './ProgressAhead';
 import { standingIn, type Shop } from './shop';
 
 const WIDE = 'min-w-0 shrink grow basis-36';
@@ -36,6 +37,7 @@ export function NextStepActions({ part, shop }: { part: PartView; shop: Shop }):
           stepName={describeStep(lastMark.name, part.partNumber)}
           expiresAt={lastMark.expiresAt}
           disabled={disabled}
+          onPressIn={() => prepareFor({ part, stepId: lastMark.stepId, status: 'todo' })}
           onPress={() =>
             tapStep({
               type: 'undo',
@@ -55,7 +57,7 @@ export function NextStepActions({ part, shop }: { part: PartView; shop: Shop }):
           spokenLabel={`Done next step: ${describeStep(standing.step.name, part.partNumber)}`}
           disabled={disabled}
           {...WIDE_STEP}
-          onPressIn={expectTap}
+          onPressIn={() => prepareFor({ part, stepId: standing.step.id, status: 'done' })}
           onPress={() => tapStep({ type: 'mark', partId: part.id, stepId: standing.step.id })}
         />
       ) : (
@@ -63,6 +65,11 @@ export function NextStepActions({ part, shop }: { part: PartView; shop: Shop }):
       )}
     </View>
   );
+}
+
+function prepareFor(press: Press): void {
+  expectTap();
+  drawAhead(press);
 }
 
 function Outcome({ finished, waitingOn }: { finished: boolean; waitingOn: string | null }): ReactElement {

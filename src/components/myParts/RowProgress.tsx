@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FixedStrip } from '@/components/ui/fixed-strip';
 import { Text } from '@/components/ui/text';
-import type { Standing } from '@/domain/myParts';
 import { countDone } from '@/domain/status';
 import type { PartView } from '@/src/sync/teamView';
 import { QueuedClock } from '../part/badges';
-import { LiveBox, LiveWords } from './live';
 import { standingIn, type Shop } from './shop';
 
 interface Props {
@@ -16,18 +13,22 @@ interface Props {
   fixedHeight: boolean;
 }
 
+const HEADLINES = {
+  blocked: 'On hold: check with a mentor',
+  noSteps: 'No steps yet',
+  finished: 'All steps done',
+};
+
 /** The next step with its machine, and how many steps are done. */
 export function RowProgress({ part, shop, fixedHeight }: Props): ReactElement {
-  const { waitingOn } = standingIn(shop, part);
-  const Area = fixedHeight ? FixedStrip : View;
+  const { standing, waitingOn } = standingIn(shop, part);
+  const machine = 'step' in standing && shop.machines.get(standing.step.machineId ?? '');
   return (
-    <Area className={fixedHeight ? 'gap-2 web:h-[3.25rem]' : 'gap-2'}>
+    <View className="gap-2">
       <View className="flex-row items-center gap-2">
-        <Text variant="strong" numberOfLines={fixedHeight ? 1 : undefined} className="steady flex-1">
-          <LiveWords partId={part.id} read={(latest) => headline(standingIn(shop, latest).standing)} />
-          <Text tone="muted" className="font-normal">
-            <LiveWords partId={part.id} read={(latest) => machineNote(shop, latest)} />
-          </Text>
+        <Text variant="strong" numberOfLines={fixedHeight ? 1 : undefined} className="flex-1">
+          {'step' in standing ? `Next: ${standing.step.name}` : HEADLINES[standing.kind]}
+          {machine && <Text tone="muted" className="font-normal">{` · ${machine.name}`}</Text>}
         </Text>
         {part.queued && <QueuedClock />}
       </View>
@@ -36,40 +37,24 @@ export function RowProgress({ part, shop, fixedHeight }: Props): ReactElement {
           Waiting on {waitingOn}
         </Text>
       )}
-      {part.steps.length > 0 && <StepMeter part={part} />}
-    </Area>
-  );
-}
-
-/** A segment per step, and the count in words. */
-function StepMeter({ part }: { part: PartView }): ReactElement {
-  return (
-    <View className="flex-row items-center gap-3">
-      <View aria-hidden className="flex-1 flex-row gap-1">
-        {part.steps.map(({ id }, index) => (
-          <LiveBox key={id} partId={part.id} read={({ steps }) => segment(steps[index]?.status === 'done')} />
-        ))}
-      </View>
-      <Text variant="small" tone="muted">
-        <LiveWords partId={part.id} read={({ steps }) => `${countDone(steps)} of ${steps.length} done`} />
-      </Text>
+      {part.steps.length > 0 && <StepMeter steps={part.steps} />}
     </View>
   );
 }
 
-const segment = (done: boolean): string => `h-1.5 flex-1 rounded-full ${done ? 'bg-done' : 'bg-hairline'}`;
-
-const HEADLINES = {
-  blocked: 'On hold: check with a mentor',
-  noSteps: 'No steps yet',
-  finished: 'All steps done',
-};
-
-const headline = (standing: Standing): string =>
-  'step' in standing ? `Next: ${standing.step.name}` : HEADLINES[standing.kind];
-
-function machineNote(shop: Shop, part: PartView): string {
-  const { standing } = standingIn(shop, part);
-  const machine = 'step' in standing && shop.machines.get(standing.step.machineId ?? '');
-  return machine ? ` · ${machine.name}` : '';
+/** A segment per step, and the count in words. */
+function StepMeter({ steps }: Pick<PartView, 'steps'>): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3">
+      <View aria-hidden className="flex-1 flex-row gap-1">
+        {steps.map(({ id, status }) => (
+          <View
+            key={id}
+            className={`h-1.5 flex-1 rounded-full ${status === 'done' ? 'bg-done' : 'bg-hairline'}`}
+          />
+        ))}
+      </View>
+      <Text variant="small" tone="muted">{`${countDone(steps)} of ${steps.length} done`}</Text>
+    </View>
+  );
 }

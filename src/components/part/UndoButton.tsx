@@ -13,10 +13,11 @@ interface Props {
   compact?: boolean;
   disabled: boolean;
   onPress: () => void;
+  onPressIn?: () => void;
 }
 
 /** Shows the time left, and goes when it runs out. */
-export function UndoButton({ stepName, expiresAt, compact, disabled, onPress }: Props): ReactElement | null {
+export function UndoButton({ stepName, expiresAt, compact, ...button }: Props): ReactElement | null {
   const now = useNow(expiresAt ?? 0, compact ? 2 * UNDO_WINDOW_MS : 1000);
   if (expiresAt !== null && now >= expiresAt) return null;
   const timeLeft = expiresAt === null || compact ? '' : ` · ${formatCountdown(expiresAt - now)} left`;
@@ -28,8 +29,7 @@ export function UndoButton({ stepName, expiresAt, compact, disabled, onPress }: 
       variant="quiet"
       size={compact ? 'step' : 'small'}
       className={compact ? '' : 'self-start'}
-      disabled={disabled}
-      onPress={onPress}
+      {...button}
     />
   );
 }

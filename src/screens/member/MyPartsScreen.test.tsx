@@ -57,6 +57,18 @@ test('a double tap queues one mark, which shows the clock and can be undone', as
   expect(rest).toMatchObject([{ type: 'undoStep', completionId: mark.clientId }]);
 });
 
+test('a press draws the next step ahead, unseen until its tap is saved', async () => {
+  await launchOffline([part('A', ['Cut', 'Deburr'])]);
+  const button = await findDoneButton();
+  fireEvent(button, 'pressIn');
+  expect(row('A').getByText('Next: Deburr', { includeHiddenElements: true })).not.toBeVisible();
+  expect(row('A').getByText('Next: Cut')).toBeVisible();
+
+  fireEvent.press(button);
+  expect(await row('A').findByText('Next: Deburr')).toBeVisible();
+  expect(row('A').getAllByText(/^Next/, { includeHiddenElements: true })).toHaveLength(1);
+});
+
 test('with storage full, a tap says so and shows nothing as done', async () => {
   await launchOffline([part('A', ['Cut'])]);
   const button = await findDoneButton();
