@@ -31,7 +31,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/{domain,releases,server,src}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{demo,domain,releases,server,src}/**/*.test.ts'],
       moduleNameMapper,
       transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       // These two are published as ES modules only.

@@ -1,10 +1,10 @@
-import { createSignInLink } from '@/server/auth/signInLinks';
+import { createSignInLink } from '@/server/features/auth/signInLinks';
 import { startMailbox } from '@/server/testing/mailbox';
 import { clientFor, PASSWORD, signUp } from '@/server/testing/people';
 import { mark } from '@/server/testing/shop';
 import { accessibilityViolations, expect, shownText, test } from './support/fixtures';
-import { clockIn, doneButton, partPath } from './support/myParts';
 import { button, input, press } from './support/forms';
+import { clockIn, doneButton, partPath } from './support/myParts';
 
 async function signIn(page, email, password) {
   await input(page, 'Email').fill(email);

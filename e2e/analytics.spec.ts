@@ -1,4 +1,4 @@
-import { CHICAGO, playWorkedCase } from '@/server/analytics/testing/workedCase';
+import { CHICAGO, playWorkedCase } from '@/server/features/analytics/testing/workedCase';
 import { mark } from '@/server/testing/shop';
 import { accessibilityViolations, expect, shownText, test } from './support/fixtures';
 

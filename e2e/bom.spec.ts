@@ -1,6 +1,6 @@
-import { writeTeam } from '@/server/changes/teamTransaction';
-import { addManyParts } from '@/server/parts/testing/manyParts';
-import { ensureSubsystem } from '@/server/robots/subsystems';
+import { writeTeam } from '@/server/core/changes/teamTransaction';
+import { addManyParts } from '@/server/features/parts/testing/manyParts';
+import { ensureSubsystem } from '@/server/features/robots/subsystems';
 import { mark } from '@/server/testing/shop';
 import { accessibilityViolations, expect, shownText, test } from './support/fixtures';
 import { button, choose, input } from './support/forms';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { tabId, tabUrl, twelveParts } from '@/server/cad/testing/assemblies';
-import { robotOf } from '@/server/cad/testing/robot';
-import { KEY, startStandIn } from '@/server/cad/testing/standIn';
+import { tabId, tabUrl, twelveParts } from '@/server/features/cad/testing/assemblies';
+import { robotOf } from '@/server/features/cad/testing/robot';
+import { KEY, startStandIn } from '@/server/features/cad/testing/standIn';
 import { signUp } from '@/server/testing/people';
 import { mark } from '@/server/testing/shop';
 import { accessibilityViolations, expect, shownText, test as base } from './support/fixtures';

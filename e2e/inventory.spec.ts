@@ -1,4 +1,4 @@
-import { stockroomOf } from '@/server/inventory/testing/stockroom';
+import { stockroomOf } from '@/server/features/inventory/testing/stockroom';
 import { adjust } from '@/server/testing/shop';
 import { installed } from './support/device';
 import { accessibilityViolations, expect, shownText, test } from './support/fixtures';

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { stockroomOf } from '@/server/inventory/testing/stockroom';
+import { stockroomOf } from '@/server/features/inventory/testing/stockroom';
 import { installed } from './support/device';
 import { accessibilityViolations, expect, test } from './support/fixtures';
 

@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
-import { writeTeam } from '@/server/changes/teamTransaction';
+import { writeTeam } from '@/server/core/changes/teamTransaction';
 import { fileForm, PASSWORD } from '@/server/testing/people';
 import { chromiumLaunchOptions } from './support/chromium';
 import { accessibilityViolations, expect, shownText, test as base } from './support/fixtures';

@@ -1,4 +1,4 @@
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/common/limits';
 import { mark } from '@/server/testing/shop';
 import { accessibilityViolations, expect, shownText, test } from './support/fixtures';
 import { button, choose, input } from './support/forms';

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
-import { formatCode } from '@/domain/teams';
+import { formatCode } from '@/domain/teams/teams';
 import { PASSWORD, signUp } from '@/server/testing/people';
-import { button, choose, input, press } from './support/forms';
 import { installed } from './support/device';
 import { accessibilityViolations, expect, shownText, test } from './support/fixtures';
+import { button, choose, input, press } from './support/forms';
 import { doneButton } from './support/myParts';
 
 const MEMBERS = '/app/admin/members';

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
-import { RELEASE } from '@/domain/release';
+import { RELEASE } from '@/domain/common/release';
 import { clientFor } from '@/server/testing/people';
 import { startProcess } from '@/server/testing/process';
 import { createStorage } from '@/server/testing/storage';

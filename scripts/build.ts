@@ -38,6 +38,6 @@ function make(output: string, sources: string[], build: () => void): void {
 }
 
 if (!process.env.ROBOT_PARTS_SKIP_BUILD) {
-  make(SERVER, ['server'], () => bundleServer(SERVER));
+  make(SERVER, ['server', 'demo'], () => bundleServer(SERVER));
   if (!process.argv.includes('--server-only')) make(WEB, WEB_SOURCES, buildWeb);
 }

@@ -1,5 +1,5 @@
-import { LIMITS } from '@/domain/limits';
-import { workbook } from './tables/testing/workbook';
+import { LIMITS } from '@/domain/common/limits';
+import { workbook } from '@/server/core/spreadsheets/testing/workbook';
 import { fileForm } from './testing/people';
 import { startProcess, withDatabase } from './testing/process';
 import { mark, openShop } from './testing/shop';

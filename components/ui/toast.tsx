@@ -13,20 +13,20 @@ import { Text } from './text';
 const ICONS = { progress: Info, done: CircleCheck, danger: CircleAlert };
 const SHOWN_MS = 6000;
 
-interface Toast {
+interface ToastMessage {
   message: string;
   tone?: keyof typeof ICONS;
   action?: { label: string; onPress: () => void };
 }
 
-const useToast = create<{ shown: Toast | null }>(() => ({ shown: null }));
-const dismiss = (): void => useToast.setState({ shown: null });
+const useShownMessage = create<{ shown: ToastMessage | null }>(() => ({ shown: null }));
+const dismiss = (): void => useShownMessage.setState({ shown: null });
 
-export const toast = (shown: Toast): void => useToast.setState({ shown });
+export const toast = (shown: ToastMessage): void => useShownMessage.setState({ shown });
 
 /** At the top, so that it never slides under a thumb on its way to a step button. */
 export function ToastHost(): ReactElement | null {
-  const { shown } = useToast();
+  const { shown } = useShownMessage();
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {

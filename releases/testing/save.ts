@@ -2,7 +2,7 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
-import { RELEASE } from '@/domain/release';
+import { RELEASE } from '@/domain/common/release';
 import { fileForm, PASSWORD } from '@/server/testing/people';
 import { startServer } from '@/server/testing/server';
 import { adjust, mark, openShop, undo } from '@/server/testing/shop';

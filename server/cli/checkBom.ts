@@ -2,11 +2,11 @@ import { createReadStream } from 'node:fs';
 import { basename } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { Command } from 'commander';
-import { LIMITS } from '@/domain/limits';
-import type { Part } from '@/domain/parts';
-import { counted } from '@/domain/wording';
-import { looseSubsystemOf, readBomFile } from '../cad/bom/readBomFile';
-import { assignPartNumbers } from '../cad/reconcile/partNumbers';
+import { LIMITS } from '@/domain/common/limits';
+import { counted } from '@/domain/common/wording';
+import type { Part } from '@/domain/parts/parts';
+import { looseSubsystemOf, readBomFile } from '@/server/features/cad/bom/readBomFile';
+import { assignPartNumbers } from '@/server/features/cad/reconcile/partNumbers';
 
 type CheckedPart = Pick<Part, 'name' | 'partNumber' | 'quantity' | 'material' | 'classification'> & {
   subsystems: string[];

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { accessSync, constants, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { openContext, type Context } from '../context';
-import { readSettings, secretKeySchema } from '../settings';
+import { openContext, type Context } from '@/server/core/context';
+import { readSettings, secretKeySchema } from '@/server/core/settings';
 import { failure } from './failure';
 
 export const DEFAULT_DATA_FOLDER = 'data';

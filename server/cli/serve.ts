@@ -1,8 +1,8 @@
 import { networkInterfaces } from 'node:os';
 import { InvalidArgumentError, type Command } from 'commander';
+import type { Context } from '@/server/core/context';
+import type { App } from '@/server/core/http/types';
 import { buildApp } from '../app';
-import type { Context } from '../context';
-import type { App } from '../http/types';
 import { DEFAULT_DATA_FOLDER, openDataFolder } from './dataFolder';
 import { failure } from './failure';
 

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import type { Command } from 'commander';
-import { emailField, SIGN_IN_LINK_MINUTES } from '@/domain/accounts';
-import { createSignInLink } from '../auth/signInLinks';
+import { emailField, SIGN_IN_LINK_MINUTES } from '@/domain/teams/accounts';
+import { createSignInLink } from '@/server/features/auth/signInLinks';
 import { databaseFileIn, DEFAULT_DATA_FOLDER, openDataFolder } from './dataFolder';
 
 const DEFAULT_SERVER_URL = 'http://127.0.0.1:8080';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { writeTeam } from '../changes/teamTransaction';
-import { addMember } from '../teams/members';
+import { writeTeam } from '@/server/core/changes/teamTransaction';
+import { addMember } from '@/server/features/teams/members';
 
 export const PASSWORD = 'correct horse battery';
 

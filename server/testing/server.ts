@@ -1,6 +1,6 @@
+import { openContext } from '@/server/core/context';
 import { buildApp } from '../app';
 import { databaseFileIn, keyIn } from '../cli/dataFolder';
-import { openContext } from '../context';
 import { createStorage } from './storage';
 
 /** The real server on a loopback port, with a real database of its own. */

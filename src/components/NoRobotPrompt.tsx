@@ -3,7 +3,7 @@ import Bot from 'lucide-react-native/icons/bot';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/states';
-import { isManager } from '@/domain/roles';
+import { isManager } from '@/domain/teams/roles';
 import type { Navigation } from '../navigation/routes';
 import { useTeamView } from '../stores/team';
 

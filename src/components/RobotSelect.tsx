@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Select } from '@/components/ui/select';
-import { useChosenRobot, useRobots } from '../hooks/useRobots';
+import { useChosenRobot, useRobots } from '../hooks/part/useRobots';
 
 export function RobotSelect(): ReactElement {
   const [robot, choose] = useChosenRobot();

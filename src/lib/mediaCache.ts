@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Turns } from '../sync/support';
+import { SerialTasks } from '../sync/support';
 import { TRANSFER_TIMEOUT_MS, type Api } from './api/client';
 import { isOffline } from './api/problem';
 
@@ -16,7 +16,7 @@ export interface MediaFiles {
 /** One team's thumbnails and files on this device. A replaced file has a new key, so none is ever stale. */
 export class MediaCache {
   private readonly downloads = new Map<string, Promise<void>>();
-  private readonly pictureTurns = new Turns();
+  private readonly pictureDownloads = new SerialTasks();
 
   constructor(
     private readonly files: MediaFiles,
@@ -32,7 +32,7 @@ export class MediaCache {
    */
   async pictureUri(key: string, unwanted: AbortSignal): Promise<string | null> {
     const held = await this.files.uri(this.prefix + key);
-    return held ?? this.pictureTurns.take(async () => (unwanted.aborted ? null : this.uri(key)));
+    return held ?? this.pictureDownloads.run(async () => (unwanted.aborted ? null : this.uri(key)));
   }
 
   /** A local address for the file, downloading it first if need be. */

@@ -1,4 +1,4 @@
-import { calendarDay, clockTime } from '@/domain/wording';
+import { calendarDay, clockTime } from '@/domain/common/wording';
 
 /** "4:12 pm" for today, "Jan 5, 4:12 pm" for any other day. */
 export function formatMoment(time: string | number): string {

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
 import { EmptyState, Skeleton } from '@/components/ui/states';
 import { SyncStrip } from '../components/queue/SyncStrip';
-import { useMediaPrefetch } from '../hooks/useMedia';
+import { useMediaPrefetch } from '../hooks/media/useMedia';
 import { connection } from '../stores/account';
 import { useTeam, useTeamView } from '../stores/team';
 import { HeaderActions } from './HeaderActions';
@@ -15,8 +15,8 @@ import type { ScreenName, TabParams } from './routes';
 import { SCREENS } from './screens';
 import { Stack, STACK_PROPS, stackScreen } from './stack';
 import { TabBar } from './TabBar';
-import { TabScene } from './TabScene';
 import { ACCOUNT_SCREENS, canOpen, PANEL_TAB, TABS, type Tab } from './tabs';
+import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

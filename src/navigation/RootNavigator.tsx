@@ -2,8 +2,8 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { useMemo, type ReactElement } from 'react';
 import { PALETTES } from '@/components/ui/palette';
 import { usePalette } from '@/components/ui/theme';
-import { useNotificationToasts } from '../hooks/useNotificationToasts';
-import { usePanelTeam } from '../hooks/usePanel';
+import { usePanelTeam } from '../hooks/cad/usePanel';
+import { useNotificationToasts } from '../hooks/notifications/useNotificationToasts';
 import { useSession } from '../stores/session';
 import { useTeam } from '../stores/team';
 import { HeaderActions } from './HeaderActions';

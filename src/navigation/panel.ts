@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { isPanelPath, type CadPlace } from '@/domain/panel';
+import { isPanelPath, type CadPlace } from '@/domain/cad/panel';
 
 interface Panel extends CadPlace {
   query: string;

@@ -6,7 +6,7 @@ export type TabName = 'MyPartsTab' | 'BomTab' | 'DashboardTab' | 'InventoryTab' 
 export type ScreenParams = {
   SignIn: undefined;
   CreateAccount: undefined;
-  ForgotPassword: undefined;
+  EmailLink: undefined;
   SignInLink: { token?: string; server?: string } | undefined;
   TeamPicker: undefined;
   Account: undefined;

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { Role } from '@/domain/roles';
+import type { Role } from '@/domain/teams/roles';
 import SignInScreen from '../screens/auth/SignInScreen';
 import MyPartsScreen from '../screens/member/MyPartsScreen';
 import PartDetailScreen from '../screens/member/PartDetailScreen';
@@ -34,10 +34,10 @@ export const SCREENS: Record<ScreenName, Screen> = {
     'create-account',
     lazyScreen(() => import('../screens/auth/CreateAccountScreen')),
   ),
-  ForgotPassword: screen(
+  EmailLink: screen(
     'Email me a link',
     'email-link',
-    lazyScreen(() => import('../screens/auth/ForgotPasswordScreen')),
+    lazyScreen(() => import('../screens/auth/EmailLinkScreen')),
   ),
   SignInLink: screen(
     'Sign in',

@@ -4,7 +4,7 @@ import Package from 'lucide-react-native/icons/package';
 import Settings from 'lucide-react-native/icons/settings';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { Glyph } from '@/components/ui/icon';
-import { ranksAtLeast, type Role } from '@/domain/roles';
+import { ranksAtLeast, type Role } from '@/domain/teams/roles';
 import { PANEL } from './panel';
 import type { ScreenName, TabName } from './routes';
 import { SCREENS } from './screens';
@@ -52,7 +52,7 @@ export const TABS: Tab[] = PANEL ? [PANEL_TAB] : APP_TABS;
 export const canOpen = (role: Role, screen: ScreenName): boolean =>
   ranksAtLeast(role, SCREENS[screen].needs ?? 'member');
 
-export const SIGNED_OUT_SCREENS: ScreenName[] = ['SignIn', 'CreateAccount', 'ForgotPassword'];
+export const SIGNED_OUT_SCREENS: ScreenName[] = ['SignIn', 'CreateAccount', 'EmailLink'];
 
 /** These open over the tabs, and work with no team open. */
 export const ACCOUNT_SCREENS: ScreenName[] = ['TeamPicker', 'Account', 'Notifications', 'Queue'];

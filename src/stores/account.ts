@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { sessionSchema, type AccountDeletion, type Session, type User } from '@/domain/accounts';
+import { sessionSchema, type AccountDeletion, type Session, type User } from '@/domain/teams/accounts';
 import { parseJson } from '../lib/json';
 import { keychain } from '../lib/keychain';
 import { queryClient } from '../lib/queryClient';

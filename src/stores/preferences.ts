@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { teamSchema } from '@/domain/teams';
+import { teamSchema } from '@/domain/teams/teams';
 import { parseJson } from '../lib/json';
 
 const openTeamSchema = teamSchema.pick({ id: true, name: true, number: true });

@@ -1,4 +1,4 @@
-import { myTeamsSchema, type MyTeams } from '@/domain/teams';
+import { myTeamsSchema, type MyTeams } from '@/domain/teams/teams';
 import { parseJson } from '../lib/json';
 import { mediaFiles } from '../lib/mediaFiles';
 import { copyStorage } from '../lib/storage';

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { User } from '@/domain/accounts';
+import type { User } from '@/domain/teams/accounts';
 
 interface SessionState {
   /** False until the keychain has answered. */

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { COLLECTION_NAMES } from '@/domain/changes';
+import { COLLECTION_NAMES } from '@/domain/api/changes';
 import type { TeamView } from '../sync/teamView';
 import type { OpenTeam } from './preferences';
 

@@ -1,7 +1,7 @@
-import { writeTeam } from '../../server/changes/teamTransaction';
-import { editParts } from '../../server/parts/editParts';
+import { writeTeam } from '@/server/core/changes/teamTransaction';
+import { editParts } from '@/server/features/parts/editParts';
 import { mark, undo } from '../../server/testing/shop';
-import { TapRefused } from './taps';
+import { WriteRefused } from './composeWrite';
 import { markTap } from './testing/device';
 import { onWrites } from './testing/network';
 import { follow, setScene, statuses } from './testing/scene';
@@ -94,7 +94,7 @@ describe('someone else got there first', () => {
     await shop.send(shop.teammate, mark(part.steps[0]));
     await clock.run(200);
     await expect(device.mark(part)).rejects.toEqual(
-      new TapRefused('Cut has just been marked done by Tia Teammate.'),
+      new WriteRefused('Cut has just been marked done by Tia Teammate.'),
     );
   });
 

@@ -1,9 +1,9 @@
-import type { Changes } from '@/domain/changes';
-import { UNDO_WINDOW_MS } from '@/domain/rights';
+import type { Changes } from '@/domain/api/changes';
+import { UNDO_WINDOW_MS } from '@/domain/parts/rights';
 import type { Write } from '@/domain/writes';
 import type { SyncPorts } from './ports';
 import { SavedCopy } from './savedCopy';
-import { Turns } from './support';
+import { SerialTasks } from './support';
 import { applyChanges, type TeamCopy } from './teamCopy';
 import { markTimes } from './teamView';
 
@@ -18,7 +18,7 @@ export class Replica {
   copy: TeamCopy | null = null;
   private unsaved = false;
   private readonly saved: SavedCopy;
-  private readonly turns = new Turns();
+  private readonly tasks = new SerialTasks();
 
   constructor(
     ports: SyncPorts,
@@ -30,7 +30,7 @@ export class Replica {
 
   /** Takes up the saved copy when there is none in memory, or another tab has saved a later one. */
   loadIfNewer(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.exclusively(async () => {
       const isNewer = (asOf: number): boolean => !this.copy || asOf > this.copy.asOf + SAME_MOMENT_MS;
       if (this.copy && !isNewer(await this.saved.asOf())) return;
       // Asked again of what was loaded, which is only the older base when the patch can't be read.
@@ -41,8 +41,8 @@ export class Replica {
   }
 
   /** Nothing else moves the copy while `task` runs, so changes asked for from its cursor still fit on arrival. */
-  inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    return this.turns.take(task);
+  exclusively<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.tasks.run(task);
   }
 
   /**

@@ -1,6 +1,6 @@
+import { openContext } from '@/server/core/context';
 import { buildApp } from '../../server/app';
 import { databaseFileIn } from '../../server/cli/dataFolder';
-import { openContext } from '../../server/context';
 import { runCli } from '../../server/testing/process';
 import { createStorage, TEST_DATABASE_URL } from '../../server/testing/storage';
 import { setScene, statuses } from './testing/scene';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { writeTeam } from '../../server/changes/teamTransaction';
-import { addMember } from '../../server/teams/members';
+import { writeTeam } from '@/server/core/changes/teamTransaction';
+import { addMember } from '@/server/features/teams/members';
 import { signUp } from '../../server/testing/people';
+import { composeWrite } from './composeWrite';
 import { stepControl } from './stepControl';
-import { composeWrite } from './taps';
 import { Device, markTap } from './testing/device';
 import { setScene } from './testing/scene';
 

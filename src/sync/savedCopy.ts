@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { changesSchema } from '@/domain/changes';
-import { RELEASE } from '@/domain/release';
+import { changesSchema } from '@/domain/api/changes';
+import { RELEASE } from '@/domain/common/release';
 import { parseJson } from '../lib/json';
 import type { SyncPorts } from './ports';
 import { randomUuid } from './support';

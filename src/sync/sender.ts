@@ -1,4 +1,4 @@
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/common/limits';
 import { writeReplySchema, type WriteBatch, type WriteReply } from '@/domain/writes';
 import { garbled, isProblem } from '../lib/api/problem';
 import type { SyncPorts } from './ports';

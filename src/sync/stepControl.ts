@@ -1,6 +1,6 @@
-import type { Step } from '@/domain/parts';
-import { denyMark, denyUndo, explainDenial, UNDO_WINDOW_MS, type Denial } from '@/domain/rights';
-import { isManager } from '@/domain/roles';
+import type { Step } from '@/domain/parts/parts';
+import { denyMark, denyUndo, explainDenial, UNDO_WINDOW_MS, type Denial } from '@/domain/parts/rights';
+import { isManager } from '@/domain/teams/roles';
 import { nameOf, type TeamView } from './teamView';
 
 export interface StepControl {

@@ -4,8 +4,8 @@ import {
   type Changes,
   type CollectionName,
   type RecordOf,
-} from '@/domain/changes';
-import type { Role } from '@/domain/roles';
+} from '@/domain/api/changes';
+import type { Role } from '@/domain/teams/roles';
 
 export type Records = { [Name in CollectionName]: ReadonlyMap<string, RecordOf<Name>> };
 

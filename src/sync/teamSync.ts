@@ -1,13 +1,13 @@
-import { changesSchema } from '@/domain/changes';
-import { LIMITS } from '@/domain/limits';
+import { changesSchema } from '@/domain/api/changes';
+import { LIMITS } from '@/domain/common/limits';
 import type { Write } from '@/domain/writes';
 import { isOffline, isProblem } from '../lib/api/problem';
+import { composeWrite, WriteRefused, type Composed, type Tap } from './composeWrite';
 import type { SyncPorts } from './ports';
 import { Replica } from './replica';
 import { RetryLoop } from './retryLoop';
 import { Sender, type StuckWrite } from './sender';
 import { randomUuid } from './support';
-import { composeWrite, TapRefused, type Composed, type Tap } from './taps';
 import { ViewBuilder, type TeamView } from './teamView';
 import { WriteQueue, type Notice, type WaitingWrite } from './writeQueue';
 
@@ -65,7 +65,7 @@ export class TeamSync {
     this.sending = new RetryLoop(ports, () => this.send());
     this.polling = new RetryLoop(ports, () => this.poll());
     // The queue first, so that the copy never shows without the taps made on it. Sending retries a failed read.
-    this.replica.inTurn(() => this.queue.read()).catch(() => {});
+    this.replica.exclusively(() => this.queue.read()).catch(() => {});
     this.loading = this.replica.loadIfNewer();
     this.sending.prompt();
   }
@@ -114,7 +114,7 @@ export class TeamSync {
 
   /** Takes in the latest changes now. Throws when the server can't be reached. */
   async refresh(): Promise<void> {
-    await this.requestInTurn(async (signal) => {
+    await this.requestExclusively(async (signal) => {
       const params = { since: this.replica.copy?.cursor };
       const changes = await this.ports.api('GET', this.changesPath, changesSchema, { params, signal });
       await this.replica.advance(changes, this.ports.now());
@@ -128,11 +128,11 @@ export class TeamSync {
     this.currentRequest?.controller.abort();
     this.sending.stop();
     this.polling.stop();
-    await this.replica.inTurn(async () => {});
+    await this.replica.exclusively(async () => {});
   }
 
   private compose(tap: Tap, tappedAt: number): Composed {
-    if (!this.view) throw new TapRefused('Connect once to load this team.');
+    if (!this.view) throw new WriteRefused('Connect once to load this team.');
     const clientId = randomUuid(this.ports.random);
     return composeWrite(tap, { view: this.view, waiting: this.queue.waiting, clientId, tappedAt });
   }
@@ -142,8 +142,8 @@ export class TeamSync {
   }
 
   /** Everything else waits for such a request, so `nudge` and `stop` can cut it short. */
-  private requestInTurn<Result>(request: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
-    return this.replica.inTurn(() => {
+  private requestExclusively<Result>(request: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+    return this.replica.exclusively(() => {
       const controller = new AbortController();
       if (this.lifetime.signal.aborted) controller.abort();
       this.currentRequest = { controller, startedAt: this.ports.now() };
@@ -153,7 +153,7 @@ export class TeamSync {
 
   private async send(): Promise<'again' | 'done'> {
     try {
-      if (!(await this.requestInTurn((signal) => this.sender.sendBatch(signal)))) return 'done';
+      if (!(await this.requestExclusively((signal) => this.sender.sendBatch(signal)))) return 'done';
       this.setOffline(false);
       if (this.polling.isFailing) this.polling.prompt();
       return 'again';
@@ -176,7 +176,7 @@ export class TeamSync {
       this.lastPollAnswered = true;
       if (this.offline || changes.includedWrites.length > 0) this.sending.prompt();
       this.setOffline(false);
-      await this.replica.inTurn(async () => {
+      await this.replica.exclusively(async () => {
         // A send may have moved the copy meanwhile. This reply could then be older, so ask again.
         if (!signal.aborted && this.replica.copy?.cursor === since)
           await this.replica.advance(changes, receivedAt);
@@ -193,7 +193,7 @@ export class TeamSync {
   /** Two failures are final. The rest are thrown on, to be retried. */
   private async handleFailure(error: unknown, offline: boolean): Promise<'done'> {
     if (isProblem(error, 'signedOut')) this.events.onSignedOut();
-    else if (isProblem(error, 'removed')) await this.replica.inTurn(() => this.leaveTeam());
+    else if (isProblem(error, 'removed')) await this.replica.exclusively(() => this.leaveTeam());
     else {
       this.setOffline(offline);
       throw error;

@@ -1,10 +1,10 @@
-import { groupBy } from '@/domain/collections';
-import type { InventoryItem } from '@/domain/inventory';
-import type { Part, Step } from '@/domain/parts';
-import type { Viewer } from '@/domain/roles';
-import { deriveStatus } from '@/domain/status';
-import { adjustItem } from '@/domain/stock';
-import { FORMER_MEMBER } from '@/domain/teams';
+import { groupBy } from '@/domain/common/collections';
+import type { InventoryItem } from '@/domain/inventory/inventory';
+import { adjustItem } from '@/domain/inventory/stock';
+import type { Part, Step } from '@/domain/parts/parts';
+import { deriveStatus } from '@/domain/parts/status';
+import type { Viewer } from '@/domain/teams/roles';
+import { FORMER_MEMBER } from '@/domain/teams/teams';
 import type { AdjustStock, CompleteStep, UndoStep, Write } from '@/domain/writes';
 import { Overlay, type Lookup } from './overlay';
 import type { Records, TeamCopy } from './teamCopy';

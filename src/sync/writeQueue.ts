@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { writeSchema, type Write } from '@/domain/writes';
 import { parseJson } from '../lib/json';
 import type { KeyValueStore } from './ports';
-import { Turns } from './support';
+import { SerialTasks } from './support';
 
 /** The stored form of one write. Every later release must be able to read it. */
 const storedEntrySchema = z.object({
@@ -40,7 +40,7 @@ export class WriteQueue {
   waiting: readonly WaitingWrite[] = [];
   notices: readonly Notice[] = [];
   private readonly entries = new Map<string, Entry>();
-  private readonly turns = new Turns();
+  private readonly tasks = new SerialTasks();
 
   constructor(
     private readonly storage: KeyValueStore,
@@ -53,7 +53,7 @@ export class WriteQueue {
    * with come back as `gone` and stay on show until removed: this tab's copy may not include them yet.
    */
   read(): Promise<{ stored: WaitingWrite[]; gone: WaitingWrite[] }> {
-    return this.turns.take(async () => {
+    return this.tasks.run(async () => {
       const keys = await this.takeInStorage();
       return {
         stored: this.waiting.filter(({ key }) => keys.has(key)),
@@ -67,7 +67,7 @@ export class WriteQueue {
     compose: () => Omit<WaitingWrite, 'key'> | undefined,
     { justRead }: { justRead: boolean },
   ): Promise<Write | undefined> {
-    return this.turns.take(async () => {
+    return this.tasks.run(async () => {
       if (!justRead) await this.takeInStorage();
       const tap = compose();
       if (!tap) return undefined;
@@ -77,7 +77,7 @@ export class WriteQueue {
   }
 
   refuse(entry: WaitingWrite, refusal: string): Promise<void> {
-    return this.turns.take(async () => {
+    return this.tasks.run(async () => {
       // While its request was in flight it may have been discarded, or dismissed in another tab.
       if ((await this.storage.get(entry.key)) === null) this.forget([entry]);
       else await this.save({ ...entry, refusal });
@@ -85,7 +85,7 @@ export class WriteQueue {
   }
 
   remove(entries: readonly Pick<Entry, 'key'>[]): Promise<void> {
-    return this.turns.take(async () => {
+    return this.tasks.run(async () => {
       if (entries.length === 0) return;
       await this.storage.remove(entries.map(({ key }) => key));
       this.forget(entries);

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, render } from '@testing-library/react-native';
 import App from '@/App';
-import { deriveStatus } from '@/domain/status';
+import { deriveStatus } from '@/domain/parts/status';
 import { keychain } from '../lib/keychain';
 import { copyStorage } from '../lib/storage';
 import { signOut } from '../stores/account';

@@ -10,10 +10,10 @@ import {
   renameSchema,
   userSchema,
   type User,
-} from '@/domain/accounts';
-import { describeTeam, FORMER_MEMBER, type TeamLabel } from '@/domain/teams';
-import { act } from '@/src/hooks/useAction';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+} from '@/domain/teams/accounts';
+import { describeTeam, FORMER_MEMBER, type TeamLabel } from '@/domain/teams/teams';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
+import { act } from '@/src/hooks/server/useAction';
 import { deleteAccount, updateUser } from '@/src/stores/account';
 import { PasswordField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';

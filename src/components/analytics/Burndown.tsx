@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { SectionLabel, Text } from '@/components/ui/text';
-import type { Analytics } from '@/domain/analytics';
-import { counted } from '@/domain/wording';
+import type { Analytics } from '@/domain/analytics/analytics';
+import { counted } from '@/domain/common/wording';
 import { Plot } from '../charts/Plot';
 import { dayLabel } from './ranges';
 

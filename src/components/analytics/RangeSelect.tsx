@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Select } from '@/components/ui/select';
-import { dayRangeSchema, MAX_RANGE_DAYS, type DayRange } from '@/domain/analytics';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { dayRangeSchema, MAX_RANGE_DAYS, type DayRange } from '@/domain/analytics/analytics';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 import { rangeLabel, rangeOf, type RangeChoice } from './ranges';

@@ -1,8 +1,8 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/states';
-import { describeDuration, processLabel, type Analytics, type Tally } from '@/domain/analytics';
-import { counted } from '@/domain/wording';
+import { describeDuration, processLabel, type Analytics, type Tally } from '@/domain/analytics/analytics';
+import { counted } from '@/domain/common/wording';
 import { BarChart, type Bar } from '../charts/BarChart';
 
 const tallyBar = ({ id, name, steps }: Tally): Bar => ({

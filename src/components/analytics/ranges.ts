@@ -1,6 +1,6 @@
-import type { DayRange } from '@/domain/analytics';
-import { addDays, dayReader } from '@/domain/analyticsDays';
-import { calendarDay } from '@/domain/wording';
+import type { DayRange } from '@/domain/analytics/analytics';
+import { addDays, dayReader } from '@/domain/analytics/days';
+import { calendarDay } from '@/domain/common/wording';
 
 /** A number is that many days up to today. */
 export type RangeChoice = number | DayRange;

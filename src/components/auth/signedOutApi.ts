@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { signInOptionsSchema } from '@/domain/accounts';
+import { signInOptionsSchema } from '@/domain/teams/accounts';
 import { createApi, type Api } from '@/src/lib/api/client';
 import { ApiProblem, isProblem } from '@/src/lib/api/problem';
 import { FIXED_SERVER_URL, serverAddressField } from '@/src/lib/serverAddress';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Labelled } from '@/components/ui/input';
 import { Select } from '@/components/ui/select';
-import { newPartSchema } from '@/domain/partEdit';
-import { partSchema } from '@/domain/parts';
-import type { Subsystem } from '@/domain/robots';
-import { act } from '@/src/hooks/useAction';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { newPartSchema } from '@/domain/parts/partEdit';
+import { partSchema } from '@/domain/parts/parts';
+import type { Subsystem } from '@/domain/parts/robots';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
+import { act } from '@/src/hooks/server/useAction';
 import { NumberField, SelectField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 import { FieldPair } from '../partEdit/FieldPair';

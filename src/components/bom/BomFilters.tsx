@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { optionsFrom, Select, type Option } from '@/components/ui/select';
-import type { Facets } from '@/domain/bom';
-import { STATUS_LABELS } from '@/domain/parts';
-import type { Subsystem } from '@/domain/robots';
+import type { Facets } from '@/domain/parts/bom';
+import { STATUS_LABELS } from '@/domain/parts/parts';
+import type { Subsystem } from '@/domain/parts/robots';
 import { CLASSIFICATION_OPTIONS, PRIORITY_OPTIONS, withBlank } from '../partEdit/options';
 
 interface Props {

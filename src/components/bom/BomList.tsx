@@ -1,11 +1,11 @@
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { ListPage } from '@/components/ui/page';
 import { SectionLabel } from '@/components/ui/text';
-import type { BomSection } from '@/domain/bom';
-import type { Part } from '@/domain/parts';
-import { counted } from '@/domain/wording';
-import { pullToRefresh } from '@/src/hooks/useAction';
-import { positionKey, useGrowingList } from '@/src/hooks/useGrowingList';
+import { counted } from '@/domain/common/wording';
+import type { BomSection } from '@/domain/parts/bom';
+import type { Part } from '@/domain/parts/parts';
+import { positionKey, useGrowingList } from '@/src/hooks/common/useGrowingList';
+import { pullToRefresh } from '@/src/hooks/server/useAction';
 import { BomRow } from './BomRow';
 
 type Line = { heading: string } | { part: Part; first: boolean; last: boolean };

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { CLASSIFICATION_LABELS } from '@/domain/parts';
+import { CLASSIFICATION_LABELS } from '@/domain/parts/parts';
 import type { PartView } from '@/src/sync/teamView';
 import { PriorityBadge, QueuedClock, RemovedBadge, StatusBadge } from '../part/badges';
 import { Thumbnail } from '../part/Thumbnail';

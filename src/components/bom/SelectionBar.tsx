@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { counted } from '@/domain/wording';
-import type { Selection } from '@/src/hooks/useSelection';
+import { counted } from '@/domain/common/wording';
+import type { Selection } from '@/src/hooks/bom/useSelection';
 import { PlanSheet } from './PlanSheet';
 
 interface Props {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/text';
-import { assemblyUrlSchema, cadLinkSchema } from '@/domain/cadLinks';
+import { assemblyUrlSchema, cadLinkSchema } from '@/domain/cad/cadLinks';
 import { TextField } from '@/src/components/form/fields';
 import { FormSheet } from '@/src/components/form/FormSheet';
-import { act } from '@/src/hooks/useAction';
-import { useCadAccount } from '@/src/hooks/useCadAccount';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { useCadAccount } from '@/src/hooks/cad/useCadAccount';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
+import { act } from '@/src/hooks/server/useAction';
 import { KeySheet } from './KeySheet';
 
 interface Props {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/text';
-import { cadAccountSchema, cadKeySchema } from '@/domain/cadLinks';
+import { cadAccountSchema, cadKeySchema } from '@/domain/cad/cadLinks';
 import { PasswordField, TextField } from '@/src/components/form/fields';
 import { FormSheet } from '@/src/components/form/FormSheet';
-import { act } from '@/src/hooks/useAction';
-import { cadKeyPath } from '@/src/hooks/useCadAccount';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { cadKeyPath } from '@/src/hooks/cad/useCadAccount';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
+import { act } from '@/src/hooks/server/useAction';
 import { useTeamId } from '@/src/stores/team';
 
 export function KeySheet({ onClose, onSaved }: { onClose: () => void; onSaved?: () => void }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
-import type { IfMatching } from '@/domain/cadLinks';
+import type { IfMatching } from '@/domain/cad/cadLinks';
 
 /** The two answers for a new link whose parts mostly match an existing one's. */
 export function MatchAnswers({

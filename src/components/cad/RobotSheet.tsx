@@ -3,11 +3,11 @@ import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Toggle } from '@/components/ui/toggle';
-import { robotEditSchema, robotSchema, type Robot } from '@/domain/robots';
+import { robotEditSchema, robotSchema, type Robot } from '@/domain/parts/robots';
 import { NumberField, TextField } from '@/src/components/form/fields';
 import { FormSheet } from '@/src/components/form/FormSheet';
-import { act } from '@/src/hooks/useAction';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
+import { act } from '@/src/hooks/server/useAction';
 import { useTeamId } from '@/src/stores/team';
 
 const SEPTEMBER = 8;

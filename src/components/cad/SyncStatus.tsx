@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge, Callout } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
-import type { CadLink, SyncResult } from '@/domain/cadLinks';
+import type { CadLink, SyncResult } from '@/domain/cad/cadLinks';
 import { formatMoment } from '@/src/lib/time';
 
 function describeResult({ added, changed, removed }: SyncResult): string {

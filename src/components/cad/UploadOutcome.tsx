@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Callout } from '@/components/ui/badge';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import type { BomUpload } from '@/src/hooks/useBomUpload';
+import type { BomUpload } from '@/src/hooks/cad/useBomUpload';
 import { MatchAnswers } from './MatchAnswers';
 
 /** Why a file wasn't imported, or the question that it raised. */

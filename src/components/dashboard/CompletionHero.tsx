@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { HeroCard } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import type { Progress } from '@/domain/progress';
-import { counted } from '@/domain/wording';
+import { counted } from '@/domain/common/wording';
+import type { Progress } from '@/domain/parts/progress';
 
 export function CompletionHero({ progress }: { progress: Progress }): ReactElement {
   const { percent, stepsDone, stepCount, customWithoutSteps } = progress;

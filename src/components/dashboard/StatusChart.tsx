@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { PART_STATUSES, STATUS_LABELS } from '@/domain/parts';
-import type { Progress } from '@/domain/progress';
-import { counted } from '@/domain/wording';
+import { counted } from '@/domain/common/wording';
+import { PART_STATUSES, STATUS_LABELS } from '@/domain/parts/parts';
+import type { Progress } from '@/domain/parts/progress';
 import { BarChart } from '../charts/BarChart';
 import { STATUS_TONES } from '../part/badges';
 

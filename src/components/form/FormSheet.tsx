@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { confirm } from '@/components/ui/confirm';
 import { Sheet } from '@/components/ui/sheet';
-import type { Submission } from '@/src/hooks/useForm';
+import type { Submission } from '@/src/hooks/form/useForm';
 import { SubmitButton } from './SubmitButton';
 
 export const confirmDiscard = (): Promise<boolean> =>

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { Callout } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
-import type { Submission } from '@/src/hooks/useForm';
+import type { Submission } from '@/src/hooks/form/useForm';
 
 interface Props extends Omit<Submission, 'dirty'> {
   label: string;

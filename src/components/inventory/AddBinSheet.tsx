@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { choicesOf } from '@/components/ui/select';
-import { binSchema, newBinSchema } from '@/domain/inventory';
-import { act } from '@/src/hooks/useAction';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
-import { useRobots } from '@/src/hooks/useRobots';
+import { binSchema, newBinSchema } from '@/domain/inventory/inventory';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
+import { useRobots } from '@/src/hooks/part/useRobots';
+import { act } from '@/src/hooks/server/useAction';
 import { useTeamId } from '@/src/stores/team';
 import { SelectField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { inventoryItemSchema, newInventoryItemSchema } from '@/domain/inventory';
-import { act } from '@/src/hooks/useAction';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { inventoryItemSchema, newInventoryItemSchema } from '@/domain/inventory/inventory';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
+import { act } from '@/src/hooks/server/useAction';
 import { useTeamId } from '@/src/stores/team';
 import { TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';

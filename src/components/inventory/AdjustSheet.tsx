@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { choicesOf } from '@/components/ui/select';
-import { stockQuantityField, UNSORTED_BIN } from '@/domain/inventory';
+import { stockQuantityField, UNSORTED_BIN } from '@/domain/inventory/inventory';
 import { stockChangeSchema } from '@/domain/writes';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
-import { useRobots } from '@/src/hooks/useRobots';
-import { useBins } from '@/src/hooks/useStock';
-import { queueTap } from '@/src/hooks/useTap';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
+import { useBins } from '@/src/hooks/inventory/useStock';
+import { useRobots } from '@/src/hooks/part/useRobots';
+import { queueTap } from '@/src/stores/writes';
 import { NumberField, SelectField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 

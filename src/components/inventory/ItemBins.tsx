@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
-import type { InventoryItem } from '@/domain/inventory';
-import { quantityInBin } from '@/domain/stock';
-import { useBins, type NamedBin } from '@/src/hooks/useStock';
+import type { InventoryItem } from '@/domain/inventory/inventory';
+import { quantityInBin } from '@/domain/inventory/stock';
+import { useBins, type NamedBin } from '@/src/hooks/inventory/useStock';
 import { AddBinSheet } from './AddBinSheet';
 import { MoveSheet } from './MoveSheet';
 

@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { stockHistorySchema, type StockAdjustment } from '@/domain/inventory';
-import { dotted } from '@/domain/wording';
-import { useRead } from '@/src/hooks/useRead';
+import { joinDetails } from '@/domain/common/wording';
+import { stockHistorySchema, type StockAdjustment } from '@/domain/inventory/inventory';
+import { useRead } from '@/src/hooks/server/useRead';
 import { formatMoment } from '@/src/lib/time';
 import { useTeam, useTeamView } from '@/src/stores/team';
 import { nameOf, type ItemView } from '@/src/sync/teamView';
@@ -68,7 +68,7 @@ export function ItemHistory({ item }: { item: ItemView }): ReactElement {
 
 function AdjustmentRow({ delta, reason, userId, binId, robotId, at }: StockAdjustment): ReactElement {
   const detail = useTeamView(({ members, bins, robots }) =>
-    dotted(
+    joinDetails(
       nameOf(members, userId),
       formatMoment(at),
       bins.get(binId ?? '')?.label,

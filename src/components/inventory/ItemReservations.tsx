@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
-import type { CountedItem } from '@/domain/inventory';
-import { reservedFor } from '@/domain/stock';
-import { useRobots } from '@/src/hooks/useRobots';
+import type { CountedItem } from '@/domain/inventory/inventory';
+import { reservedFor } from '@/domain/inventory/stock';
+import { useRobots } from '@/src/hooks/part/useRobots';
 import { ReservationSheet } from './ReservationSheet';
 
 export function ItemReservations({ item }: { item: CountedItem }): ReactElement | null {

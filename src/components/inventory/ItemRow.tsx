@@ -3,8 +3,8 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { dotted } from '@/domain/wording';
-import type { CountedItemView } from '@/src/hooks/useStock';
+import { joinDetails } from '@/domain/common/wording';
+import type { CountedItemView } from '@/src/hooks/inventory/useStock';
 import { useTeamView } from '@/src/stores/team';
 import { QueuedClock } from '../part/badges';
 import { StockFigures } from './StockFigures';
@@ -26,7 +26,7 @@ export const ItemRow = memo(function ItemRow({ item, inBin, onOpen }: Props): Re
             <Text variant="strong">{item.name}</Text>
             {listing && (
               <Text variant="small" tone="muted">
-                {dotted(listing.vendor, listing.sku)}
+                {joinDetails(listing.vendor, listing.sku)}
               </Text>
             )}
           </View>

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { describePrice } from '@/domain/order';
-import { dotted } from '@/domain/wording';
-import type { CountedItemView } from '@/src/hooks/useStock';
+import { joinDetails } from '@/domain/common/wording';
+import { describePrice } from '@/domain/inventory/order';
+import type { CountedItemView } from '@/src/hooks/inventory/useStock';
 import { useTeamView } from '@/src/stores/team';
 import { QueuedClock } from '../part/badges';
 import { AdjustSheet } from './AdjustSheet';
@@ -27,7 +27,7 @@ export function ItemSummary({ item }: { item: CountedItemView }): ReactElement {
         </View>
         <Text tone="muted">
           {listing
-            ? dotted(listing.vendor, listing.sku, describePrice(listing))
+            ? joinDetails(listing.vendor, listing.sku, describePrice(listing))
             : 'Not linked to the catalog'}
         </Text>
       </View>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { choicesOf } from '@/components/ui/select';
-import { binMoveSchema, countedItemSchema, type InventoryItem } from '@/domain/inventory';
-import { quantityInBin } from '@/domain/stock';
-import { act } from '@/src/hooks/useAction';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
-import { useBins, type NamedBin } from '@/src/hooks/useStock';
+import { binMoveSchema, countedItemSchema, type InventoryItem } from '@/domain/inventory/inventory';
+import { quantityInBin } from '@/domain/inventory/stock';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
+import { useBins, type NamedBin } from '@/src/hooks/inventory/useStock';
+import { act } from '@/src/hooks/server/useAction';
 import { NumberField, SelectField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 

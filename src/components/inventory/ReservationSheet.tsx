@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { choicesOf } from '@/components/ui/select';
-import { countedItemSchema, stockQuantityField, type CountedItem } from '@/domain/inventory';
-import { reservedFor } from '@/domain/stock';
-import { act } from '@/src/hooks/useAction';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
-import { useChosenRobot, useRobots } from '@/src/hooks/useRobots';
+import { countedItemSchema, stockQuantityField, type CountedItem } from '@/domain/inventory/inventory';
+import { reservedFor } from '@/domain/inventory/stock';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
+import { useChosenRobot, useRobots } from '@/src/hooks/part/useRobots';
+import { act } from '@/src/hooks/server/useAction';
 import { NumberField, SelectField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 

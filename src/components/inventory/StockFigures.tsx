@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/components/ui/palette';
 import { Text } from '@/components/ui/text';
-import type { CountedItem } from '@/domain/inventory';
+import type { CountedItem } from '@/domain/inventory/inventory';
 
 interface Props {
   item: CountedItem;

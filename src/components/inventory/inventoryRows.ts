@@ -1,5 +1,5 @@
-import { groupBy } from '@/domain/collections';
-import type { CountedItemView, NamedBin } from '@/src/hooks/useStock';
+import { groupBy } from '@/domain/common/collections';
+import type { CountedItemView, NamedBin } from '@/src/hooks/inventory/useStock';
 
 export type InventoryRow = { heading: string; empty: boolean } | { item: CountedItemView; inBin?: number };
 

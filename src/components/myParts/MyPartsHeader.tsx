@@ -4,12 +4,12 @@ import { HeroCard } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { choicesOf, Select } from '@/components/ui/select';
 import { Text } from '@/components/ui/text';
-import { ownProgress } from '@/domain/myParts';
-import { counted } from '@/domain/wording';
-import { useAllParts } from '@/src/hooks/useAllParts';
-import { useMachines } from '@/src/hooks/useMachines';
-import { useMyPartsFilter } from '@/src/hooks/useMyParts';
-import { useRobots } from '@/src/hooks/useRobots';
+import { counted } from '@/domain/common/wording';
+import { ownProgress } from '@/domain/parts/myParts';
+import { useMyPartsFilter } from '@/src/hooks/myParts/useMyParts';
+import { useAllParts } from '@/src/hooks/part/useAllParts';
+import { useMachines } from '@/src/hooks/part/useMachines';
+import { useRobots } from '@/src/hooks/part/useRobots';
 import { useTeamView } from '@/src/stores/team';
 
 export function MyPartsHeader(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
-import { countDone } from '@/domain/status';
+import { countDone } from '@/domain/parts/status';
 import type { PartView } from '@/src/sync/teamView';
 import { QueuedClock } from '../part/badges';
 import { standingIn, type Shop } from './shop';

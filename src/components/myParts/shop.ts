@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import { standingOf, type Standing } from '@/domain/myParts';
+import { standingOf, type Standing } from '@/domain/parts/myParts';
 import { useTeamView } from '@/src/stores/team';
 import { nameOf, type PartView, type TeamView } from '@/src/sync/teamView';
 

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useNotifications } from '@/src/hooks/useNotifications';
+import { useNotificationFeed } from '@/src/hooks/notifications/useNotificationFeed';
 import type { Navigation } from '@/src/navigation/routes';
 
 export function NotificationBell(): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const unread = useNotifications().data?.notifications.filter(({ read }) => !read).length ?? 0;
+  const unread = useNotificationFeed().data?.notifications.filter(({ read }) => !read).length ?? 0;
   return (
     <View>
       <IconButton

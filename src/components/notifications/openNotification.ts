@@ -1,4 +1,4 @@
-import type { Notification } from '@/domain/notifications';
+import type { Notification } from '@/domain/teams/notifications';
 import { navigationRef } from '@/src/navigation/linking';
 import { PANEL } from '@/src/navigation/panel';
 import { connection } from '@/src/stores/account';

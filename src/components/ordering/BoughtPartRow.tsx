@@ -5,10 +5,10 @@ import { Badge, type SoftTone } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { describePrice } from '@/domain/order';
-import type { Part } from '@/domain/parts';
-import { dotted } from '@/domain/wording';
-import { useCatalogLink } from '@/src/hooks/useCatalogLink';
+import { joinDetails } from '@/domain/common/wording';
+import { describePrice } from '@/domain/inventory/order';
+import type { Part } from '@/domain/parts/parts';
+import { useCatalogLink } from '@/src/hooks/ordering/useCatalogLink';
 import { useTeamView } from '@/src/stores/team';
 import { StatusBadge } from '../part/badges';
 import { LINK_STATUS_LABELS, linkStatus, type LinkStatus } from './linkStatus';
@@ -38,7 +38,7 @@ export const BoughtPartRow = memo(function BoughtPartRow({ part, onMatch }: Prop
       <View>
         <Text variant="strong">{part.name}</Text>
         <Text variant="small" tone="muted">
-          {dotted(part.partNumber, `Qty ${part.quantity}`, robotName)}
+          {joinDetails(part.partNumber, `Qty ${part.quantity}`, robotName)}
         </Text>
       </View>
       {part.blocked && <StatusBadge status="blocked" />}
@@ -46,7 +46,7 @@ export const BoughtPartRow = memo(function BoughtPartRow({ part, onMatch }: Prop
         <View className="rounded-xl bg-sunken px-3 py-2">
           <Text variant="smallStrong">{listing.name}</Text>
           <Text variant="small" tone="muted">
-            {dotted(listing.vendor, listing.sku, describePrice(listing))}
+            {joinDetails(listing.vendor, listing.sku, describePrice(listing))}
           </Text>
         </View>
       )}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { toast } from '@/components/ui/toast';
-import { catalogItemSchema, typedEntrySchema } from '@/domain/catalog';
-import type { Part } from '@/domain/parts';
-import { act } from '@/src/hooks/useAction';
-import { linkPart } from '@/src/hooks/useCatalogLink';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { catalogItemSchema, typedEntrySchema } from '@/domain/inventory/catalog';
+import type { Part } from '@/domain/parts/parts';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
+import { linkPart } from '@/src/hooks/ordering/useCatalogLink';
+import { act } from '@/src/hooks/server/useAction';
 import { useTeamId } from '@/src/stores/team';
 import { TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';

@@ -6,11 +6,11 @@ import { SearchInput } from '@/components/ui/search-input';
 import { Sheet } from '@/components/ui/sheet';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
-import { describePrice } from '@/domain/order';
-import type { Part } from '@/domain/parts';
-import { dotted, counted } from '@/domain/wording';
-import { useCatalogLink } from '@/src/hooks/useCatalogLink';
-import { useCatalogSearch } from '@/src/hooks/useCatalogSearch';
+import { counted, joinDetails } from '@/domain/common/wording';
+import { describePrice } from '@/domain/inventory/order';
+import type { Part } from '@/domain/parts/parts';
+import { useCatalogLink } from '@/src/hooks/ordering/useCatalogLink';
+import { useCatalogSearch } from '@/src/hooks/ordering/useCatalogSearch';
 import { useTeamView } from '@/src/stores/team';
 import { Loaded } from '../Loaded';
 import { ListingSheet } from './ListingSheet';
@@ -52,7 +52,7 @@ export function MatchSheet({ part, onClose }: Props): ReactElement {
         </View>
       }
     >
-      <Text tone="muted">{dotted(part.name, part.cadPartNumber ?? part.partNumber, part.vendor)}</Text>
+      <Text tone="muted">{joinDetails(part.name, part.cadPartNumber ?? part.partNumber, part.vendor)}</Text>
       <SearchInput label="Search the catalog" value={search} onChange={setSearch} />
       <Loaded query={results}>
         {({ items, total }) => (
@@ -64,7 +64,7 @@ export function MatchSheet({ part, onClose }: Props): ReactElement {
                   <ListRow
                     key={item.id}
                     title={item.name}
-                    detail={dotted(item.vendor, item.sku, describePrice(item))}
+                    detail={joinDetails(item.vendor, item.sku, describePrice(item))}
                     trailing={isSaving(item.id) && <Spinner />}
                     onPress={() => choose(item.id)}
                   />

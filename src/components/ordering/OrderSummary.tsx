@@ -3,10 +3,10 @@ import { useMemo, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { describeCost, orderOf, orderText } from '@/domain/order';
-import { counted } from '@/domain/wording';
-import { toastFailure } from '@/src/hooks/useAction';
-import { useCountedItems, usePartsToSource } from '@/src/hooks/useStock';
+import { counted } from '@/domain/common/wording';
+import { describeCost, orderOf, orderText } from '@/domain/inventory/order';
+import { useCountedItems, usePartsToSource } from '@/src/hooks/inventory/useStock';
+import { toastFailure } from '@/src/hooks/server/useAction';
 import { shareText } from '@/src/lib/shareText';
 import { useTeamView } from '@/src/stores/team';
 

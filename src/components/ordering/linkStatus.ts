@@ -1,4 +1,4 @@
-import type { CatalogLink } from '@/domain/catalog';
+import type { CatalogLink } from '@/domain/inventory/catalog';
 
 export const LINK_STATUS_LABELS = {
   unmatched: 'Unmatched',

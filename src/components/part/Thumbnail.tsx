@@ -2,7 +2,7 @@ import Box from 'lucide-react-native/icons/box';
 import { memo, type ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { useMediaUri } from '@/src/hooks/useMedia';
+import { useMediaUri } from '@/src/hooks/media/useMedia';
 
 /** The part's picture, or a placeholder. Decorative: its name is always beside it. */
 export const Thumbnail = memo(function Thumbnail(props: {

@@ -1,8 +1,8 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
-import { UNDO_WINDOW_MS } from '@/domain/rights';
-import { useNow } from '@/src/hooks/useNow';
+import { UNDO_WINDOW_MS } from '@/domain/parts/rights';
+import { useNow } from '@/src/hooks/common/useNow';
 import { formatCountdown } from '@/src/lib/time';
 
 interface Props {

@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Badge, type SoftTone } from '@/components/ui/badge';
 import { Icon, type Glyph } from '@/components/ui/icon';
-import { PRIORITY_LABELS, STATUS_LABELS, type Part, type PartStatus } from '@/domain/parts';
+import { PRIORITY_LABELS, STATUS_LABELS, type Part, type PartStatus } from '@/domain/parts/parts';
 
 export const STATUS_TONES: Record<PartStatus, SoftTone> = {
   not_started: 'muted',

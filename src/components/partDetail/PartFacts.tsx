@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RowGroup } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { CLASSIFICATION_LABELS, PRIORITY_LABELS, type Part } from '@/domain/parts';
+import { CLASSIFICATION_LABELS, PRIORITY_LABELS, type Part } from '@/domain/parts/parts';
 import { useTeamView } from '@/src/stores/team';
 import { nameOf } from '@/src/sync/teamView';
 

@@ -3,8 +3,8 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
-import type { Part } from '@/domain/parts';
-import { usePartFile, type PartFileKind } from '@/src/hooks/usePartFile';
+import type { Part } from '@/domain/parts/parts';
+import { usePartFile, type PartFileKind } from '@/src/hooks/media/usePartFile';
 
 const FILES = {
   drawing: { title: 'Drawing', format: 'PDF', icon: FileText },

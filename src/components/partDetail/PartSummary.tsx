@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Callout } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
-import type { Part } from '@/domain/parts';
+import type { Part } from '@/domain/parts/parts';
 import { PriorityBadge, StatusBadge } from '../part/badges';
 import { Thumbnail } from '../part/Thumbnail';
 

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { isManager } from '@/domain/roles';
-import { nextStep } from '@/domain/status';
-import { dotted } from '@/domain/wording';
+import { joinDetails } from '@/domain/common/wording';
+import { nextStep } from '@/domain/parts/status';
+import { isManager } from '@/domain/teams/roles';
 import { formatMoment } from '@/src/lib/time';
 import { useTeamView } from '@/src/stores/team';
 import { nameOf, type PartView, type StepView } from '@/src/sync/teamView';
@@ -72,7 +72,7 @@ function TimelineStep({ partId, step, isNext, isLast }: StepProps): ReactElement
             {step.queued && <QueuedClock />}
           </View>
           <Text variant="small" tone="muted">
-            {dotted(...plan)}
+            {joinDetails(...plan)}
           </Text>
         </View>
         <StepAction partId={partId} step={step} isNext={isNext}>

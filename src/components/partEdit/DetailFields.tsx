@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { Toggle } from '@/components/ui/toggle';
-import type { PartForm } from '@/domain/partForm';
-import type { Part } from '@/domain/parts';
+import type { PartForm } from '@/domain/parts/partForm';
+import type { Part } from '@/domain/parts/parts';
 import { NumberField, TextField } from '../form/fields';
 import { FieldPair } from './FieldPair';
 import { PlanFields } from './PlanFields';

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
-import { drawingUrlSchema } from '@/domain/cadLinks';
-import { partSchema, type Part } from '@/domain/parts';
-import { act } from '@/src/hooks/useAction';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { drawingUrlSchema } from '@/domain/cad/cadLinks';
+import { partSchema, type Part } from '@/domain/parts/parts';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
+import { act } from '@/src/hooks/server/useAction';
 import { TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { NOBODY, type PlanForm } from '@/domain/partForm';
+import { NOBODY, type PlanForm } from '@/domain/parts/partForm';
 import { SelectField } from '../form/fields';
 import { FieldPair } from './FieldPair';
 import { CLASSIFICATION_OPTIONS, PRIORITY_OPTIONS, usePeopleOptions, withBlank } from './options';

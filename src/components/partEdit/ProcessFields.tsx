@@ -4,9 +4,9 @@ import { useWatch } from 'react-hook-form';
 import { Callout } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { swapsSteps } from '@/domain/partEdit';
-import type { PartForm } from '@/domain/partForm';
-import { RECEIVED_STEP, type Classification, type Step } from '@/domain/parts';
+import { swapsSteps } from '@/domain/parts/partEdit';
+import type { PartForm } from '@/domain/parts/partForm';
+import { RECEIVED_STEP, type Classification, type Step } from '@/domain/parts/parts';
 import { StepListFields, StepPeopleFields } from './StepFields';
 
 interface Props {

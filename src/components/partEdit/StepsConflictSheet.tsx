@@ -3,8 +3,8 @@ import { Button } from '@/components/ui/button';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import type { Step } from '@/domain/parts';
-import type { StepsConflict } from '@/src/hooks/usePartForm';
+import type { Step } from '@/domain/parts/parts';
+import type { StepsConflict } from '@/src/hooks/partEdit/usePartForm';
 import { useTeamView } from '@/src/stores/team';
 
 export function StepsConflictSheet({ newer, takeNewer, keepOwn, dismiss }: StepsConflict): ReactElement {

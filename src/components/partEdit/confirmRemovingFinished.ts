@@ -1,6 +1,6 @@
 import { confirm } from '@/components/ui/confirm';
-import type { Step } from '@/domain/parts';
-import { counted } from '@/domain/wording';
+import { counted } from '@/domain/common/wording';
+import type { Step } from '@/domain/parts/parts';
 
 /** Asked when saving, not when the step is taken off the list: someone may finish it in between. */
 export async function confirmRemovingFinished(steps: readonly Step[]): Promise<boolean> {

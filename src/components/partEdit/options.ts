@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { optionsFrom, type Option } from '@/components/ui/select';
-import { CLASSIFICATION_LABELS, PRIORITY_LABELS } from '@/domain/parts';
-import { useMachines } from '@/src/hooks/useMachines';
+import { CLASSIFICATION_LABELS, PRIORITY_LABELS } from '@/domain/parts/parts';
+import { useMachines } from '@/src/hooks/part/useMachines';
 import { useTeamView } from '@/src/stores/team';
 
 export const CLASSIFICATION_OPTIONS = optionsFrom(CLASSIFICATION_LABELS);

@@ -9,9 +9,9 @@ import { SOFT_FILLS } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN } from '@/components/ui/page';
 import { Text } from '@/components/ui/text';
-import { dotted, counted } from '@/domain/wording';
+import { counted, joinDetails } from '@/domain/common/wording';
+import { useSettled } from '@/src/hooks/common/useSettled';
 import { useLagging } from '@/src/hooks/useLagging';
-import { useSettled } from '@/src/hooks/useSettled';
 import { REOPENS_OFFLINE } from '@/src/lib/webInstall';
 import type { Navigation } from '@/src/navigation/routes';
 import { countNotices, countWaiting, useQueues } from '@/src/stores/queue';
@@ -54,7 +54,7 @@ const Strip = memo(function Strip({ offline, waiting, notices }: StripProps): Re
       <View className={`${COLUMN} min-h-11 flex-row items-center gap-2 px-5 py-1`}>
         <Icon as={notices > 0 ? CircleAlert : offline ? CloudOff : Clock} tone={tone} size={18} />
         <Text aria-live="polite" variant="smallStrong" tone={tone} className="flex-1">
-          {dotted(...summary)}
+          {joinDetails(...summary)}
         </Text>
         <Icon as={ChevronRight} tone={tone} size={18} />
       </View>

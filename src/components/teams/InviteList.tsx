@@ -6,10 +6,10 @@ import { IconButton } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { confirm } from '@/components/ui/confirm';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
-import { ROLE_LABELS } from '@/domain/roles';
-import { formatCode, type Invite, type ListedInvite } from '@/domain/teams';
-import { calendarDay } from '@/domain/wording';
-import { useAction } from '@/src/hooks/useAction';
+import { calendarDay } from '@/domain/common/wording';
+import { ROLE_LABELS } from '@/domain/teams/roles';
+import { formatCode, type Invite, type ListedInvite } from '@/domain/teams/teams';
+import { useAction } from '@/src/hooks/server/useAction';
 import { shareCode } from './shareCode';
 
 export const describeInvite = ({ role, expiresAt }: Pick<Invite, 'role' | 'expiresAt'>): string =>

@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/card';
 import { confirm } from '@/components/ui/confirm';
 import { Text } from '@/components/ui/text';
-import { formatCode } from '@/domain/teams';
-import { useAction } from '@/src/hooks/useAction';
+import { formatCode } from '@/domain/teams/teams';
+import { useAction } from '@/src/hooks/server/useAction';
 import { useTeamId, useTeamView } from '@/src/stores/team';
 import { shareCode } from './shareCode';
 

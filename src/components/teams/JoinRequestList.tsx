@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
-import { decisionSchema, type Decision, type Roster } from '@/domain/teams';
-import { useAction } from '@/src/hooks/useAction';
+import { decisionSchema, type Decision, type Roster } from '@/domain/teams/teams';
+import { useAction } from '@/src/hooks/server/useAction';
 import { formatMoment } from '@/src/lib/time';
 
 type JoinRequest = Roster['joinRequests'][number];

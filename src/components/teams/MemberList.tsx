@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { Section } from '@/components/ui/card';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
-import { ROLE_LABELS, rolesManagedBy } from '@/domain/roles';
-import type { Roster } from '@/domain/teams';
+import { ROLE_LABELS, rolesManagedBy } from '@/domain/teams/roles';
+import type { Roster } from '@/domain/teams/teams';
 import { useTeamView } from '@/src/stores/team';
 import { MemberSheet } from './MemberSheet';
 

@@ -7,10 +7,10 @@ import { Labelled } from '@/components/ui/input';
 import { optionsFrom, Select } from '@/components/ui/select';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { ROLE_LABELS, type Role } from '@/domain/roles';
-import { memberSchema, type Roster } from '@/domain/teams';
-import { calendarDay } from '@/domain/wording';
-import { useAction } from '@/src/hooks/useAction';
+import { calendarDay } from '@/domain/common/wording';
+import { ROLE_LABELS, type Role } from '@/domain/teams/roles';
+import { memberSchema, type Roster } from '@/domain/teams/teams';
+import { useAction } from '@/src/hooks/server/useAction';
 import { useTeamId, useTeamView } from '@/src/stores/team';
 
 const ROLE_HINTS: Record<Role, string> = {

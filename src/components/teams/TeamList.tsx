@@ -7,8 +7,8 @@ import { Badge, Callout } from '@/components/ui/badge';
 import { Section } from '@/components/ui/card';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { EmptyState } from '@/components/ui/states';
-import { ROLE_LABELS } from '@/domain/roles';
-import type { MyTeams, TeamLabel } from '@/domain/teams';
+import { ROLE_LABELS } from '@/domain/teams/roles';
+import type { MyTeams, TeamLabel } from '@/domain/teams/teams';
 import { useTeamId } from '@/src/stores/team';
 
 interface Props extends MyTeams {

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
-import { joinResultSchema, joinSchema, newTeamSchema, teamSchema, type TeamLabel } from '@/domain/teams';
-import { act } from '@/src/hooks/useAction';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import {
+  joinResultSchema,
+  joinSchema,
+  newTeamSchema,
+  teamSchema,
+  type TeamLabel,
+} from '@/domain/teams/teams';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
+import { act } from '@/src/hooks/server/useAction';
 import { NumberField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 

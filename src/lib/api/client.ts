@@ -1,6 +1,6 @@
 import axios, { type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
-import { errorBodySchema } from '@/domain/errors';
+import { errorBodySchema } from '@/domain/api/errors';
 import { parseJson } from '../json';
 import { deviceTiming } from '../timing';
 import { garbled, problemFromReply, timedOut, unreachable } from './problem';

@@ -1,4 +1,4 @@
-import { errorBodySchema, SIGNED_OUT, TEAM_NOT_FOUND } from '@/domain/errors';
+import { errorBodySchema, SIGNED_OUT, TEAM_NOT_FOUND } from '@/domain/api/errors';
 
 export type ProblemKind =
   /** No connection, or we stopped waiting ourselves. */

@@ -1,4 +1,4 @@
-import type { Notification } from '@/domain/notifications';
+import type { Notification } from '@/domain/teams/notifications';
 
 /** `missed` marks one that came before this device registered: worth a badge, not an interruption. */
 export type PushEvent = Notification & { missed: boolean };

@@ -1,4 +1,4 @@
-import { notificationFeedSchema } from '@/domain/notifications';
+import { notificationFeedSchema } from '@/domain/teams/notifications';
 import type { SyncPorts } from '../../sync/ports';
 import type { PushChannel, PushHandler } from './channel';
 

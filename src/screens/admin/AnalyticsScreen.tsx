@@ -9,8 +9,8 @@ import { Throughput } from '@/src/components/analytics/Throughput';
 import { Loaded } from '@/src/components/Loaded';
 import { NoRobotPrompt } from '@/src/components/NoRobotPrompt';
 import { RobotSelect } from '@/src/components/RobotSelect';
-import { useAnalytics } from '@/src/hooks/useAnalytics';
-import { useChosenRobot } from '@/src/hooks/useRobots';
+import { useAnalytics } from '@/src/hooks/analytics/useAnalytics';
+import { useChosenRobot } from '@/src/hooks/part/useRobots';
 
 export default function AnalyticsScreen(): ReactElement {
   const [robot] = useChosenRobot();

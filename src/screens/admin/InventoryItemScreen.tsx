@@ -2,13 +2,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { Page } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/states';
-import { figuresOf } from '@/domain/toBuy';
+import { figuresOf } from '@/domain/inventory/toBuy';
 import { ItemBins } from '@/src/components/inventory/ItemBins';
 import { ItemHistory } from '@/src/components/inventory/ItemHistory';
 import { ItemReservations } from '@/src/components/inventory/ItemReservations';
 import { ItemSummary } from '@/src/components/inventory/ItemSummary';
-import { pullToRefresh } from '@/src/hooks/useAction';
-import { useRequirements } from '@/src/hooks/useStock';
+import { useRequirements } from '@/src/hooks/inventory/useStock';
+import { pullToRefresh } from '@/src/hooks/server/useAction';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
 

@@ -9,16 +9,16 @@ import { SearchInput } from '@/components/ui/search-input';
 import { EmptyState } from '@/components/ui/states';
 import { SectionLabel } from '@/components/ui/text';
 import { Toggle } from '@/components/ui/toggle';
-import { searchFor } from '@/domain/search';
-import { dotted } from '@/domain/wording';
+import { searchFor } from '@/domain/common/search';
+import { joinDetails } from '@/domain/common/wording';
 import { AddBinSheet } from '@/src/components/inventory/AddBinSheet';
 import { AddItemSheet } from '@/src/components/inventory/AddItemSheet';
 import { itemRows, rowsByBin, type InventoryRow } from '@/src/components/inventory/inventoryRows';
 import { ItemRow } from '@/src/components/inventory/ItemRow';
-import { pullToRefresh } from '@/src/hooks/useAction';
-import { positionKey, useGrowingList } from '@/src/hooks/useGrowingList';
-import { useRemembered } from '@/src/hooks/useRemembered';
-import { useBins, useCountedItems } from '@/src/hooks/useStock';
+import { positionKey, useGrowingList } from '@/src/hooks/common/useGrowingList';
+import { useRemembered } from '@/src/hooks/common/useRemembered';
+import { useBins, useCountedItems } from '@/src/hooks/inventory/useStock';
+import { pullToRefresh } from '@/src/hooks/server/useAction';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
 
@@ -39,7 +39,7 @@ export default function InventoryScreen({ navigation }: ScreenProps<'Inventory'>
 
   const renderRow = ({ item: row }: { item: InventoryRow }): ReactElement =>
     'heading' in row ? (
-      <SectionLabel className="pt-2">{dotted(row.heading, row.empty && 'Empty')}</SectionLabel>
+      <SectionLabel className="pt-2">{joinDetails(row.heading, row.empty && 'Empty')}</SectionLabel>
     ) : (
       <ItemRow item={row.item} inBin={row.inBin} onOpen={open} />
     );

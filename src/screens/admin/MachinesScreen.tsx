@@ -5,10 +5,10 @@ import { Button } from '@/components/ui/button';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Page } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/states';
-import { MACHINE_TYPE_LABELS, type Machine } from '@/domain/machines';
+import { MACHINE_TYPE_LABELS, type Machine } from '@/domain/parts/machines';
 import { MachineSheet } from '@/src/components/machines/MachineSheet';
-import { pullToRefresh } from '@/src/hooks/useAction';
-import { useMachines } from '@/src/hooks/useMachines';
+import { useMachines } from '@/src/hooks/part/useMachines';
+import { pullToRefresh } from '@/src/hooks/server/useAction';
 
 export default function MachinesScreen(): ReactElement {
   const machines = useMachines();

@@ -5,14 +5,14 @@ import { Section } from '@/components/ui/card';
 import { Page } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import type { Part } from '@/domain/parts';
+import type { Part } from '@/domain/parts/parts';
 import { SubmitButton } from '@/src/components/form/SubmitButton';
 import { DetailFields } from '@/src/components/partEdit/DetailFields';
 import { PartUploads } from '@/src/components/partEdit/PartUploads';
 import { ProcessFields } from '@/src/components/partEdit/ProcessFields';
 import { StepsConflictSheet } from '@/src/components/partEdit/StepsConflictSheet';
-import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
-import { usePartForm } from '@/src/hooks/usePartForm';
+import { useLeaveGuard } from '@/src/hooks/form/useLeaveGuard';
+import { usePartForm } from '@/src/hooks/partEdit/usePartForm';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
 

@@ -1,12 +1,12 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
-import { registerSchema, sessionSchema } from '@/domain/accounts';
+import { registerSchema, sessionSchema } from '@/domain/teams/accounts';
 import { AddressFields } from '@/src/components/auth/AddressFields';
 import { AuthColumn } from '@/src/components/auth/AuthColumn';
 import { signedOutApi, useServerAddress } from '@/src/components/auth/signedOutApi';
 import { PasswordField, TextField } from '@/src/components/form/fields';
 import { SubmitButton } from '@/src/components/form/SubmitButton';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { serverAddressField } from '@/src/lib/serverAddress';
 import { signIn } from '@/src/stores/account';
 

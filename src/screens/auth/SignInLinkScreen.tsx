@@ -6,7 +6,7 @@ import appConfig from '@/app.json';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
-import { linkSessionSchema } from '@/domain/accounts';
+import { linkSessionSchema } from '@/domain/teams/accounts';
 import { AuthColumn } from '@/src/components/auth/AuthColumn';
 import { signedOutApi } from '@/src/components/auth/signedOutApi';
 import { SubmitButton } from '@/src/components/form/SubmitButton';

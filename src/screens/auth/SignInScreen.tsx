@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { Callout } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { sessionSchema, signInSchema } from '@/domain/accounts';
+import { sessionSchema, signInSchema } from '@/domain/teams/accounts';
 import { AddressFields } from '@/src/components/auth/AddressFields';
 import { AuthColumn } from '@/src/components/auth/AuthColumn';
 import { signedOutApi, useMailsLinks, useServerAddress } from '@/src/components/auth/signedOutApi';
 import { PasswordField } from '@/src/components/form/fields';
 import { SubmitButton } from '@/src/components/form/SubmitButton';
 import { PlainHttpNote } from '@/src/components/queue/PlainHttpNote';
-import { useSchemaForm, useSubmit } from '@/src/hooks/useForm';
+import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { serverAddressField } from '@/src/lib/serverAddress';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { signIn } from '@/src/stores/account';
@@ -26,7 +26,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
   const submission = useSubmit(form, async ({ server, ...data }) =>
     signIn(server, await signedOutApi(server)('POST', '/auth/login', sessionSchema, { data })),
   );
-  const leaveFor = (screen: 'CreateAccount' | 'ForgotPassword'): void => {
+  const leaveFor = (screen: 'CreateAccount' | 'EmailLink'): void => {
     setPreferences({ serverUrl: form.getValues('server') });
     navigation.navigate(screen);
   };
@@ -54,7 +54,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
           label="Email me a sign-in link"
           variant="plain"
           size="small"
-          onPress={() => leaveFor('ForgotPassword')}
+          onPress={() => leaveFor('EmailLink')}
         />
       )}
       {mailsLinks === false && (

@@ -7,16 +7,16 @@ import { Badge } from '@/components/ui/badge';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Page } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/states';
-import type { Notification } from '@/domain/notifications';
+import type { Notification } from '@/domain/teams/notifications';
 import { Loaded } from '@/src/components/Loaded';
 import { openerOf } from '@/src/components/notifications/openNotification';
-import { useMarkRead, useNotifications } from '@/src/hooks/useNotifications';
+import { useMarkRead, useNotificationFeed } from '@/src/hooks/notifications/useNotificationFeed';
 import { formatMoment } from '@/src/lib/time';
 
 const ICONS = { assigned: Wrench, joinApproved: UserCheck, joinDenied: UserX };
 
 export default function NotificationsScreen(): ReactElement {
-  const feed = useNotifications();
+  const feed = useNotificationFeed();
   const firstNewId = useMarkRead(feed.data);
   return (
     <Page onRefresh={feed.refetch}>

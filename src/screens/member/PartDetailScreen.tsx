@@ -4,14 +4,14 @@ import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { Page } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/states';
-import { isManager } from '@/domain/roles';
-import { countDone } from '@/domain/status';
+import { countDone } from '@/domain/parts/status';
+import { isManager } from '@/domain/teams/roles';
 import { PartFacts } from '@/src/components/partDetail/PartFacts';
 import { PartFiles } from '@/src/components/partDetail/PartFiles';
 import { PartSummary } from '@/src/components/partDetail/PartSummary';
 import { StepTimeline } from '@/src/components/partDetail/StepTimeline';
-import { pullToRefresh } from '@/src/hooks/useAction';
-import { useCadThumbnail } from '@/src/hooks/useCadMedia';
+import { useCadThumbnail } from '@/src/hooks/media/useCadMedia';
+import { pullToRefresh } from '@/src/hooks/server/useAction';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
 

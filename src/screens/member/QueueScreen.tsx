@@ -11,7 +11,7 @@ import { ListPage } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { PlainHttpNote } from '@/src/components/queue/PlainHttpNote';
-import { toastFailure } from '@/src/hooks/useAction';
+import { toastFailure } from '@/src/hooks/server/useAction';
 import { formatMoment } from '@/src/lib/time';
 import { REOPENS_OFFLINE } from '@/src/lib/webInstall';
 import { connection } from '@/src/stores/account';

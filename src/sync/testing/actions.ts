@@ -1,4 +1,4 @@
-import { TapRefused } from '../taps';
+import { WriteRefused } from '../composeWrite';
 import { stockTap } from './device';
 
 const isStorageFault = (error) => error.message.startsWith('Storage failed');
@@ -10,7 +10,7 @@ function tap(run, device, made) {
       run.recordTap(device, write);
       if (write) (device.acknowledged ??= []).push(write.clientId);
     },
-    (error) => error instanceof TapRefused || isStorageFault(error) || run.problems.push(error.stack),
+    (error) => error instanceof WriteRefused || isStorageFault(error) || run.problems.push(error.stack),
   );
 }
 

@@ -1,4 +1,4 @@
-import { changesSchema, COLLECTION_NAMES } from '../../../domain/changes';
+import { changesSchema, COLLECTION_NAMES } from '@/domain/api/changes';
 
 /** Each tap has one effect or one notice. Effects are counted in the history, not in the server's replies. */
 export async function auditTaps(run) {

@@ -1,5 +1,5 @@
-import { writeTeam } from '../../../server/changes/teamTransaction';
-import { addMember } from '../../../server/teams/members';
+import { writeTeam } from '@/server/core/changes/teamTransaction';
+import { addMember } from '@/server/features/teams/members';
 import { signUp } from '../../../server/testing/people';
 import { adjust } from '../../../server/testing/shop';
 import { ACTIONS } from './actions';

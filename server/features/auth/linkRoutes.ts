@@ -1,0 +1,74 @@
+import { createTransport } from 'nodemailer';
+import {
+  linkRequestSchema,
+  linkSessionSchema,
+  linkTokenSchema,
+  SIGN_IN_LINK_MINUTES,
+  signInOptionsSchema,
+} from '@/domain/teams/accounts';
+import type { Context } from '@/server/core/context';
+import { countAttempt } from '@/server/core/http/rateLimits';
+import type { App } from '@/server/core/http/types';
+import { createSignInLink, redeemSignInLink } from './signInLinks';
+
+export function linkRoutes(app: App, context: Context): void {
+  const mailLink = linkMailer(context);
+  const options = { mailsLinks: mailLink !== null };
+
+  app.get(
+    '/auth/options',
+    { config: { access: 'anyone' }, schema: { response: { 200: signInOptionsSchema } } },
+    () => options,
+  );
+
+  app.post(
+    '/auth/magic-link',
+    {
+      config: { access: 'anyone' },
+      schema: { body: linkRequestSchema, response: { 202: signInOptionsSchema } },
+    },
+    async ({ body: { email }, ip, log }, reply) => {
+      if (mailLink) {
+        await countAttempt(context, { mailsPerEmail: email, mailsPerEmailDaily: email, mailsPerNetwork: ip });
+        // After the reply, whose timing would otherwise tell who has an account.
+        reply.raw.once('close', () => {
+          mailLink(email).catch((error: Error) =>
+            log.error(`A sign-in link wasn’t mailed: ${error.message}`),
+          );
+        });
+      }
+      return reply.code(202).send(options);
+    },
+  );
+
+  app.post(
+    '/auth/magic-link/verify',
+    { config: { access: 'anyone' }, schema: { body: linkTokenSchema, response: { 200: linkSessionSchema } } },
+    ({ body }) => redeemSignInLink(context, body.token),
+  );
+}
+
+/** Null where the operator has set up no mail. */
+function linkMailer(context: Context): ((email: string) => Promise<void>) | null {
+  const { smtpUrl, publicUrl, mailFrom } = context.settings;
+  if (!smtpUrl) return null;
+  if (!publicUrl) throw new Error('SMTP_URL needs PUBLIC_URL too: sign-in links are built from it.');
+  const transport = createTransport(smtpUrl);
+  const from = mailFrom ?? { name: 'Robot Parts', address: `no-reply@${new URL(publicUrl).hostname}` };
+
+  return async (email) => {
+    const link = await createSignInLink(context, { email, serverUrl: publicUrl, delivery: 'mailed' });
+    if (link)
+      await transport.sendMail({ from, to: email, subject: 'Sign in to Robot Parts', text: letter(link) });
+  };
+}
+
+// Holds nothing that a user typed, so it can't carry a stranger's words to someone's inbox.
+const letter = (link: string): string => `Open this link to sign in to Robot Parts:
+
+${link}
+
+It works once, for ${SIGN_IN_LINK_MINUTES} minutes. You can then set a new password under Account.
+
+If you did not ask for it, ignore this email.
+`;

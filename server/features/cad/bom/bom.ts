@@ -1,0 +1,63 @@
+import type { CadAddress, CadLink } from '@/domain/cad/cadLinks';
+import type { Classification } from '@/domain/parts/parts';
+
+export interface PartDetails {
+  name: string;
+  /** As CAD has it: perhaps shared with other parts, or too long. */
+  partNumber: string | null;
+  description: string | null;
+  vendor: string | null;
+  material: string | null;
+  classification: Classification;
+}
+
+/** Where cloud CAD keeps a part's model. */
+export interface CadModel extends CadAddress {
+  /** Empty for an assembly. */
+  partId: string;
+  /** Changes whenever the model does. */
+  microversionId: string | null;
+  /** The robot's document, through which parts in other documents are reached. */
+  linkDocumentId: string;
+}
+
+export interface BomSubsystem {
+  /** Null for parts outside any assembly. */
+  name: string | null;
+  cadElementId: string | null;
+}
+
+export interface BomPart extends PartDetails {
+  cadPartId: string;
+  quantity: number;
+  subsystems: BomSubsystem[];
+  /** Set only when the BOM came straight from cloud CAD. */
+  model: CadModel | null;
+}
+
+/** What every source is read into. */
+export interface Bom extends Pick<CadLink, 'documentId' | 'workspaceId' | 'elementId'> {
+  /** The top assembly's name; a table has none. */
+  assemblyName: string | null;
+  parts: BomPart[];
+}
+
+/** Starts the id that is made up for a table's row, which has none from CAD. */
+export const ROW_ID_PREFIX = 'row:';
+
+export const isFromTable = ({ cadPartId }: Pick<BomPart, 'cadPartId'>): boolean =>
+  cadPartId.startsWith(ROW_ID_PREFIX);
+
+/** Equal for values that differ only in letter case. */
+export const keyOf = (...values: (string | number | null)[]): string => values.join('\n').toLowerCase();
+
+const DEFAULT_NAME = /^(composite )?(part|body|component|assembly) ?\d*$/i;
+
+/**
+ * Equal for rows under different parents that are one part. With no part number to go by, everything
+ * else must agree, and a name that CAD made up ("Part 1") says nothing: then it is null.
+ */
+export function samePartKey({ name, partNumber, description, material }: PartDetails): string | null {
+  if (partNumber) return keyOf(name, partNumber);
+  return DEFAULT_NAME.test(name) ? null : keyOf(name, null, description, material);
+}

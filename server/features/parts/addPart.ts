@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { DEFAULT_PRIORITY, partNumberKey, type Part } from '@/domain/parts/parts';
+import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import { insertAll } from '@/server/core/db/bulk';
+import { autoLinkParts } from '../catalog/autoLink';
+import { checkPartNumberFree } from './editParts';
+import { receivedStepRow } from './steps';
+
+type NewPart = Pick<Part, 'robotId' | 'subsystemId' | 'name' | 'partNumber' | 'quantity' | 'classification'>;
+
+/** A part added by hand belongs to no CAD link, so no sync ever changes it. */
+export async function addPart(tx: TeamTransaction, part: NewPart): Promise<string> {
+  const id = randomUUID();
+  await checkPartNumberFree(tx, { id, robotId: part.robotId }, part.partNumber);
+  await insertAll(tx.db, 'parts', [
+    {
+      ...part,
+      id,
+      teamId: tx.teamId,
+      subsystemIds: JSON.stringify([part.subsystemId]),
+      partNumberKey: partNumberKey(part.partNumber),
+      priority: DEFAULT_PRIORITY,
+      createdAt: tx.now,
+      updatedAt: tx.now,
+    },
+  ]);
+  if (part.classification === 'cots') await insertAll(tx.db, 'steps', [receivedStepRow(tx, id)]);
+  tx.touch('parts', [id]);
+  if (part.classification !== 'custom') await autoLinkParts(tx);
+  return id;
+}

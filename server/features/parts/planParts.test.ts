@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { startServer } from '@/server/testing/server';
+import { mark, openShop } from '@/server/testing/shop';
+import { addManyParts } from './testing/manyParts';
+
+let server, shop;
+beforeAll(async () => (server = await startServer()));
+beforeEach(async () => (shop = await openShop(server)));
+afterAll(() => server.stop());
+
+const plan = (parts, edit, person = shop.mentor) =>
+  person.call('PATCH', `/robots/${shop.robot.id}/parts`, { partIds: parts.map(({ id }) => id), edit });
+const allParts = async () => (await shop.member.get(`/robots/${shop.robot.id}/parts`)).parts;
+const named = (...names) => names.map((name) => ({ name }));
+
+test('the selected parts get the plan, and keep everything else', async () => {
+  const parts = [
+    await shop.addPart(['Cut'], { material: '6061' }),
+    await shop.addPart(),
+    await shop.addPart(),
+  ];
+  const edit = { priority: 1, classification: 'hardware', fabricatorId: shop.member.id };
+  expect((await plan([parts[0], parts[1], parts[1]], edit)).body).toEqual({ edited: 2 });
+  const updatedAt = expect.any(String);
+  expect(await allParts()).toEqual([
+    { ...parts[0], ...edit, updatedAt },
+    { ...parts[1], ...edit, updatedAt },
+    parts[2],
+  ]);
+});
+
+test('a step of the same name keeps its identity, done state and people', async () => {
+  const started = await shop.addPart([{ name: 'Deburr', assigneeId: shop.member.id }, 'Paint', 'Deburr']);
+  const fresh = await shop.addPart([]);
+  await shop.send(shop.member, mark(started.steps[0]));
+  await plan([started, fresh], { steps: named('Cut', 'deburr', 'Deburr') });
+
+  const [first, second] = await allParts();
+  expect(first.steps).toMatchObject([
+    { name: 'Cut', status: 'todo' },
+    { id: started.steps[0].id, status: 'done', doneBy: shop.member.id, assigneeId: shop.member.id },
+    { id: started.steps[2].id, status: 'todo' },
+  ]);
+  expect(first.stepsVersion).toBeGreaterThan(started.stepsVersion);
+  expect(second.steps).toMatchObject(named('Cut', 'deburr', 'Deburr'));
+});
+
+test('over a thousand parts are planned in one commit, with one notification a person', async () => {
+  const parts = await addManyParts(server, shop, 1200);
+  const { cursor } = await shop.member.get(`/teams/${shop.team.id}/changes`);
+  const steps = [
+    { name: 'Cut', assigneeId: shop.member.id },
+    { name: 'Tap', assigneeId: shop.teammate.id },
+  ];
+  await plan(parts, { steps, fabricatorId: shop.member.id, designerId: shop.mentor.id });
+
+  const changes = await shop.member.get(`/teams/${shop.team.id}/changes?since=${encodeURIComponent(cursor)}`);
+  expect(changes.parts.filter((part) => part.steps.length === 2)).toHaveLength(1200);
+  const notifications = await server.context.db
+    .selectFrom('notifications')
+    .select(['userId', 'message'])
+    .where('teamId', '=', shop.team.id)
+    .orderBy('userId')
+    .execute();
+  const told = [shop.member.id, shop.teammate.id].sort();
+  expect(notifications).toEqual(
+    told.map((userId) => ({ userId, message: 'You were assigned 1,200 parts.' })),
+  );
+});
+
+test('one part that can’t take the plan is named, and none is changed', async () => {
+  const custom = await shop.addPart();
+  const bought = await shop.addPart(['Received'], { classification: 'cots' });
+  const { status, body } = await plan([custom, bought], { steps: named('Print'), priority: 1 });
+  expect([status, body.message]).toEqual([
+    422,
+    expect.stringContaining(`${bought.partNumber} is a COTS part`),
+  ]);
+  expect(await allParts()).toEqual([custom, bought]);
+  expect((await plan([custom, bought], { steps: named('Print'), classification: 'custom' })).status).toBe(
+    200,
+  );
+});
+
+test('only mentors plan, and only this robot’s parts', async () => {
+  const rivals = await openShop(server);
+  const [ours, theirs] = [await shop.addPart(), await rivals.addPart()];
+  expect((await plan([ours], { priority: 1 }, shop.member)).status).toBe(403);
+  expect((await plan([ours], { priority: 1 }, rivals.admin)).status).toBe(404);
+  expect((await plan([ours, theirs], { priority: 1 })).status).toBe(404);
+  expect(await allParts()).toEqual([ours]);
+  expect(await rivals.admin.get(`/parts/${theirs.id}`)).toEqual(theirs);
+});
+
+test.each([
+  [0, { priority: 1 }, /at least one part/],
+  [10_001, { priority: 1 }, /10,000 parts/],
+  [1, {}, /at least one thing/],
+  [1, { partNumber: 'SAME' }, /partNumber/],
+])('%d parts with %j are refused', async (count, edit, message) => {
+  const { status, body } = await plan(Array(count).fill({ id: randomUUID() }), edit);
+  expect([status, body.message]).toEqual([422, expect.stringMatching(message)]);
+});

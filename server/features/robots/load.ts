@@ -1,0 +1,20 @@
+import type { Robot, Subsystem } from '@/domain/parts/robots';
+import { inScope, type Scope } from '@/server/core/db/scope';
+import type { Db } from '@/server/core/db/tables';
+
+export async function loadRobots(db: Db, scope: Scope): Promise<Robot[]> {
+  const robots = await db
+    .selectFrom('robots')
+    .select(['id', 'teamId', 'name', 'season', 'active'])
+    .where(inScope(scope))
+    .execute();
+  return robots.map((robot) => ({ ...robot, active: robot.active === 1 }));
+}
+
+export function loadSubsystems(db: Db, scope: Scope): Promise<Subsystem[]> {
+  return db
+    .selectFrom('subsystems')
+    .select(['id', 'robotId', 'name', 'cadElementId'])
+    .where(inScope(scope))
+    .execute();
+}

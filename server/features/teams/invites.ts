@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { rolesManagedBy, type Role, type Viewer } from '@/domain/teams/roles';
+import { INVITE_CODE_LENGTH, type Invite } from '@/domain/teams/teams';
+import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import { forbidden, notFound } from '@/server/core/http/refusal';
+import { randomCode } from './codes';
+
+const DAY_MS = 24 * 60 * 60_000;
+
+export async function createInvite(
+  { db, teamId, now }: TeamTransaction,
+  inviter: Viewer,
+  { role, days }: { role: Role; days: number },
+): Promise<Invite> {
+  if (!rolesManagedBy(inviter.role).includes(role))
+    throw forbidden('Only admins can invite a mentor or admin.');
+  const expiresAt = new Date(Date.parse(now) + days * DAY_MS).toISOString();
+  const invite = { id: randomUUID(), teamId, code: randomCode(INVITE_CODE_LENGTH), role, expiresAt };
+  await db
+    .insertInto('invites')
+    .values({ ...invite, createdBy: inviter.userId })
+    .execute();
+  return invite;
+}
+
+export async function revokeInvite(
+  { db }: TeamTransaction,
+  revoker: Viewer,
+  inviteId: string,
+): Promise<void> {
+  const revoked = await db
+    .deleteFrom('invites')
+    .where('id', '=', inviteId)
+    .where('usedAt', 'is', null)
+    .where('role', 'in', rolesManagedBy(revoker.role))
+    .returning('id')
+    .executeTakeFirst();
+  if (!revoked) throw notFound('That invite has already been used or revoked.');
+}

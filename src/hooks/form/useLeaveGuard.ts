@@ -1,0 +1,19 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { confirmDiscard } from '@/src/components/form/FormSheet';
+
+/** While a screen has unsaved changes, asks before it is left, or its browser tab is closed. */
+export function useLeaveGuard(unsaved: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(unsaved, ({ data }) => {
+    void confirmDiscard().then((discard) => discard && navigation.dispatch(data.action));
+  });
+
+  useEffect(() => {
+    if (!unsaved || Platform.OS !== 'web') return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [unsaved]);
+}
