@@ -4,6 +4,24 @@ const globals = require('globals');
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'bench/**'];
 
+/** Each may import only those before it, so there are no circles among them. */
+const FEATURES = [
+  'notifications',
+  'teams',
+  'auth',
+  'robots',
+  'machines',
+  'parts',
+  'media',
+  'catalog',
+  'inventory',
+  'cad',
+  'analytics',
+];
+
+const THE_APP = '^(@|(\\.\\./)*\\.\\.)/(src|components)/';
+const THE_ENTRY_POINTS = '^@/(server/(app|cli)|demo)';
+
 const forbidImports = (files, regex, message) => ({
   files,
   ignores: TESTS,
@@ -31,14 +49,29 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true }],
     },
   },
-  forbidImports(['domain/**'], '^(?!zod$|\\./)', 'domain/ imports only zod.'),
   forbidImports(
-    ['server/**'],
-    '^(@|(\\.\\./)*\\.\\.)/(src|components)/',
-    'The server never imports the app.',
+    ['domain/**'],
+    '^(?!zod$|\\.\\.?/)|^\\.\\./\\.\\./(?!package\\.json$)',
+    'domain/ imports only zod.',
   ),
+  forbidImports(['server/**'], THE_APP, 'The server never imports the app.'),
+  forbidImports(
+    ['server/core/**'],
+    `${THE_APP}|${THE_ENTRY_POINTS}|/features/`,
+    'Core imports no feature: server/app.ts hands them to it.',
+  ),
+  ...FEATURES.map((feature, index) => {
+    const later = FEATURES.slice(index + 1).join('|') || 'none';
+    return forbidImports(
+      [`server/features/${feature}/**`],
+      `${THE_APP}|${THE_ENTRY_POINTS}|^(@/server/features|\\.\\.(/\\.\\.)*)/(${later})(/|$)`,
+      'A feature imports only those before it in FEATURES. To reach a later one, emit an event.',
+    );
+  }),
+  forbidImports(['demo/**'], `${THE_APP}|(^|/)server/`, 'The demo is a client of the API.'),
   forbidImports(
     ['App.tsx', 'src/**', 'components/**'],
     '(^|/)server/|^lucide-react-native$',

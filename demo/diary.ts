@@ -1,4 +1,4 @@
-import type { Context } from '@/server/core/context';
+import type { ServerClock } from './client';
 
 const MINUTE_MS = 60_000;
 
@@ -8,13 +8,13 @@ export const SESSIONS = 14;
 /** What the team did and when, to be played out in order under a clock that is set back. */
 export class Diary {
   private readonly entries: { at: Date; happen: () => Promise<unknown> }[] = [];
-  private readonly realClock: Context['now'];
+  private readonly realClock: ServerClock['now'];
   private readonly today: Date;
 
   /** Sets the clock to the day before the first session. */
-  constructor(private readonly context: Context) {
-    this.realClock = context.now;
-    this.today = context.now();
+  constructor(private readonly clock: ServerClock) {
+    this.realClock = clock.now;
+    this.today = clock.now();
     this.setClock(this.timeOf(-1));
   }
 
@@ -29,11 +29,11 @@ export class Diary {
       this.setClock(at);
       await happen();
     }
-    this.context.now = this.realClock;
+    this.clock.now = this.realClock;
   }
 
   private setClock(at: Date): void {
-    this.context.now = () => at;
+    this.clock.now = () => at;
   }
 
   /** Sessions run from 4 to 8 pm, but today's has just ended, so that there is recent work at any hour. */

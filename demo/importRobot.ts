@@ -1,6 +1,10 @@
+import { cadCalls } from '@/domain/api/cad';
+import { mediaCalls } from '@/domain/api/media';
+import { partCalls } from '@/domain/api/parts';
 import type { MediaKind } from '@/domain/parts/media';
 import type { Part } from '@/domain/parts/parts';
 import { describeTeam } from '@/domain/teams/teams';
+import { formWith } from './client';
 import { drawSheet } from './media/drawing';
 import { writeStepFile } from './media/stepFile';
 import { drawThumbnail } from './media/thumbnail';
@@ -29,8 +33,9 @@ function bomCsv(season: number): string {
 
 /** Uploads the BOM as a CSV file, then each part's picture, and each custom part's drawing and solid. */
 export async function importRobot({ admin, robotId, season }: Workshop): Promise<ImportedPart[]> {
-  await admin.upload(`/robots/${robotId}/cad-links`, `${ROBOT_NAME} BOM.csv`, bomCsv(season));
-  const { parts } = await admin.call<{ parts: Part[] }>('GET', `/robots/${robotId}/parts`);
+  const params = { id: robotId };
+  await admin.call(cadCalls.link, { params, form: formWith(`${ROBOT_NAME} BOM.csv`, bomCsv(season)) });
+  const { parts } = await admin.call(partCalls.list, { params });
   const imported = SUBSYSTEMS.flatMap((subsystem) =>
     subsystem.parts.map((sample) => {
       const saved = parts.find(({ name }) => name === sample.name);
@@ -42,8 +47,11 @@ export async function importRobot({ admin, robotId, season }: Workshop): Promise
   for (const { sample, saved } of imported) {
     const { shape, colour, name, quantity, material = '' } = sample;
     const { id, partNumber } = saved;
-    const attach = (kind: MediaKind, extension: string, bytes: Buffer): Promise<void> =>
-      admin.upload(`/parts/${id}/media/${kind}`, `${partNumber}.${extension}`, bytes);
+    const attach = (kind: MediaKind, extension: string, bytes: Buffer): Promise<Part> =>
+      admin.call(mediaCalls.upload, {
+        params: { id, kind },
+        form: formWith(`${partNumber}.${extension}`, bytes),
+      });
 
     await attach('thumbnail', 'png', drawThumbnail(shape, colour));
     if (sample.classification !== 'custom' || sample.steps.length === 0) continue;

@@ -17,7 +17,7 @@ async function signIn(email) {
 
 beforeAll(async () => {
   server = await startServer();
-  await seedSampleTeam(server.context, PASSWORD);
+  await seedSampleTeam((request) => server.app.inject(request), server.context, PASSWORD);
   admin = await signIn('dana@example.org');
   teamId = (await admin.get('/teams')).teams[0].id;
   copy = await admin.get(`/teams/${teamId}/changes`);

@@ -1,5 +1,5 @@
+import { partCalls } from '@/domain/api/parts';
 import type { PartEdit } from '@/domain/parts/partEdit';
-import type { Part } from '@/domain/parts/parts';
 import { SESSIONS, type Diary } from './diary';
 import type { ImportedPart } from './importRobot';
 import type { SamplePart } from './sample/part';
@@ -45,12 +45,14 @@ export function addShopWork(diary: Diary, workshop: Workshop, parts: readonly Im
     const { sample, subsystem, saved } = part;
     let { steps } = saved;
     const edit = async (changes: PartEdit): Promise<void> => {
-      ({ steps } = await workshop.admin.call<Part>('PATCH', `/parts/${saved.id}`, changes));
+      ({ steps } = await workshop.admin.call(partCalls.edit, { params: { id: saved.id }, body: changes }));
     };
     diary.add(subsystem.plannedIn, () => edit(planOf(workshop, part)));
     for (const [step, session] of sessionsOfWork(part, index).entries()) {
       const maker = makerOf(sample, step) ?? 'marcus';
-      diary.add(session, () => workshop.tap(maker, { type: 'completeStep', stepId: steps[step]?.id }));
+      diary.add(session, () =>
+        workshop.sendWrite(maker, { type: 'completeStep', stepId: steps[step]?.id ?? '' }),
+      );
     }
     if (sample.blocked) diary.add(SESSIONS - 1, () => edit({ blocked: true }));
   }

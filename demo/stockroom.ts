@@ -1,4 +1,6 @@
-import type { Changes } from '@/domain/api/changes';
+import { catalogCalls } from '@/domain/api/catalog';
+import { inventoryCalls } from '@/domain/api/inventory';
+import { readChanges } from '@/domain/api/sync';
 import type { Diary } from './diary';
 import type { ImportedPart } from './importRobot';
 import { ROBOT_NAME } from './sample/team';
@@ -13,15 +15,19 @@ export async function addStock(
   workshop: Workshop,
   parts: readonly ImportedPart[],
 ): Promise<void> {
-  const { admin, teamId, robotId, tap } = workshop;
-  const shelf = await admin.call('POST', `/teams/${teamId}/bins`, { label: 'Parts wall' });
-  const box = await admin.call('POST', `/teams/${teamId}/bins`, { label: `${ROBOT_NAME} box`, robotId });
-  const { catalogLinks, inventoryItems } = await admin.call<Changes>('GET', `/teams/${teamId}/changes`);
+  const { admin, teamId, robotId, sendWrite } = workshop;
+  const params = { id: teamId };
+  const shelf = await admin.call(inventoryCalls.addBin, { params, body: { label: 'Parts wall' } });
+  const box = await admin.call(inventoryCalls.addBin, {
+    params,
+    body: { label: `${ROBOT_NAME} box`, robotId },
+  });
+  const { catalogLinks, inventoryItems } = await admin.call(readChanges, { params });
   const adjust = (inventoryItemId: string, delta: number, reason: string, binId?: string): Promise<string> =>
-    tap('marcus', { type: 'adjustStock', inventoryItemId, delta, reason, binId });
+    sendWrite('marcus', { type: 'adjustStock', inventoryItemId, delta, reason, binId });
 
   for (const [name, count] of Object.entries(SUPPLIES)) {
-    const { id } = await admin.call('POST', `/teams/${teamId}/inventory`, { name });
+    const { id } = await admin.call(inventoryCalls.addItem, { params, body: { name } });
     await adjust(id, count, 'Start-of-season count');
     diary.add(9.5, () => adjust(id, -Math.ceil(count / 8), 'Used in the shop'));
   }
@@ -37,9 +43,15 @@ export async function addStock(
       await adjust(item.id, inStock, received ? 'Order arrived' : 'Start-of-season count', shelf.id);
       if (classification !== 'cots') return;
       const qty = Math.min(inStock, quantity);
-      await admin.call('PUT', `/parts/${part.saved.id}/catalog-link`, { catalogItemId: link.catalogItemId });
-      await admin.call('PUT', `/inventory/${item.id}/reservations/${robotId}`, { qty });
-      await admin.call('POST', `/inventory/${item.id}/moves`, { fromBinId: shelf.id, toBinId: box.id, qty });
+      await admin.call(catalogCalls.linkPart, {
+        params: { id: link.id },
+        body: { catalogItemId: link.catalogItemId },
+      });
+      await admin.call(inventoryCalls.reserve, { params: { id: item.id, robotId }, body: { qty } });
+      await admin.call(inventoryCalls.move, {
+        params: { id: item.id },
+        body: { fromBinId: shelf.id, toBinId: box.id, qty },
+      });
     });
   }
 }

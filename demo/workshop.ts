@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { WriteReply } from '@/domain/writes';
-import type { Context } from '@/server/core/context';
-import type { App } from '@/server/core/http/types';
-import { Client } from './client';
+import { accountCalls } from '@/domain/api/accounts';
+import { machineCalls } from '@/domain/api/machines';
+import { robotCalls } from '@/domain/api/robots';
+import { sendWrites } from '@/domain/api/sync';
+import { teamCalls } from '@/domain/api/teams';
+import type { WriteRequest } from '@/domain/writes';
+import { Client, type Send, type ServerClock } from './client';
 import { emailOf, MACHINES, PEOPLE, ROBOT_NAME, TEAM, type MachineName, type Person } from './sample/team';
 
 /** The sample team's people, machines and robot, as the server knows them. */
@@ -14,7 +17,7 @@ export interface Workshop {
   people: Record<Person, { id: string; client: Client }>;
   machineIds: Record<MachineName, string>;
   /** Sends one write as if tapped just now, and returns its id. */
-  tap: (person: Person, write: object) => Promise<string>;
+  sendWrite: (person: Person, write: WriteRequest) => Promise<string>;
 }
 
 async function mapEach<Key extends string, Value, Result>(
@@ -25,51 +28,41 @@ async function mapEach<Key extends string, Value, Result>(
   return Object.fromEntries(await Promise.all(entries));
 }
 
-export async function openWorkshop(app: App, context: Context, password: string): Promise<Workshop> {
+export async function openWorkshop(send: Send, clock: ServerClock, password: string): Promise<Workshop> {
   const people = await mapEach(PEOPLE, async ({ displayName }, person) => {
     const account = { email: emailOf(person), displayName, password };
-    const session = await new Client(app).call<{ token: string; user: { id: string } }>(
-      'POST',
-      '/auth/register',
-      account,
-    );
-    return { id: session.user.id, client: new Client(app, session.token) };
+    const session = await new Client(send).call(accountCalls.register, { body: account });
+    return { id: session.user.id, client: new Client(send, session.token) };
   });
   const admin = people.dana.client;
-  const { id: teamId } = await admin.call('POST', '/teams', TEAM);
+  const { id: teamId } = await admin.call(teamCalls.create, { body: TEAM });
+  const params = { id: teamId };
 
   await mapEach(PEOPLE, async ({ role }, person) => {
     if (role === 'admin') return;
-    const { code } = await admin.call<{ code: string }>('POST', `/teams/${teamId}/invites`, {
-      role,
-      days: 7,
-    });
-    await people[person].client.call('POST', '/join', { code });
+    const { code } = await admin.call(teamCalls.invite, { params, body: { role, days: 7 } });
+    await people[person].client.call(teamCalls.join, { body: { code } });
   });
   const machineIds = await mapEach(
     MACHINES,
-    async (machine) => (await admin.call('POST', `/teams/${teamId}/machines`, machine)).id,
+    async (machine) => (await admin.call(machineCalls.add, { params, body: machine })).id,
   );
   const season = new Date().getFullYear();
-  const { id: robotId } = await admin.call('POST', `/teams/${teamId}/robots`, { name: ROBOT_NAME, season });
+  const { id: robotId } = await admin.call(robotCalls.add, { params, body: { name: ROBOT_NAME, season } });
 
   // Without a cursor, each reply would carry the whole team.
   const cursors = new Map<Person, string>();
-  const tap: Workshop['tap'] = async (person, write) => {
-    const [clientId, now] = [randomUUID(), context.now().toISOString()];
+  const sendWrite: Workshop['sendWrite'] = async (person, write) => {
+    const [clientId, now] = [randomUUID(), clock.now().toISOString()];
     const batch = {
       sentAt: now,
       since: cursors.get(person),
       writes: [{ ...write, clientId, tappedAt: now }],
     };
-    const { results, changes } = await people[person].client.call<WriteReply>(
-      'POST',
-      `/teams/${teamId}/writes`,
-      batch,
-    );
+    const { results, changes } = await people[person].client.call(sendWrites, { params, body: batch });
     if (results[0]?.status !== 200) throw new Error(`A sample write was refused: ${results[0]?.message}`);
     cursors.set(person, changes.cursor);
     return clientId;
   };
-  return { teamId, robotId, season, admin, people, machineIds, tap };
+  return { teamId, robotId, season, admin, people, machineIds, sendWrite };
 }

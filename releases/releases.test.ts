@@ -24,7 +24,8 @@ test.each(releases)('the database and the device queue that %s saved open whole'
 
     // The queue is sent before anything else that a device asks for.
     expect(queue).toHaveLength(4);
-    expect(await runDevice(server, session, teamId, queue, (sync) => sync.refresh())).toEqual([]);
+    const device = { url: server.url, token: session.token, userId: session.user.id, teamId };
+    expect((await runDevice(device, { queue }, (sync) => sync.refresh())).queue).toEqual([]);
     const { steps, drawingKey } = await mentor.get(`/parts/${partId}`);
     expect(steps).toMatchObject([{ status: 'done' }, { status: 'done' }, { status: 'todo', undoCount: 1 }]);
     expect(String(await mentor.get(`/media/${drawingKey}`))).toBe('%PDF-1.4 plate');
@@ -35,3 +36,20 @@ test.each(releases)('the database and the device queue that %s saved open whole'
     await storage.remove();
   }
 });
+
+test.each(releases)(
+  'the copy and the queue that %s saved open with no signal, and take a mark',
+  async (release) => {
+    const saved = JSON.parse(readFileSync(join(__dirname, release, 'saved.json'), 'utf8'));
+    const { steps } = saved.records.parts.find(({ id }) => id === saved.partId);
+    const { state, queue } = await runDevice(saved, saved, (sync) =>
+      sync.enqueue({ type: 'completeStep', stepId: steps[2].id }),
+    );
+
+    expect(queue).toHaveLength(5);
+    expect(state.notices).toEqual([]);
+    expect([...state.view.parts.values()]).toHaveLength(saved.records.parts.length);
+    expect(state.view.parts.get(saved.partId)).toMatchObject({ status: 'done', queued: true });
+    expect(state.view.inventoryItems.get(saved.itemId).onHand).toBe(8);
+  },
+);

@@ -3,40 +3,45 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { NO_SUCH_CALL, RELEASE_HEADER } from '@/domain/api/errors';
+import { RELEASE } from '@/domain/common/release';
 import { syncRoutes } from '@/server/core/changes/routes';
 import type { Context } from '@/server/core/context';
+import { Features } from '@/server/core/features';
 import { guardRoutes } from '@/server/core/http/access';
 import { JSON_BODY_BYTES, refuseConnection, sendError } from '@/server/core/http/errors';
 import { describeApi } from '@/server/core/http/openApi';
 import { notFound } from '@/server/core/http/refusal';
+import { Routes } from '@/server/core/http/routes';
 import type { App } from '@/server/core/http/types';
 import { webAppRoutes } from '@/server/core/http/webApp';
-import { analyticsRoutes } from '@/server/features/analytics/routes';
-import { authRoutes } from '@/server/features/auth/routes';
-import { cadRoutes } from '@/server/features/cad/routes';
-import { catalogRoutes } from '@/server/features/catalog/routes';
-import { inventoryRoutes } from '@/server/features/inventory/routes';
-import { machineRoutes } from '@/server/features/machines/routes';
-import { mediaRoutes } from '@/server/features/media/routes';
-import { notificationRoutes } from '@/server/features/notifications/routes';
-import { partRoutes } from '@/server/features/parts/routes';
-import { robotRoutes } from '@/server/features/robots/routes';
-import { teamRoutes } from '@/server/features/teams/routes';
+import { analyticsFeature } from '@/server/features/analytics';
+import { authFeature } from '@/server/features/auth';
+import { cadFeature } from '@/server/features/cad';
+import { catalogFeature } from '@/server/features/catalog';
+import { inventoryFeature } from '@/server/features/inventory';
+import { machinesFeature } from '@/server/features/machines';
+import { mediaFeature } from '@/server/features/media';
+import { notificationsFeature } from '@/server/features/notifications';
+import { partsFeature } from '@/server/features/parts';
+import { robotsFeature } from '@/server/features/robots';
+import { teamsFeature } from '@/server/features/teams';
 
-const FEATURES: ((app: App, context: Context) => void | Promise<void>)[] = [
-  authRoutes,
-  teamRoutes,
-  notificationRoutes,
-  robotRoutes,
-  machineRoutes,
-  partRoutes,
-  mediaRoutes,
-  cadRoutes,
-  inventoryRoutes,
-  catalogRoutes,
-  analyticsRoutes,
-  syncRoutes,
-];
+/** The one place that knows every feature. */
+export const allFeatures = (): Features =>
+  new Features([
+    authFeature,
+    teamsFeature,
+    notificationsFeature,
+    robotsFeature,
+    machinesFeature,
+    partsFeature,
+    mediaFeature,
+    cadFeature,
+    inventoryFeature,
+    catalogFeature,
+    analyticsFeature,
+  ]);
 
 export async function buildApp(context: Context): Promise<App> {
   const { settings } = context;
@@ -59,7 +64,7 @@ export async function buildApp(context: Context): Promise<App> {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
-    throw notFound('There is nothing at this address.');
+    throw notFound(NO_SUCH_CALL);
   });
 
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -78,11 +83,14 @@ export async function buildApp(context: Context): Promise<App> {
   });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false, syncThreshold: 8 * 1024 });
   await app.register(multipart);
+  app.addHook('onRequest', async (_request, reply) => void reply.header(RELEASE_HEADER, RELEASE));
   guardRoutes(app, context);
   await describeApi(app);
 
   app.get('/health', { config: { access: 'anyone' } }, () => ({ status: 'ok' }));
-  for (const addRoutes of FEATURES) await addRoutes(app, context);
+  const routes = new Routes(app, context);
+  syncRoutes(routes, context);
+  for (const feature of context.features.all) feature.routes(routes, context);
   if (settings.webRoot) await webAppRoutes(app, settings.webRoot);
   return app;
 }

@@ -1,3 +1,4 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './icon';
@@ -12,6 +13,12 @@ export const SOFT_FILLS = {
 };
 export type SoftTone = keyof typeof SOFT_FILLS;
 
+const badgeStyle = tva({
+  base: 'max-w-full flex-row items-center gap-1 self-start rounded-full px-2 py-0.5',
+  variants: { tone: SOFT_FILLS },
+});
+const calloutStyle = tva({ base: 'flex-row gap-2 rounded-xl p-3', variants: { tone: SOFT_FILLS } });
+
 export function Badge({
   label,
   tone = 'muted',
@@ -22,9 +29,7 @@ export function Badge({
   icon?: Glyph;
 }): ReactElement {
   return (
-    <View
-      className={`max-w-full flex-row items-center gap-1 self-start rounded-full px-2 py-0.5 ${SOFT_FILLS[tone]}`}
-    >
+    <View className={badgeStyle({ tone })}>
       {icon && <Icon as={icon} tone={tone} size={12} />}
       <Text variant="caption" tone={tone} className="shrink">
         {label}
@@ -40,10 +45,7 @@ export function Callout({
   children,
 }: PropsWithChildren<{ tone: SoftTone; icon: Glyph }>): ReactElement {
   return (
-    <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      className={`flex-row gap-2 rounded-xl p-3 ${SOFT_FILLS[tone]}`}
-    >
+    <View role={tone === 'danger' ? 'alert' : undefined} className={calloutStyle({ tone })}>
       <Icon as={icon} tone={tone} />
       <Text variant="small" tone={tone} className="flex-1">
         {children}

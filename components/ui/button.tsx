@@ -1,10 +1,10 @@
 import { createButton } from '@gluestack-ui/core/button/creator';
+import { tva, type VariantProps } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import type { Tone } from './palette';
 import { Spinner } from './spinner';
-import { StepPressable } from './step-pressable';
 import { Text } from './text';
 
 const Base = createButton({
@@ -15,33 +15,50 @@ const Base = createButton({
   Icon,
 });
 
-const Tappable = ({ className, ...props }: PressableProps): ReactElement => (
-  <Base {...props} className={`${className} active:opacity-70`} />
-);
+const buttonStyle = tva({
+  base: 'grow flex-row items-center justify-center gap-2 rounded-xl py-2 active:opacity-70 web:data-[active=true]:opacity-70',
+  variants: {
+    variant: {
+      primary: 'bg-primary',
+      outline: 'border border-outline',
+      quiet: 'bg-sunken',
+      plain: '',
+      danger: 'bg-danger-soft',
+      done: 'bg-done',
+      /** Can't do its job, but answers a press by saying why. */
+      locked: 'border border-dashed border-outline',
+    },
+    size: { small: 'min-h-11 px-3', regular: 'min-h-12 px-4', step: 'min-h-14 px-3' },
+    dimmed: { true: 'opacity-40' },
+  },
+});
+type ButtonStyle = VariantProps<typeof buttonStyle>;
 
-const VARIANTS = {
-  primary: { frame: 'bg-primary', tone: 'on-primary' },
-  outline: { frame: 'border border-outline', tone: 'ink' },
-  quiet: { frame: 'bg-sunken', tone: 'ink' },
-  plain: { frame: '', tone: 'ink' },
-  danger: { frame: 'bg-danger-soft', tone: 'danger' },
-  done: { frame: 'bg-done', tone: 'on-primary' },
-  /** Can't do its job, but answers a press by saying why. */
-  locked: { frame: 'border border-dashed border-outline', tone: 'muted' },
-} satisfies Record<string, { frame: string; tone: Tone }>;
+const LABEL_TONES: Partial<Record<NonNullable<ButtonStyle['variant']>, Tone>> = {
+  primary: 'on-primary',
+  done: 'on-primary',
+  danger: 'danger',
+  locked: 'muted',
+};
 
-const SIZES = { small: 'min-h-11 px-3', regular: 'min-h-12 px-4', step: 'min-h-14 px-3' };
+/** A browser repeats a held Enter as more presses. */
+const IGNORING_KEY_REPEAT = {
+  onKeyDown: (event: KeyboardEvent): void =>
+    void (event.repeat && event.key === 'Enter' && event.preventDefault()),
+};
 
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  onPressIn?: () => void;
+
   icon?: Glyph;
-  variant?: keyof typeof VARIANTS;
+  variant?: ButtonStyle['variant'];
   /** `step` is the shop-floor size, for a gloved thumb. */
-  size?: keyof typeof SIZES;
+  size?: ButtonStyle['size'];
   busy?: boolean;
   disabled?: boolean;
+  /** Ignores presses for a moment. Unlike `disabled`, it keeps the keyboard's focus. */
+  resting?: boolean;
   /** Read out instead of `label`, where that alone is ambiguous. */
   spokenLabel?: string;
   className?: string;
@@ -55,27 +72,37 @@ export function Button(props: ButtonProps): ReactElement {
     size = 'regular',
     busy = false,
     disabled = false,
-    className = '',
+    resting = false,
+    className,
   } = props;
-  const { frame, tone } = VARIANTS[variant];
-  const dimmed = disabled ? 'opacity-40' : '';
-  const Root = size === 'step' ? StepPressable : Tappable;
+  const tone = LABEL_TONES[variant] ?? 'ink';
   return (
-    <Root
-      aria-label={props.spokenLabel ?? label}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={() => props.onPress()}
-      onPressIn={props.onPressIn}
-      className={`flex-row items-center justify-center gap-2 rounded-xl py-2 ${SIZES[size]} ${frame} ${dimmed} ${className}`}
-    >
-      {busy ? <Spinner tone={tone} /> : icon && <Icon as={icon} tone={tone} />}
-      <Text variant={size === 'small' ? 'smallStrong' : 'strong'} tone={tone} className="shrink text-center">
-        {label}
-      </Text>
-    </Root>
+    <View aria-disabled={resting || undefined} className={className}>
+      <Base
+        aria-label={props.spokenLabel ?? label}
+        aria-busy={busy}
+        disabled={disabled || busy}
+        onPress={() => resting || props.onPress()}
+        className={buttonStyle({ variant, size, dimmed: disabled || resting })}
+        {...IGNORING_KEY_REPEAT}
+      >
+        {busy ? <Spinner tone={tone} /> : icon && <Icon as={icon} tone={tone} />}
+        <Text
+          variant={size === 'small' ? 'smallStrong' : 'strong'}
+          tone={tone}
+          className="shrink text-center"
+        >
+          {label}
+        </Text>
+      </Base>
+    </View>
   );
 }
+
+const iconButtonStyle = tva({
+  base: 'h-11 w-11 items-center justify-center rounded-full active:bg-sunken',
+  variants: { disabled: { true: 'opacity-30' } },
+});
 
 interface IconButtonProps {
   icon: Glyph;
@@ -91,7 +118,7 @@ export function IconButton({ icon, label, onPress, tone, disabled = false }: Ico
       aria-label={label}
       isDisabled={disabled}
       onPress={() => onPress()}
-      className={`h-11 w-11 items-center justify-center rounded-full active:bg-sunken ${disabled ? 'opacity-30' : ''}`}
+      className={iconButtonStyle({ disabled })}
     >
       <Base.Icon as={icon} tone={tone} size={22} />
     </Base>

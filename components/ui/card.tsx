@@ -1,22 +1,18 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SectionLabel } from './text';
 import { usePalette } from './theme';
 
+const cardStyle = tva({
+  base: 'rounded-2xl border border-hairline bg-card shadow-sm',
+  variants: { flush: { true: 'overflow-hidden', false: 'gap-3 p-5' } },
+});
+
 /** `flush` leaves the padding to the rows inside. */
-export function Card({
-  flush = false,
-  className = '',
-  ...props
-}: ViewProps & { flush?: boolean }): ReactElement {
-  const inside = flush ? 'overflow-hidden' : 'gap-3 p-5';
-  return (
-    <View
-      className={`rounded-2xl border border-hairline bg-card shadow-sm ${inside} ${className}`}
-      {...props}
-    />
-  );
+export function Card({ flush = false, className, ...props }: ViewProps & { flush?: boolean }): ReactElement {
+  return <View className={cardStyle({ flush, className })} {...props} />;
 }
 
 /** At most one on a screen. */

@@ -1,4 +1,5 @@
 import { createInput } from '@gluestack-ui/core/input/creator';
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { Pressable, TextInput, View, type TextInputProps, type ViewProps } from 'react-native';
 import { Icon, type Glyph } from './icon';
@@ -12,7 +13,10 @@ const Base = createInput({
   Icon,
 });
 
-export const FIELD_FRAME = 'min-h-12 flex-row items-center gap-2 rounded-xl border bg-card pl-3';
+export const fieldStyle = tva({
+  base: 'min-h-12 flex-row items-center gap-2 rounded-xl border border-outline bg-card pl-3',
+  variants: { focused: { true: 'border-progress' }, invalid: { true: 'border-danger' } },
+});
 
 export interface InputProps extends Omit<TextInputProps, 'className'> {
   /** What a screen reader calls the input. */
@@ -24,9 +28,9 @@ export interface InputProps extends Omit<TextInputProps, 'className'> {
 
 export function Input({ label, icon, invalid = false, trailing, ...props }: InputProps): ReactElement {
   const [focused, setFocused] = useState(false);
-  const border = invalid ? 'border-danger' : focused ? 'border-progress' : 'border-outline';
+
   return (
-    <Base isInvalid={invalid} className={`${FIELD_FRAME} ${border}`}>
+    <Base isInvalid={invalid} className={fieldStyle({ focused, invalid })}>
       {icon && <Icon as={icon} tone="muted" />}
       <Base.Input
         aria-label={label}

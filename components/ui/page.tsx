@@ -52,8 +52,7 @@ export function ListPage<Item>({ onRefresh, footer, ...list }: ListProps<Item>):
       <FlatList
         refreshControl={useRefreshControl(onRefresh)}
         keyboardShouldPersistTaps="handled"
-        // The list's size and painting then never depend on its rows.
-        className="web:[contain:strict]"
+
         contentContainerClassName={CONTENTS}
         ItemSeparatorComponent={RowGap}
         ListHeaderComponentStyle={{ paddingBottom: 12 }}

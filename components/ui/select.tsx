@@ -1,9 +1,11 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { searchFor } from '@/domain/common/search';
 import { Icon } from './icon';
-import { FIELD_FRAME } from './input';
+import { fieldStyle } from './input';
 import { SearchInput } from './search-input';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -34,13 +36,18 @@ export interface SelectProps<Value> {
   appearance?: 'field' | 'chip';
 }
 
+const chipStyle = tva({
+  base: 'min-h-11 max-w-full flex-row items-center gap-1 self-start rounded-full pl-4',
+  variants: { filtering: { true: 'bg-primary', false: 'bg-sunken' } },
+});
+
 export function Select<Value>(props: SelectProps<Value>): ReactElement {
   const { label, options, value, appearance = 'field' } = props;
   const [open, setOpen] = useState(false);
   const shown = options.find((option) => option.value === value)?.label ?? 'Choose';
   const isChip = appearance === 'chip';
   const filtering = isChip && value !== null;
-  const chipFrame = `min-h-11 max-w-full flex-row items-center gap-1 self-start rounded-full pl-4 ${filtering ? 'bg-primary' : 'bg-sunken'}`;
+  const className = 'pr-3 active:opacity-70';
 
   return (
     <>
@@ -48,7 +55,7 @@ export function Select<Value>(props: SelectProps<Value>): ReactElement {
         role="button"
         aria-label={`${label}: ${shown}`}
         onPress={() => setOpen(true)}
-        className={`pr-3 active:opacity-70 ${isChip ? chipFrame : `${FIELD_FRAME} border-outline`}`}
+        className={isChip ? chipStyle({ filtering, className }) : fieldStyle({ className })}
       >
         <Text
           variant={isChip ? 'smallStrong' : 'body'}
@@ -78,9 +85,8 @@ const SEARCHABLE_FROM = 12;
 
 function OptionList<Value>({ label, options, value, onChange }: SelectProps<Value>): ReactElement {
   const [search, setSearch] = useState('');
-  const matches = options.filter((option) =>
-    option.label.toLowerCase().includes(search.trim().toLowerCase()),
-  );
+  const isFound = searchFor(search);
+  const matches = options.filter((option) => isFound(option.label));
   return (
     <>
       {options.length >= SEARCHABLE_FROM && (

@@ -1,6 +1,12 @@
+import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from './text';
+
+const trackStyle = tva({
+  base: 'w-12 rounded-full p-0.5',
+  variants: { on: { true: 'items-end bg-primary', false: 'items-start bg-outline' } },
+});
 
 interface Props {
   label: string;
@@ -19,9 +25,7 @@ export function Toggle({ label, value, onChange }: Props): ReactElement {
       className="min-h-11 flex-row items-center justify-between gap-3 active:opacity-70"
     >
       <Text className="shrink font-medium">{label}</Text>
-      <View
-        className={`w-12 rounded-full p-0.5 ${value ? 'items-end bg-primary' : 'items-start bg-outline'}`}
-      >
+      <View className={trackStyle({ on: value })}>
         <View className="h-6 w-6 rounded-full bg-on-primary" />
       </View>
     </Pressable>

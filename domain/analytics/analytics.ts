@@ -50,7 +50,7 @@ export const analyticsSchema = z.object({
   /** At the end of each day, up to today. */
   burndown: z.array(z.object({ day: z.string(), remaining: z.number(), done: z.number() })),
   cycleTimes: z.array(
-    z.object({ type: machineTypeSchema.nullable(), medianMs: z.number(), steps: z.number() }),
+    z.object({ type: machineTypeSchema.nullable().catch('other'), medianMs: z.number(), steps: z.number() }),
   ),
   byMember: z.array(tallySchema),
   byMachine: z.array(tallySchema),

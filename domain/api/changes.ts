@@ -5,7 +5,7 @@ import { binSchema, inventoryItemSchema } from '../inventory/inventory';
 import { machineSchema } from '../parts/machines';
 import { partSchema } from '../parts/parts';
 import { robotSchema, subsystemSchema } from '../parts/robots';
-import { isManager, roleSchema, type Role } from '../teams/roles';
+import { heldRoleSchema, isManager, type Role } from '../teams/roles';
 import { memberSchema } from '../teams/teams';
 
 /** Everything that a device keeps a copy of. Each record has an `id`. */
@@ -41,9 +41,10 @@ export const changesSchema = collectionsSchema.partial().extend({
   cursor: z.string(),
   /** This is the whole team: drop whatever was held before. */
   reset: z.boolean(),
-  role: roleSchema,
+  role: heldRoleSchema,
   serverTime: z.string(),
-  removed: z.partialRecord(collectionsSchema.keyof(), z.array(z.string())).optional(),
+  /** Ids, by collection. */
+  removed: z.record(z.string(), z.array(z.string())).optional(),
   /** The caller's writes whose outcome these changes already include. */
   includedWrites: z.array(z.string()),
 });

@@ -8,7 +8,7 @@ export type SyncResult = z.infer<typeof syncResultSchema>;
 export const cadLinkSchema = z.object({
   id: z.string(),
   robotId: z.string(),
-  kind: z.enum(['file', 'cloud']),
+  kind: z.enum(['file', 'cloud']).catch('file'),
   name: z.string(),
   /** The three ids are null for an uploaded table. */
   documentId: z.string().nullable(),
@@ -16,7 +16,7 @@ export const cadLinkSchema = z.object({
   elementId: z.string().nullable(),
   partCount: z.number(),
   lastSyncAt: z.string().nullable(),
-  lastSyncStatus: z.enum(['ok', 'error', 'running']),
+  lastSyncStatus: z.enum(['ok', 'error', 'running']).catch('running'),
   lastSyncError: z.string().nullable(),
   lastSyncResult: syncResultSchema.nullable(),
   /** Set when a cloud link's first sync stopped to ask whether it replaces this other link. */

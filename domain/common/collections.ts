@@ -18,3 +18,9 @@ export function chunked<Item>(items: readonly Item[], size: number): Item[][] {
 
 /** "Part 2" before "Part 10", whatever the letter case. */
 export const naturalOrder = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
+
+export interface Lookup<Value> {
+  get(id: string): Value | undefined;
+  has(id: string): boolean;
+  values(): Iterable<Value>;
+}

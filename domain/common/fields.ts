@@ -24,3 +24,8 @@ export function wholeNumberField(label: string, min: number, max: number): z.Zod
 export const timeField = z.iso.datetime({ offset: true, error: 'Times must be in ISO 8601.' });
 
 export const idParams = z.object({ id: z.string() });
+
+/** Our own messages are whole sentences; zod's stock ones don't say which field they mean. */
+export function describeIssue(message: string, field: string | undefined): string {
+  return field && !message.endsWith('.') ? `${field}: ${message}` : message;
+}

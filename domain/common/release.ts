@@ -1,2 +1,7 @@
-/** The package's version. A copy of a team made under another release is fetched anew, as records may have changed. */
-export const RELEASE = '0.1.0';
+import manifest from '../../package.json';
+import { naturalOrder } from './collections';
+
+export const RELEASE: string = manifest.version;
+
+/** Negative when `a` is the older release. */
+export const compareReleases = (a: string, b: string): number => naturalOrder.compare(a, b);

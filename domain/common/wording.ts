@@ -30,3 +30,9 @@ export function isTimeZone(timeZone: string): boolean {
 /** "WCP · WCP-0940", skipping whatever is missing. */
 export const joinDetails = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
+
+/** "at 4:12 pm on Jan 6", in UTC where the zone is unknown. The day is always given: a notice can wait for days. */
+export function describeMoment(time: string, timeZone: string | undefined): string {
+  const zone = timeZone && isTimeZone(timeZone) ? timeZone : undefined;
+  return `at ${clockTime(time, zone ?? 'UTC')}${zone ? '' : ' UTC'} on ${calendarDay(time, zone ?? 'UTC')}`;
+}

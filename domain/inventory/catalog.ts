@@ -93,7 +93,7 @@ export type CatalogImport = z.infer<typeof catalogImportSchema>;
 export const catalogLinkSchema = z.object({
   id: z.string(),
   catalogItemId: z.string(),
-  linkType: z.enum(['auto', 'manual']),
+  linkType: z.enum(['auto', 'manual']).catch('manual'),
   confirmed: z.boolean(),
 });
 export type CatalogLink = z.infer<typeof catalogLinkSchema>;

@@ -39,6 +39,18 @@ export type NewBin = z.infer<typeof newBinSchema>;
 
 export const stockQuantityField = wholeNumberField('Quantity', 1, LIMITS.stockQuantity);
 
+export const stockChangeSchema = z.object({
+  inventoryItemId: idField,
+  delta: wholeNumberField('The change', -LIMITS.stockQuantity, LIMITS.stockQuantity).refine(
+    (delta) => delta !== 0,
+    'The change can’t be 0.',
+  ),
+  reason: textField('Reason'),
+  binId: idField.nullish(),
+  robotId: idField.nullish(),
+});
+export type StockChange = z.infer<typeof stockChangeSchema>;
+
 /** The robot's whole reservation; 0 releases it. */
 export const reservationSchema = z.object({ qty: wholeNumberField('Quantity', 0, LIMITS.stockQuantity) });
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '../common/limits';
-import type { StockChange } from '../writes/index';
-import type { Bin, BinMove, InventoryItem } from './inventory';
+import { defineRefusal, type WriteRefusal } from '../common/refusals';
+import type { Bin, BinMove, InventoryItem, StockChange } from './inventory';
 
 export type StockOutcome = { item: InventoryItem } | { refusal: string };
 
@@ -13,36 +13,61 @@ export const quantityInBin = (item: InventoryItem, binId: string): number =>
 export const reservedFor = (item: InventoryItem, robotId: string): number =>
   item.reservations.find((held) => held.robotId === robotId)?.qty ?? 0;
 
-/** The item after an adjustment, or why it can't be made. The server and the app's preview both use this. */
-export function adjustItem(
+type Adjustment = Pick<StockChange, 'delta' | 'binId' | 'robotId'>;
+type Take = { item: string; qty: number };
+
+const binGone = defineRefusal('binGone', 404, () => 'That bin no longer exists.');
+const overStockLimit = defineRefusal(
+  'overStockLimit',
+  422,
+  () => `Stock can be up to ${LIMITS.stockQuantity} of an item.`,
+);
+const tooFewToTake = defineRefusal<Take & { available: number; bin: string | null }>(
+  'tooFewToTake',
+  422,
+  ({ item, qty, available, bin }) =>
+    `Can’t take ${qty} of ${item}: only ${available} ${bin ? `in ${bin}` : 'on hand'}.`,
+);
+const takesReserved = defineRefusal<Take & { left: number; reserved: number }>(
+  'takesReserved',
+  422,
+  ({ item, qty, left, reserved }) =>
+    `Can’t take ${qty} of ${item}: that leaves ${left}, and ${reserved} are reserved.`,
+);
+
+/** The bins that an adjustment draws on, in order. */
+const binsFor = ({ binId }: Adjustment, teamBins: readonly Bin[]): Bin[] =>
+  teamBins.filter((bin) => !binId || bin.id === binId).sort((a, b) => a.position - b.position);
+
+/** Why an adjustment can't be made, or null when it can. */
+export function refuseAdjustment(
   item: InventoryItem,
-  { delta, binId, robotId }: Pick<StockChange, 'delta' | 'binId' | 'robotId'>,
+  change: Adjustment,
   teamBins: readonly Bin[],
-): StockOutcome {
-  const bins = teamBins.filter((bin) => !binId || bin.id === binId).sort((a, b) => a.position - b.position);
+): WriteRefusal | null {
+  const bins = binsFor(change, teamBins);
   const [firstBin] = bins;
-  if (!firstBin) return { refusal: 'That bin no longer exists.' };
+  if (!firstBin) return binGone();
 
+  const take = { item: item.name, qty: -change.delta };
   const available = bins.reduce((sum, bin) => sum + quantityInBin(item, bin.id), 0);
-  if (available + delta < 0) {
-    const place = binId ? `in ${firstBin.label}` : 'on hand';
-    return { refusal: `Can’t take ${-delta} of ${item.name}: only ${available} ${place}.` };
-  }
-  const onHand = item.onHand + delta;
-  if (onHand > LIMITS.stockQuantity)
-    return { refusal: `Stock can be up to ${LIMITS.stockQuantity} of an item.` };
+  if (available < take.qty)
+    return tooFewToTake({ ...take, available, bin: change.binId ? firstBin.label : null });
 
+  const adjusted = adjustItem(item, change, teamBins);
+  if (adjusted.onHand > LIMITS.stockQuantity) return overStockLimit();
+  const reserved = totalReserved(adjusted);
+  return reserved > adjusted.onHand ? takesReserved({ ...take, left: adjusted.onHand, reserved }) : null;
+}
+
+/** A take for a robot uses up that robot's reservation. */
+export function adjustItem(item: InventoryItem, change: Adjustment, teamBins: readonly Bin[]): InventoryItem {
+  const { delta, robotId } = change;
   const reservations = item.reservations
     .map((held) => (delta < 0 && held.robotId === robotId ? { ...held, qty: held.qty + delta } : held))
     .filter(({ qty }) => qty > 0);
-  const adjusted = { ...item, onHand, reservations, stock: spreadOverBins(item, delta, bins) };
-  const reserved = totalReserved(adjusted);
-  if (reserved > onHand) {
-    return {
-      refusal: `Can’t take ${-delta} of ${item.name}: that leaves ${onHand}, and ${reserved} are reserved.`,
-    };
-  }
-  return { item: adjusted };
+  const stock = spreadOverBins(item, delta, binsFor(change, teamBins));
+  return { ...item, onHand: item.onHand + delta, reservations, stock };
 }
 
 /** Sets one robot's whole reservation. */

@@ -1,4 +1,4 @@
-import { fold } from '../common/search';
+import { searchable, searchFor, type Searchable } from '../common/search';
 import { byPartNumber, type Classification, type Part, type PartStatus } from './parts';
 import type { Subsystem } from './robots';
 
@@ -14,7 +14,7 @@ export const NO_FACETS: Facets = { subsystemId: null, status: null, priority: nu
 
 export interface BomSection {
   subsystem: Subsystem;
-  entries: { part: Part; searchText: string }[];
+  entries: { part: Part; searchText: Searchable }[];
 }
 
 /** A robot's parts under each subsystem that uses them. Sorts and folds once, so that a keystroke only filters. */
@@ -26,7 +26,7 @@ export function arrangeBom(
   const sections = new Map<string, BomSection>();
   for (const subsystem of subsystems) sections.set(subsystem.id, { subsystem, entries: [] });
   for (const part of [...parts].filter((one) => one.robotId === robotId).sort(byPartNumber)) {
-    const entry = { part, searchText: fold([part.name, part.partNumber, part.cadPartNumber].join('\n')) };
+    const entry = { part, searchText: searchable(part.name, part.partNumber, part.cadPartNumber) };
     for (const id of part.subsystemIds) sections.get(id)?.entries.push(entry);
   }
   return [...sections.values()]
@@ -36,7 +36,7 @@ export function arrangeBom(
 
 /** A part matches a search that has each of its words, in any order, in the part's name or numbers. */
 export function filterBom(sections: readonly BomSection[], search: string, facets: Facets): BomSection[] {
-  const words = fold(search).split(/\s+/);
+  const matches = searchFor(search);
   const chosen = (['status', 'priority', 'classification'] as const).filter(
     (facet) => facets[facet] !== null,
   );
@@ -46,8 +46,7 @@ export function filterBom(sections: readonly BomSection[], search: string, facet
       subsystem,
       entries: entries.filter(
         ({ part, searchText }) =>
-          chosen.every((facet) => part[facet] === facets[facet]) &&
-          words.every((word) => searchText.includes(word)),
+          chosen.every((facet) => part[facet] === facets[facet]) && matches(searchText),
       ),
     }))
     .filter(({ entries }) => entries.length > 0);

@@ -21,6 +21,6 @@ export const machineSchema = z.object({
   id: z.string(),
   teamId: z.string(),
   name: z.string(),
-  type: machineTypeSchema,
+  type: machineTypeSchema.catch('other'),
 });
 export type Machine = z.infer<typeof machineSchema>;

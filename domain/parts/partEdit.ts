@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { groupBy } from '../common/collections';
-import { idField, optionalTextField, textField, wholeNumberField } from '../common/fields';
+import { idField, textField } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { counted } from '../common/wording';
-import { classificationSchema, type Classification, type Step } from './parts';
+import { editableFieldsSchema, type Classification, type Step } from './parts';
 
 /** A field left out keeps its value; null clears it. */
 export const stepEditSchema = z.object({
@@ -18,18 +18,7 @@ export type StepEdit = z.infer<typeof stepEditSchema>;
 const stepListOf = <Schema extends z.ZodType>(step: Schema): z.ZodArray<Schema> =>
   z.array(step).max(LIMITS.stepsPerPart, `A part can have up to ${LIMITS.stepsPerPart} steps.`);
 
-export const partFieldsSchema = z.object({
-  name: textField('Name'),
-  partNumber: textField('Part number', LIMITS.partNumberLength),
-  material: optionalTextField('Material').nullable(),
-  quantity: wholeNumberField('Quantity', 1, LIMITS.partQuantity),
-  classification: classificationSchema,
-  priority: wholeNumberField('Priority', 1, 4),
-  blocked: z.boolean(),
-  designerId: idField.nullable(),
-  fabricatorId: idField.nullable(),
-  steps: stepListOf(stepEditSchema),
-});
+export const partFieldsSchema = editableFieldsSchema.extend({ steps: stepListOf(stepEditSchema) });
 
 /** Strict, so that a misspelt field is an error and not an edit that silently did nothing. */
 export const partEditSchema = partFieldsSchema.extend({ stepsVersion: z.number().int() }).partial().strict();

@@ -1,44 +1,33 @@
 import type { z } from 'zod';
 import {
   matchStepsByName,
+  stepEditSchema,
   swapsSteps,
   type PartEdit,
   type partFieldsSchema,
   type Plan,
   type StepEdit,
 } from './partEdit';
-import type { Classification, Part, Step } from './parts';
+import { editableFieldsSchema, type Classification, type Part, type Step } from './parts';
 
 export type PartForm = z.infer<typeof partFieldsSchema>;
 
+const STEP_FIELDS = stepEditSchema.keyof().options;
+
 export const stepEditsOf = (steps: readonly Step[]): StepEdit[] =>
-  steps.map(({ id, name, machineId, assigneeId, designerId }) => ({
-    id,
-    name,
-    machineId,
-    assigneeId,
-    designerId,
-  }));
+  steps.map((step) => Object.fromEntries(STEP_FIELDS.map((field) => [field, step[field]])) as StepEdit);
 
 export function partFormOf(part: Part): PartForm {
-  const { name, partNumber, quantity, classification, priority, blocked, designerId, fabricatorId } = part;
-  const unchanged = {
-    name,
-    partNumber,
-    quantity,
-    classification,
-    priority,
-    blocked,
-    designerId,
-    fabricatorId,
-  };
-  return { ...unchanged, material: part.material ?? '', steps: stepEditsOf(part.steps) };
+  const values = editableFieldsSchema.keyof().options.map((field) => {
+    // A text box can't hold null.
+    const isText = editableFieldsSchema.shape[field].safeParse('').success;
+    return [field, part[field] ?? (isText ? '' : null)];
+  });
+  return { ...Object.fromEntries(values), steps: stepEditsOf(part.steps) };
 }
 
 const sameStep = (a: StepEdit, b: StepEdit | undefined): boolean =>
-  (['id', 'name', 'machineId', 'assigneeId', 'designerId'] as const).every(
-    (field) => a[field] === b?.[field],
-  );
+  STEP_FIELDS.every((field) => a[field] === b?.[field]);
 
 /** Only what was changed since the form opened on `opened`, so that nobody else's edit is written over. */
 export function changesIn({ steps, ...fields }: PartForm, opened: Part): PartEdit {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { naturalOrder } from '../common/collections';
+import { idField, optionalTextField, textField, wholeNumberField } from '../common/fields';
+import { LIMITS } from '../common/limits';
 
 export const CLASSIFICATIONS = ['custom', 'cots', 'hardware'] as const;
 export const classificationSchema = z.enum(
@@ -39,15 +41,16 @@ export const stepSchema = z.object({
   machineId: z.string().nullable(),
   assigneeId: z.string().nullable(),
   designerId: z.string().nullable(),
-  status: z.enum(['todo', 'done']),
+  status: z.enum(['todo', 'done']).catch('todo'),
   doneBy: z.string().nullable(),
   doneAt: z.string().nullable(),
   /** The `clientId` of the mark that finished this step. */
   completionId: z.string().nullable(),
-  undoCount: z.number(),
+  undoCount: z.number().default(0),
 });
 export type Step = z.infer<typeof stepSchema>;
 
+/** A field added after a release needs a default: saved copies and older servers lack it. */
 export const partSchema = z.object({
   id: z.string(),
   robotId: z.string(),
@@ -62,10 +65,10 @@ export const partSchema = z.object({
   vendor: z.string().nullable(),
   material: z.string().nullable(),
   quantity: z.number(),
-  classification: classificationSchema,
+  classification: classificationSchema.catch('custom'),
   priority: z.number(),
   blocked: z.boolean(),
-  status: z.enum(PART_STATUSES),
+  status: z.enum(PART_STATUSES).catch('in_progress'),
   designerId: z.string().nullable(),
   fabricatorId: z.string().nullable(),
   thumbnailKey: z.string().nullable(),
@@ -79,11 +82,24 @@ export const partSchema = z.object({
   cadPartNumber: z.string().nullable(),
   cadMaterial: z.string().nullable(),
   cadQuantity: z.number().nullable(),
-  stepsVersion: z.number(),
+  stepsVersion: z.number().default(0),
   steps: z.array(stepSchema),
   updatedAt: z.string(),
 });
 export type Part = z.infer<typeof partSchema>;
+
+/** The fields that Part Edit can change, each with its rule. */
+export const editableFieldsSchema = z.object({
+  name: textField('Name'),
+  partNumber: textField('Part number', LIMITS.partNumberLength),
+  material: optionalTextField('Material').nullable(),
+  quantity: wholeNumberField('Quantity', 1, LIMITS.partQuantity),
+  classification: classificationSchema,
+  priority: wholeNumberField('Priority', 1, 4),
+  blocked: z.boolean(),
+  designerId: idField.nullable(),
+  fabricatorId: idField.nullable(),
+});
 
 /** Part numbers are unique on a robot whatever their letter case. */
 export const partNumberKey = (partNumber: string): string => partNumber.toLowerCase();

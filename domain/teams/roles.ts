@@ -5,6 +5,9 @@ export const ROLES_BY_RANK = ['member', 'mentor', 'admin'] as const;
 export const roleSchema = z.enum(ROLES_BY_RANK, 'The role must be member, mentor or admin.');
 export type Role = z.infer<typeof roleSchema>;
 
+/** In a reply. A role that this app doesn't know gets the fewest buttons. */
+export const heldRoleSchema = roleSchema.catch('member');
+
 export const ROLE_LABELS: Record<Role, string> = { member: 'Member', mentor: 'Mentor', admin: 'Admin' };
 
 /** A person as the rules see them. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import type { Lookup } from '../common/collections';
 import { textField, wholeNumberField } from '../common/fields';
-import { roleSchema } from './roles';
+import { heldRoleSchema, roleSchema } from './roles';
 
 export const FORMER_MEMBER = 'Former member';
 
@@ -14,7 +15,7 @@ export const teamSchema = z.object({
   name: z.string(),
   number: z.number(),
   createdAt: z.string(),
-  role: roleSchema,
+  role: heldRoleSchema,
   /** Never sent to members. */
   joinCode: z.string().optional(),
 });
@@ -25,8 +26,11 @@ export const teamLabelSchema = teamSchema.pick({ id: true, name: true, number: t
 export type TeamLabel = z.infer<typeof teamLabelSchema>;
 
 /** A teammate as everyone on the team may see them. `id` is the user's. */
-export const memberSchema = z.object({ id: z.string(), displayName: z.string(), role: roleSchema });
+export const memberSchema = z.object({ id: z.string(), displayName: z.string(), role: heldRoleSchema });
 export type Member = z.infer<typeof memberSchema>;
+
+export const nameOf = (members: Pick<Lookup<Member>, 'get'>, userId: string | null): string =>
+  members.get(userId ?? '')?.displayName ?? FORMER_MEMBER;
 
 /** "Circuit Breakers (9999)" */
 export const describeTeam = ({ name, number }: Pick<Team, 'name' | 'number'>): string =>
@@ -38,7 +42,7 @@ const ownJoinRequestSchema = z.object({
   teamId: z.string(),
   teamName: z.string(),
   teamNumber: z.number(),
-  status: z.literal('pending'),
+  status: z.literal('pending').catch('pending'),
   createdAt: z.string(),
 });
 
@@ -81,7 +85,7 @@ export const inviteSchema = z.object({
   id: z.string(),
   teamId: z.string(),
   code: z.string(),
-  role: roleSchema,
+  role: heldRoleSchema,
   expiresAt: z.string(),
 });
 export type Invite = z.infer<typeof inviteSchema>;

@@ -1,75 +1,22 @@
 import { z } from 'zod';
-import { changesSchema } from '../api/changes';
-import { idField, textField, timeField, wholeNumberField } from '../common/fields';
-import { LIMITS } from '../common/limits';
+import { adjustStock } from './adjustStock';
+import { completeStep } from './completeStep';
+import type { Stamp, WriteKind } from './kind';
+import { undoStep } from './undoStep';
 
-const tap = z.object({ clientId: idField, tappedAt: timeField });
+const KINDS = [completeStep, undoStep, adjustStock];
 
-const completeStepSchema = tap.extend({
-  type: z.literal('completeStep'),
-  stepId: idField,
-  /** How many times the step had been undone when this device last heard from the server. */
-  undoCount: z.number().int().min(0).max(1_000_000).optional(),
-  /** This device's own undos of the step that `undoCount` doesn't count yet. */
-  queuedUndoIds: z.array(idField).optional(),
-});
+export type Write = z.infer<(typeof KINDS)[number]['schema']>;
 
-const undoStepSchema = tap.extend({
-  type: z.literal('undoStep'),
-  stepId: idField,
-  completionId: idField,
-  /** The time between the two taps, when both were made on this device. */
-  elapsedMs: z.number().min(0).optional(),
-});
+type Unstamped<Each> = Each extends Write ? Omit<Each, keyof Stamp> : never;
+/** What a button asks for: a write, before the device has given it an id and a time. */
+export type WriteRequest = Unstamped<Write>;
 
-export const stockChangeSchema = z.object({
-  inventoryItemId: idField,
-  delta: wholeNumberField('The change', -LIMITS.stockQuantity, LIMITS.stockQuantity).refine(
-    (delta) => delta !== 0,
-    'The change can’t be 0.',
-  ),
-  reason: textField('Reason'),
-  binId: idField.nullish(),
-  robotId: idField.nullish(),
-});
-export type StockChange = z.infer<typeof stockChangeSchema>;
+export const writeSchema: z.ZodType<Write> = z.union(KINDS.map(({ schema }) => schema));
 
-const adjustStockSchema = tap.extend({ type: z.literal('adjustStock'), ...stockChangeSchema.shape });
+const KINDS_BY_TYPE = Object.fromEntries(KINDS.map((kind) => [kind.type, kind]));
 
-export const writeSchema = z.discriminatedUnion('type', [
-  completeStepSchema,
-  undoStepSchema,
-  adjustStockSchema,
-]);
-export type Write = z.infer<typeof writeSchema>;
-export type CompleteStep = z.infer<typeof completeStepSchema>;
-export type UndoStep = z.infer<typeof undoStepSchema>;
-export type AdjustStock = z.infer<typeof adjustStockSchema>;
+export const isKnownWriteType = (type: string): boolean => Object.hasOwn(KINDS_BY_TYPE, type);
 
-export const writeBatchSchema = z.object({
-  sentAt: timeField,
-  since: z.string().nullish(),
-  /** An IANA name, for the times in messages. */
-  timeZone: z.string().max(100).optional(),
-  // Each write is validated on its own, so that a bad one doesn't hold up the rest.
-  writes: z
-    .array(z.unknown())
-    .max(LIMITS.writesPerRequest, `Send up to ${LIMITS.writesPerRequest} writes per request.`),
-});
-export type WriteBatch = z.infer<typeof writeBatchSchema>;
-
-export const writeResultSchema = z.object({
-  clientId: z.string(),
-  status: z.literal([200, 403, 404, 409, 422]),
-  message: z.string().optional(),
-});
-export type WriteResult = z.infer<typeof writeResultSchema>;
-
-export const writeReplySchema = z.object({ results: z.array(writeResultSchema), changes: changesSchema });
-export type WriteReply = z.infer<typeof writeReplySchema>;
-
-/** Device clocks are wrong, but the gap between a tap and its sending is right. */
-export function dateWrite(tappedAt: string, sentAt: string, now: Date): Date {
-  const waitedMs = Math.max(0, Date.parse(sentAt) - Date.parse(tappedAt));
-  return new Date(Math.max(0, now.getTime() - waitedMs));
-}
+export const kindOf = ({ type }: Pick<Write, 'type'>): WriteKind<Write, unknown, unknown> =>
+  KINDS_BY_TYPE[type] as WriteKind<Write, unknown, unknown>;

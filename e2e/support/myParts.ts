@@ -2,7 +2,6 @@ import { expect } from '@playwright/test';
 
 export const rowOf = (page, part) => page.getByTestId(`part-${part.partNumber}`);
 
-/** By the row's spoken name: its text would also match what a press has drawn ahead, unseen. */
 export const expectRowToSay = (row, words) =>
   expect(row.getByRole('link')).toHaveAccessibleName(new RegExp(words));
 

@@ -4,24 +4,33 @@ import { deviceTiming } from '@/src/lib/timing';
 import { AccountSync } from '@/src/sync/accountSync';
 import { Disk } from '@/src/sync/testing/disk';
 
-/** Runs the real sync over these stored queue entries while `work` does, and returns the entries left. */
-export async function runDevice({ url }, { token, user }, teamId, entries, work) {
+function diskWith(entries = []) {
   const disk = new Disk();
   for (const [key, text] of entries) disk.entries.set(key, text);
-  let api = createApi(url, token);
+  return disk;
+}
+
+const noSignal = () => Promise.reject(unreachable());
+
+/** Runs the real sync over a stored `{queue, copy}` while `work` does, and returns them as it leaves them. With no `url`, there is no signal. */
+export async function runDevice({ url, token, userId, teamId }: any, stored, work) {
+  const [queueDisk, copyDisk] = [diskWith(stored.queue), diskWith(stored.copy)];
+  let api = url ? createApi(url, token) : noSignal;
+  let state;
   const noPause = async () => {};
   const ignore = () => {};
   const sync = new AccountSync(
     {
       api: (...call) => api(...call),
-      queueStorage: disk.open(noPause),
-      copyStorage: new Disk().open(noPause),
+      queueStorage: queueDisk.open(noPause),
+      copyStorage: copyDisk.open(noPause),
+      logFault: ignore,
       ...deviceTiming,
     },
-    user.id,
-    { onState: ignore, onSignedOut: ignore, onRemoved: ignore },
+    userId,
+    { onState: (_, next) => (state = next), onSignedOut: ignore, onRemoved: ignore },
   );
-  await work(sync.team(teamId), () => (api = () => Promise.reject(unreachable())));
+  await work(sync.team(teamId), () => (api = noSignal));
   await sync.stop();
-  return [...disk.entries];
+  return { queue: [...queueDisk.entries], copy: [...copyDisk.entries], state };
 }

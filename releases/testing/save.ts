@@ -10,7 +10,7 @@ import { createStorage } from '@/server/testing/storage';
 import { markTap, stockTap } from '@/src/sync/testing/device';
 import { runDevice } from './runDevice';
 
-/** Saves a small database, and a device's unsent queue, as this release writes them. */
+/** Saves a small database, and a device's copy and unsent queue, as this release writes them. */
 async function save() {
   const server = await startServer();
   const shop = await openShop(server);
@@ -29,13 +29,14 @@ async function save() {
   await shop.send(mentor, first, undo(first), second, adjust(item, 10));
   await admin.put(`/inventory/${item.id}/reservations/${robot.id}`, { qty: 3 });
 
-  const queue = await runDevice(server, mentor, team.id, [], async (sync, cutSignal) => {
+  const device = { url: server.url, token: mentor.token, userId: mentor.id, teamId: team.id };
+  const { queue, copy } = await runDevice(device, {}, async (sync, cutSignal) => {
     await sync.refresh();
     cutSignal();
-    await sync.tap(markTap(part, 1));
-    const undone = await sync.tap(markTap(part, 2));
-    await sync.tap({ ...markTap(part, 2), type: 'undo', completionId: undone.clientId });
-    await sync.tap(stockTap(item, -2));
+    await sync.enqueue(markTap(part, 1));
+    const undone = await sync.enqueue(markTap(part, 2));
+    await sync.enqueue({ ...markTap(part, 2), type: 'undoStep', completionId: undone.clientId });
+    await sync.enqueue(stockTap(item, -2));
   });
 
   const { cursor, serverTime, ...records } = await mentor.get(`/teams/${team.id}/changes`);
@@ -45,14 +46,16 @@ async function save() {
     teamId: team.id,
     partId: part.id,
     itemId: item.id,
+    userId: mentor.id,
     queue,
+    copy,
     records,
   };
   const scratch = await createStorage({ postgres: false });
   await sql`vacuum into ${join(scratch.data, 'copy')}`.execute(server.context.db);
 
   const folder = join(__dirname, '..', RELEASE);
-  mkdirSync(folder);
+  mkdirSync(folder, { recursive: true });
   writeFileSync(join(folder, 'robot-parts.sqlite.gz'), gzipSync(readFileSync(join(scratch.data, 'copy'))));
   writeFileSync(join(folder, 'saved.json'), JSON.stringify(saved, null, 2));
   await Promise.all([server.stop(), scratch.remove()]);

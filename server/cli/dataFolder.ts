@@ -3,6 +3,7 @@ import { accessSync, constants, existsSync, mkdirSync, readFileSync, writeFileSy
 import { join, resolve } from 'node:path';
 import { openContext, type Context } from '@/server/core/context';
 import { readSettings, secretKeySchema } from '@/server/core/settings';
+import { allFeatures } from '../app';
 import { failure } from './failure';
 
 export const DEFAULT_DATA_FOLDER = 'data';
@@ -17,7 +18,7 @@ export async function openDataFolder(
   const file = databaseFileIn(folder);
   if (!settings.databaseUrl) prepareFolder(folder);
   try {
-    return await openContext({ ...settings, webRoot: join(__dirname, 'web') }, file);
+    return await openContext({ ...settings, webRoot: join(__dirname, 'web') }, file, allFeatures());
   } catch (error) {
     throw failure(`open ${settings.databaseUrl ? 'the PostgreSQL database in DATABASE_URL' : file}`, error);
   }

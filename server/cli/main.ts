@@ -1,12 +1,13 @@
 import { Command } from 'commander';
-import { description, version } from '../../package.json';
+import { RELEASE } from '@/domain/common/release';
+import { description } from '../../package.json';
 import { addBackupCommand } from './backup';
 import { addCheckBomCommand } from './checkBom';
 import { addDemoCommand } from './demo';
 import { addServeCommand } from './serve';
 import { addSignInLinkCommand } from './signInLink';
 
-const program = new Command('robot-parts').description(description).version(version);
+const program = new Command('robot-parts').description(description).version(RELEASE);
 addServeCommand(program);
 addDemoCommand(program);
 addCheckBomCommand(program);

@@ -4,19 +4,25 @@ import { migrate } from './db/migrate';
 import { openPostgres } from './db/postgres';
 import { openSqlite } from './db/sqlite';
 import type { Db } from './db/tables';
+import { Features } from './features';
 import type { Settings } from './settings';
 
 /** What every feature works with. */
 export interface Context {
   db: Db;
   settings: Settings;
+  features: Features;
   commits: CommitSignal;
   now: () => Date;
   close: () => Promise<void>;
 }
 
 /** Opens PostgreSQL when the settings name it, or else the SQLite file, and brings it up to date. */
-export async function openContext(settings: Settings, sqliteFile: string): Promise<Context> {
+export async function openContext(
+  settings: Settings,
+  sqliteFile: string,
+  features: Features,
+): Promise<Context> {
   const { databaseUrl, secretKey } = settings;
   const commits = new CommitSignal();
   const db = databaseUrl ? openPostgres(databaseUrl) : openSqlite(sqliteFile);
@@ -32,5 +38,5 @@ export async function openContext(settings: Settings, sqliteFile: string): Promi
     await close();
     throw error;
   }
-  return { db, settings, commits, now: () => new Date(), close };
+  return { db, settings, features, commits, now: () => new Date(), close };
 }

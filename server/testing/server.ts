@@ -1,5 +1,5 @@
 import { openContext } from '@/server/core/context';
-import { buildApp } from '../app';
+import { allFeatures, buildApp } from '../app';
 import { databaseFileIn, keyIn } from '../cli/dataFolder';
 import { createStorage } from './storage';
 
@@ -16,6 +16,7 @@ export async function startServer(settings = {}) {
       ...settings,
     },
     databaseFileIn(storage.data),
+    allFeatures(),
   );
   let clockAheadMs = 0;
   context.now = () => new Date(Date.now() + clockAheadMs);

@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/states';
+import { logFault } from '../lib/faultLog';
 
 /** A screen that fails to render or load shows a way back, inside its header and tab bar. */
 export class ErrorBoundary extends Component<PropsWithChildren, { failed: boolean }> {
@@ -9,6 +10,10 @@ export class ErrorBoundary extends Component<PropsWithChildren, { failed: boolea
 
   static getDerivedStateFromError(): { failed: boolean } {
     return { failed: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    logFault('Showing a screen', error);
   }
 
   override render(): ReactNode {

@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { mediaCalls } from '@/domain/api/media';
 import { SerialTasks } from '../sync/support';
-import { TRANSFER_TIMEOUT_MS, type Api } from './api/client';
+import type { Api } from './api/client';
 import { isOffline } from './api/problem';
 
 /** Where a platform keeps media, and how it gives a file to the user. */
@@ -70,8 +70,7 @@ export class MediaCache {
 
   private async fetchAndSave(key: string): Promise<void> {
     const { signal } = this;
-    const options = { responseType: 'arraybuffer', timeoutMs: TRANSFER_TIMEOUT_MS, signal } as const;
-    const bytes = await this.api('GET', `/media/${key}`, z.instanceof(ArrayBuffer), options);
+    const bytes = await this.api(mediaCalls.download, { params: { id: key } }, signal);
     if (!signal.aborted) await this.files.save(this.prefix + key, bytes);
   }
 }

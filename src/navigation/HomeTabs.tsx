@@ -7,6 +7,7 @@ import { Page } from '@/components/ui/page';
 import { EmptyState, Skeleton } from '@/components/ui/states';
 import { SyncStrip } from '../components/queue/SyncStrip';
 import { useMediaPrefetch } from '../hooks/media/useMedia';
+import { OUTDATED_ADVICE } from '../lib/api/problem';
 import { connection } from '../stores/account';
 import { useTeam, useTeamView } from '../stores/team';
 import { HeaderActions } from './HeaderActions';
@@ -89,14 +90,15 @@ function TabStack({ tab: { screens } }: { tab: Tab }): ReactElement {
 
 function AwaitingFirstCopy(): ReactElement {
   const offline = useTeam((state) => state.offline);
+  const outdated = useTeam((state) => state.outdated);
   return (
     <SafeAreaView edges={['top']} style={{ flex: 1 }}>
       <Page>
-        {offline ? (
+        {offline || outdated ? (
           <EmptyState
             icon={CloudOff}
-            title="Connect once to load this team"
-            message="After that it opens with no signal."
+            title={outdated ? 'This team needs an update to load' : 'Connect once to load this team'}
+            message={outdated ? OUTDATED_ADVICE[outdated] : 'After that it opens with no signal.'}
           >
             <Button label="Try again" onPress={() => connection().sync.nudge()} />
             <Button label="Choose another team" variant="plain" onPress={() => connection().closeTeam()} />

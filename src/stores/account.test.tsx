@@ -1,13 +1,13 @@
+import * as SecureStore from 'expo-secure-store';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
-import * as SecureStore from 'expo-secure-store';
 import App from '@/App';
 import { part, prepareDevice, resetDevice } from '../testing/offlineApp';
 import { useSession } from './session';
 
 afterEach(resetDevice);
 
-test('case 19: a keychain that throws while the phone is locked signs nobody out and wipes nothing', async () => {
+test('a keychain that throws while the phone is locked signs nobody out and wipes nothing', async () => {
   await prepareDevice([part('A', ['Cut'])]);
   const read = jest.mocked(SecureStore.getItemAsync);
   read.mockRejectedValueOnce(new Error('User interaction is not allowed'));

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { accountCalls } from '@/domain/api/accounts';
 import { sessionSchema, type AccountDeletion, type Session, type User } from '@/domain/teams/accounts';
+import { logFault } from '../lib/faultLog';
 import { parseJson } from '../lib/json';
 import { keychain } from '../lib/keychain';
 import { queryClient } from '../lib/queryClient';
@@ -31,14 +33,18 @@ export function currentAccount(): Account {
 }
 
 /** Reopens the last session with no network. A keychain that throws is locked, not empty, so it is asked again. */
-export const sessionRestorer = new RetryLoop(deviceTiming, async () => {
-  if (useSession.getState().restored) return 'done';
-  const [saved] = await Promise.all([keychain.read(), loadPreferences()]);
-  const session = parseJson(savedSessionSchema, saved);
-  if (session) connect(session);
-  useSession.setState({ restored: true });
-  return 'done';
-});
+export const sessionRestorer = new RetryLoop(
+  { ...deviceTiming, logFault },
+  'Restoring the session',
+  async () => {
+    if (useSession.getState().restored) return 'done';
+    const [saved] = await Promise.all([keychain.read(), loadPreferences()]);
+    const session = parseJson(savedSessionSchema, saved);
+    if (session) connect(session);
+    useSession.setState({ restored: true });
+    return 'done';
+  },
+);
 
 export async function signIn(serverUrl: string, { token, user }: Session): Promise<void> {
   if (current) await signOut();
@@ -50,14 +56,14 @@ export async function signIn(serverUrl: string, { token, user }: Session): Promi
 
 export async function signOut(): Promise<void> {
   // Offline, the token can't be revoked, but this device forgets it all the same.
-  current?.connection.api('POST', '/auth/logout', z.unknown(), { data: {} }).catch(() => {});
+  current?.connection.api(accountCalls.signOut, {}).catch(() => {});
   await disconnect({ expired: false });
 }
 
 /** Unlike signing out, this leaves nothing on the device: nobody will return for the queue. */
-export async function deleteAccount(data: AccountDeletion): Promise<void> {
+export async function deleteAccount(body: AccountDeletion): Promise<void> {
   const { userId } = currentAccount();
-  await connection().api('DELETE', '/account', z.unknown(), { data });
+  await connection().api(accountCalls.remove, { body });
   await disconnect({ expired: false });
   const choices = Object.entries(usePreferences.getState().choices);
   setPreferences({

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { toast } from '@/components/ui/toast';
 import { createApi, type Api } from '../lib/api/client';
 import { isProblem } from '../lib/api/problem';
+import { logFault } from '../lib/faultLog';
 import { MediaCache } from '../lib/mediaCache';
 import { mediaFiles } from '../lib/mediaFiles';
 import { copyStorage, queueStorage } from '../lib/storage';
@@ -37,11 +38,15 @@ export class Connection {
         if (isProblem(error, 'signedOut')) onSignedOut();
         throw error;
       });
-    this.sync = new AccountSync({ api, queueStorage, copyStorage, ...deviceTiming }, account.userId, {
-      onState: (teamId, state) => this.mirror(teamId, state),
-      onRemoved: (teamId) => this.leave(teamId),
-      onSignedOut,
-    });
+    this.sync = new AccountSync(
+      { api, queueStorage, copyStorage, logFault, ...deviceTiming },
+      account.userId,
+      {
+        onState: (teamId, state) => this.mirror(teamId, state),
+        onRemoved: (teamId) => this.leave(teamId),
+        onSignedOut,
+      },
+    );
 
     // netinfo only ever prompts an attempt, so its own check, of a third party's address by default, is off.
     NetInfo.configure({ reachabilityUrl: `${account.serverUrl}/health`, reachabilityShouldRun: () => false });
@@ -54,8 +59,8 @@ export class Connection {
   }
 
   openTeam({ id, name, number }: OpenTeam): void {
-    const { view = null, offline = false } = this.states.get(id) ?? {};
-    useTeam.setState({ team: { id, name, number }, view, offline });
+    const { view = null, offline = false, outdated = null } = this.states.get(id) ?? {};
+    useTeam.setState({ team: { id, name, number }, view, offline, outdated });
     setPreferences({ lastTeam: { id, name, number, userId: this.account.userId } });
     this.watchOpenTeam();
   }
@@ -95,10 +100,10 @@ export class Connection {
   }
 
   private mirror(teamId: string, state: TeamState): void {
-    const { view, offline, waiting, notices, stuck } = state;
+    const { view, offline, outdated, waiting, notices, stuck } = state;
     this.states.set(teamId, state);
     useQueues.setState({ [teamId]: { waiting, notices, stuck } });
-    if (useTeam.getState().team?.id === teamId) useTeam.setState({ view, offline });
+    if (useTeam.getState().team?.id === teamId) useTeam.setState({ view, offline, outdated });
   }
 
   private leave(teamId: string): void {

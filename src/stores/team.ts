@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { COLLECTION_NAMES } from '@/domain/api/changes';
+import type { Outdated } from '../lib/api/problem';
 import type { TeamView } from '../sync/teamView';
 import type { OpenTeam } from './preferences';
 
@@ -8,9 +9,10 @@ interface TeamStore {
   /** Null until there is a copy of the team on this device. */
   view: TeamView | null;
   offline: boolean;
+  outdated: Outdated | null;
 }
 
-export const NO_TEAM: TeamStore = { team: null, view: null, offline: false };
+export const NO_TEAM: TeamStore = { team: null, view: null, offline: false, outdated: null };
 
 export const useTeam = create<TeamStore>(() => NO_TEAM);
 

@@ -1,5 +1,6 @@
 import type { SyncPorts } from './ports';
 import { RetryLoop } from './retryLoop';
+import { namingFailures } from './storageFailure';
 import { TeamSync, type TeamState } from './teamSync';
 
 export interface AccountEvents {
@@ -18,17 +19,23 @@ export const accountPrefix = (userId: string): string => `${userId}/`;
 /** One signed-in person's syncing. Every team's queue drains, whichever team is on screen. */
 export class AccountSync {
   private readonly teams = new Map<string, TeamSync>();
+  private readonly ports: SyncPorts;
   private readonly prefix: string;
   private readonly discovery: RetryLoop;
   private stopped = false;
 
   constructor(
-    private readonly ports: SyncPorts,
+    ports: SyncPorts,
     private readonly userId: string,
     private readonly events: AccountEvents,
   ) {
+    this.ports = {
+      ...ports,
+      queueStorage: namingFailures(ports.queueStorage),
+      copyStorage: namingFailures(ports.copyStorage),
+    };
     this.prefix = accountPrefix(userId);
-    this.discovery = new RetryLoop(ports, () => this.openTeamsWithWrites());
+    this.discovery = new RetryLoop(ports, 'Finding waiting changes', () => this.openTeamsWithWrites());
     this.discovery.prompt();
   }
 

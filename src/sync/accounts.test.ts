@@ -9,7 +9,7 @@ beforeEach(async () => {
 });
 afterEach(() => server.stop());
 
-test('case 7: a session that expires mid-queue drops nothing, and the queue finishes after sign-in', async () => {
+test('a session that expires mid-queue drops nothing, and the queue finishes after sign-in', async () => {
   const device = await openDevice();
   await device.mark(part, 0);
   await device.drain();
@@ -36,7 +36,7 @@ test('case 7: a session that expires mid-queue drops nothing, and the queue fini
   expect(device.state.notices).toEqual([]);
 });
 
-test('case 8: on a shared tablet, B sees and sends nothing of A’s, and A’s writes wait for A', async () => {
+test('on a shared tablet, B sees and sends nothing of A’s, and A’s writes wait for A', async () => {
   const tablet = await openDevice();
   tablet.online = false;
   await tablet.mark(part);
@@ -71,7 +71,7 @@ test('a team asked for after signing out is not fetched', async () => {
   expect(device.requests).toEqual([]);
 });
 
-test('case 23: a removed member gets a notice naming part and step, and their copy is wiped', async () => {
+test('a removed member gets a notice naming part and step, and their copy is wiped', async () => {
   const device = await openDevice();
   device.online = false;
   await device.mark(part, 0);
@@ -121,22 +121,19 @@ test('a demoted mentor’s device keeps nothing of the inventory on disk', async
   expect(onDisk()).not.toMatch(/Bearing|Gearbox/);
 });
 
-test.each([false, true])(
-  'case 28: writes land in their own team after a switch (relaunch: %s)',
-  async (relaunch) => {
-    const otherTeam = await shop.member.post('/teams', { name: 'Second Team', number: 42 });
-    const device = await openDevice(shop.member, { network: onWrites({ lose: 'request' }) });
-    await device.mark(part);
-    device.teamId = otherTeam.id;
-    if (relaunch) device.launch();
-    else device.sync.watch(otherTeam.id);
-    await clock.run(5000);
-    expect(device.state.waiting).toEqual([]);
-    expect(device.states.get(shop.team.id).waiting).toHaveLength(1);
+test.each([false, true])('writes land in their own team after a switch (relaunch: %s)', async (relaunch) => {
+  const otherTeam = await shop.member.post('/teams', { name: 'Second Team', number: 42 });
+  const device = await openDevice(shop.member, { network: onWrites({ lose: 'request' }) });
+  await device.mark(part);
+  device.teamId = otherTeam.id;
+  if (relaunch) device.launch();
+  else device.sync.watch(otherTeam.id);
+  await clock.run(5000);
+  expect(device.state.waiting).toEqual([]);
+  expect(device.states.get(shop.team.id).waiting).toHaveLength(1);
 
-    device.network = () => ({});
-    await clock.run(16_000);
-    expect(new Set(device.batches.map(({ url }) => url))).toEqual(new Set([`/teams/${shop.team.id}/writes`]));
-    expect((await savedSteps())[0].doneBy).toBe(shop.member.id);
-  },
-);
+  device.network = () => ({});
+  await clock.run(16_000);
+  expect(new Set(device.batches.map(({ url }) => url))).toEqual(new Set([`/teams/${shop.team.id}/writes`]));
+  expect((await savedSteps())[0].doneBy).toBe(shop.member.id);
+});

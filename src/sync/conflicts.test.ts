@@ -19,7 +19,7 @@ async function offlineDevice(person?, options?) {
 }
 
 describe('someone else got there first', () => {
-  test('case 6: a refused first write gives one notice, which survives a restart, and the rest land', async () => {
+  test('a refused first write gives one notice, which survives a restart, and the rest land', async () => {
     const device = await offlineDevice();
     for (const index of [0, 1, 2]) await device.mark(part, index);
     await shop.send(shop.teammate, mark(part.steps[0]));
@@ -49,7 +49,7 @@ describe('someone else got there first', () => {
       'is assigned to Tia Teammate',
     ],
     ['deleted', () => [{ name: 'Waterjet' }], 'was taken off the part'],
-  ])('case 23: a step %s meanwhile gives a notice naming part and step', async (_, edit, reason) => {
+  ])('a step %s meanwhile gives a notice naming part and step', async (_, edit, reason) => {
     const device = await offlineDevice();
     await device.mark(part);
     await shop.admin.patch(`/parts/${part.id}`, { steps: edit(part.steps[0]) });
@@ -61,7 +61,7 @@ describe('someone else got there first', () => {
     expect(await rows('completions').execute()).toEqual([]);
   });
 
-  test('case 24: B’s mark stands over A’s offline mark and undo, and A gets one notice', async () => {
+  test('B’s mark stands over A’s offline mark and undo, and A gets one notice', async () => {
     const device = await offlineDevice();
     await device.mark(part);
     await device.undo(part);
@@ -72,7 +72,7 @@ describe('someone else got there first', () => {
     expect(device.step(part).doneBy).toBe(shop.teammate.id);
   });
 
-  test('case 29: a late mark leaves open a step that was done and sent back meanwhile', async () => {
+  test('a late mark leaves open a step that was done and sent back meanwhile', async () => {
     const device = await offlineDevice();
     await device.mark(part);
     const elsewhere = mark(part.steps[0]);
@@ -111,10 +111,10 @@ describe('someone else got there first', () => {
 });
 
 describe('order and time', () => {
-  test('case 22: a double tap finishes one step, on the part that was touched', async () => {
+  test('a double tap finishes one step, on the part that was touched', async () => {
     const neighbour = await shop.addPart();
     const device = await openDevice();
-    await clock.finish(Promise.all([device.team.tap(markTap(part)), device.team.tap(markTap(part))]));
+    await clock.finish(Promise.all([device.team.enqueue(markTap(part)), device.team.enqueue(markTap(part))]));
     await device.drain();
     await device.mark(part);
     expect(device.batches.flatMap(({ body }) => body.writes)).toHaveLength(1);
@@ -122,7 +122,7 @@ describe('order and time', () => {
     expect(statuses(await savedSteps(neighbour))).toEqual(['todo', 'todo', 'todo']);
   });
 
-  test('case 13: an older poll reply, arriving after a mark and its undo have landed, flips nothing', async () => {
+  test('an older poll reply, arriving after a mark and its undo have landed, flips nothing', async () => {
     const device = await openDevice();
     device.network = ({ method }) => (method === 'GET' ? { backMs: 10_000 } : { lose: 'reply' });
     device.sync.watch(shop.team.id);
@@ -143,7 +143,7 @@ describe('order and time', () => {
     expect(shown).toEqual(['todo', 'done', 'todo']);
   });
 
-  test('case 21: when a later transaction tries to commit first around a poll, both changes arrive', async () => {
+  test('when a later transaction tries to commit first around a poll, both changes arrive', async () => {
     const other = await shop.addPart();
     const poll = (since) => shop.member.get(`/teams/${shop.team.id}/changes?since=${since}&wait=15`);
     const rename = (tx, { id }, name) => editParts(tx, shop.admin.id, new Map([[id, { name }]]));
@@ -174,7 +174,7 @@ describe('order and time', () => {
   describe.each([1, -1])('with a device clock %i day ahead', (days) => {
     const skewMs = days * 24 * 60 * MINUTE_MS;
 
-    test('case 20: marks get their true times and order', async () => {
+    test('marks get their true times and order', async () => {
       const device = await offlineDevice(shop.member, { skewMs });
       const tappedAt = [];
       for (const index of [0, 1]) {
@@ -191,7 +191,7 @@ describe('order and time', () => {
       expectTrueTimes(await savedSteps());
     });
 
-    test('case 20: an undo passes at 9:59, however late it arrives, and fails at 10:01', async () => {
+    test('an undo passes at 9:59, however late it arrives, and fails at 10:01', async () => {
       const device = await offlineDevice(shop.member, { skewMs });
       await device.mark(part, 0);
       const kept = await device.mark(part, 1);

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { z } from 'zod';
+import { teamCalls } from '@/domain/api/teams';
 import { adjust } from '../../server/testing/shop';
 import { createApi } from '../lib/api/client';
 import { markTap } from './testing/device';
@@ -16,7 +16,7 @@ afterEach(() => server.stop());
 const emptied = (device) => clock.until(() => device.state.waiting.length === 0);
 
 describe('requests repeat', () => {
-  test('case 4: one take delivered four times, three at once, is one adjustment with one answer', async () => {
+  test('one take delivered four times, three at once, is one adjustment with one answer', async () => {
     const take = adjust(item, -2);
     const deliver = () => shop.send(shop.mentor, take);
     const answers = [...(await Promise.all([deliver(), deliver(), deliver()])), await deliver()];
@@ -32,7 +32,7 @@ describe('requests repeat', () => {
     expect(await shop.send(shop.mentor, take)).toEqual(first);
   });
 
-  test('case 5: a resend after a lost reply is a success, with no notice', async () => {
+  test('a resend after a lost reply is a success, with no notice', async () => {
     const device = await openDevice(shop.member, { network: onWrites({ lose: 'reply' }, 1) });
     const write = await device.mark(part);
     await emptied(device);
@@ -41,7 +41,7 @@ describe('requests repeat', () => {
     expect((await savedSteps())[0].completionId).toBe(write.clientId);
   });
 
-  test('case 27: a take whose reply is lost shows once when a poll brings it', async () => {
+  test('a take whose reply is lost shows once when a poll brings it', async () => {
     const device = await openDevice(shop.mentor, { network: onWrites({ lose: 'reply' }) });
     const shownItem = () => device.state.view?.inventoryItems.get(item.id);
     const counts = follow(device, () => shownItem()?.onHand);
@@ -57,7 +57,7 @@ describe('requests repeat', () => {
 });
 
 describe('the network fails', () => {
-  test('case 9: 50 temporary failures in a row drop nothing', async () => {
+  test('50 temporary failures in a row drop nothing', async () => {
     const failures = [
       { lose: 'request' },
       { answer: htmlPage(502) },
@@ -76,7 +76,7 @@ describe('the network fails', () => {
     expect(device.state.notices).toEqual([]);
   });
 
-  test('case 10: after one 503, with no tap or network event, the queue drains by itself', async () => {
+  test('after one 503, with no tap or network event, the queue drains by itself', async () => {
     const device = await openDevice(shop.member, { network: onWrites({ answer: htmlPage(503) }, 1) });
     device.sync.watch(null);
     await device.mark(part);
@@ -89,7 +89,7 @@ describe('the network fails', () => {
     expect((await savedSteps())[0].status).toBe('done');
   });
 
-  test('case 11: a reconnect, the foreground and a tap at once keep one request in flight, in tap order', async () => {
+  test('a reconnect, the foreground and a tap at once keep one request in flight, in tap order', async () => {
     const device = await openDevice();
     device.online = false;
     const writes = [await device.mark(part, 2), await device.mark(part, 0)];
@@ -107,7 +107,7 @@ describe('the network fails', () => {
     expect(device.batches.flatMap(({ body }) => body.writes)).toEqual(writes);
   });
 
-  test('case 14: with no network event at all, the queue drains within 15 s of the signal’s return', async () => {
+  test('with no network event at all, the queue drains within 15 s of the signal’s return', async () => {
     const device = await openDevice();
     device.online = false;
     await device.mark(part);
@@ -133,7 +133,7 @@ describe('the network fails', () => {
   });
 
   test.each([200, 302, 401, 403, 404])(
-    'case 15: a Wi-Fi login page sent as %i keeps the writes, the session and the copy',
+    'a Wi-Fi login page sent as %i keeps the writes, the session and the copy',
     async (status) => {
       const device = await openDevice();
       device.network = () => ({ answer: htmlPage(status) });
@@ -148,7 +148,7 @@ describe('the network fails', () => {
     },
   );
 
-  test('case 16: with no answer we abort at 20 s, and the clock icon stays', async () => {
+  test('with no answer we abort at 20 s, and the clock icon stays', async () => {
     const device = await openDevice(shop.member, { network: onWrites({ lose: 'request', silently: true }) });
     await device.mark(part);
     await clock.run(20_100);
@@ -159,7 +159,7 @@ describe('the network fails', () => {
   });
 
   test.each(['http', 'fetch'])(
-    'case 16: a reply that stalls mid-body is aborted at 20 s (%s adapter)',
+    'a reply that stalls mid-body is aborted at 20 s (%s adapter)',
     async (adapter) => {
       const stalling = createServer().listen(0, '127.0.0.1');
       await once(stalling, 'listening');
@@ -169,7 +169,7 @@ describe('the network fails', () => {
         { adapter, proxy: false },
         (task, ms) => clock.schedule(task, ms),
       );
-      const failure = api('GET', '/', z.unknown()).catch((error) => error);
+      const failure = api(teamCalls.list, {}).catch((error) => error);
       const [, response] = await once(stalling, 'request');
       const hungUp = once(response, 'close');
       await new Promise((sent) =>
@@ -185,7 +185,7 @@ describe('the network fails', () => {
     },
   );
 
-  test('case 25: a write that keeps drawing a 500 lets earlier ones land, shows, and can be discarded', async () => {
+  test('a write that keeps drawing a 500 lets earlier ones land, shows, and can be discarded', async () => {
     const serverError = {
       status: 500,
       data: '{"code":"server_error","message":"The server ran into a problem."}',

@@ -1,8 +1,4 @@
-export interface Lookup<Value> {
-  get(id: string): Value | undefined;
-  has(id: string): boolean;
-  values(): Iterable<Value>;
-}
+import type { Lookup } from '@/domain/common/collections';
 
 /** A map with a few of its values replaced. Copying it instead would make a tap slower the larger the team. */
 export class Overlay<Value> implements Lookup<Value> {

@@ -19,4 +19,6 @@ export interface SyncPorts {
   random: () => number;
   /** Runs `task` after a delay, and returns a function that cancels it. */
   schedule: (task: () => void, delayMs: number) => () => void;
+  /** Told of each failure that is retried and so would otherwise go unseen. */
+  logFault: (where: string, error: unknown) => void;
 }

@@ -7,13 +7,13 @@ import { SerialTasks } from './support';
 import { applyChanges, type TeamCopy } from './teamCopy';
 import { markTimes } from './teamView';
 
-// Past the window, or Undo would come back for as long as the mark had spent in transit.
+// Longer than the undo window. Once a mark is forgotten, Undo goes by the server's time for it, which can be later.
 const OWN_MARKS_KEPT_MS = 2 * UNDO_WINDOW_MS;
 
 // Two replies this close together may have read the database in either order.
 const SAME_MOMENT_MS = 1000;
 
-/** The copy in memory and on disk, and the turn-taking that keeps it moving only forwards. */
+/** The copy in memory and on disk, changed by one task at a time so that it only moves forwards. */
 export class Replica {
   copy: TeamCopy | null = null;
   private unsaved = false;
@@ -46,8 +46,8 @@ export class Replica {
   }
 
   /**
-   * Shows the changes, and resolves once they are on disk. Call it in turn. `receivedAt` is when they
-   * arrived: time spent waiting for the turn must not pass for a difference between the clocks.
+   * Shows the changes, and resolves once they are on disk. Call it within `exclusively`. `receivedAt` is
+   * when they arrived, since any wait after that would be mistaken for a difference between the clocks.
    */
   async advance(changes: Changes, receivedAt: number, settled: readonly Write[] = []): Promise<void> {
     const advanced = applyChanges(this.copy, changes, receivedAt);
@@ -64,7 +64,7 @@ export class Replica {
     this.unsaved = false;
   }
 
-  /** Call it in turn. */
+  /** Call it within `exclusively`. */
   async wipe(): Promise<void> {
     this.copy = null;
     this.onChange();

@@ -9,7 +9,7 @@ import { setScene, statuses } from './testing/scene';
 const onSqlite = TEST_DATABASE_URL ? test.skip : test;
 
 onSqlite(
-  'case 26: after a restore that has passed its cursor, a device takes a fresh copy and its queued writes land',
+  'after a restore that has passed its cursor, a device takes a fresh copy and its queued writes land',
   async () => {
     const { server, world, clock, shop, part, openDevice, savedSteps } = await setScene();
     const other = await shop.addPart();
@@ -30,7 +30,7 @@ onSqlite(
     const deviceVersion = await versionOf(server.context);
     await server.stop();
 
-    const context = await openContext(server.context.settings, backup);
+    const context = await openContext(server.context.settings, backup, server.context.features);
     const app = await buildApp(context);
     try {
       world.use({ app, context });

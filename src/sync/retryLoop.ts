@@ -4,7 +4,7 @@ const FIRST_DELAY_MS = 1000;
 // Short, because a pit may have signal for only moments, with no event to say so.
 const LONGEST_DELAY_MS = 15_000;
 
-/** Repeats `attempt`, one at a time, until it says it is done. After a throw it backs off, and never gives up. */
+/** Repeats `attempt`, one at a time, until it says it is done. After a throw it logs the error, backs off and tries again. */
 export class RetryLoop {
   private running = false;
   private prompted = false;
@@ -13,7 +13,9 @@ export class RetryLoop {
   private cancelRetry?: () => void;
 
   constructor(
-    private readonly ports: Pick<SyncPorts, 'random' | 'schedule'>,
+    private readonly ports: Pick<SyncPorts, 'random' | 'schedule' | 'logFault'>,
+    /** What the log calls it. */
+    private readonly name: string,
     private readonly attempt: () => Promise<'again' | 'done'>,
   ) {}
 
@@ -40,7 +42,8 @@ export class RetryLoop {
       try {
         if ((await this.attempt()) === 'again') this.prompted = true;
         this.failures = 0;
-      } catch {
+      } catch (error) {
+        this.ports.logFault(this.name, error);
         this.failures += 1;
       }
     }

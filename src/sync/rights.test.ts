@@ -94,9 +94,10 @@ function assign(part, assignment, userId) {
 function writeRegardless(view, part, tappedAt) {
   const { completionId } = view.parts.get(part.id).steps[0];
   return composeWrite(
-    { ...markTap(part), ...(completionId && { type: 'undo', completionId }) },
+    { ...markTap(part), ...(completionId && { type: 'undoStep', completionId }) },
     {
       view: { ...view, viewer: { ...view.viewer, role: 'admin' } },
+      partIdOf: () => part.id,
       waiting: [],
       clientId: randomUUID(),
       tappedAt,

@@ -1,8 +1,12 @@
+import { sendWrites } from '@/domain/api/sync';
 import { LIMITS } from '@/domain/common/limits';
-import { writeReplySchema, type WriteBatch, type WriteReply } from '@/domain/writes';
+import { kindOf } from '@/domain/writes';
+import { FIRST_WRITE_TYPES, type WriteBatch, type WriteReply } from '@/domain/writes/batch';
 import { garbled, isProblem } from '../lib/api/problem';
+import { DEVICE_TIME_ZONE } from '../lib/time';
 import type { SyncPorts } from './ports';
 import type { Replica } from './replica';
+import { explainUnsaved } from './storageFailure';
 import type { WaitingWrite, WriteQueue } from './writeQueue';
 
 /** The write at the head of the queue, when the server fails on it alone or its effect can't be saved. */
@@ -14,6 +18,10 @@ export interface StuckWrite {
 /** Sends the queue's head in one request, and settles each write by its answer. */
 export class Sender {
   stuck: StuckWrite | null = null;
+  /** Whether writes are being kept back because the server is too old to know their kind. */
+  holdsBack = false;
+  /** The kinds that the server knows, once it has said. */
+  private serverTypes: readonly string[] | null = null;
   private batchSize: number = LIMITS.writesPerRequest;
 
   constructor(
@@ -23,16 +31,23 @@ export class Sender {
     private readonly replica: Replica,
   ) {}
 
-  /** False when there was nothing to send. Call it in the replica's turn. */
+  /** Returns whether there may be more to send. Call it within `replica.exclusively`. */
   async sendBatch(signal: AbortSignal): Promise<boolean> {
     const { stored, gone } = await this.queue.read();
     if (stored.length + gone.length === 0) {
       this.batchSize = LIMITS.writesPerRequest;
+      this.holdsBack = false;
       return false;
     }
 
-    const batch = stored.slice(0, this.batchSize);
-    const { results, changes } = await this.post(batch, signal);
+    // An empty batch goes too: its reply says which kinds the server knows by now.
+    const sent = this.sendable(stored).slice(0, this.batchSize);
+    const reply = await this.post(sent, signal);
+    const { changes, writeTypes } = reply;
+    this.serverTypes = writeTypes;
+    this.holdsBack = stored.some(({ write }) => !writeTypes.includes(write.type));
+    const batch = sent.filter(({ write }) => writeTypes.includes(write.type));
+    const results = reply.results.filter((_, index) => writeTypes.includes(sent[index]?.write.type ?? ''));
     const answered = [...gone, ...batch].map(({ write }) => write);
     try {
       await this.replica.advance(changes, this.ports.now(), answered);
@@ -41,7 +56,7 @@ export class Sender {
       if (accepted)
         this.stuck = {
           key: accepted.key,
-          message: 'The server has this, but this device’s storage is full.',
+          message: `The server has this, but ${explainUnsaved(error)}`,
         };
       throw error;
     } finally {
@@ -50,29 +65,44 @@ export class Sender {
     }
     // Only now that the saved copy includes their effects can the writes go.
     await this.queue.remove([...gone, ...batch.filter((_, index) => results[index]?.status === 200)]);
-    return true;
+    return sent.length + gone.length > 0 || this.sendable(stored).length > 0;
+  }
+
+  /** Leaves out the kinds that the server lacks, and later writes to the same step or item, which must keep their order. */
+  private sendable(waiting: WaitingWrite[]): WaitingWrite[] {
+    const { serverTypes } = this;
+    if (!serverTypes) {
+      const firstDoubtful = waiting.findIndex(({ write }) => !FIRST_WRITE_TYPES.includes(write.type));
+      return firstDoubtful < 0 ? waiting : waiting.slice(0, firstDoubtful);
+    }
+    const heldIds = new Set<string>();
+    return waiting.filter(({ write }) => {
+      const namedId = kindOf(write).target.namedId(write);
+      if (!serverTypes.includes(write.type)) heldIds.add(namedId);
+      return !heldIds.has(namedId);
+    });
   }
 
   private async noticeRefusals(batch: WaitingWrite[], results: WriteReply['results']): Promise<void> {
     for (const [index, entry] of batch.entries()) {
       const result = results[index];
       if (result?.status !== 200)
-        await this.queue.refuse(entry, result?.message ?? 'The server turned this down.');
+        await this.queue.refuse(entry, {
+          refusal: result?.message ?? 'The server turned this down.',
+          cause: result?.cause,
+        });
     }
   }
 
   private async post(batch: WaitingWrite[], signal: AbortSignal): Promise<WriteReply> {
-    const data: WriteBatch = {
+    const body: WriteBatch = {
       sentAt: new Date(this.ports.now()).toISOString(),
       since: this.replica.copy?.cursor,
-      timeZone: TIME_ZONE,
+      timeZone: DEVICE_TIME_ZONE,
       writes: batch.map(({ write }) => write),
     };
     try {
-      const reply = await this.ports.api('POST', `/teams/${this.teamId}/writes`, writeReplySchema, {
-        data,
-        signal,
-      });
+      const reply = await this.ports.api(sendWrites, { params: { id: this.teamId }, body }, signal);
       if (batch.some(({ write }, index) => reply.results[index]?.clientId !== write.clientId))
         throw garbled();
       this.batchSize = Math.min(LIMITS.writesPerRequest, this.batchSize * 2);
@@ -90,5 +120,3 @@ export class Sender {
     }
   }
 }
-
-const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;

@@ -1,7 +1,8 @@
 import type { Step } from '@/domain/parts/parts';
 import { denyMark, denyUndo, explainDenial, UNDO_WINDOW_MS, type Denial } from '@/domain/parts/rights';
 import { isManager } from '@/domain/teams/roles';
-import { nameOf, type TeamView } from './teamView';
+import { nameOf } from '@/domain/teams/teams';
+import type { TeamView } from './teamView';
 
 export interface StepControl {
   action: 'mark' | 'undo';

@@ -1,14 +1,16 @@
-import { changesSchema } from '@/domain/api/changes';
+import type { Changes } from '@/domain/api/changes';
+import { readChanges } from '@/domain/api/sync';
 import { LIMITS } from '@/domain/common/limits';
-import type { Write } from '@/domain/writes';
-import { isOffline, isProblem } from '../lib/api/problem';
-import { composeWrite, WriteRefused, type Composed, type Tap } from './composeWrite';
+import { kindOf, type Write, type WriteRequest } from '@/domain/writes';
+import { isOffline, isProblem, type Outdated } from '../lib/api/problem';
+import { composeWrite, WriteRefused, type Composed } from './composeWrite';
 import type { SyncPorts } from './ports';
 import { Replica } from './replica';
 import { RetryLoop } from './retryLoop';
 import { Sender, type StuckWrite } from './sender';
 import { randomUuid } from './support';
 import { ViewBuilder, type TeamView } from './teamView';
+import { wordNotice } from './wordNotice';
 import { WriteQueue, type Notice, type WaitingWrite } from './writeQueue';
 
 export interface TeamState {
@@ -19,6 +21,8 @@ export interface TeamState {
   stuck: StuckWrite | null;
   /** Whether the last call failed to reach the server. */
   offline: boolean;
+  /** Which side needs updating before everything can be sent. */
+  outdated: Outdated | null;
 }
 
 export interface TeamEvents {
@@ -29,9 +33,7 @@ export interface TeamEvents {
 
 /** A request unanswered for this long when the network changes is taken to be on a dead connection. */
 const HUNG_MS = 3000;
-/** Longer than most presses, and too short for anyone to have tapped in another tab meanwhile. */
-const PRESS_MS = 500;
-/** Just over a frame, so that showing a tap comes before sending it. */
+/** Just over a frame, so that showing a write comes before sending it. */
 const SHOWING_MS = 20;
 
 /** Keeps one person's device in step with one team: queued writes go out, changes come in. */
@@ -50,7 +52,7 @@ export class TeamSync {
   private watching = false;
   private offline = false;
   private lastPollAnswered = false;
-  private readAheadAt = -Infinity;
+  private readonly clashes = new Map<RetryLoop, Outdated>();
 
   constructor(
     private readonly ports: SyncPorts,
@@ -62,29 +64,19 @@ export class TeamSync {
     this.queue = new WriteQueue(ports.queueStorage, prefix, () => this.rebuildView());
     this.replica = new Replica(ports, prefix, () => this.rebuildView());
     this.sender = new Sender(ports, teamId, this.queue, this.replica);
-    this.sending = new RetryLoop(ports, () => this.send());
-    this.polling = new RetryLoop(ports, () => this.poll());
+    this.sending = new RetryLoop(ports, 'Sending', () => this.send());
+    this.polling = new RetryLoop(ports, 'Fetching changes', () => this.poll());
     // The queue first, so that the copy never shows without the taps made on it. Sending retries a failed read.
     this.replica.exclusively(() => this.queue.read()).catch(() => {});
     this.loading = this.replica.loadIfNewer();
     this.sending.prompt();
   }
 
-  /** A finger has landed: reads the queue now, so that its tap has only to save. If this fails, the tap reads. */
-  expectTap(): void {
-    const landedAt = this.ports.now();
-    this.queue.read().then(
-      () => (this.readAheadAt = landedAt),
-      () => {},
-    );
-  }
-
-  /** The one path for every tap, online or not: give it an id, save it, show it, send it. */
-  async tap(tap: Tap): Promise<Write | undefined> {
+  /** The one path for every write, online or not: give it an id, save it, show it, send it. */
+  async enqueue(request: WriteRequest): Promise<Write | undefined> {
     const tappedAt = this.ports.now();
     await this.loading;
-    const justRead = tappedAt >= this.readAheadAt && tappedAt < this.readAheadAt + PRESS_MS;
-    const write = await this.queue.add(() => this.compose(tap, tappedAt), { justRead });
+    const write = await this.queue.add(() => this.compose(request, tappedAt));
     this.ports.schedule(() => this.sending.prompt(), SHOWING_MS);
     return write;
   }
@@ -115,8 +107,7 @@ export class TeamSync {
   /** Takes in the latest changes now. Throws when the server can't be reached. */
   async refresh(): Promise<void> {
     await this.requestExclusively(async (signal) => {
-      const params = { since: this.replica.copy?.cursor };
-      const changes = await this.ports.api('GET', this.changesPath, changesSchema, { params, signal });
+      const changes = await this.fetchChanges({ since: this.replica.copy?.cursor }, signal);
       await this.replica.advance(changes, this.ports.now());
     });
   }
@@ -131,14 +122,20 @@ export class TeamSync {
     await this.replica.exclusively(async () => {});
   }
 
-  private compose(tap: Tap, tappedAt: number): Composed {
+  private compose(request: WriteRequest, tappedAt: number): Composed {
     if (!this.view) throw new WriteRefused('Connect once to load this team.');
     const clientId = randomUuid(this.ports.random);
-    return composeWrite(tap, { view: this.view, waiting: this.queue.waiting, clientId, tappedAt });
+    return composeWrite(request, {
+      view: this.view,
+      partIdOf: this.views.partIdOf,
+      waiting: this.queue.waiting,
+      clientId,
+      tappedAt,
+    });
   }
 
-  private get changesPath(): string {
-    return `/teams/${this.identity.teamId}/changes`;
+  private fetchChanges(query: { since?: string; wait?: number }, signal: AbortSignal): Promise<Changes> {
+    return this.ports.api(readChanges, { params: { id: this.identity.teamId }, query }, signal);
   }
 
   /** Everything else waits for such a request, so `nudge` and `stop` can cut it short. */
@@ -153,12 +150,14 @@ export class TeamSync {
 
   private async send(): Promise<'again' | 'done'> {
     try {
-      if (!(await this.requestExclusively((signal) => this.sender.sendBatch(signal)))) return 'done';
+      const hasMore = await this.requestExclusively((signal) => this.sender.sendBatch(signal));
+      this.clashes.delete(this.sending);
+      if (!hasMore && !this.sender.holdsBack) return 'done';
       this.setOffline(false);
       if (this.polling.isFailing) this.polling.prompt();
-      return 'again';
+      return hasMore ? 'again' : 'done';
     } catch (error) {
-      return this.handleFailure(error, isOffline(error) || this.offline);
+      return this.handleFailure(this.sending, error, isOffline(error) || this.offline);
     }
   }
 
@@ -168,13 +167,16 @@ export class TeamSync {
     const { signal } = (this.currentPoll = new AbortController());
     const since = this.replica.copy?.cursor;
     // Until a poll gets through, ask for an answer at once: it is how we learn that we are back.
-    const params = { since, wait: this.lastPollAnswered ? LIMITS.pollSeconds : 0 };
+    const query = { since, wait: this.lastPollAnswered ? LIMITS.pollSeconds : 0 };
     this.lastPollAnswered = false;
     try {
-      const changes = await this.ports.api('GET', this.changesPath, changesSchema, { params, signal });
+      const changes = await this.fetchChanges(query, signal);
       const receivedAt = this.ports.now();
       this.lastPollAnswered = true;
-      if (this.offline || changes.includedWrites.length > 0) this.sending.prompt();
+      this.clashes.delete(this.polling);
+      // An updated server starts every copy over, and may now know a write that was kept back.
+      if (this.offline || changes.includedWrites.length > 0 || (changes.reset && this.sender.holdsBack))
+        this.sending.prompt();
       this.setOffline(false);
       await this.replica.exclusively(async () => {
         // A send may have moved the copy meanwhile. This reply could then be older, so ask again.
@@ -186,16 +188,18 @@ export class TeamSync {
       if (signal.aborted) return 'again';
       // With the server out of reach, the disk is the only place left to find something newer.
       if (isOffline(error)) void this.replica.loadIfNewer();
-      return this.handleFailure(error, isOffline(error) || isProblem(error, 'serverFault'));
+      return this.handleFailure(this.polling, error, isOffline(error) || isProblem(error, 'serverFault'));
     }
   }
 
   /** Two failures are final. The rest are thrown on, to be retried. */
-  private async handleFailure(error: unknown, offline: boolean): Promise<'done'> {
+  private async handleFailure(loop: RetryLoop, error: unknown, offline: boolean): Promise<'done'> {
     if (isProblem(error, 'signedOut')) this.events.onSignedOut();
     else if (isProblem(error, 'removed')) await this.replica.exclusively(() => this.leaveTeam());
     else {
-      this.setOffline(offline);
+      const isClash = isProblem(error, 'appOutdated', 'serverOutdated');
+      if (isClash) this.clashes.set(loop, error.kind as Outdated);
+      this.setOffline(offline && !isClash);
       throw error;
     }
     return 'done';
@@ -209,7 +213,9 @@ export class TeamSync {
     const { waiting, notices } = this.queue;
     const undone = this.undosOf([...waiting, ...notices]);
     for (const entry of waiting.filter((candidate) => !undone.includes(candidate))) {
-      await this.queue.refuse(entry, 'You were taken off the team before the server confirmed this.');
+      await this.queue.refuse(entry, {
+        refusal: 'You were taken off the team before the server confirmed this.',
+      });
     }
     await this.queue.remove(undone);
     this.watching = false;
@@ -218,7 +224,7 @@ export class TeamSync {
 
   private undosOf(entries: readonly { write?: Write }[]): WaitingWrite[] {
     const ids = new Set(entries.map(({ write }) => write?.clientId));
-    return this.queue.waiting.filter(({ write }) => write.type === 'undoStep' && ids.has(write.completionId));
+    return this.queue.waiting.filter(({ write }) => ids.has(kindOf(write).reverses?.(write) ?? ''));
   }
 
   private setOffline(offline: boolean): void {
@@ -239,8 +245,12 @@ export class TeamSync {
 
   private publish(): void {
     if (this.lifetime.signal.aborted) return;
-    const { waiting, notices } = this.queue;
+    const { view, offline } = this;
+    const { waiting } = this.queue;
+    const notices = this.queue.notices.map((notice) => wordNotice(notice, view));
+    const [clash] = this.clashes.values();
+    const outdated = clash ?? (this.sender.holdsBack && waiting.length > 0 ? 'serverOutdated' : null);
     const stuck = waiting[0]?.key === this.sender.stuck?.key ? this.sender.stuck : null;
-    this.events.onState({ view: this.view, waiting, notices, stuck, offline: this.offline });
+    this.events.onState({ view, waiting, notices, stuck, offline, outdated });
   }
 }

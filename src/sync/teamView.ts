@@ -1,12 +1,11 @@
-import { groupBy } from '@/domain/common/collections';
+import type { RecordOf } from '@/domain/api/changes';
+import { groupBy, type Lookup } from '@/domain/common/collections';
 import type { InventoryItem } from '@/domain/inventory/inventory';
-import { adjustItem } from '@/domain/inventory/stock';
 import type { Part, Step } from '@/domain/parts/parts';
-import { deriveStatus } from '@/domain/parts/status';
 import type { Viewer } from '@/domain/teams/roles';
-import { FORMER_MEMBER } from '@/domain/teams/teams';
-import type { AdjustStock, CompleteStep, UndoStep, Write } from '@/domain/writes';
-import { Overlay, type Lookup } from './overlay';
+import { kindOf, type Write } from '@/domain/writes';
+import type { Authorship, HeldRecords, WritableName } from '@/domain/writes/kind';
+import { Overlay } from './overlay';
 import type { Records, TeamCopy } from './teamCopy';
 
 /** `queued` is set while a write to the record waits to be sent. */
@@ -23,108 +22,102 @@ export interface TeamView extends Omit<Records, 'parts' | 'inventoryItems'> {
   ownMarks: TeamCopy['ownMarks'];
 }
 
-type StepWrite = CompleteStep | UndoStep;
+type Standpoint = Pick<TeamView, 'viewer' | 'clockOffsetMs'>;
+type Writable = RecordOf<WritableName>;
 
-export const nameOf = (members: Records['members'], userId: string | null): string =>
-  members.get(userId ?? '')?.displayName ?? FORMER_MEMBER;
+export const authorshipOf = ({ tappedAt }: Write, { viewer, clockOffsetMs }: Standpoint): Authorship => ({
+  author: viewer,
+  at: new Date(Date.parse(tappedAt) + clockOffsetMs).toISOString(),
+});
 
 export const markTimes = (writes: readonly Write[]): Record<string, number> =>
   Object.fromEntries(
     writes
-      .filter(({ type }) => type === 'completeStep')
+      .filter((write) => kindOf(write).undoable)
       .map((mark) => [mark.clientId, Date.parse(mark.tappedAt)]),
   );
 
-/** Builds each view from the one before, so that a tap changes the identity of only the part it touched. */
+/** Builds each view from the one before, so that a write changes the identity of only the record it touches. */
 export class ViewBuilder {
   private viewer?: Viewer;
+  private parts?: Records['parts'];
+  private indexedParts?: Records['parts'];
   private readonly partIdsByStep = new Map<string, string>();
-  private readonly overlaidParts = new WeakMap<Part, { writeIds: string; part: PartView }>();
+  private readonly overlaid = new WeakMap<Writable, { writeIds: string; record: Writable }>();
 
   constructor(private readonly userId: string) {}
 
   build(copy: TeamCopy, queued: readonly Write[]): TeamView {
-    if (!this.viewer) this.indexSteps(copy);
-    const included = new Set(queued.length > 0 ? copy.includedWrites : []);
-    const writes = queued.filter(({ clientId }) => !included.has(clientId));
+    const { records, clockOffsetMs } = copy;
+    this.parts = records.parts;
     if (this.viewer?.role !== copy.role) this.viewer = { userId: this.userId, role: copy.role };
+    const standpoint = { viewer: this.viewer, clockOffsetMs };
+    const included = new Set(queued.length > 0 ? copy.includedWrites : []);
+    const pending = queued.filter(({ clientId }) => !included.has(clientId));
+
+    const overlays = [...groupBy(pending, (write) => kindOf(write).target.collection)].map(
+      ([name, writes]) => [name, this.overlay(records, name, writes, standpoint)],
+    );
     return {
-      ...copy.records,
-      parts: this.overlayParts(
-        copy,
-        writes.filter((write) => write.type !== 'adjustStock'),
-      ),
-      inventoryItems: overlayItems(
-        copy.records,
-        writes.filter((write) => write.type === 'adjustStock'),
-      ),
-      viewer: this.viewer,
-      clockOffsetMs: copy.clockOffsetMs,
+      ...records,
+      ...Object.fromEntries(overlays),
+      ...standpoint,
       ownMarks: { ...copy.ownMarks, ...markTimes(queued) },
     };
   }
 
-  private overlayParts(copy: TeamCopy, writes: StepWrite[]): TeamView['parts'] {
-    if (writes.length === 0) return copy.records.parts;
-    const writesByStep = groupBy(writes, ({ stepId }) => stepId);
-    const changed = new Map<string, PartView>();
-    if (writes.some(({ stepId }) => !this.partIdsByStep.has(stepId))) this.indexSteps(copy);
-    for (const stepId of writesByStep.keys()) {
-      const part = copy.records.parts.get(this.partIdsByStep.get(stepId) ?? '');
-      if (part?.steps.some(({ id }) => id === stepId))
-        changed.set(part.id, this.overlayPart(part, writesByStep, copy.clockOffsetMs));
+  /** A step never moves to another part, so the index needs adding to only when it lacks one. */
+  readonly partIdOf = (stepId: string): string | undefined => {
+    if (!this.partIdsByStep.has(stepId) && this.indexedParts !== this.parts) {
+      this.indexedParts = this.parts;
+      for (const part of this.parts?.values() ?? [])
+        for (const { id } of part.steps) this.partIdsByStep.set(id, part.id);
     }
-    return new Overlay(copy.records.parts, changed);
-  }
+    return this.partIdsByStep.get(stepId);
+  };
 
-  /** A step never moves to another part, so nothing here goes stale. */
-  private indexSteps({ records }: TeamCopy): void {
-    for (const part of records.parts.values())
-      for (const { id } of part.steps) this.partIdsByStep.set(id, part.id);
-  }
-
-  private overlayPart(base: Part, writesByStep: Map<string, StepWrite[]>, clockOffsetMs: number): PartView {
-    const writesTo = (step: Step): StepWrite[] => writesByStep.get(step.id) ?? [];
-    const writeIds = base.steps
-      .flatMap(writesTo)
-      .map(({ clientId }) => clientId)
-      .join();
-    const earlier = this.overlaidParts.get(base);
-    if (earlier?.writeIds === writeIds) return earlier.part;
-
-    const steps = base.steps.map((saved) =>
-      writesTo(saved).reduce<StepView>(
-        (step, write) => ({ ...applyToStep(step, write, this.userId, clockOffsetMs), queued: true }),
-        saved,
-      ),
-    );
-    const part: PartView = { ...base, steps, status: deriveStatus({ ...base, steps }), queued: true };
-    this.overlaidParts.set(base, { writeIds, part });
-    return part;
+  private overlay(
+    records: Records,
+    name: WritableName,
+    writes: Write[],
+    standpoint: Standpoint,
+  ): Lookup<Writable> {
+    const held = { records, partIdOf: this.partIdOf };
+    const changed = new Map<string, Writable>();
+    for (const [id, ownWrites] of groupBy(writes, (write) => kindOf(write).target.recordId(write, held))) {
+      const saved = records[name].get(id ?? '');
+      if (!saved) continue;
+      const writeIds = ownWrites.map(({ clientId }) => clientId).join();
+      const earlier = this.overlaid.get(saved);
+      const record =
+        earlier?.writeIds === writeIds ? earlier.record : withWrites(saved, ownWrites, held, standpoint);
+      this.overlaid.set(saved, { writeIds, record });
+      changed.set(saved.id, record);
+    }
+    return new Overlay<Writable>(records[name], changed);
   }
 }
 
-function applyToStep(step: Step, write: StepWrite, userId: string, clockOffsetMs: number): Step {
-  if (write.type === 'completeStep') {
-    if (step.status === 'done') return step;
-    const doneAt = new Date(Date.parse(write.tappedAt) + clockOffsetMs).toISOString();
-    return { ...step, status: 'done', doneBy: userId, doneAt, completionId: write.clientId };
-  }
-  // This device's mark may have joined the same person's mark from another device.
-  const reversesJoinedMark = write.elapsedMs !== undefined && step.doneBy === userId;
-  if (step.completionId !== write.completionId && !reversesJoinedMark) return step;
-  return { ...step, status: 'todo', doneBy: null, doneAt: null, completionId: null };
-}
-
-function overlayItems({ inventoryItems, bins }: Records, writes: AdjustStock[]): TeamView['inventoryItems'] {
-  if (writes.length === 0) return inventoryItems;
-  const changed = new Map<string, ItemView>();
-  const items = new Overlay<ItemView>(inventoryItems, changed);
+/** A write that its rule would now refuse shows no effect, but keeps its clock until the server has answered. */
+function withWrites(
+  saved: Writable,
+  writes: Write[],
+  held: HeldRecords,
+  standpoint: Standpoint,
+): PartView | ItemView {
+  let record = saved;
   for (const write of writes) {
-    const item = items.get(write.inventoryItemId);
-    if (!item) continue;
-    const outcome = adjustItem(item, write, [...bins.values()]);
-    changed.set(item.id, { ...('item' in outcome ? outcome.item : item), queued: true });
+    const kind = kindOf(write);
+    const subject = kind.target.subjectIn(record, write, held);
+    const by = authorshipOf(write, standpoint);
+    if (subject && !kind.check(subject, write, by))
+      record = kind.target.merge(record, kind.apply(subject, write, by));
   }
-  return items;
+  if (!('steps' in record)) return { ...record, queued: true };
+
+  const namedIds = new Set(writes.map((write) => kindOf(write).target.namedId(write)));
+  const steps = record.steps.map((step): StepView =>
+    namedIds.has(step.id) ? { ...step, queued: true } : step,
+  );
+  return { ...record, steps, queued: true };
 }

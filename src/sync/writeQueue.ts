@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { writeSchema, type Write } from '@/domain/writes';
+import { causeSchema, type Cause } from '@/domain/common/refusals';
+import { isKnownWriteType, writeSchema, type Write } from '@/domain/writes';
 import { parseJson } from '../lib/json';
 import type { KeyValueStore } from './ports';
 import { SerialTasks } from './support';
@@ -10,6 +11,13 @@ const storedEntrySchema = z.object({
   write: writeSchema,
   label: z.string(),
   refusal: z.string().optional(),
+  cause: causeSchema.optional(),
+});
+
+/** An entry of a kind that this release lacks, as an updated tab may leave for one that isn't. */
+const newerEntrySchema = z.object({
+  write: z.object({ type: z.string().refine((type) => !isKnownWriteType(type)) }),
+  label: z.string(),
 });
 
 export interface WaitingWrite {
@@ -24,7 +32,9 @@ export interface Notice {
   /** Missing when the stored entry couldn't be read. */
   write?: Write;
   label: string;
+  /** As the server worded it, for when there is no `cause` that this app can word. */
   refusal: string;
+  cause?: Cause;
 }
 
 type Entry = WaitingWrite | Notice;
@@ -63,24 +73,21 @@ export class WriteQueue {
   }
 
   /** Saves a write, and only then shows it. `compose` runs once all earlier taps show, and may decline. */
-  add(
-    compose: () => Omit<WaitingWrite, 'key'> | undefined,
-    { justRead }: { justRead: boolean },
-  ): Promise<Write | undefined> {
+  add(compose: () => Omit<WaitingWrite, 'key'> | undefined): Promise<Write | undefined> {
     return this.tasks.run(async () => {
-      if (!justRead) await this.takeInStorage();
-      const tap = compose();
-      if (!tap) return undefined;
-      await this.save({ ...tap, key: this.nextKey(tap.write) });
-      return tap.write;
+      await this.takeInStorage();
+      const composed = compose();
+      if (!composed) return undefined;
+      await this.save({ ...composed, key: this.nextKey(composed.write) });
+      return composed.write;
     });
   }
 
-  refuse(entry: WaitingWrite, refusal: string): Promise<void> {
+  refuse(entry: WaitingWrite, reason: Pick<Notice, 'refusal' | 'cause'>): Promise<void> {
     return this.tasks.run(async () => {
       // While its request was in flight it may have been discarded, or dismissed in another tab.
       if ((await this.storage.get(entry.key)) === null) this.forget([entry]);
-      else await this.save({ ...entry, refusal });
+      else await this.save({ ...entry, ...reason });
     });
   }
 
@@ -120,8 +127,8 @@ export class WriteQueue {
   }
 
   /**
-   * Numbers go on from the last key, so a clock set back reorders nothing, and never start below the time,
-   * so they still rise when another tab has emptied the queue. The id keeps two tabs' ties apart.
+   * A key's number is above both the last key's and the current time. The first keeps the order when the clock
+   * is set back, and the second when another tab has emptied the queue. The id separates ties between tabs.
    */
   private nextKey({ clientId, tappedAt }: Write): string {
     let last = Math.max(0, Date.parse(tappedAt));
@@ -140,8 +147,17 @@ export class WriteQueue {
 
 function parseEntry(key: string, text: string): Entry {
   const stored = parseJson(storedEntrySchema, text);
-  if (!stored)
-    return { key, label: 'A saved change', refusal: 'It was damaged on this device. Check your last taps.' };
-  const { write, label, refusal } = stored;
-  return refusal === undefined ? { key, write, label } : { key, write, label, refusal };
+  if (stored)
+    return stored.refusal === undefined
+      ? { key, write: stored.write, label: stored.label }
+      : { key, ...stored };
+
+  const newer = parseJson(newerEntrySchema, text);
+  return newer
+    ? {
+        key,
+        label: newer.label,
+        refusal: 'A newer version of the app saved this, and will send it. Update this one, or reload it.',
+      }
+    : { key, label: 'A saved change', refusal: 'It was damaged on this device. Check your last taps.' };
 }

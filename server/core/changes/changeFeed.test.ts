@@ -15,7 +15,6 @@ afterEach(() => server.stop());
 const changeMembership = (person, change) =>
   writeTeam(server.context, shop.team.id, async (tx) => {
     await change(tx.db).where('userId', '=', person.id).execute();
-    tx.touch('members', [person.id]);
   });
 
 test('one commit answers every poll, each for its own role and writes', async () => {

@@ -1,8 +1,9 @@
 import type { Changes } from '@/domain/api/changes';
 import type { Context } from '../context';
+import { inSnapshot } from '../db/transactions';
 import { refreshActor, type Actor } from '../http/access';
 import { formatCursor, parseCursor, type Position } from './cursor';
-import { inSnapshot, nothingNew, readDelta, readEverything, readHead, type Delta } from './readChanges';
+import { nothingNew, readDelta, readEverything, readHead, type Delta } from './loadChanges';
 import type { Touched } from './teamTransaction';
 import type { Wait } from './waitingPolls';
 
@@ -45,16 +46,15 @@ export class ChangeFeed {
   }
 
   private everything(actor: Actor): Promise<Changes> {
-    return inSnapshot(this.context.db, (db) => readEverything(db, actor, this.context.now()));
+    return inSnapshot(this.context.db, (db) => readEverything({ ...this.context, db }, actor));
   }
 
-  /** A query per poller collapses under load. Any read begun after `committed` was known includes it. */
+  /** Polls with the same cursor share one read, since a query for each would swamp a busy server. */
   private sharedDelta(actor: Actor, since: Position, committed: number): Promise<Delta | null> {
     const key = `${actor.teamId} ${formatCursor(since, actor.role)} ${committed}`;
     let delta = this.recentDeltas.get(key);
     if (!delta) {
-      const { db, now } = this.context;
-      delta = inSnapshot(db, (snapshot) => readDelta(snapshot, actor, since, now()));
+      delta = inSnapshot(this.context.db, (db) => readDelta({ ...this.context, db }, actor, since));
       this.recentDeltas.set(key, delta);
       const forget = (): boolean => this.recentDeltas.delete(key);
       delta.then(() => setTimeout(forget, SHARED_MS).unref(), forget);

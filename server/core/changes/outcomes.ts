@@ -1,51 +1,61 @@
-import { FORMER_MEMBER } from '@/domain/teams/teams';
-import type { WriteResult } from '@/domain/writes';
-import { findMember } from '@/server/features/teams/members';
-import type { Actor } from '../http/access';
-import type { TeamTransaction } from './teamTransaction';
+import { defineRefusal, type Cause, type RefusalStatus, type WriteRefusal } from '@/domain/common/refusals';
+import { inChunks } from '../db/bulk';
+import { precompiled } from '../db/precompiled';
+import type { Db, Tables } from '../db/tables';
+import { TeamTransaction } from './teamTransaction';
 
-/** Who made a write, and when by the server's clock. */
-export interface Tap {
-  actor: Actor;
-  at: string;
-  timeZone: string | undefined;
-}
-
-/** A write refuses before it changes anything: the batch's transaction commits either way. */
+/** What became of a write. It is stored with the write's effect, and repeated on any resend. */
 export interface Outcome {
-  status: WriteResult['status'];
-  message?: string | null;
-  namedUserId?: string | null;
-  afterName?: string | null;
-  completionId?: string;
+  refusal: WriteRefusal | null;
+  completionId: string | null;
 }
 
-export const ACCEPTED: Outcome = { status: 200 };
+// The first release stored its refusals this way.
+defineRefusal<{ before: string; personId: string | null; after: string | null }>(
+  'storedInWords',
+  422,
+  ({ before, personId, after }, { nameOf }) => (after ? before + nameOf(personId) + after : before),
+);
 
-export const refused = (status: Exclude<Outcome['status'], 200>, message: string): Outcome => ({
-  status,
-  message,
-});
-
-/** No stored text holds this character, so a step's name can't be mistaken for it. */
-export const PERSON = '\0';
-
-/** Outcomes are stored, so one that names a `PERSON` keeps their id: a name can change or be deleted. */
-export function refusedNaming(
-  status: Exclude<Outcome['status'], 200>,
-  namedUserId: string | null,
-  wording: string,
-): Outcome {
-  const [message, afterName] = wording.split(PERSON);
-  return { status, message, namedUserId, afterName };
+/** The outcomes of those of a person's writes that have had one, by `clientId`. */
+export async function loadOutcomes(
+  db: Db,
+  userId: string,
+  clientIds: string[],
+): Promise<Map<string, Outcome>> {
+  const rows = await inChunks(clientIds, (ids) =>
+    db
+      .selectFrom('writeOutcomes')
+      .select(['clientId', 'status', 'cause', 'completionId'])
+      .where('userId', '=', userId)
+      .where('clientId', 'in', ids)
+      .execute(),
+  );
+  return new Map(
+    rows.map(({ clientId, status, cause, completionId }) => [
+      clientId,
+      {
+        refusal: cause === null ? null : { ...(JSON.parse(cause) as Cause), status: status as RefusalStatus },
+        completionId,
+      },
+    ]),
+  );
 }
 
-/** A refusal's whole message, with the name that its person has now. */
-export async function explainRefusal(
+const insertOutcome = precompiled(
+  (db, { userId, clientId, teamId, version, status, cause, completionId }: Tables['writeOutcomes']) =>
+    db.insertInto('writeOutcomes').values({ userId, clientId, teamId, version, status, cause, completionId }),
+);
+
+export async function storeOutcome(
   tx: TeamTransaction,
-  { message, namedUserId, afterName }: Outcome,
-): Promise<string | undefined> {
-  if (!afterName) return message ?? undefined;
-  const member = namedUserId ? await findMember(tx, namedUserId) : undefined;
-  return `${message}${member?.displayName ?? FORMER_MEMBER}${afterName}`;
+  userId: string,
+  clientId: string,
+  { refusal, completionId }: Outcome,
+): Promise<void> {
+  const { teamId, version } = tx;
+  const status = refusal?.status ?? 200;
+  const cause = refusal && JSON.stringify({ code: refusal.code, params: refusal.params });
+  await insertOutcome(tx.db, { userId, clientId, teamId, version, status, cause, completionId });
+  tx.answered(userId, clientId);
 }

@@ -105,7 +105,7 @@ onPostgres('one process on PostgreSQL', () => {
   beforeEach(async () => (server = await startServer()));
   afterEach(() => server.stop());
 
-  test('case 21: a slow transaction and a quick one around a poll both arrive', async () => {
+  test('a slow transaction and a quick one around a poll both arrive', async () => {
     const shop = await openShop(server);
     const [slow, quick] = [await shop.addPart(), await shop.addPart()];
     const changesSince = (cursor) => shop.member.get(`/teams/${shop.team.id}/changes?since=${cursor}`);
@@ -115,7 +115,6 @@ onPostgres('one process on PostgreSQL', () => {
     await new Promise<void>((slowHasWritten) => {
       slowCommit = writeTeam(server.context, shop.team.id, async (tx) => {
         await tx.db.updateTable('parts').set({ name: 'Slow' }).where('id', '=', slow.id).execute();
-        tx.touch('parts', [slow.id]);
         slowHasWritten();
         await new Promise((resolve) => (letSlowCommit = resolve));
       });

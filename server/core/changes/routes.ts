@@ -1,21 +1,17 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { z } from 'zod';
-import { changesSchema } from '@/domain/api/changes';
-import { idParams } from '@/domain/common/fields';
+import { readChanges, sendWrites } from '@/domain/api/sync';
 import { LIMITS } from '@/domain/common/limits';
-import { writeBatchSchema, writeReplySchema } from '@/domain/writes';
 import type { Context } from '../context';
 import { signedInUser } from '../http/access';
-import type { App } from '../http/types';
+import { Routes } from '../http/routes';
 import { applyWrites } from './applyWrites';
 import { ChangeFeed } from './changeFeed';
 import { sendChanges } from './sendChanges';
 import { WaitingPolls } from './waitingPolls';
 
-const pollSchema = z.object({ since: z.string().optional(), wait: z.coerce.number().min(0).default(0) });
+const ON_TEAM = { role: 'member', of: 'teams' } as const;
 
-const syncRoute = {
-  config: { access: { role: 'member', of: 'teams' } },
+const LEAN_REPLY = {
   // The loaders build these replies field by field; checking a whole team again would double their cost.
   serializerCompiler: () => (reply: unknown) => JSON.stringify(reply),
   // A page's security headers would be most of each reply, and JSON needs only this one.
@@ -27,14 +23,14 @@ const syncRoute = {
 } as const;
 
 /** The two calls that keep a device in step with its team. */
-export function syncRoutes(app: App, context: Context): void {
+export function syncRoutes(routes: Routes, context: Context): void {
   const feed = new ChangeFeed(context);
   const polls = new WaitingPolls(context.commits);
-  app.addHook('preClose', async () => polls.close());
+  routes.app.addHook('preClose', async () => polls.close());
 
-  app.get(
-    '/teams/:id/changes',
-    { ...syncRoute, schema: { params: idParams, querystring: pollSchema, response: { 200: changesSchema } } },
+  routes.add(
+    readChanges,
+    ON_TEAM,
     async (request, reply) => {
       const { actor, query } = request;
       if (query.wait === 0) return sendChanges(reply, await feed.read(actor, query.since));
@@ -52,17 +48,17 @@ export function syncRoutes(app: App, context: Context): void {
       await signedInUser(context, request);
       return sendChanges(reply, changes);
     },
+    LEAN_REPLY,
   );
 
-  app.post(
-    '/teams/:id/writes',
-    {
-      ...syncRoute,
-      schema: { params: idParams, body: writeBatchSchema, response: { 200: writeReplySchema } },
-    },
-    async ({ actor, body }) => {
-      const results = await applyWrites(context, actor, body);
-      return { results, changes: await feed.read(actor, body.since) };
-    },
+  routes.add(
+    sendWrites,
+    ON_TEAM,
+    async ({ actor, body }) => ({
+      results: await applyWrites(context, actor, body),
+      changes: await feed.read(actor, body.since),
+      writeTypes: [...context.features.writeHandlers.keys()],
+    }),
+    LEAN_REPLY,
   );
 }

@@ -4,39 +4,54 @@ import type { Context } from '../context';
 import { isPostgres } from '../db/postgres';
 import { precompiled } from '../db/precompiled';
 import type { Db, Tables } from '../db/tables';
+import { Features, type TeamEvents } from '../features';
 import { refreshActor, type Actor } from '../http/access';
 import { teamNotFound } from '../http/refusal';
+import { ChangeTracker } from './changeTracker';
 import { NOTIFY_PEERS } from './peers';
 
 /** A device further behind than this takes a fresh copy, which is cheaper by then. */
 export const KEPT_COMMITS = 5000;
 const PRUNE_EVERY = 500;
 
+/** What one commit changed. */
 export interface Touched {
   records: Partial<Record<CollectionName, string[]>>;
   /** The `clientId`s answered in this commit, by user. */
   writes: Record<string, string[]>;
 }
 
-/** One write to a team, holding that team's lock. Use its `db`: on SQLite, the context's would wait forever. */
+/**
+ * One write to a team, holding that team's lock. Whatever its `db` changes of a synced record reaches devices,
+ * as removed if it no longer loads. On SQLite, a query on the context's `db` would wait for ever.
+ */
 export class TeamTransaction {
-  readonly touched: Touched = { records: {}, writes: {} };
+  readonly db: Db;
+  private readonly tracker: ChangeTracker;
+  private readonly answeredWrites: Touched['writes'] = {};
 
   constructor(
-    readonly db: Db,
+    db: Db,
+    private readonly features: Features,
     readonly teamId: string,
     readonly version: number,
     readonly now: string,
-  ) {}
+  ) {
+    this.tracker = new ChangeTracker(features.sourcesByTable);
+    this.db = db.withPlugin(this.tracker);
+  }
 
-  /** Sends these records to devices again. One that no longer loads reaches them as removed. */
-  touch(collection: CollectionName, ids: Iterable<string>): void {
-    const touchedIds = (this.touched.records[collection] ??= []);
-    for (const id of ids) touchedIds.push(id);
+  get touched(): Touched {
+    return { records: this.tracker.changedIds, writes: this.answeredWrites };
+  }
+
+  /** Lets the other features react, within this transaction. */
+  emit<Name extends keyof TeamEvents>(name: Name, details: TeamEvents[Name]): Promise<void> {
+    return this.features.emit(this, name, details);
   }
 
   answered(userId: string, clientId: string): void {
-    (this.touched.writes[userId] ??= []).push(clientId);
+    (this.answeredWrites[userId] ??= []).push(clientId);
   }
 }
 
@@ -49,11 +64,12 @@ export async function writeTeam<Result>(
   teamId: string,
   work: (tx: TeamTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const { result, version } = await context.db
-    .transaction()
-    .execute((db) =>
-      writeTeamIn(db, teamId, context.now(), async (tx) => ({ result: await work(tx), version: tx.version })),
-    );
+  const { result, version } = await context.db.transaction().execute((db) =>
+    writeTeamIn({ ...context, db }, teamId, async (tx) => ({
+      result: await work(tx),
+      version: tx.version,
+    })),
+  );
   context.commits.announce(teamId, version);
   return result;
 }
@@ -75,20 +91,37 @@ const raiseVersion = precompiled((db, { teamId }: { teamId: string }) =>
     .returning('version'),
 );
 
-/** `writeTeam` inside a transaction that the caller opened, and announces once it has committed. */
+/** `writeTeam` inside a transaction that the caller opened as `context.db`, and announces once it has committed. */
 export async function writeTeamIn<Result>(
-  db: Db,
+  context: Context,
   teamId: string,
-  now: Date,
   work: (tx: TeamTransaction) => Promise<Result>,
 ): Promise<Result> {
-  const [team] = await raiseVersion(db, { teamId });
-  if (!team) throw teamNotFound();
-
-  const tx = new TeamTransaction(db, teamId, team.version, now.toISOString());
+  const tx = await lockTeam(context, teamId);
   const result = await work(tx);
   await logCommit(tx);
   return result;
+}
+
+/** `writeTeamIn` for each of several teams. All are locked first, in id order, so that it can't deadlock. */
+export async function writeEachTeamIn(
+  context: Context,
+  teamIds: readonly string[],
+  work: (tx: TeamTransaction) => Promise<void>,
+): Promise<void> {
+  const transactions = [];
+  for (const teamId of [...teamIds].sort()) transactions.push(await lockTeam(context, teamId));
+  for (const tx of transactions) {
+    await work(tx);
+    await logCommit(tx);
+  }
+}
+
+async function lockTeam({ db, features, now }: Context, teamId: string): Promise<TeamTransaction> {
+  const at = now().toISOString();
+  const [team] = await raiseVersion(db, { teamId });
+  if (!team) throw teamNotFound();
+  return new TeamTransaction(db, features, teamId, team.version, at);
 }
 
 const insertCommit = precompiled((db, { teamId, version, tag, touched }: Tables['commits']) =>

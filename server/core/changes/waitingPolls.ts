@@ -2,8 +2,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { CommitSignal } from './commitSignal';
 
 /**
- * Node accepts one new connection a turn of its loop, and a mark often arrives on one. Short turns keep marks
- * quick on an overloaded server, where the polls that fall behind then take several commits in one answer.
+ * How many polls are answered before the event loop gets a turn. A small number lets a new mark in quickly on
+ * a busy server; a poll that is woken late just gets several commits in one answer.
  */
 const WAKES_PER_TURN = 8;
 
@@ -83,7 +83,7 @@ export class WaitingPolls {
     if (!this.waking) void this.wakeInTurns();
   }
 
-  /** Starts a turn later, so that the writer has its answer before the whole team has theirs. */
+  /** Yields first, so that the writer has its reply before the polls have theirs. */
   private async wakeInTurns(): Promise<void> {
     this.waking = true;
     let woken = 0;

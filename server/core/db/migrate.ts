@@ -4,6 +4,7 @@ import { createTeams } from './migrations/002-teams';
 import { createParts } from './migrations/003-parts';
 import { createCad } from './migrations/004-cad';
 import { createInventory } from './migrations/005-inventory';
+import { storeRefusalCauses } from './migrations/006-refusal-causes';
 import type { Db } from './tables';
 
 /** A released migration never changes: add another. */
@@ -13,12 +14,13 @@ const MIGRATIONS: Record<string, Migration> = {
   '003-parts': { up: (db) => createParts(db.schema) },
   '004-cad': { up: (db) => createCad(db.schema) },
   '005-inventory': { up: (db) => createInventory(db.schema) },
+  '006-refusal-causes': { up: storeRefusalCauses },
 };
 
-/** All or nothing, and once however many processes start together. */
-export async function migrate(db: Db): Promise<void> {
+/** All or nothing, and once however many processes start together. Stops after `upTo` where it is given. */
+export async function migrate(db: Db, upTo?: string): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
     throw new Error('It was last used by a newer Robot Parts. Nothing was changed: install that version.');
   }

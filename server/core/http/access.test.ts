@@ -1,7 +1,6 @@
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { everythingStored } from '@/server/testing/everythingStored';
 import { clientFor, fileForm, signUp } from '@/server/testing/people';
-import { startServer } from '@/server/testing/server';
+import { startServerWithRoutes } from '@/server/testing/routeTable';
 import { adjust, mark, openShop } from '@/server/testing/shop';
 
 /** A route that isn't listed here must be for mentors and admins only. */
@@ -42,8 +41,7 @@ const OPEN_TO = {
   ],
 };
 
-const routes = [];
-let server, ours, theirs;
+let server, routes, ours, theirs;
 
 /** A team with a record in every table that a route's `:id` can name. */
 async function furnishShop() {
@@ -67,15 +65,7 @@ async function furnishShop() {
 }
 
 beforeAll(async () => {
-  const recordRoutes = ({ fastify }: any) =>
-    fastify.addHook('onRoute', ({ method, url, config }) => {
-      for (const verb of [method].flat().filter((name) => name !== 'HEAD')) {
-        routes.push({ name: `${verb} ${url}`, verb, url, access: config?.access });
-      }
-    });
-  subscribe('fastify.initialization', recordRoutes);
-  server = await startServer({ webRoot: `${process.cwd()}/public` });
-  unsubscribe('fastify.initialization', recordRoutes);
+  ({ server, routes } = await startServerWithRoutes({ webRoot: `${process.cwd()}/public` }));
   ours = await furnishShop();
   theirs = await furnishShop();
 });

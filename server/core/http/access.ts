@@ -4,17 +4,15 @@ import { idField } from '@/domain/common/fields';
 import { ranksAtLeast, type Role, type Viewer } from '@/domain/teams/roles';
 import type { Context } from '../context';
 import { precompiled } from '../db/precompiled';
-import type { Db, Tables } from '../db/tables';
+import type { TeamOwnedTable } from '../db/scope';
+import type { Db } from '../db/tables';
 import { forbidden, notFound, signedOut, teamNotFound } from './refusal';
 import { findSessionUser } from './sessions';
 import type { App } from './types';
 
-type TeamOwnedTable = {
-  [Table in keyof Tables]: Tables[Table] extends { id: string; teamId: string | null } ? Table : never;
-}[keyof Tables];
-
 /** `of` is the table that the route's `:id` belongs to, which tells whose team it is. */
-export type Access = 'anyone' | 'signedIn' | { role: Role; of: 'teams' | TeamOwnedTable };
+export type TeamAccess = { role: Role; of: 'teams' | TeamOwnedTable };
+export type Access = 'anyone' | 'signedIn' | TeamAccess;
 
 /** The caller within a team, and the role that the route asked for. */
 export interface Actor extends Viewer {
@@ -62,10 +60,13 @@ export function guardRoutes(app: App, context: Context): void {
   });
 }
 
-export const bearerToken = (request: FastifyRequest): string | undefined =>
+export const bearerToken = (request: Pick<FastifyRequest, 'headers'>): string | undefined =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
-export async function signedInUser(context: Context, request: FastifyRequest): Promise<string> {
+export async function signedInUser(
+  context: Context,
+  request: Pick<FastifyRequest, 'headers'>,
+): Promise<string> {
   const token = bearerToken(request);
   const userId = token && (await findSessionUser(context, token));
   if (!userId) throw signedOut();

@@ -2,6 +2,7 @@ import type { Socket } from 'node:net';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { ErrorBody } from '@/domain/api/errors';
+import { describeIssue } from '@/domain/common/fields';
 import { inMegabytes } from '@/domain/common/limits';
 import { invalid, Refusal, tooLarge } from './refusal';
 
@@ -40,9 +41,4 @@ function asRefusal(error: FastifyError): Refusal {
   if (error.statusCode && error.statusCode < 500)
     return new Refusal(error.statusCode, 'bad_request', error.message);
   return new Refusal(500, 'server_error', 'The server ran into a problem. Try again in a moment.');
-}
-
-/** Our own messages are whole sentences; zod's stock ones don't say which field they mean. */
-export function describeIssue(message: string, field: string | undefined): string {
-  return field && !message.endsWith('.') ? `${field}: ${message}` : message;
 }

@@ -1,13 +1,13 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '@/package.json';
+import { RELEASE } from '@/domain/common/release';
 import type { App } from './types';
 
 /** Serves /openapi.json, made from the schema and access rule of every route added after this. */
 export async function describeApi(app: App): Promise<void> {
   await app.register(swagger, {
     openapi: {
-      info: { title: 'Robot Parts', version, description: 'Every error is `{code, message}`.' },
+      info: { title: 'Robot Parts', version: RELEASE, description: 'Every error is `{code, message}`.' },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform(input) {

@@ -7,10 +7,15 @@ export interface Upload {
   bytes: Buffer;
 }
 
+type Uploading = Pick<FastifyRequest, 'isMultipart' | 'file'>;
+
 /** The multipart field `file`, refused as soon as it passes the limit. */
-export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {
+export async function readUpload(
+  request: Uploading,
+  { uploadBytes }: { uploadBytes: number },
+): Promise<Upload> {
   try {
-    return await readFirstFile(request, maxBytes);
+    return await readFirstFile(request, uploadBytes);
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw new Refusal(
@@ -21,7 +26,7 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
   }
 }
 
-async function readFirstFile(request: FastifyRequest, maxBytes: number): Promise<Upload> {
+async function readFirstFile(request: Uploading, maxBytes: number): Promise<Upload> {
   const part = request.isMultipart() && (await request.file({ limits: { fileSize: maxBytes, files: 1 } }));
   if (!part) throw invalid('Attach a file, as the multipart field "file".', 'file');
 

@@ -1,58 +1,48 @@
 import type { FastifyRequest } from 'fastify';
-import {
-  accountDeletionSchema,
-  accountSchema,
-  passwordChangeSchema,
-  renameSchema,
-  userSchema,
-  type User,
-} from '@/domain/teams/accounts';
+import { accountCalls } from '@/domain/api/accounts';
+import type { User } from '@/domain/teams/accounts';
 import type { Context } from '@/server/core/context';
 import { bearerToken } from '@/server/core/http/access';
 import { limitGuesses } from '@/server/core/http/rateLimits';
 import { forbidden, invalid, signedOut } from '@/server/core/http/refusal';
+import { Routes } from '@/server/core/http/routes';
 import { hashToken } from '@/server/core/http/sessions';
-import type { App } from '@/server/core/http/types';
 import { deleteAccount, loadSoleTeams, renameAccount, replacePassword } from './accounts';
 import { passwordMatches } from './passwords';
 
 /** How long after a sign-in link its session may act without the password that was forgotten. */
 const LINK_VOUCHES_MS = 60 * 60_000;
 
-const config = { access: 'signedIn' } as const;
+type SignedInRequest = Pick<FastifyRequest, 'headers'>;
 
-export function accountRoutes(app: App, context: Context): void {
-  app.get('/account', { config, schema: { response: { 200: accountSchema } } }, async (request) => {
+export function accountRoutes(routes: Routes, context: Context): void {
+  routes.add(accountCalls.read, 'signedIn', async (request) => {
     const { user, passwordHash, vouchedFor } = await loadCaller(context, request);
     const soleTeams = await loadSoleTeams(context.db, user.id);
     return { user, needsCurrentPassword: passwordHash !== null && !vouchedFor, soleTeams };
   });
 
-  app.patch(
-    '/account',
-    { config, schema: { body: renameSchema, response: { 200: userSchema } } },
-    ({ userId, body }) => renameAccount(context, userId, body.displayName),
+  routes.add(accountCalls.rename, 'signedIn', ({ userId, body }) =>
+    renameAccount(context, userId, body.displayName),
   );
 
-  app.put('/account/password', { config, schema: { body: passwordChangeSchema } }, async (request) => {
+  routes.add(accountCalls.changePassword, 'signedIn', async (request) => {
     const { userId, body } = request;
     await confirmOwner(context, request, body.currentPassword);
     await replacePassword(context, { userId, tokenHash: tokenHashOf(request) }, body.password);
-    return {};
   });
 
-  app.delete('/account', { config, schema: { body: accountDeletionSchema.nullish() } }, async (request) => {
+  routes.add(accountCalls.remove, 'signedIn', async (request) => {
     await confirmOwner(context, request, request.body?.currentPassword);
     await deleteAccount(context, request.userId, request.body?.teamIds ?? []);
-    return {};
   });
 }
 
-const tokenHashOf = (request: FastifyRequest): string => hashToken(bearerToken(request) ?? '');
+const tokenHashOf = (request: SignedInRequest): string => hashToken(bearerToken(request) ?? '');
 
 async function loadCaller(
   { db, now }: Context,
-  request: FastifyRequest,
+  request: SignedInRequest,
 ): Promise<{ user: User; passwordHash: string | null; vouchedFor: boolean }> {
   const { linkUsedAt, passwordHash, ...user } = await db
     .selectFrom('sessions')
@@ -67,7 +57,7 @@ async function loadCaller(
 /** A shop's tablet is often left signed in, so a session alone can't take an account over or delete it. */
 async function confirmOwner(
   context: Context,
-  request: FastifyRequest,
+  request: SignedInRequest,
   password: string | undefined,
 ): Promise<void> {
   const { user, passwordHash, vouchedFor } = await loadCaller(context, request);

@@ -1,12 +1,12 @@
 import type { User } from '@/domain/teams/accounts';
 import { describeTeam, type TeamLabel } from '@/domain/teams/teams';
-import { writeTeamIn, type TeamTransaction } from '@/server/core/changes/teamTransaction';
+import { writeEachTeamIn, type TeamTransaction } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
 import { emptySqliteLog } from '@/server/core/db/sqlite';
 import type { Db } from '@/server/core/db/tables';
 import { conflict, signedOut } from '@/server/core/http/refusal';
 import { loadMembers, loadTeam } from '../teams/load';
-import { findMember, removeMember } from '../teams/members';
+import { removeMember } from '../teams/members';
 import { hashPassword } from './passwords';
 
 export function loadSoleTeams(db: Db, userId: string): Promise<TeamLabel[]> {
@@ -23,17 +23,17 @@ export function loadSoleTeams(db: Db, userId: string): Promise<TeamLabel[]> {
 }
 
 export function renameAccount(context: Context, userId: string, displayName: string): Promise<User> {
+  const rename = (db: Db): Promise<User> =>
+    db
+      .updateTable('users')
+      .set({ displayName })
+      .where('id', '=', userId)
+      .returningAll()
+      .executeTakeFirstOrThrow(signedOut);
+  // Within each team too, which is what tells that team's devices.
   return writeAcrossTeams(context, userId, {
-    async inEachTeam(tx) {
-      if (await findMember(tx, userId)) tx.touch('members', [userId]);
-    },
-    last: (db) =>
-      db
-        .updateTable('users')
-        .set({ displayName })
-        .where('id', '=', userId)
-        .returningAll()
-        .executeTakeFirstOrThrow(signedOut),
+    inEachTeam: async ({ db }) => void (await rename(db)),
+    last: rename,
   });
 }
 
@@ -85,17 +85,12 @@ export async function deleteAccount(
         return;
       }
       if (member) await removeMember(tx, member);
-      const marked = await db
-        .selectFrom('steps')
-        .select('partId')
-        .distinct()
+      await db
+        .updateTable('steps')
+        .set({ doneBy: null })
         .where('teamId', '=', teamId)
         .where('doneBy', '=', userId)
         .execute();
-      tx.touch(
-        'parts',
-        marked.map(({ partId }) => partId),
-      );
     },
     async last(db) {
       for (const teamId of soleTeamIds) await db.deleteFrom('teams').where('id', '=', teamId).execute();
@@ -105,10 +100,7 @@ export async function deleteAccount(
   if (!context.settings.databaseUrl) await emptySqliteLog(context.db);
 }
 
-/**
- * One transaction over every team that the user is on or has marked steps for. Teams are locked in id
- * order and the user's row last, as every other writer does, so that none can deadlock with it.
- */
+/** One transaction over every team that the user is on or has marked steps for. */
 async function writeAcrossTeams<Result>(
   context: Context,
   userId: string,
@@ -120,9 +112,13 @@ async function writeAcrossTeams<Result>(
       .select('teamId')
       .where('userId', '=', userId)
       .union(db.selectFrom('steps').select('teamId').where('doneBy', '=', userId))
-      .orderBy('teamId')
+
       .execute();
-    for (const { teamId } of teams) await writeTeamIn(db, teamId, context.now(), work.inEachTeam);
+    await writeEachTeamIn(
+      { ...context, db },
+      teams.map(({ teamId }) => teamId),
+      work.inEachTeam,
+    );
     return { teams, result: await work.last(db) };
   });
   for (const { teamId } of teams) context.commits.announce(teamId);

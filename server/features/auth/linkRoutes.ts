@@ -1,51 +1,29 @@
 import { createTransport } from 'nodemailer';
-import {
-  linkRequestSchema,
-  linkSessionSchema,
-  linkTokenSchema,
-  SIGN_IN_LINK_MINUTES,
-  signInOptionsSchema,
-} from '@/domain/teams/accounts';
+import { accountCalls } from '@/domain/api/accounts';
+import { SIGN_IN_LINK_MINUTES } from '@/domain/teams/accounts';
 import type { Context } from '@/server/core/context';
 import { countAttempt } from '@/server/core/http/rateLimits';
-import type { App } from '@/server/core/http/types';
+import { Routes } from '@/server/core/http/routes';
 import { createSignInLink, redeemSignInLink } from './signInLinks';
 
-export function linkRoutes(app: App, context: Context): void {
+export function linkRoutes(routes: Routes, context: Context): void {
   const mailLink = linkMailer(context);
   const options = { mailsLinks: mailLink !== null };
 
-  app.get(
-    '/auth/options',
-    { config: { access: 'anyone' }, schema: { response: { 200: signInOptionsSchema } } },
-    () => options,
-  );
+  routes.add(accountCalls.signInOptions, 'anyone', () => options);
 
-  app.post(
-    '/auth/magic-link',
-    {
-      config: { access: 'anyone' },
-      schema: { body: linkRequestSchema, response: { 202: signInOptionsSchema } },
-    },
-    async ({ body: { email }, ip, log }, reply) => {
-      if (mailLink) {
-        await countAttempt(context, { mailsPerEmail: email, mailsPerEmailDaily: email, mailsPerNetwork: ip });
-        // After the reply, whose timing would otherwise tell who has an account.
-        reply.raw.once('close', () => {
-          mailLink(email).catch((error: Error) =>
-            log.error(`A sign-in link wasn’t mailed: ${error.message}`),
-          );
-        });
-      }
-      return reply.code(202).send(options);
-    },
-  );
+  routes.add(accountCalls.mailLink, 'anyone', async ({ body: { email }, ip, log }, reply) => {
+    if (mailLink) {
+      await countAttempt(context, { mailsPerEmail: email, mailsPerEmailDaily: email, mailsPerNetwork: ip });
+      // After the reply, whose timing would otherwise tell who has an account.
+      reply.raw.once('close', () => {
+        mailLink(email).catch((error: Error) => log.error(`A sign-in link wasn’t mailed: ${error.message}`));
+      });
+    }
+    return options;
+  });
 
-  app.post(
-    '/auth/magic-link/verify',
-    { config: { access: 'anyone' }, schema: { body: linkTokenSchema, response: { 200: linkSessionSchema } } },
-    ({ body }) => redeemSignInLink(context, body.token),
-  );
+  routes.add(accountCalls.redeemLink, 'anyone', ({ body }) => redeemSignInLink(context, body.token));
 }
 
 /** Null where the operator has set up no mail. */

@@ -1,87 +1,72 @@
 import { randomUUID } from 'node:crypto';
-import { registerSchema, sessionSchema, signInSchema } from '@/domain/teams/accounts';
+import { accountCalls } from '@/domain/api/accounts';
 import type { Context } from '@/server/core/context';
 import { bearerToken } from '@/server/core/http/access';
 import { countAttempt, limitGuesses, refuseIfSpent } from '@/server/core/http/rateLimits';
 import { conflict, Refusal } from '@/server/core/http/refusal';
+import { Routes } from '@/server/core/http/routes';
 import { endSession, startSession } from '@/server/core/http/sessions';
-import type { App } from '@/server/core/http/types';
 import { accountRoutes } from './accountRoutes';
 import { linkRoutes } from './linkRoutes';
 import { hashPassword, passwordMatches } from './passwords';
 
 const wrongCredentials = (): Refusal => new Refusal(401, 'wrong_credentials', 'Wrong email or password.');
 
-export function authRoutes(app: App, context: Context): void {
+export function authRoutes(routes: Routes, context: Context): void {
   const { db, settings } = context;
 
-  app.post(
-    '/auth/register',
-    { config: { access: 'anyone' }, schema: { body: registerSchema, response: { 200: sessionSchema } } },
-    async ({ body: { email, displayName, password }, ip }) => {
-      const passwordHash = await hashPassword(password, settings.passwordCost);
-      const network = { takenEmailsPerNetwork: ip };
-      // Fresh emails are refused too, or the difference would still tell which have accounts.
-      await refuseIfSpent(context, network);
-      const user = await db
-        .insertInto('users')
-        .values({
-          id: randomUUID(),
-          email,
-          displayName,
-          passwordHash,
-          createdAt: context.now().toISOString(),
-        })
-        .onConflict((clash) => clash.column('email').doNothing())
-        .returningAll()
-        .executeTakeFirst();
-      if (!user) {
-        await countAttempt(context, network);
-        throw conflict('That email already has an account. Sign in instead.', 'email');
-      }
-      return { token: await startSession(context, user.id), user };
-    },
-  );
-
-  app.post(
-    '/auth/login',
-    { config: { access: 'anyone' }, schema: { body: signInSchema, response: { 200: sessionSchema } } },
-    async ({ body: { email, password }, ip }) => {
-      const user = await limitGuesses(
-        context,
-        { passwordsPerAccount: email, passwordsPerNetwork: ip },
-        async () => {
-          const found = await db
-            .selectFrom('users')
-            .selectAll()
-            .where('email', '=', email)
-            .executeTakeFirst();
-          return (await passwordMatches(password, found?.passwordHash, settings.passwordCost))
-            ? found
-            : undefined;
-        },
-      );
-      if (!user) throw wrongCredentials();
-
-      return db.transaction().execute(async (locked) => {
-        // The password may have been replaced while it was checked. Rewriting it holds that off until commit.
-        await locked
-          .updateTable('users')
-          .set({ passwordHash: user.passwordHash })
-          .where('id', '=', user.id)
-          .where('passwordHash', '=', user.passwordHash)
-          .returning('id')
-          .executeTakeFirstOrThrow(wrongCredentials);
-        return { token: await startSession({ ...context, db: locked }, user.id), user };
-      });
-    },
-  );
-
-  app.post('/auth/logout', { config: { access: 'signedIn' } }, async (request) => {
-    await endSession(context, bearerToken(request) ?? '');
-    return {};
+  routes.add(accountCalls.register, 'anyone', async ({ body: { email, displayName, password }, ip }) => {
+    const passwordHash = await hashPassword(password, settings.passwordCost);
+    const network = { takenEmailsPerNetwork: ip };
+    // Fresh emails are refused too, or the difference would still tell which have accounts.
+    await refuseIfSpent(context, network);
+    const user = await db
+      .insertInto('users')
+      .values({
+        id: randomUUID(),
+        email,
+        displayName,
+        passwordHash,
+        createdAt: context.now().toISOString(),
+      })
+      .onConflict((clash) => clash.column('email').doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (!user) {
+      await countAttempt(context, network);
+      throw conflict('That email already has an account. Sign in instead.', 'email');
+    }
+    return { token: await startSession(context, user.id), user };
   });
 
-  linkRoutes(app, context);
-  accountRoutes(app, context);
+  routes.add(accountCalls.signIn, 'anyone', async ({ body: { email, password }, ip }) => {
+    const user = await limitGuesses(
+      context,
+      { passwordsPerAccount: email, passwordsPerNetwork: ip },
+      async () => {
+        const found = await db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+        return (await passwordMatches(password, found?.passwordHash, settings.passwordCost))
+          ? found
+          : undefined;
+      },
+    );
+    if (!user) throw wrongCredentials();
+
+    return db.transaction().execute(async (locked) => {
+      // The password may have been replaced while it was checked. Rewriting it holds that off until commit.
+      await locked
+        .updateTable('users')
+        .set({ passwordHash: user.passwordHash })
+        .where('id', '=', user.id)
+        .where('passwordHash', '=', user.passwordHash)
+        .returning('id')
+        .executeTakeFirstOrThrow(wrongCredentials);
+      return { token: await startSession({ ...context, db: locked }, user.id), user };
+    });
+  });
+
+  routes.add(accountCalls.signOut, 'signedIn', (request) => endSession(context, bearerToken(request) ?? ''));
+
+  linkRoutes(routes, context);
+  accountRoutes(routes, context);
 }

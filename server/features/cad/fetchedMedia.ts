@@ -1,5 +1,6 @@
 import type { MediaKind } from '@/domain/parts/media';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import { ownRow } from '@/server/core/db/scope';
 import { setPartMedia } from '../media/store';
 import type { BomPart, CadModel } from './bom/bom';
 import { hashOf } from './hash';
@@ -45,10 +46,9 @@ export async function setDrawingUrl(
     .selectFrom('parts')
     .leftJoin('cadMedia', 'cadMedia.mediaId', 'parts.drawingKey')
     .select(['drawingUrl', 'mediaId'])
-    .where('id', '=', partId)
+    .where(ownRow(tx, partId))
     .executeTakeFirstOrThrow();
   if (part.drawingUrl === drawingUrl) return;
   if (part.mediaId) await setPartMedia(tx, partId, 'drawing', null);
   await db.updateTable('parts').set({ drawingUrl, updatedAt: tx.now }).where('id', '=', partId).execute();
-  tx.touch('parts', [partId]);
 }

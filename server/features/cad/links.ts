@@ -19,7 +19,7 @@ export async function createLink(tx: TeamTransaction, robotId: string, name: str
     .insertInto('cadLinks')
     .values({ id, teamId: tx.teamId, robotId, name, position: tx.version, lastSyncStatus: 'running' })
     .execute();
-  return loadLinkRow(tx.db, id);
+  return loadLinkRow(tx, id);
 }
 
 export async function updateLink(
@@ -28,7 +28,6 @@ export async function updateLink(
   changes: Partial<LinkRow>,
 ): Promise<LinkRow> {
   await tx.db.updateTable('cadLinks').set(changes).where('id', '=', link.id).execute();
-  tx.touch('cadLinks', [link.id]);
   return { ...link, ...changes };
 }
 
@@ -124,5 +123,4 @@ export async function unlink(tx: TeamTransaction, link: LinkRow): Promise<void> 
 
 export async function deleteLink(tx: TeamTransaction, link: LinkRow): Promise<void> {
   await tx.db.deleteFrom('cadLinks').where('id', '=', link.id).execute();
-  tx.touch('cadLinks', [link.id]);
 }

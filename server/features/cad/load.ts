@@ -1,6 +1,7 @@
 import type { Selectable } from 'kysely';
 import type { CadLink, SyncResult } from '@/domain/cad/cadLinks';
-import { inScope, type Scope } from '@/server/core/db/scope';
+import { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import { inScope, ownRow, type Scope } from '@/server/core/db/scope';
 import type { Db, Tables } from '@/server/core/db/tables';
 import { notFound } from '@/server/core/http/refusal';
 
@@ -16,8 +17,8 @@ export async function loadCadLinks(db: Db, scope: Scope): Promise<CadLink[]> {
   return rows.map(toCadLink);
 }
 
-export async function loadLinkRow(db: Db, id: string): Promise<LinkRow> {
-  const row = await db.selectFrom('cadLinks').selectAll().where('id', '=', id).executeTakeFirst();
+export async function loadLinkRow(tx: TeamTransaction, id: string): Promise<LinkRow> {
+  const row = await tx.db.selectFrom('cadLinks').selectAll().where(ownRow(tx, id)).executeTakeFirst();
   if (!row) throw notFound('That link no longer exists.');
   return row;
 }

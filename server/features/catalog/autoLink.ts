@@ -6,7 +6,7 @@ import { replaceLinks, type NewLink } from './links';
 import { loadCatalog } from './load';
 import { createMatcher } from './matcher';
 
-/** Matches the team's bought parts to the catalog. Call it after anything that adds, renames or reclassifies parts. */
+/** Matches the team's bought parts to the catalog.  */
 export async function autoLinkParts(tx: TeamTransaction): Promise<void> {
   const { db, teamId } = tx;
   const parts = await db

@@ -22,7 +22,6 @@ export async function replaceLinks(
   );
   const rows = [...links].flatMap(([partId, link]) => (link ? [{ ...link, partId, teamId }] : []));
   await insertAll(db, 'partCatalogLinks', rows);
-  tx.touch('catalogLinks', links.keys());
 
   await shelveCatalogItems(tx, catalogItemIds(rows));
   await unshelveUnusedItems(tx, catalogItemIds(replaced));

@@ -26,14 +26,12 @@ export async function shelveCatalogItems(tx: TeamTransaction, catalogItemIds: st
   const shelved = new Set(shelf.map((item) => item.catalogItemId));
   const missing = await loadCatalog(db, { teamId, ids: catalogItemIds.filter((id) => !shelved.has(id)) });
   if (missing.size === 0) return;
-  tx.touch('catalogItems', missing.keys());
 
   const match = createMatcher([...missing.values()]);
   for (const { id, name } of shelf.filter((item) => item.catalogItemId === null)) {
     const listing = match({ name, numbers: [], vendor: null });
     if (!listing || !missing.delete(listing.id)) continue;
     await db.updateTable('inventoryItems').set({ catalogItemId: listing.id }).where('id', '=', id).execute();
-    tx.touch('inventoryItems', [id]);
   }
 
   const added = [...missing.values()].map(({ id, name }) => ({
@@ -44,10 +42,6 @@ export async function shelveCatalogItems(tx: TeamTransaction, catalogItemIds: st
     onHand: 0,
   }));
   await insertAll(db, 'inventoryItems', added);
-  tx.touch(
-    'inventoryItems',
-    added.map(({ id }) => id),
-  );
 }
 
 /** A corrected match leaves no empty row behind. An item that was ever stocked stays, with its history. */
@@ -58,7 +52,7 @@ export async function unshelveUnusedItems(tx: TeamTransaction, catalogItemIds: s
     .select('catalogItemId')
     .where('teamId', '=', teamId)
     .where('catalogItemId', 'is not', null);
-  const removed = await inChunks(catalogItemIds, (ids) =>
+  await inChunks(catalogItemIds, (ids) =>
     db
       .deleteFrom('inventoryItems')
       .where('teamId', '=', teamId)
@@ -73,20 +67,12 @@ export async function unshelveUnusedItems(tx: TeamTransaction, catalogItemIds: s
           ),
         ),
       )
-      .returning(['id', 'catalogItemId'])
+
       .execute(),
-  );
-  tx.touch(
-    'inventoryItems',
-    removed.map(({ id }) => id),
-  );
-  tx.touch(
-    'catalogItems',
-    removed.flatMap((item) => item.catalogItemId ?? []),
   );
 }
 
-/** Passes changed listings on to the inventory items, and the devices, that hold them. */
+/** Passes changed listings on to the inventory items that hold them. */
 export async function refreshShelf(
   tx: TeamTransaction,
   changed: ReadonlyMap<string, CatalogItem>,
@@ -94,10 +80,8 @@ export async function refreshShelf(
   for (const item of await loadShelf(tx)) {
     const listing = changed.get(item.catalogItemId ?? '');
     if (!listing) continue;
-    tx.touch('catalogItems', [listing.id]);
     const name = pieceName(listing.name);
     if (name === item.name) continue;
     await tx.db.updateTable('inventoryItems').set({ name }).where('id', '=', item.id).execute();
-    tx.touch('inventoryItems', [item.id]);
   }
 }

@@ -4,11 +4,9 @@ import type { StockOutcome } from '@/domain/inventory/stock';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { insertAll } from '@/server/core/db/bulk';
 import { invalid, notFound } from '@/server/core/http/refusal';
-import { belongsToTeam } from '../teams/ownership';
 import { loadInventoryItems } from './load';
 
 export async function findItem(tx: TeamTransaction, id: string): Promise<InventoryItem | undefined> {
-  if (!(await belongsToTeam(tx, 'inventoryItems', [id]))) return undefined;
   const [item] = await loadInventoryItems(tx.db, { teamId: tx.teamId, ids: [id] });
   return item;
 }
@@ -17,11 +15,10 @@ export async function findItem(tx: TeamTransaction, id: string): Promise<Invento
 export async function addItem(tx: TeamTransaction, name: string): Promise<InventoryItem> {
   const item = { id: randomUUID(), teamId: tx.teamId, name, catalogItemId: null, onHand: 0 };
   await insertAll(tx.db, 'inventoryItems', [item]);
-  tx.touch('inventoryItems', [item.id]);
   return { ...item, stock: [], reservations: [] };
 }
 
-/** Applies one of the rules in `domain/stock` to an item, or refuses the request with the rule's reason. */
+/** Applies one of the rules in `domain/inventory/stock` to an item, or refuses the request with the rule's reason. */
 export async function changeItem(
   tx: TeamTransaction,
   id: string,
@@ -35,7 +32,7 @@ export async function changeItem(
   return outcome.item;
 }
 
-/** Stores an item's counts as the rules in `domain/stock` left them. */
+/** Stores an item's counts as the rules in `domain/inventory/stock` left them. */
 export async function saveItem(tx: TeamTransaction, item: InventoryItem): Promise<void> {
   const { db, teamId } = tx;
   const owner = { teamId, inventoryItemId: item.id };
@@ -52,5 +49,4 @@ export async function saveItem(tx: TeamTransaction, item: InventoryItem): Promis
     'reservations',
     item.reservations.map((held) => ({ ...owner, ...held })),
   );
-  tx.touch('inventoryItems', [item.id]);
 }

@@ -1,6 +1,6 @@
 import { groupBy } from '@/domain/common/collections';
 import { HISTORY_PAGE, type Bin, type InventoryItem, type StockHistory } from '@/domain/inventory/inventory';
-import { inScope, type Scope } from '@/server/core/db/scope';
+import { inScope, ownRow, type Scope } from '@/server/core/db/scope';
 import type { Db } from '@/server/core/db/tables';
 
 export async function loadInventoryItems(db: Db, scope: Scope): Promise<InventoryItem[]> {
@@ -34,11 +34,16 @@ export function loadBins(db: Db, scope: Scope): Promise<Bin[]> {
 }
 
 /** One page of an item's adjustments, newest first. */
-export async function loadHistory(db: Db, itemId: string, page: number): Promise<StockHistory> {
+export async function loadHistory(
+  db: Db,
+  teamId: string,
+  itemId: string,
+  page: number,
+): Promise<StockHistory> {
   const rows = await db
     .selectFrom('stockAdjustments')
     .select(['id', 'delta', 'reason', 'binId', 'robotId', 'userId', 'at'])
-    .where('inventoryItemId', '=', itemId)
+    .where(ownRow({ teamId }, itemId, 'inventoryItemId'))
     .orderBy('at', 'desc')
     .orderBy('id')
     .limit(HISTORY_PAGE + 1)

@@ -10,7 +10,6 @@ export async function editMachine(
 ): Promise<Machine> {
   const { name, type } = { ...(await findMachine(tx, id)), ...edit };
   await tx.db.updateTable('machines').set({ name, type }).where('id', '=', id).execute();
-  tx.touch('machines', [id]);
   return { id, teamId: tx.teamId, name, type };
 }
 
@@ -18,15 +17,13 @@ export async function editMachine(
 export async function removeMachine(tx: TeamTransaction, id: string): Promise<Machine> {
   const machine = await findMachine(tx, id);
   await tx.db.updateTable('machines').set({ removedAt: tx.now }).where('id', '=', id).execute();
-  const steps = await tx.db
+  await tx.db
     .updateTable('steps')
     .set({ machineId: null })
     .where('teamId', '=', tx.teamId)
     .where('machineId', '=', id)
-    .returning('partId')
+
     .execute();
-  tx.touch('machines', [id]);
-  tx.touch('parts', new Set(steps.map(({ partId }) => partId)));
   return machine;
 }
 

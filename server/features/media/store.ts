@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MEDIA_KEY_FIELDS, type MediaKind } from '@/domain/parts/media';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import { ownRow } from '@/server/core/db/scope';
 import { invalid } from '@/server/core/http/refusal';
 
 /** The bytes decide a file's type, never its name or header: nothing that a browser would run gets in. */
@@ -34,14 +35,13 @@ export async function setPartMedia(
 
   await db
     .deleteFrom('media')
-    .where('id', '=', db.selectFrom('parts').select(field).where('id', '=', partId))
+    .where('id', '=', db.selectFrom('parts').select(field).where(ownRow(tx, partId)))
     .execute();
   if (media) await db.insertInto('media').values(media).execute();
   await db
     .updateTable('parts')
     .set({ [field]: media?.id ?? null, updatedAt: tx.now })
-    .where('id', '=', partId)
+    .where(ownRow(tx, partId))
     .execute();
-  tx.touch('parts', [partId]);
   return media?.id ?? null;
 }

@@ -1,8 +1,8 @@
 import { KEPT_NOTIFICATIONS } from '@/domain/teams/notifications';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
-import type { NotificationTables } from './tables';
+import type { Tables } from '@/server/core/db/tables';
 
-type Notice = Pick<NotificationTables['notifications'], 'kind' | 'message' | 'partId'>;
+type Notice = Pick<Tables['notifications'], 'kind' | 'message' | 'partId'>;
 
 /** Raising the user's own counter locks their row, so their notifications commit in order, with no gaps. */
 export async function notify(

@@ -1,37 +1,24 @@
-import { z } from 'zod';
-import { markReadSchema, notificationFeedSchema, type NotificationFeed } from '@/domain/teams/notifications';
+import { notificationCalls } from '@/domain/api/notifications';
+import type { NotificationFeed } from '@/domain/teams/notifications';
 import type { Context } from '@/server/core/context';
 import type { Db } from '@/server/core/db/tables';
 import { signedOut } from '@/server/core/http/refusal';
-import type { App } from '@/server/core/http/types';
+import { Routes } from '@/server/core/http/routes';
 
-export function notificationRoutes(app: App, { db }: Context): void {
-  app.get(
-    '/notifications',
-    {
-      config: { access: 'signedIn' },
-      schema: {
-        querystring: z.object({ since: z.string().optional() }),
-        response: { 200: notificationFeedSchema },
-      },
-    },
-    ({ userId, query }) => readFeed(db, userId, Number(query.since)),
+export function notificationRoutes(routes: Routes, { db }: Context): void {
+  routes.add(notificationCalls.feed, 'signedIn', ({ userId, query }) =>
+    readFeed(db, userId, Number(query.since)),
   );
 
-  app.post(
-    '/notifications/read',
-    { config: { access: 'signedIn' }, schema: { body: markReadSchema } },
-    async ({ userId, body: { upTo } }) => {
-      await db
-        .updateTable('users')
-        .set({ notificationsRead: upTo })
-        .where('id', '=', userId)
-        .where('notificationsRead', '<', upTo)
-        .where('notificationCount', '>=', upTo)
-        .execute();
-      return {};
-    },
-  );
+  routes.add(notificationCalls.markRead, 'signedIn', async ({ userId, body: { upTo } }) => {
+    await db
+      .updateTable('users')
+      .set({ notificationsRead: upTo })
+      .where('id', '=', userId)
+      .where('notificationsRead', '<', upTo)
+      .where('notificationCount', '>=', upTo)
+      .execute();
+  });
 }
 
 async function readFeed(db: Db, userId: string, since: number): Promise<NotificationFeed> {

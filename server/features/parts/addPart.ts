@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_PRIORITY, partNumberKey, type Part } from '@/domain/parts/parts';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { insertAll } from '@/server/core/db/bulk';
-import { autoLinkParts } from '../catalog/autoLink';
 import { checkPartNumberFree } from './editParts';
 import { receivedStepRow } from './steps';
 
@@ -25,7 +24,6 @@ export async function addPart(tx: TeamTransaction, part: NewPart): Promise<strin
     },
   ]);
   if (part.classification === 'cots') await insertAll(tx.db, 'steps', [receivedStepRow(tx, id)]);
-  tx.touch('parts', [id]);
-  if (part.classification !== 'custom') await autoLinkParts(tx);
+  if (part.classification !== 'custom') await tx.emit('partsRelabelled', {});
   return id;
 }

@@ -2,9 +2,9 @@ import { matchStepsByName, swapsSteps, type PartEdit, type StepEdit } from '@/do
 import { partNumberKey, RECEIVED_STEP, type Part } from '@/domain/parts/parts';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { inChunks } from '@/server/core/db/bulk';
-import { toFlag } from '@/server/core/db/tables';
+import { toColumns } from '@/server/core/db/records';
+import { inScope } from '@/server/core/db/scope';
 import { conflict, invalid, notFound } from '@/server/core/http/refusal';
-import { autoLinkParts } from '../catalog/autoLink';
 import { editedFieldsAfter } from './cadFields';
 import { loadPart, loadParts, type PartRow } from './load';
 import { notifyAssignments } from './notifyAssignments';
@@ -21,7 +21,7 @@ interface EditOptions {
   stepsByName?: boolean;
 }
 
-/** Applies edits, by part id, to parts known to be this team's. Each changes only the fields it names. */
+/** Applies edits, by part id, to this team's parts. Each changes only the fields it names. */
 export async function editParts(
   tx: TeamTransaction,
   editorId: string,
@@ -30,13 +30,12 @@ export async function editParts(
 ): Promise<Part[]> {
   await checkReferences(tx, new Set(edits.values()));
   const changes = await inChunks([...edits.keys()], (ids) => editChunk(tx, ids, edits, options));
-  tx.touch('parts', edits.keys());
-  if (changes.some(affectsCatalogMatch)) await autoLinkParts(tx);
+  if (changes.some(isRelabelled)) await tx.emit('partsRelabelled', {});
   await notifyAssignments(tx, editorId, changes);
   return changes.map(({ after }) => after);
 }
 
-const affectsCatalogMatch = ({ before, after }: PartChange): boolean =>
+const isRelabelled = ({ before, after }: PartChange): boolean =>
   (['name', 'partNumber', 'classification'] as const).some((field) => before[field] !== after[field]);
 
 async function editChunk(
@@ -46,7 +45,7 @@ async function editChunk(
   options: EditOptions,
 ): Promise<PartChange[]> {
   const { db, teamId } = tx;
-  const rowOf = finderOf(await db.selectFrom('parts').selectAll().where('id', 'in', ids).execute());
+  const rowOf = finderOf(await db.selectFrom('parts').selectAll().where(inScope({ teamId, ids })).execute());
   const beforeOf = finderOf(await loadParts(db, { teamId, ids }));
   for (const id of ids) {
     const edit = edits.get(id) ?? {};
@@ -66,19 +65,24 @@ function finderOf<Found extends { id: string }>(parts: Found[]): (id: string) =>
   };
 }
 
+const withBlanksAsNull = <Fields extends object>(fields: Fields): Fields =>
+  Object.fromEntries(
+    Object.entries(fields).map(([name, value]) => [name, value === '' ? null : value]),
+  ) as Fields;
+
 async function saveFields(tx: TeamTransaction, row: PartRow, edit: PartEdit): Promise<void> {
-  const { steps, stepsVersion, blocked, ...fields } = edit;
+  const { steps, stepsVersion, ...typed } = edit;
   if (steps && stepsVersion !== undefined && stepsVersion !== row.stepsVersion) {
     throw conflict('Someone else changed this part’s steps while you were editing them.', 'steps');
   }
-  if (fields.material === '') fields.material = null;
+  const fields = toColumns(withBlanksAsNull(typed));
   if (fields.partNumber) await checkPartNumberFree(tx, row, fields.partNumber);
   await tx.db
     .updateTable('parts')
     .set({
       ...fields,
       partNumberKey: fields.partNumber && partNumberKey(fields.partNumber),
-      blocked: blocked === undefined ? undefined : toFlag(blocked),
+
       editedFields: JSON.stringify(editedFieldsAfter(row, fields)),
       updatedAt: tx.now,
     })

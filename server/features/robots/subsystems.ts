@@ -30,7 +30,6 @@ export async function ensureSubsystems(
     const id = randomUUID();
     ids.set(name.toLowerCase(), id);
     added.push({ id, teamId: tx.teamId, robotId, name, cadElementId });
-    tx.touch('subsystems', [id]);
   }
   await insertAll(tx.db, 'subsystems', added);
   return (name) => ids.get(name.toLowerCase()) ?? '';
@@ -54,5 +53,4 @@ export async function dropEmptySubsystems(tx: TeamTransaction, robotId: string):
   const inUse = new Set(parts.flatMap(({ subsystemIds }) => JSON.parse(subsystemIds) as string[]));
   const empty = (await loadRobotSubsystems(tx, robotId)).map(({ id }) => id).filter((id) => !inUse.has(id));
   await inChunks(empty, (ids) => db.deleteFrom('subsystems').where('id', 'in', ids).execute());
-  if (empty.length > 0) tx.touch('subsystems', empty);
 }

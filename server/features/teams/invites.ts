@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rolesManagedBy, type Role, type Viewer } from '@/domain/teams/roles';
 import { INVITE_CODE_LENGTH, type Invite } from '@/domain/teams/teams';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import { ownRow } from '@/server/core/db/scope';
 import { forbidden, notFound } from '@/server/core/http/refusal';
 import { randomCode } from './codes';
 
@@ -24,13 +25,13 @@ export async function createInvite(
 }
 
 export async function revokeInvite(
-  { db }: TeamTransaction,
+  { db, teamId }: TeamTransaction,
   revoker: Viewer,
   inviteId: string,
 ): Promise<void> {
   const revoked = await db
     .deleteFrom('invites')
-    .where('id', '=', inviteId)
+    .where(ownRow({ teamId }, inviteId))
     .where('usedAt', 'is', null)
     .where('role', 'in', rolesManagedBy(revoker.role))
     .returning('id')

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describeTeam, JOIN_CODE_LENGTH, type Decision, type JoinResult } from '@/domain/teams/teams';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import { ownRow } from '@/server/core/db/scope';
 import type { Db } from '@/server/core/db/tables';
 import { conflict, invalid, Refusal } from '@/server/core/http/refusal';
 import { notify } from '../notifications/notify';
@@ -62,7 +63,7 @@ export async function decideRequest(tx: TeamTransaction, requestId: string, stat
   const request = await tx.db
     .updateTable('joinRequests')
     .set({ status })
-    .where('id', '=', requestId)
+    .where(ownRow(tx, requestId))
     .where('status', '=', 'pending')
     .returning('userId')
     .executeTakeFirst();

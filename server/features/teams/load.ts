@@ -5,16 +5,13 @@ import type { Db } from '@/server/core/db/tables';
 import type { Actor } from '@/server/core/http/access';
 
 export function loadMembers(db: Db, scope: Scope): Promise<Member[]> {
-  return (
-    db
-      .selectFrom('memberships')
-      .innerJoin('users', 'users.id', 'memberships.userId')
-      .select(['users.id', 'displayName', 'role'])
-      // Needed with ids too: a person can be on several teams.
-      .where('teamId', '=', scope.teamId)
-      .where(inScope(scope, 'userId'))
-      .execute()
-  );
+  return db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['users.id', 'displayName', 'role'])
+
+    .where(inScope(scope, 'userId'))
+    .execute();
 }
 
 export const loadTeam = (db: Db, teamId: string): Promise<Required<Omit<Team, 'role'>>> =>

@@ -1,9 +1,7 @@
 import { rolesManagedBy, type Role } from '@/domain/teams/roles';
 import { describeTeam, type Member } from '@/domain/teams/teams';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
-import { inChunks } from '@/server/core/db/bulk';
 import { invalid, notFound } from '@/server/core/http/refusal';
-import { dropKeySavedBy } from '../cad/cloud/account';
 import { loadMembers, loadTeam } from './load';
 
 export async function addMember(tx: TeamTransaction, userId: string, role: Role): Promise<void> {
@@ -18,7 +16,6 @@ export async function addMember(tx: TeamTransaction, userId: string, role: Role)
     .where('userId', '=', userId)
     .where('status', '=', 'pending')
     .execute();
-  tx.touch('members', [userId]);
 }
 
 export async function findMember(
@@ -44,7 +41,6 @@ export async function changeRole(tx: TeamTransaction, member: Member, role: Role
     .where('userId', '=', member.id)
     .execute();
   await revokeInvitesBy(tx, member.id, rolesManagedBy(role));
-  tx.touch('members', [member.id]);
 }
 
 /** Their assignments are cleared, and their completions stay. */
@@ -53,10 +49,9 @@ export async function removeMember(tx: TeamTransaction, member: Member): Promise
   for (const table of ['memberships', 'notifications'] as const) {
     await tx.db.deleteFrom(table).where('teamId', '=', tx.teamId).where('userId', '=', member.id).execute();
   }
-  await clearAssignments(tx, member.id);
+
   await revokeInvitesBy(tx, member.id, []);
-  await dropKeySavedBy(tx, member.id);
-  tx.touch('members', [member.id]);
+  await tx.emit('memberLeft', { userId: member.id });
 }
 
 async function keepAnAdmin({ db, teamId }: TeamTransaction, leaving: Member): Promise<void> {
@@ -80,26 +75,4 @@ async function revokeInvitesBy(
     .where('usedAt', 'is', null)
     .$if(keptRoles.length > 0, (invites) => invites.where('role', 'not in', keptRoles))
     .execute();
-}
-
-async function clearAssignments(tx: TeamTransaction, userId: string): Promise<void> {
-  const { db, teamId } = tx;
-  const partIds = new Set<string>();
-  for (const job of ['designerId', 'fabricatorId'] as const) {
-    const parts = db.updateTable('parts').set(job, null).where('teamId', '=', teamId).where(job, '=', userId);
-    for (const { id } of await parts.returning('id').execute()) partIds.add(id);
-  }
-  for (const job of ['designerId', 'assigneeId'] as const) {
-    const steps = db.updateTable('steps').set(job, null).where('teamId', '=', teamId).where(job, '=', userId);
-    for (const { partId } of await steps.returning('partId').execute()) partIds.add(partId);
-  }
-  // A step list that someone has open still names this person.
-  await inChunks([...partIds], (ids) =>
-    db
-      .updateTable('parts')
-      .set((row) => ({ stepsVersion: row('stepsVersion', '+', 1), updatedAt: tx.now }))
-      .where('id', 'in', ids)
-      .execute(),
-  );
-  tx.touch('parts', partIds);
 }

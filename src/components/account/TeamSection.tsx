@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 import { Section } from '@/components/ui/card';
 import { confirm } from '@/components/ui/confirm';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Spinner } from '@/components/ui/spinner';
+import { teamCalls } from '@/domain/api/teams';
 import { counted } from '@/domain/common/wording';
 import { describeTeam } from '@/domain/teams/teams';
-import { useAction } from '@/src/hooks/server/useAction';
+import { saveOnline, useAction } from '@/src/hooks/api/useAction';
 import type { Navigation } from '@/src/navigation/routes';
 import { currentAccount } from '@/src/stores/account';
 import { useQueues } from '@/src/stores/queue';
@@ -19,8 +19,8 @@ export function TeamSection(): ReactElement | null {
   const navigation = useNavigation<Navigation>();
   const team = useTeam((state) => state.team);
   // The team's own sync hears of it, closes the team and wipes its copy.
-  const leaving = useAction((api, teamId: string) =>
-    api('DELETE', `/teams/${teamId}/members/${currentAccount().userId}`, z.unknown()),
+  const leaving = useAction((teamId: string) =>
+    saveOnline(teamCalls.removeMember, { params: { id: teamId, userId: currentAccount().userId } }),
   );
   if (!team) return null;
 

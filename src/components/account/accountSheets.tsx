@@ -1,27 +1,26 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 import { Callout } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
+import { accountCalls } from '@/domain/api/accounts';
 import {
   accountDeletionSchema,
   passwordChangeSchema,
   renameSchema,
-  userSchema,
   type User,
 } from '@/domain/teams/accounts';
 import { describeTeam, FORMER_MEMBER, type TeamLabel } from '@/domain/teams/teams';
+import { saveOnline } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
-import { act } from '@/src/hooks/server/useAction';
 import { deleteAccount, updateUser } from '@/src/stores/account';
 import { PasswordField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 
 export function NameSheet({ user, onClose }: { user: User; onClose: () => void }): ReactElement {
   const form = useSchemaForm(renameSchema, { displayName: user.displayName });
-  const submission = useSubmit(form, async (data) => {
-    await updateUser(await act((api) => api('PATCH', '/account', userSchema, { data })));
+  const submission = useSubmit(form, async (body) => {
+    await updateUser(await saveOnline(accountCalls.rename, { body }));
     onClose();
   });
   return (
@@ -50,8 +49,8 @@ const CURRENT_PASSWORD = {
 
 export function PasswordSheet({ needsCurrentPassword, onClose }: GuardedProps): ReactElement {
   const form = useSchemaForm(passwordChangeSchema, { currentPassword: '', password: '' });
-  const submission = useSubmit(form, async (data) => {
-    await act((api) => api('PUT', '/account/password', z.unknown(), { data }));
+  const submission = useSubmit(form, async (body) => {
+    await saveOnline(accountCalls.changePassword, { body });
     toast({ message: 'Password saved.', tone: 'done' });
     onClose();
   });

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { signInOptionsSchema } from '@/domain/teams/accounts';
+import { accountCalls } from '@/domain/api/accounts';
 import { createApi, type Api } from '@/src/lib/api/client';
 import { ApiProblem, isProblem } from '@/src/lib/api/problem';
 import { FIXED_SERVER_URL, serverAddressField } from '@/src/lib/serverAddress';
@@ -26,8 +26,8 @@ export const useServerAddress = (): string =>
 export function useMailsLinks(): boolean | undefined {
   const { data: serverUrl = '' } = serverAddressField.safeParse(useServerAddress());
   return useQuery({
-    queryKey: ['/auth/options', serverUrl],
-    queryFn: ({ signal }) => createApi(serverUrl)('GET', '/auth/options', signInOptionsSchema, { signal }),
+    queryKey: [accountCalls.signInOptions.path, serverUrl],
+    queryFn: ({ signal }) => createApi(serverUrl)(accountCalls.signInOptions, {}, signal),
     enabled: serverUrl !== '',
     refetchInterval: ({ state }) => (state.data ? false : 10_000),
   }).data?.mailsLinks;

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Labelled } from '@/components/ui/input';
 import { Select } from '@/components/ui/select';
+import { partCalls } from '@/domain/api/parts';
 import { newPartSchema } from '@/domain/parts/partEdit';
-import { partSchema } from '@/domain/parts/parts';
 import type { Subsystem } from '@/domain/parts/robots';
+import { saveOnline } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
-import { act } from '@/src/hooks/server/useAction';
 import { NumberField, SelectField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 import { FieldPair } from '../partEdit/FieldPair';
@@ -28,8 +28,8 @@ export function AddPartSheet({ robotId, subsystems, onAdded, onClose }: Props): 
     subsystem: existing ?? '',
   });
   const { control } = form;
-  const submission = useSubmit(form, async (data) => {
-    const { id } = await act((api) => api('POST', `/robots/${robotId}/parts`, partSchema, { data }));
+  const submission = useSubmit(form, async (body) => {
+    const { id } = await saveOnline(partCalls.add, { params: { id: robotId }, body });
     onClose();
     onAdded(id);
   });

@@ -4,8 +4,8 @@ import { SectionLabel } from '@/components/ui/text';
 import { counted } from '@/domain/common/wording';
 import type { BomSection } from '@/domain/parts/bom';
 import type { Part } from '@/domain/parts/parts';
+import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { positionKey, useGrowingList } from '@/src/hooks/common/useGrowingList';
-import { pullToRefresh } from '@/src/hooks/server/useAction';
 import { BomRow } from './BomRow';
 
 type Line = { heading: string } | { part: Part; first: boolean; last: boolean };

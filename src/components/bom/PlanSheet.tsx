@@ -6,11 +6,12 @@ import { Callout } from '@/components/ui/badge';
 import { Section } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
+import { partCalls } from '@/domain/api/parts';
 import { counted } from '@/domain/common/wording';
-import { bulkEditReplySchema, planSchema } from '@/domain/parts/partEdit';
+import { planSchema } from '@/domain/parts/partEdit';
 import { finishedStepsPlannedAway, planOf, type PlanForm } from '@/domain/parts/partForm';
+import { saveOnline } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
-import { act } from '@/src/hooks/server/useAction';
 import { useTeamView } from '@/src/stores/team';
 import { FormSheet } from '../form/FormSheet';
 import { confirmRemovingFinished } from '../partEdit/confirmRemovingFinished';
@@ -44,10 +45,8 @@ export function PlanSheet({ robotId, partIds, onSaved, onClose }: Props): ReactE
   const submission = useSubmit(form, async (edit) => {
     if (!(await confirmRemovingFinished(parts.flatMap((part) => finishedStepsPlannedAway(part, edit)))))
       return;
-    const data = { partIds, edit };
-    const { edited } = await act((api) =>
-      api('PATCH', `/robots/${robotId}/parts`, bulkEditReplySchema, { data }),
-    );
+
+    const { edited } = await saveOnline(partCalls.plan, { params: { id: robotId }, body: { partIds, edit } });
     toast({ message: `Planned ${counted(edited, 'part')}.` });
     onSaved();
   });

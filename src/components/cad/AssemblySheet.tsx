@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/text';
-import { assemblyUrlSchema, cadLinkSchema } from '@/domain/cad/cadLinks';
+import { assemblyUrlSchema } from '@/domain/cad/cadLinks';
 import { TextField } from '@/src/components/form/fields';
 import { FormSheet } from '@/src/components/form/FormSheet';
+import { saveOnline } from '@/src/hooks/api/useAction';
+import type { BomDestination } from '@/src/hooks/cad/useBomUpload';
 import { useCadAccount } from '@/src/hooks/cad/useCadAccount';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
-import { act } from '@/src/hooks/server/useAction';
 import { KeySheet } from './KeySheet';
 
 interface Props {
-  /** Where the link is posted: to a robot for a new link, or to the link that it takes over. */
-  path: string;
+  destination: BomDestination;
   note: string;
   onClose: () => void;
 }
 
 /** Takes a pasted Onshape link, after the API key if the team has none yet. */
-export function AssemblySheet({ path, note, onClose }: Props): ReactElement {
+export function AssemblySheet({ destination, note, onClose }: Props): ReactElement {
   const { data: account } = useCadAccount();
   const form = useSchemaForm(assemblyUrlSchema, { url: '' });
-  const submission = useSubmit(form, async (data) => {
-    await act((api) => api('POST', path, cadLinkSchema, { data }));
+  const submission = useSubmit(form, async (body) => {
+    await saveOnline(destination.call, { params: { id: destination.id }, body });
     onClose();
   });
 

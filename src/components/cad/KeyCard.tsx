@@ -5,19 +5,19 @@ import { Card } from '@/components/ui/card';
 import { confirm } from '@/components/ui/confirm';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { cadAccountSchema, CALL_BUDGET, type CadAccount } from '@/domain/cad/cadLinks';
+import { cadCalls } from '@/domain/api/cad';
+import { CALL_BUDGET, type CadAccount } from '@/domain/cad/cadLinks';
 import { counted } from '@/domain/common/wording';
-import { cadKeyPath } from '@/src/hooks/cad/useCadAccount';
-import { useAction } from '@/src/hooks/server/useAction';
+import { saveOnline, useAction } from '@/src/hooks/api/useAction';
 import { formatMoment } from '@/src/lib/time';
 import { useTeamId } from '@/src/stores/team';
 import { KeySheet } from './KeySheet';
 
 export function KeyCard({ account: { keySavedAt, callsThisYear } }: { account: CadAccount }): ReactElement {
-  const path = cadKeyPath(useTeamId());
+  const teamId = useTeamId();
   const [entering, setEntering] = useState(false);
   const close = (): void => setEntering(false);
-  const removal = useAction((api) => api('DELETE', path, cadAccountSchema));
+  const removal = useAction(() => saveOnline(cadCalls.removeKey, { params: { id: teamId } }));
   const remove = async (): Promise<void> => {
     const message = 'Onshape links stop syncing until a key is entered. Parts and progress stay.';
     if (await confirm({ title: 'Remove the API key?', message, action: 'Remove', destructive: true }))

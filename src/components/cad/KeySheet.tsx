@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/text';
-import { cadAccountSchema, cadKeySchema } from '@/domain/cad/cadLinks';
+import { cadCalls } from '@/domain/api/cad';
+import { cadKeySchema } from '@/domain/cad/cadLinks';
 import { PasswordField, TextField } from '@/src/components/form/fields';
 import { FormSheet } from '@/src/components/form/FormSheet';
-import { cadKeyPath } from '@/src/hooks/cad/useCadAccount';
+import { saveOnline } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
-import { act } from '@/src/hooks/server/useAction';
 import { useTeamId } from '@/src/stores/team';
 
 export function KeySheet({ onClose, onSaved }: { onClose: () => void; onSaved?: () => void }): ReactElement {
-  const path = cadKeyPath(useTeamId());
+  const teamId = useTeamId();
   const form = useSchemaForm(cadKeySchema, { accessKey: '', secretKey: '' });
-  const submission = useSubmit(form, async (data) => {
-    await act((api) => api('PUT', path, cadAccountSchema, { data }));
+  const submission = useSubmit(form, async (body) => {
+    await saveOnline(cadCalls.saveKey, { params: { id: teamId }, body });
     onSaved?.();
   });
 

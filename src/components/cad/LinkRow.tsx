@@ -4,15 +4,15 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { z } from 'zod';
 import { Button, IconButton } from '@/components/ui/button';
 import { confirm } from '@/components/ui/confirm';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { cadLinkSchema, type CadLink, type IfMatching } from '@/domain/cad/cadLinks';
+import { cadCalls } from '@/domain/api/cad';
+import type { CadLink, IfMatching } from '@/domain/cad/cadLinks';
 import { counted } from '@/domain/common/wording';
+import { saveOnline, useAction } from '@/src/hooks/api/useAction';
 import { useBomUpload } from '@/src/hooks/cad/useBomUpload';
-import { useAction } from '@/src/hooks/server/useAction';
 import { AssemblySheet } from './AssemblySheet';
 import { MatchAnswers } from './MatchAnswers';
 import { SyncStatus } from './SyncStatus';
@@ -20,7 +20,7 @@ import { UploadOutcome } from './UploadOutcome';
 
 export function LinkRow({ link }: { link: CadLink }): ReactElement {
   const { id, name, kind, partCount } = link;
-  const removal = useAction((api) => api('DELETE', `/cad-links/${id}`, z.unknown()));
+  const removal = useAction(() => saveOnline(cadCalls.unlink, { params: { id } }));
   const unlink = async (): Promise<void> => {
     const message =
       'Parts that only this link has are flagged as removed from CAD. They keep their history, and come back if you link them again.';
@@ -54,11 +54,11 @@ export function LinkRow({ link }: { link: CadLink }): ReactElement {
 
 function LinkActions({ link }: { link: CadLink }): ReactElement {
   const { name, kind, matchesLinkId } = link;
-  const path = `/cad-links/${link.id}/sync`;
+  const destination = { call: cadCalls.sync, id: link.id };
   const [pasting, setPasting] = useState(false);
-  const upload = useBomUpload(path);
-  const sync = useAction((api, ifMatching: IfMatching | undefined) =>
-    api('POST', path, cadLinkSchema, { data: {}, params: { ifMatching } }),
+  const upload = useBomUpload(destination);
+  const sync = useAction((ifMatching: IfMatching | undefined) =>
+    saveOnline(cadCalls.sync, { params: { id: link.id }, query: { ifMatching } }),
   );
   const running = sync.isPending || link.lastSyncStatus === 'running';
   const action = (label: string) =>
@@ -99,7 +99,7 @@ function LinkActions({ link }: { link: CadLink }): ReactElement {
       </View>
       {pasting && (
         <AssemblySheet
-          path={path}
+          destination={destination}
           note={`The assembly takes the place of ${name}. Parts that are in both keep their progress.`}
           onClose={() => setPasting(false)}
         />

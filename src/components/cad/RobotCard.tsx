@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { cadCalls } from '@/domain/api/cad';
 import type { Robot } from '@/domain/parts/robots';
 import { useBomUpload } from '@/src/hooks/cad/useBomUpload';
 import { useTeamView } from '@/src/stores/team';
@@ -16,11 +17,11 @@ import { UploadOutcome } from './UploadOutcome';
 
 /** A robot with its CAD links, and the two ways to add one. */
 export function RobotCard({ robot }: { robot: Robot }): ReactElement {
-  const path = `/robots/${robot.id}/cad-links`;
+  const destination = { call: cadCalls.link, id: robot.id };
   const links = [...useTeamView((view) => view.cadLinks).values()].filter(
     ({ robotId }) => robotId === robot.id,
   );
-  const upload = useBomUpload(path);
+  const upload = useBomUpload(destination);
   const [sheet, setSheet] = useState<'robot' | 'assembly'>();
   const close = (): void => setSheet(undefined);
   const isEmpty = links.length === 0;
@@ -78,7 +79,7 @@ export function RobotCard({ robot }: { robot: Robot }): ReactElement {
       {sheet === 'robot' && <RobotSheet robot={robot} onClose={close} />}
       {sheet === 'assembly' && (
         <AssemblySheet
-          path={path}
+          destination={destination}
           note={`Every part of the assembly joins ${robot.name}’s BOM.`}
           onClose={close}
         />

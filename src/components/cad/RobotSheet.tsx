@@ -3,11 +3,12 @@ import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Toggle } from '@/components/ui/toggle';
-import { robotEditSchema, robotSchema, type Robot } from '@/domain/parts/robots';
+import { robotCalls } from '@/domain/api/robots';
+import { robotEditSchema, type Robot } from '@/domain/parts/robots';
 import { NumberField, TextField } from '@/src/components/form/fields';
 import { FormSheet } from '@/src/components/form/FormSheet';
+import { saveOnline } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
-import { act } from '@/src/hooks/server/useAction';
 import { useTeamId } from '@/src/stores/team';
 
 const SEPTEMBER = 8;
@@ -21,18 +22,16 @@ function comingSeason(): number {
 /** Edits a robot or, given none, adds one. */
 export function RobotSheet({ robot, onClose }: { robot?: Robot; onClose: () => void }): ReactElement {
   const teamId = useTeamId();
-  const form = useSchemaForm(robotEditSchema, {
+  const form = useSchemaForm(robotEditSchema.required(), {
     name: robot?.name ?? '',
     season: robot?.season ?? comingSeason(),
     active: robot?.active ?? true,
   });
   const { control } = form;
-  const submission = useSubmit(form, async (data) => {
-    await act((api) =>
-      robot
-        ? api('PATCH', `/robots/${robot.id}`, robotSchema, { data })
-        : api('POST', `/teams/${teamId}/robots`, robotSchema, { data }),
-    );
+  const submission = useSubmit(form, async (body) => {
+    await (robot
+      ? saveOnline(robotCalls.edit, { params: { id: robot.id }, body })
+      : saveOnline(robotCalls.add, { params: { id: teamId }, body }));
     onClose();
   });
 
@@ -50,9 +49,7 @@ export function RobotSheet({ robot, onClose }: { robot?: Robot; onClose: () => v
           <Controller
             control={control}
             name="active"
-            render={({ field }) => (
-              <Toggle label="Active" value={field.value ?? true} onChange={field.onChange} />
-            )}
+            render={({ field }) => <Toggle label="Active" value={field.value} onChange={field.onChange} />}
           />
           <Text variant="small" tone="muted">
             Only active robots count towards what is left to buy.

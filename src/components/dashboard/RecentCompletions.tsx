@@ -5,9 +5,10 @@ import { RowGroup } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { describeStep } from '@/domain/parts/parts';
 import { RECENT_COMPLETIONS, recentCompletions, type Completion } from '@/domain/parts/progress';
+import { nameOf } from '@/domain/teams/teams';
 import { formatMoment } from '@/src/lib/time';
 import { useTeamView } from '@/src/stores/team';
-import { nameOf, type PartView } from '@/src/sync/teamView';
+import type { PartView } from '@/src/sync/teamView';
 import { QueuedClock, RemovedBadge, StatusBadge } from '../part/badges';
 import { Thumbnail } from '../part/Thumbnail';
 

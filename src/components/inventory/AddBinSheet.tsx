@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { choicesOf } from '@/components/ui/select';
-import { binSchema, newBinSchema } from '@/domain/inventory/inventory';
+import { inventoryCalls } from '@/domain/api/inventory';
+import { newBinSchema } from '@/domain/inventory/inventory';
+import { saveOnline } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { useRobots } from '@/src/hooks/part/useRobots';
-import { act } from '@/src/hooks/server/useAction';
 import { useTeamId } from '@/src/stores/team';
 import { SelectField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
@@ -12,8 +13,8 @@ export function AddBinSheet({ onClose }: { onClose: () => void }): ReactElement 
   const teamId = useTeamId();
   const robots = useRobots();
   const form = useSchemaForm(newBinSchema, { label: '', robotId: null });
-  const submission = useSubmit(form, (data) =>
-    act((api) => api('POST', `/teams/${teamId}/bins`, binSchema, { data })).then(onClose),
+  const submission = useSubmit(form, (body) =>
+    saveOnline(inventoryCalls.addBin, { params: { id: teamId }, body }).then(onClose),
   );
   return (
     <FormSheet title="New bin" submitLabel="Save bin" submission={submission} onClose={onClose}>

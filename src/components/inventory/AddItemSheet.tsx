@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { inventoryItemSchema, newInventoryItemSchema } from '@/domain/inventory/inventory';
+import { inventoryCalls } from '@/domain/api/inventory';
+import { newInventoryItemSchema } from '@/domain/inventory/inventory';
+import { saveOnline } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
-import { act } from '@/src/hooks/server/useAction';
 import { useTeamId } from '@/src/stores/team';
 import { TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
@@ -14,8 +15,8 @@ interface Props {
 export function AddItemSheet({ onAdded, onClose }: Props): ReactElement {
   const teamId = useTeamId();
   const form = useSchemaForm(newInventoryItemSchema, { name: '' });
-  const submission = useSubmit(form, async (data) => {
-    const item = await act((api) => api('POST', `/teams/${teamId}/inventory`, inventoryItemSchema, { data }));
+  const submission = useSubmit(form, async (body) => {
+    const item = await saveOnline(inventoryCalls.addItem, { params: { id: teamId }, body });
     onClose();
     onAdded(item.id);
   });

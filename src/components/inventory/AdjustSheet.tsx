@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { choicesOf } from '@/components/ui/select';
-import { stockQuantityField, UNSORTED_BIN } from '@/domain/inventory/inventory';
-import { stockChangeSchema } from '@/domain/writes';
+import { stockChangeSchema, stockQuantityField, UNSORTED_BIN } from '@/domain/inventory/inventory';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { useBins } from '@/src/hooks/inventory/useStock';
 import { useRobots } from '@/src/hooks/part/useRobots';
-import { queueTap } from '@/src/stores/writes';
+import { queueWrite } from '@/src/stores/writes';
 import { NumberField, SelectField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 
@@ -30,7 +29,7 @@ export function AdjustSheet({ itemId, direction, onClose }: Props): ReactElement
     robotId: null,
   });
   const submission = useSubmit(form, ({ qty, ...change }) =>
-    queueTap({ type: 'adjustStock', change: { ...change, delta: isTake ? -qty : qty } }).then(onClose),
+    queueWrite({ type: 'adjustStock', ...change, delta: isTake ? -qty : qty }).then(onClose),
   );
   const { control } = form;
   const binChoices = isTake ? choicesOf(bins, 'Any bin') : choicesOf(bins.slice(1), UNSORTED_BIN);

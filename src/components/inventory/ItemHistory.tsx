@@ -5,16 +5,17 @@ import { Section } from '@/components/ui/card';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { joinDetails } from '@/domain/common/wording';
-import { stockHistorySchema, type StockAdjustment } from '@/domain/inventory/inventory';
-import { useRead } from '@/src/hooks/server/useRead';
+import type { StockAdjustment } from '@/domain/inventory/inventory';
+import { nameOf } from '@/domain/teams/teams';
+import { useStockHistory } from '@/src/hooks/inventory/useStockHistory';
 import { formatMoment } from '@/src/lib/time';
 import { useTeam, useTeamView } from '@/src/stores/team';
-import { nameOf, type ItemView } from '@/src/sync/teamView';
+import type { ItemView } from '@/src/sync/teamView';
 import { Loaded } from '../Loaded';
 
 export function ItemHistory({ item }: { item: ItemView }): ReactElement {
   const [page, setPage] = useState(0);
-  const history = useRead(`/inventory/${item.id}/adjustments`, stockHistorySchema, { page });
+  const history = useStockHistory(item.id, page);
   const offline = useTeam((state) => state.offline);
   const { refetch } = history;
 

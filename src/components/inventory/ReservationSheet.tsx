@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { choicesOf } from '@/components/ui/select';
-import { countedItemSchema, stockQuantityField, type CountedItem } from '@/domain/inventory/inventory';
+import { inventoryCalls } from '@/domain/api/inventory';
+import { stockQuantityField, type CountedItem } from '@/domain/inventory/inventory';
 import { reservedFor } from '@/domain/inventory/stock';
+import { saveOnline } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { useChosenRobot, useRobots } from '@/src/hooks/part/useRobots';
-import { act } from '@/src/hooks/server/useAction';
 import { NumberField, SelectField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 
@@ -29,10 +30,8 @@ export function ReservationSheet({ item, releaseFrom, onClose }: Props): ReactEl
     const held = reservedFor(item, robotId);
     if (releaseFrom && qty > held)
       throw new Error(`Can’t release ${qty}: only ${held} reserved for this robot.`);
-    const data = { qty: releaseFrom ? held - qty : held + qty };
-    await act((api) =>
-      api('PUT', `/inventory/${item.id}/reservations/${robotId}`, countedItemSchema, { data }),
-    );
+    const body = { qty: releaseFrom ? held - qty : held + qty };
+    await saveOnline(inventoryCalls.reserve, { params: { id: item.id, robotId }, body });
     onClose();
   });
   const verb = releaseFrom ? 'Release' : 'Reserve';

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { confirm } from '@/components/ui/confirm';
 import { optionsFrom } from '@/components/ui/select';
-import { MACHINE_TYPE_LABELS, machineSchema, newMachineSchema, type Machine } from '@/domain/parts/machines';
+import { machineCalls } from '@/domain/api/machines';
+import { MACHINE_TYPE_LABELS, newMachineSchema, type Machine } from '@/domain/parts/machines';
+import { saveOnline, useAction } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
-import { act, useAction } from '@/src/hooks/server/useAction';
 import { useTeamId } from '@/src/stores/team';
 import { SelectField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
@@ -18,12 +19,10 @@ interface Props {
 export function MachineSheet({ machine, onClose }: Props): ReactElement {
   const teamId = useTeamId();
   const form = useSchemaForm(newMachineSchema, { name: machine?.name ?? '', type: machine?.type });
-  const submission = useSubmit(form, async (data) => {
-    await act((api) =>
-      machine
-        ? api('PATCH', `/machines/${machine.id}`, machineSchema, { data })
-        : api('POST', `/teams/${teamId}/machines`, machineSchema, { data }),
-    );
+  const submission = useSubmit(form, async (body) => {
+    await (machine
+      ? saveOnline(machineCalls.edit, { params: { id: machine.id }, body })
+      : saveOnline(machineCalls.add, { params: { id: teamId }, body }));
     onClose();
   });
 
@@ -47,7 +46,7 @@ export function MachineSheet({ machine, onClose }: Props): ReactElement {
 }
 
 function DeleteButton({ machine, onDeleted }: { machine: Machine; onDeleted: () => void }): ReactElement {
-  const deletion = useAction((api) => api('DELETE', `/machines/${machine.id}`, machineSchema));
+  const deletion = useAction(() => saveOnline(machineCalls.remove, { params: { id: machine.id } }));
   const ask = async (): Promise<void> => {
     const confirmed = await confirm({
       title: `Delete ${machine.name}?`,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { HeroCard } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -36,7 +36,11 @@ export function MyPartsHeader(): ReactElement {
 
 function OwnProgress({ robotId }: { robotId: string | null }): ReactElement {
   const userId = useTeamView((view) => view.viewer.userId);
-  const { done, total } = ownProgress(useAllParts().values(), userId, robotId);
+  const parts = useAllParts();
+  const { done, total } = useMemo(
+    () => ownProgress(parts.values(), userId, robotId),
+    [parts, userId, robotId],
+  );
   return (
     <HeroCard label="Your progress">
       <Text tone="muted">

@@ -7,26 +7,24 @@ import { Text } from '@/components/ui/text';
 import { describeStep } from '@/domain/parts/parts';
 import { UNDO_WINDOW_MS } from '@/domain/parts/rights';
 import { useSettled } from '@/src/hooks/common/useSettled';
+import type { MyPart } from '@/src/hooks/myParts/useMyPart';
 import { currentView } from '@/src/stores/team';
-import { expectTap, tapStep } from '@/src/stores/writes';
+import { queueFromButton } from '@/src/stores/writes';
 import { markedAt } from '@/src/sync/stepControl';
 import type { PartView, TeamView } from '@/src/sync/teamView';
 import { UndoButton } from '../part/UndoButton';
-import { drawAhead, type Press } from './ProgressAhead';
-import { standingIn, type Shop } from './shop';
 
 const WIDE = 'min-w-0 shrink grow basis-36';
 const WIDE_STEP = { icon: Check, size: 'step', className: WIDE } as const;
 
 /** "Done next step", with Undo beside it for ten minutes after the viewer's last mark on the part. */
-export function NextStepActions({ part, shop }: { part: PartView; shop: Shop }): ReactElement {
-  const { standing, waitingOn } = standingIn(shop, part);
+export function NextStepActions({ part, standing, waitingOn }: MyPart): ReactElement {
   const lastMark = lastOwnMark(currentView(), part);
   const nextStepId = standing.kind === 'ready' ? standing.step.id : undefined;
   const settledStepId = useSettled(nextStepId);
   const settledMarkId = useSettled(lastMark?.completionId);
-  const disabled = settledStepId !== nextStepId || settledMarkId !== lastMark?.completionId;
-  const justMarked = disabled && lastMark !== undefined && lastMark.stepId === settledStepId;
+  const resting = settledStepId !== nextStepId || settledMarkId !== lastMark?.completionId;
+  const justMarked = resting && lastMark !== undefined && lastMark.stepId === settledStepId;
 
   return (
     // With large text, Undo drops below and the step button keeps its place.
@@ -36,15 +34,12 @@ export function NextStepActions({ part, shop }: { part: PartView; shop: Shop }):
           compact
           stepName={describeStep(lastMark.name, part.partNumber)}
           expiresAt={lastMark.expiresAt}
-          disabled={disabled}
-          onPressIn={() => prepareFor({ part, stepId: lastMark.stepId, status: 'todo' })}
+          resting={resting}
           onPress={() =>
-            tapStep({
-              type: 'undo',
-              partId: part.id,
-              stepId: lastMark.stepId,
-              completionId: lastMark.completionId,
-            })
+            queueFromButton(
+              { type: 'undoStep', stepId: lastMark.stepId, completionId: lastMark.completionId },
+              'Undone',
+            )
           }
         />
       )}
@@ -55,21 +50,15 @@ export function NextStepActions({ part, shop }: { part: PartView; shop: Shop }):
         <Button
           label="Done next step"
           spokenLabel={`Done next step: ${describeStep(standing.step.name, part.partNumber)}`}
-          disabled={disabled}
+          resting={resting}
           {...WIDE_STEP}
-          onPressIn={() => prepareFor({ part, stepId: standing.step.id, status: 'done' })}
-          onPress={() => tapStep({ type: 'mark', partId: part.id, stepId: standing.step.id })}
+          onPress={() => queueFromButton({ type: 'completeStep', stepId: standing.step.id }, 'Marked done')}
         />
       ) : (
         <Outcome finished={standing.kind === 'finished'} waitingOn={waitingOn} />
       )}
     </View>
   );
-}
-
-function prepareFor(press: Press): void {
-  expectTap();
-  drawAhead(press);
 }
 
 function Outcome({ finished, waitingOn }: { finished: boolean; waitingOn: string | null }): ReactElement {

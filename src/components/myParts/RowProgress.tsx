@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { countDone } from '@/domain/parts/status';
+import type { MyPart } from '@/src/hooks/myParts/useMyPart';
 import type { PartView } from '@/src/sync/teamView';
 import { QueuedClock } from '../part/badges';
-import { standingIn, type Shop } from './shop';
 
-interface Props {
-  part: PartView;
-  shop: Shop;
+interface Props extends MyPart {
   /** Above a button, the row must keep its height from step to step. */
   fixedHeight: boolean;
 }
@@ -20,15 +18,13 @@ const HEADLINES = {
 };
 
 /** The next step with its machine, and how many steps are done. */
-export function RowProgress({ part, shop, fixedHeight }: Props): ReactElement {
-  const { standing, waitingOn } = standingIn(shop, part);
-  const machine = 'step' in standing && shop.machines.get(standing.step.machineId ?? '');
+export function RowProgress({ part, standing, waitingOn, machineName, fixedHeight }: Props): ReactElement {
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-2">
         <Text variant="strong" numberOfLines={fixedHeight ? 1 : undefined} className="flex-1">
           {'step' in standing ? `Next: ${standing.step.name}` : HEADLINES[standing.kind]}
-          {machine && <Text tone="muted" className="font-normal">{` · ${machine.name}`}</Text>}
+          {machineName && <Text tone="muted" className="font-normal">{` · ${machineName}`}</Text>}
         </Text>
         {part.queued && <QueuedClock />}
       </View>

@@ -8,10 +8,9 @@ import { View } from 'react-native';
 import { Callout } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
+import { catalogCalls } from '@/domain/api/catalog';
 import { counted } from '@/domain/common/wording';
-import { catalogImportSchema } from '@/domain/inventory/catalog';
-import { act, toastFailure } from '@/src/hooks/server/useAction';
-import { TRANSFER_TIMEOUT_MS } from '@/src/lib/api/client';
+import { saveOnline, toastFailure } from '@/src/hooks/api/useAction';
 import { messageOf } from '@/src/lib/api/problem';
 import { pickFile, type PickedFile } from '@/src/lib/pickFile';
 import { useTeamId } from '@/src/stores/team';
@@ -28,12 +27,7 @@ export function CatalogActions(): ReactElement {
     error,
   } = useMutation({
     mutationFn: (file: PickedFile) =>
-      act((api) =>
-        api('POST', `/teams/${teamId}/catalog/import`, catalogImportSchema, {
-          data: file.toForm(),
-          timeoutMs: TRANSFER_TIMEOUT_MS,
-        }),
-      ),
+      saveOnline(catalogCalls.importFile, { params: { id: teamId }, form: file.toForm() }),
   });
   const importFile = (): void =>
     void pickFile(['.csv', '.xlsx']).then((file) => file && mutate(file), toastFailure);

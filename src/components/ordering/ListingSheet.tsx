@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { toast } from '@/components/ui/toast';
-import { catalogItemSchema, typedEntrySchema } from '@/domain/inventory/catalog';
+import { catalogCalls } from '@/domain/api/catalog';
+import { typedEntrySchema } from '@/domain/inventory/catalog';
 import type { Part } from '@/domain/parts/parts';
+import { saveOnline } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { linkPart } from '@/src/hooks/ordering/useCatalogLink';
-import { act } from '@/src/hooks/server/useAction';
 import { useTeamId } from '@/src/stores/team';
 import { TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
@@ -27,11 +28,9 @@ export function ListingSheet({ forPart, onClose }: Props): ReactElement {
     url: '',
   });
   const submission = useSubmit(form, async (entry) => {
-    const data = { ...entry, priceYear: entry.priceCents === null ? null : new Date().getFullYear() };
-    await act(async (api) => {
-      const listing = await api('POST', `/teams/${teamId}/catalog`, catalogItemSchema, { data });
-      if (forPart) await linkPart(api, forPart.id, listing.id);
-    });
+    const body = { ...entry, priceYear: entry.priceCents === null ? null : new Date().getFullYear() };
+    const listing = await saveOnline(catalogCalls.save, { params: { id: teamId }, body });
+    if (forPart) await linkPart(forPart.id, listing.id);
     toast({ message: `${entry.name} is in the catalog.` });
     onClose();
   });

@@ -5,8 +5,8 @@ import { HeroCard } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { counted } from '@/domain/common/wording';
 import { describeCost, orderOf, orderText } from '@/domain/inventory/order';
+import { toastFailure } from '@/src/hooks/api/useAction';
 import { useCountedItems, usePartsToSource } from '@/src/hooks/inventory/useStock';
-import { toastFailure } from '@/src/hooks/server/useAction';
 import { shareText } from '@/src/lib/shareText';
 import { useTeamView } from '@/src/stores/team';
 

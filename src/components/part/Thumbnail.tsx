@@ -16,7 +16,7 @@ export const Thumbnail = memo(function Thumbnail(props: {
     <View
       aria-hidden
       style={square}
-      className="picture items-center justify-center overflow-hidden rounded-xl bg-sunken"
+      className="items-center justify-center overflow-hidden rounded-xl bg-sunken"
     >
       {uri ? (
         <Image source={{ uri }} resizeMode="contain" style={square} />

@@ -11,9 +11,8 @@ interface Props {
   expiresAt: number | null;
   /** Leaves the countdown out, to fit beside another button. */
   compact?: boolean;
-  disabled: boolean;
+  resting: boolean;
   onPress: () => void;
-  onPressIn?: () => void;
 }
 
 /** Shows the time left, and goes when it runs out. */

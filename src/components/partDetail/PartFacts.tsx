@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { RowGroup } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { CLASSIFICATION_LABELS, PRIORITY_LABELS, type Part } from '@/domain/parts/parts';
+import { nameOf } from '@/domain/teams/teams';
 import { useTeamView } from '@/src/stores/team';
-import { nameOf } from '@/src/sync/teamView';
 
 export function PartFacts({ part }: { part: Part }): ReactElement {
   const members = useTeamView((view) => view.members);

@@ -7,19 +7,18 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useSettled } from '@/src/hooks/common/useSettled';
 import { useTeamView } from '@/src/stores/team';
-import { expectTap, tapStep } from '@/src/stores/writes';
+import { queueFromButton } from '@/src/stores/writes';
 import { denialMessage, stepControl } from '@/src/sync/stepControl';
 import type { StepView } from '@/src/sync/teamView';
 import { UndoButton } from '../part/UndoButton';
 
 interface Props {
-  partId: string;
   step: StepView;
   isNext: boolean;
 }
 
 /** What the viewer can do with a step. `children` say who finished it. */
-export function StepAction({ partId, step, isNext, children }: PropsWithChildren<Props>): ReactElement {
+export function StepAction({ step, isNext, children }: PropsWithChildren<Props>): ReactElement {
   const members = useTeamView((view) => view.members);
   const { denial, expiresAt } = useTeamView(useShallow((view) => stepControl(view, step, Date.now())));
   const { id: stepId, completionId } = step;
@@ -36,8 +35,8 @@ export function StepAction({ partId, step, isNext, children }: PropsWithChildren
           <UndoButton
             stepName={step.name}
             expiresAt={expiresAt}
-            disabled={resting}
-            onPress={() => tapStep({ type: 'undo', partId, stepId, completionId })}
+            resting={resting}
+            onPress={() => queueFromButton({ type: 'undoStep', stepId, completionId }, 'Undone')}
           />
         )}
       </View>
@@ -51,9 +50,8 @@ export function StepAction({ partId, step, isNext, children }: PropsWithChildren
         icon={denial ? Lock : Check}
         variant={denial ? 'locked' : isNext ? 'primary' : 'outline'}
         size="step"
-        disabled={resting}
-        onPressIn={expectTap}
-        onPress={() => tapStep({ type: 'mark', partId, stepId })}
+        resting={resting}
+        onPress={() => queueFromButton({ type: 'completeStep', stepId }, 'Marked done')}
       />
       {denial && (
         <Text variant="small" tone="muted">

@@ -7,9 +7,10 @@ import { Text } from '@/components/ui/text';
 import { joinDetails } from '@/domain/common/wording';
 import { nextStep } from '@/domain/parts/status';
 import { isManager } from '@/domain/teams/roles';
+import { nameOf } from '@/domain/teams/teams';
 import { formatMoment } from '@/src/lib/time';
 import { useTeamView } from '@/src/stores/team';
-import { nameOf, type PartView, type StepView } from '@/src/sync/teamView';
+import type { PartView, StepView } from '@/src/sync/teamView';
 import { QueuedClock } from '../part/badges';
 import { StepAction } from './StepAction';
 
@@ -27,7 +28,7 @@ export function StepTimeline({ part }: { part: PartView }): ReactElement {
           {part.steps.map((step, index) => (
             <TimelineStep
               key={step.id}
-              partId={part.id}
+
               step={step}
               isNext={step === next}
               isLast={index === part.steps.length - 1}
@@ -40,13 +41,12 @@ export function StepTimeline({ part }: { part: PartView }): ReactElement {
 }
 
 interface StepProps {
-  partId: string;
   step: StepView;
   isNext: boolean;
   isLast: boolean;
 }
 
-function TimelineStep({ partId, step, isNext, isLast }: StepProps): ReactElement {
+function TimelineStep({ step, isNext, isLast }: StepProps): ReactElement {
   const members = useTeamView((view) => view.members);
   const userId = useTeamView((view) => view.viewer.userId);
   const machine = useTeamView((view) => view.machines.get(step.machineId ?? ''));
@@ -75,7 +75,7 @@ function TimelineStep({ partId, step, isNext, isLast }: StepProps): ReactElement
             {joinDetails(...plan)}
           </Text>
         </View>
-        <StepAction partId={partId} step={step} isNext={isNext}>
+        <StepAction step={step} isNext={isNext}>
           {step.doneAt && (
             <Text variant="smallStrong" tone="done" className="min-w-24 flex-1">
               Done by {person(step.doneBy)}, {formatMoment(step.doneAt)}

@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
+import { cadCalls } from '@/domain/api/cad';
 import { drawingUrlSchema } from '@/domain/cad/cadLinks';
-import { partSchema, type Part } from '@/domain/parts/parts';
+import type { Part } from '@/domain/parts/parts';
+import { saveOnline } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
-import { act } from '@/src/hooks/server/useAction';
 import { TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 
@@ -41,8 +42,8 @@ const linkFormSchema = z
 
 function DrawingLinkSheet({ part, onClose }: { part: Part; onClose: () => void }): ReactElement {
   const form = useSchemaForm(linkFormSchema, { url: part.drawingUrl ?? '' });
-  const submission = useSubmit(form, async (data) => {
-    await act((api) => api('PUT', `/parts/${part.id}/drawing-url`, partSchema, { data }));
+  const submission = useSubmit(form, async (body) => {
+    await saveOnline(cadCalls.linkDrawing, { params: { id: part.id }, body });
     onClose();
   });
   return (

@@ -4,11 +4,11 @@ import { Button, IconButton } from '@/components/ui/button';
 import { confirm } from '@/components/ui/confirm';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { toast } from '@/components/ui/toast';
+import { mediaCalls } from '@/domain/api/media';
 import { inMegabytes, LIMITS } from '@/domain/common/limits';
 import { MEDIA_KEY_FIELDS, type MediaKind } from '@/domain/parts/media';
-import { partSchema, type Part } from '@/domain/parts/parts';
-import { toastFailure, useAction } from '@/src/hooks/server/useAction';
-import { TRANSFER_TIMEOUT_MS } from '@/src/lib/api/client';
+import type { Part } from '@/domain/parts/parts';
+import { saveOnline, toastFailure, useAction } from '@/src/hooks/api/useAction';
 import { pickFile, type PickedFile } from '@/src/lib/pickFile';
 import { DrawingLinkRow } from './DrawingLinkRow';
 
@@ -31,12 +31,12 @@ export function PartUploads({ part }: { part: Part }): ReactElement {
 
 function UploadRow({ part, kind }: { part: Part; kind: MediaKind }): ReactElement {
   const { title, format, extensions } = UPLOADS[kind];
-  const path = `/parts/${part.id}/media/${kind}`;
+  const params = { id: part.id, kind };
   const hasFile = part[MEDIA_KEY_FIELDS[kind]] !== null;
-  const upload = useAction((api, file: PickedFile) =>
-    api('POST', path, partSchema, { data: file.toForm(), timeoutMs: TRANSFER_TIMEOUT_MS }),
+  const upload = useAction((file: PickedFile) =>
+    saveOnline(mediaCalls.upload, { params, form: file.toForm() }),
   );
-  const removal = useAction((api) => api('DELETE', path, partSchema));
+  const removal = useAction(() => saveOnline(mediaCalls.remove, { params }));
 
   const choose = async (): Promise<void> => {
     const file = await pickFile(extensions);

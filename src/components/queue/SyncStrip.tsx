@@ -11,37 +11,41 @@ import { COLUMN } from '@/components/ui/page';
 import { Text } from '@/components/ui/text';
 import { counted, joinDetails } from '@/domain/common/wording';
 import { useSettled } from '@/src/hooks/common/useSettled';
-import { useLagging } from '@/src/hooks/useLagging';
+import type { Outdated } from '@/src/lib/api/problem';
 import { REOPENS_OFFLINE } from '@/src/lib/webInstall';
 import type { Navigation } from '@/src/navigation/routes';
 import { countNotices, countWaiting, useQueues } from '@/src/stores/queue';
 import { useTeam } from '@/src/stores/team';
 
 const LINGER_MS = 1500;
+const OUTDATED_LABELS = { appOutdated: 'Update this app', serverOutdated: 'The server needs updating' };
 
 /** Says when the app is offline, writes are waiting or one was refused. It sits at the bottom, where appearing moves no row. */
 export function SyncStrip(): ReactElement | null {
   const offline = useTeam((state) => state.offline);
-  const waiting = useLagging(useQueues, countWaiting);
+  const waiting = useQueues(countWaiting);
+  const outdated = useTeam((state) => state.outdated);
   const notices = useQueues(countNotices);
   // On a good connection a write is gone in a blink, and the strip shouldn't flash for it.
   const lingering = useSettled(waiting > 0, LINGER_MS) && waiting > 0;
-  if (!offline && !lingering && notices === 0) return null;
-  return <Strip offline={offline} waiting={waiting} notices={notices} />;
+  if (!offline && !outdated && !lingering && notices === 0) return null;
+  return <Strip offline={offline} outdated={outdated} waiting={waiting} notices={notices} />;
 }
 
 interface StripProps {
   offline: boolean;
+  outdated: Outdated | null;
   waiting: number;
   notices: number;
 }
 
-const Strip = memo(function Strip({ offline, waiting, notices }: StripProps): ReactElement {
+const Strip = memo(function Strip({ offline, outdated, waiting, notices }: StripProps): ReactElement {
   const navigation = useNavigation<Navigation>();
   const tone = notices > 0 ? 'danger' : 'waiting';
   const summary = [
     notices > 0 && `${counted(notices, 'change')} not saved`,
     offline && 'Offline',
+    outdated && OUTDATED_LABELS[outdated],
     waiting > 0 && `${counted(waiting, 'change')} waiting`,
     offline && !REOPENS_OFFLINE && 'Keep this tab open',
   ];

@@ -1,15 +1,15 @@
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 import { IconButton } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { confirm } from '@/components/ui/confirm';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { teamCalls } from '@/domain/api/teams';
 import { calendarDay } from '@/domain/common/wording';
 import { ROLE_LABELS } from '@/domain/teams/roles';
 import { formatCode, type Invite, type ListedInvite } from '@/domain/teams/teams';
-import { useAction } from '@/src/hooks/server/useAction';
+import { saveOnline, useAction } from '@/src/hooks/api/useAction';
 import { shareCode } from './shareCode';
 
 export const describeInvite = ({ role, expiresAt }: Pick<Invite, 'role' | 'expiresAt'>): string =>
@@ -30,7 +30,7 @@ export function InviteList({ invites }: { invites: ListedInvite[] }): ReactEleme
 function InviteRow({ invite }: { invite: ListedInvite }): ReactElement {
   const { code, makerName } = invite;
   const name = code ? formatCode(code) : `from ${makerName}`;
-  const revocation = useAction((api) => api('DELETE', `/invites/${invite.id}`, z.unknown()));
+  const revocation = useAction(() => saveOnline(teamCalls.revokeInvite, { params: { id: invite.id } }));
   const revoke = async (): Promise<void> => {
     const message = `Nobody will be able to join with the invite ${name}.`;
     if (await confirm({ title: 'Revoke this invite?', message, action: 'Revoke', destructive: true }))

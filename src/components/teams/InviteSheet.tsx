@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { teamCalls } from '@/domain/api/teams';
 import { ROLE_LABELS, rolesManagedBy } from '@/domain/teams/roles';
-import { formatCode, inviteSchema, newInviteSchema, type Invite } from '@/domain/teams/teams';
+import { formatCode, newInviteSchema, type Invite } from '@/domain/teams/teams';
+import { saveOnline } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
-import { act } from '@/src/hooks/server/useAction';
 import { useTeamId, useTeamView } from '@/src/stores/team';
 import { NumberField, SelectField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
@@ -19,8 +20,8 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
   const roles = rolesManagedBy(useTeamView(({ viewer }) => viewer.role));
   const [invite, setInvite] = useState<Invite | null>(null);
   const form = useSchemaForm(newInviteSchema, { role: 'member', days: 7 });
-  const submission = useSubmit(form, async (data) =>
-    setInvite(await act((api) => api('POST', `/teams/${teamId}/invites`, inviteSchema, { data }))),
+  const submission = useSubmit(form, async (body) =>
+    setInvite(await saveOnline(teamCalls.invite, { params: { id: teamId }, body })),
   );
 
   if (invite) {

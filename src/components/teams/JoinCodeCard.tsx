@@ -2,22 +2,20 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { z } from 'zod';
 import { Button } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/card';
 import { confirm } from '@/components/ui/confirm';
 import { Text } from '@/components/ui/text';
+import { teamCalls } from '@/domain/api/teams';
 import { formatCode } from '@/domain/teams/teams';
-import { useAction } from '@/src/hooks/server/useAction';
+import { saveOnline, useAction } from '@/src/hooks/api/useAction';
 import { useTeamId, useTeamView } from '@/src/stores/team';
 import { shareCode } from './shareCode';
 
 export function JoinCodeCard({ joinCode }: { joinCode: string }): ReactElement {
   const teamId = useTeamId();
   const isAdmin = useTeamView(({ viewer }) => viewer.role === 'admin');
-  const replacement = useAction((api) =>
-    api('POST', `/teams/${teamId}/join-code`, z.unknown(), { data: {} }),
-  );
+  const replacement = useAction(() => saveOnline(teamCalls.replaceJoinCode, { params: { id: teamId } }));
   const replace = async (): Promise<void> => {
     const message = 'The old code stops working. Members, invites and waiting requests stay as they are.';
     if (await confirm({ title: 'Replace the join code?', message, action: 'Replace' })) replacement.mutate();

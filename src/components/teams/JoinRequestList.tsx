@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
-import { decisionSchema, type Decision, type Roster } from '@/domain/teams/teams';
-import { useAction } from '@/src/hooks/server/useAction';
+import { teamCalls } from '@/domain/api/teams';
+import type { Decision, Roster } from '@/domain/teams/teams';
+import { saveOnline, useAction } from '@/src/hooks/api/useAction';
 import { formatMoment } from '@/src/lib/time';
 
 type JoinRequest = Roster['joinRequests'][number];
@@ -27,8 +28,8 @@ export function JoinRequestList({ requests }: { requests: JoinRequest[] }): Reac
 }
 
 function JoinRequestRow({ id, displayName, email, createdAt }: JoinRequest): ReactElement {
-  const decision = useAction((api, status: Decision) =>
-    api('PATCH', `/join-requests/${id}`, decisionSchema, { data: { status } }),
+  const decision = useAction((status: Decision) =>
+    saveOnline(teamCalls.decideRequest, { params: { id }, body: { status } }),
   );
   return (
     <>

@@ -1,16 +1,16 @@
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 import { Button } from '@/components/ui/button';
 import { confirm } from '@/components/ui/confirm';
 import { Labelled } from '@/components/ui/input';
 import { optionsFrom, Select } from '@/components/ui/select';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { teamCalls } from '@/domain/api/teams';
 import { calendarDay } from '@/domain/common/wording';
 import { ROLE_LABELS, type Role } from '@/domain/teams/roles';
-import { memberSchema, type Roster } from '@/domain/teams/teams';
-import { useAction } from '@/src/hooks/server/useAction';
+import type { Roster } from '@/domain/teams/teams';
+import { saveOnline, useAction } from '@/src/hooks/api/useAction';
 import { useTeamId, useTeamView } from '@/src/stores/team';
 
 const ROLE_HINTS: Record<Role, string> = {
@@ -27,9 +27,9 @@ interface Props {
 export function MemberSheet({ member, onClose }: Props): ReactElement {
   const viewer = useTeamView((view) => view.viewer);
   const isSelf = member.id === viewer.userId;
-  const path = `/teams/${useTeamId()}/members/${member.id}`;
-  const roleChange = useAction((api, role: Role) => api('PATCH', path, memberSchema, { data: { role } }));
-  const removal = useAction((api) => api('DELETE', path, z.unknown()));
+  const params = { id: useTeamId(), userId: member.id };
+  const roleChange = useAction((role: Role) => saveOnline(teamCalls.changeRole, { params, body: { role } }));
+  const removal = useAction(() => saveOnline(teamCalls.removeMember, { params }));
   const shownRole = roleChange.isPending ? roleChange.variables : member.role;
 
   const pickRole = async (role: Role): Promise<void> => {

@@ -1,5 +1,5 @@
 import { describeTeam, formatCode } from '@/domain/teams/teams';
-import { toastFailure } from '@/src/hooks/server/useAction';
+import { toastFailure } from '@/src/hooks/api/useAction';
 import { shareText } from '@/src/lib/shareText';
 import { currentAccount } from '@/src/stores/account';
 import { useTeam } from '@/src/stores/team';

@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
-import {
-  joinResultSchema,
-  joinSchema,
-  newTeamSchema,
-  teamSchema,
-  type TeamLabel,
-} from '@/domain/teams/teams';
+import { teamCalls } from '@/domain/api/teams';
+import { joinSchema, newTeamSchema, type TeamLabel } from '@/domain/teams/teams';
+import { saveOnline } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
-import { act } from '@/src/hooks/server/useAction';
 import { NumberField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 
@@ -18,8 +13,8 @@ interface Props {
 
 export function CreateTeamSheet({ onOpen, onClose }: Props): ReactElement {
   const form = useSchemaForm(newTeamSchema, { name: '' });
-  const submission = useSubmit(form, async (data) => {
-    const team = await act((api) => api('POST', '/teams', teamSchema, { data }));
+  const submission = useSubmit(form, async (body) => {
+    const team = await saveOnline(teamCalls.create, { body });
     onClose();
     onOpen(team);
   });
@@ -39,8 +34,8 @@ export function CreateTeamSheet({ onOpen, onClose }: Props): ReactElement {
 
 export function JoinTeamSheet({ onOpen, onClose }: Props): ReactElement {
   const form = useSchemaForm(joinSchema, { code: '' });
-  const submission = useSubmit(form, async (data) => {
-    const result = await act((api) => api('POST', '/join', joinResultSchema, { data }));
+  const submission = useSubmit(form, async (body) => {
+    const result = await saveOnline(teamCalls.join, { body });
     onClose();
     if (result.status === 'joined') onOpen(result.team);
   });

@@ -2,7 +2,7 @@ import { confirm } from '@/components/ui/confirm';
 import { counted } from '@/domain/common/wording';
 import { signOut } from '@/src/stores/account';
 import { countWaiting, useQueues } from '@/src/stores/queue';
-import { toastFailure } from '../server/useAction';
+import { toastFailure } from '../api/useAction';
 
 /** Signs out, asking first when writes are still waiting. */
 export function useSignOut(): () => void {

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { analyticsSchema, type Analytics, type DayRange } from '@/domain/analytics/analytics';
-import { useRead } from '../server/useRead';
+import type { Analytics, DayRange } from '@/domain/analytics/analytics';
+import { analyticsCalls } from '@/domain/api/analytics';
+import { useRead } from '../api/useRead';
 
 /** In this device's calendar days. Read again on each return to the screen, which stays mounted in its tab. */
 export function useAnalytics(robotId: string, range: DayRange): UseQueryResult<Analytics> {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const query = useRead(`/robots/${robotId}/analytics`, analyticsSchema, { ...range, timeZone });
+  const query = useRead(analyticsCalls.read, { params: { id: robotId }, query: { ...range, timeZone } });
   const { refetch } = query;
   const navigation = useNavigation();
   useEffect(

@@ -1,10 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import { cadLinkSchema, MATCHES_EXISTING_LINK, type IfMatching } from '@/domain/cad/cadLinks';
+import { cadCalls } from '@/domain/api/cad';
+import { MATCHES_EXISTING_LINK, type IfMatching } from '@/domain/cad/cadLinks';
 import { inMegabytes, LIMITS } from '@/domain/common/limits';
-import { TRANSFER_TIMEOUT_MS } from '@/src/lib/api/client';
 import { ApiProblem } from '@/src/lib/api/problem';
 import { pickFile, type PickedFile } from '@/src/lib/pickFile';
-import { act, toastFailure } from '../server/useAction';
+import { saveOnline, toastFailure } from '../api/useAction';
+
+/** Where a BOM goes: to a robot as a new link, or to the link that it replaces. */
+export interface BomDestination {
+  call: typeof cadCalls.link | typeof cadCalls.sync;
+  id: string;
+}
 
 export interface BomUpload {
   pick: () => void;
@@ -17,15 +23,14 @@ export interface BomUpload {
   dismiss: () => void;
 }
 
-/** Picks a BOM file and posts it to `path`. */
-export function useBomUpload(path: string): BomUpload {
+/** Picks a BOM file and uploads it. */
+export function useBomUpload({ call, id }: BomDestination): BomUpload {
   const { mutate, isPending, error, variables, reset } = useMutation({
     mutationFn: async ({ file, ifMatching }: { file: PickedFile; ifMatching?: IfMatching }) => {
       if (file.size > LIMITS.tableFileBytes) {
         throw new Error(`That file is over the limit of ${inMegabytes(LIMITS.tableFileBytes)}.`);
       }
-      const options = { data: file.toForm(), params: { ifMatching }, timeoutMs: TRANSFER_TIMEOUT_MS };
-      return act((api) => api('POST', path, cadLinkSchema, options));
+      return saveOnline(call, { params: { id }, query: { ifMatching }, form: file.toForm() });
     },
   });
   const isQuestion = error instanceof ApiProblem && error.code === MATCHES_EXISTING_LINK;

@@ -1,8 +1,8 @@
 import { useEffect, useLayoutEffect, useRef } from 'react';
-import { z } from 'zod';
-import { changesSchema } from '@/domain/api/changes';
+import { readChanges } from '@/domain/api/sync';
+import { teamCalls } from '@/domain/api/teams';
 import { robotLinkedTo, type CadPlace } from '@/domain/cad/panel';
-import { teamSchema, type Team } from '@/domain/teams/teams';
+import type { Team } from '@/domain/teams/teams';
 import { PANEL } from '@/src/navigation/panel';
 import { connection } from '@/src/stores/account';
 import { useSession } from '@/src/stores/session';
@@ -39,13 +39,9 @@ export function usePanelTeam(): void {
 
 async function findOtherTeam(place: CadPlace): Promise<Team | undefined> {
   const { api } = connection();
-  const { teams } = await api('GET', '/teams', z.object({ teams: z.array(teamSchema) }));
+  const { teams } = await api(teamCalls.list, {});
   for (const team of teams.filter(({ id }) => id !== useTeam.getState().team?.id)) {
-    const { cadLinks = [] } = await api(
-      'GET',
-      `/teams/${team.id}/changes`,
-      changesSchema.pick({ cadLinks: true }),
-    );
+    const { cadLinks = [] } = await api(readChanges, { params: { id: team.id } });
     if (robotLinkedTo(place, cadLinks)) return team;
   }
   return undefined;

@@ -1,14 +1,13 @@
 import { useEffect } from 'react';
+import { cadCalls } from '@/domain/api/cad';
 import type { MediaKind } from '@/domain/parts/media';
-import { partSchema, type Part } from '@/domain/parts/parts';
-import { TRANSFER_TIMEOUT_MS } from '@/src/lib/api/client';
+import type { Part } from '@/domain/parts/parts';
 import { connection } from '@/src/stores/account';
 import { useTeam } from '@/src/stores/team';
 
 /** Has the server fetch one of a part's files from cloud CAD. It can take as long as an export does. */
 export async function fetchFromCad(partId: string, kind: MediaKind): Promise<Part> {
-  const options = { data: {}, timeoutMs: TRANSFER_TIMEOUT_MS };
-  return connection().api('POST', `/parts/${partId}/cad-media/${kind}`, partSchema, options);
+  return connection().api(cadCalls.fetchMedia, { params: { id: partId, kind } });
 }
 
 /** Asks for the thumbnail of a part that someone has opened. Never for a list: each one costs a scarce call. */

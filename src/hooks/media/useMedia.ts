@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { isAssignedTo } from '@/domain/parts/status';
 import { connection } from '@/src/stores/account';
 import { useTeam, useTeamId, useTeamView } from '@/src/stores/team';
@@ -40,7 +40,7 @@ export function useMediaPrefetch(): void {
   const parts = useAllParts();
   const userId = useTeamView((view) => view.viewer.userId);
   // As text, so that the effect runs again only when the keys do change.
-  const wantedKeys = ownMediaKeys(parts, userId).join();
+  const wantedKeys = useMemo(() => ownMediaKeys(parts, userId).join(), [parts, userId]);
 
   useEffect(() => {
     const { view } = useTeam.getState();

@@ -30,20 +30,17 @@ const NO_PARTS: MyPartIds = { ready: [], waiting: [], finished: [] };
 export function useMyPartIds(parts: TeamView['parts'], visit: number): MyPartIds {
   const { robotId, machineId } = useMyPartsFilter();
   const userId = useTeamView((view) => view.viewer.userId);
-  const groups = useMemo(
-    () => groupMyParts(parts.values(), userId, { robotId, machineId }),
-    [parts, userId, robotId, machineId],
-  );
+  const groups = useMemo(() => {
+    const { ready, waiting, finished } = groupMyParts(parts.values(), userId, { robotId, machineId });
+    const inOrder = (group: Part[]): string[] => group.sort(byUrgency).map(({ id }) => id);
+    return { ready: inOrder(ready), waiting: inOrder(waiting), finished: inOrder(finished) };
+  }, [parts, userId, robotId, machineId]);
 
   const layoutKey = [visit, robotId, machineId].join();
   const [shown, setShown] = useState({ layoutKey, ids: NO_PARTS });
   const held = shown.layoutKey === layoutKey ? shown.ids.ready : [];
   const heldIds = new Set(held);
-  const idsOf = (group: Part[]): string[] =>
-    group
-      .filter(({ id }) => !heldIds.has(id))
-      .sort(byUrgency)
-      .map(({ id }) => id);
+  const idsOf = (group: string[]): string[] => group.filter((id) => !heldIds.has(id));
 
   const ids = {
     ready: [...held, ...idsOf(groups.ready)],

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useReducer } from 'react';
+import { useDeferredValue, useEffect, useReducer } from 'react';
 import { AppState } from 'react-native';
 
 /** A number that changes whenever the user has looked away from this screen, and a way to change it now. */
@@ -14,5 +14,6 @@ export function useVisit(): [number, () => void] {
       appState.remove();
     };
   }, [navigation]);
-  return [visit, startOver];
+  // Deferred as the parts are, so that a new visit is never laid out from the last one's.
+  return [useDeferredValue(visit), startOver];
 }

@@ -1,17 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { z } from 'zod';
-import { notificationFeedSchema, type NotificationFeed } from '@/domain/teams/notifications';
-import { queryClient } from '@/src/lib/queryClient';
-import { connection } from '@/src/stores/account';
-import { useRead } from '../server/useRead';
-
-const PATH = '/notifications';
+import { notificationCalls } from '@/domain/api/notifications';
+import type { NotificationFeed } from '@/domain/teams/notifications';
+import { saveOnline } from '../api/useAction';
+import { useRead } from '../api/useRead';
 
 export const useNotificationFeed = (): UseQueryResult<NotificationFeed> =>
-  useRead(PATH, notificationFeedSchema);
-
-export const refreshNotifications = (): Promise<void> => queryClient.invalidateQueries({ queryKey: [PATH] });
+  useRead(notificationCalls.feed, {});
 
 /** Marks what is on screen as read. Returns the first id that was new on this visit, to keep those highlighted. */
 export function useMarkRead(feed: NotificationFeed | undefined): number {
@@ -22,10 +17,8 @@ export function useMarkRead(feed: NotificationFeed | undefined): number {
   const upTo = unreadIds.at(-1);
   useEffect(() => {
     if (!upTo) return;
-    connection()
-      .api('POST', `${PATH}/read`, z.unknown(), { data: { upTo } })
-      // After a failure they stay unread, and are marked on the next visit.
-      .then(refreshNotifications, () => {});
+    // After a failure they stay unread, and are marked on the next visit.
+    saveOnline(notificationCalls.markRead, { body: { upTo } }).catch(() => {});
   }, [upTo]);
   return firstNewId;
 }

@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 import { toast } from '@/components/ui/toast';
+import { notificationCalls } from '@/domain/api/notifications';
+import { teamCalls } from '@/domain/api/teams';
 import { openerOf } from '@/src/components/notifications/openNotification';
 import { createPushChannel } from '@/src/lib/push';
 import type { PushEvent } from '@/src/lib/push/channel';
-import { queryClient } from '@/src/lib/queryClient';
 import { connection } from '@/src/stores/account';
 import { useSession } from '@/src/stores/session';
-import { refreshNotifications } from './useNotificationFeed';
+import { refreshRead } from '../api/useRead';
 
 /** Listens for notifications while someone is signed in. */
 export function useNotificationToasts(): void {
@@ -21,8 +22,8 @@ export function useNotificationToasts(): void {
 }
 
 function announce(event: PushEvent): void {
-  void refreshNotifications();
-  if (event.kind !== 'assigned') void queryClient.invalidateQueries({ queryKey: ['/teams'] });
+  void refreshRead(notificationCalls.feed);
+  if (event.kind !== 'assigned') void refreshRead(teamCalls.list);
   if (event.missed) return;
   const open = openerOf(event);
   toast({ message: event.message, action: open && { label: 'Open', onPress: open } });

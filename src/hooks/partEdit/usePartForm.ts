@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { partCalls } from '@/domain/api/parts';
 import { partEditSchema, type PartEdit, type StepEdit } from '@/domain/parts/partEdit';
 import {
   changesIn,
@@ -9,12 +10,12 @@ import {
   stepEditsOf,
   type PartForm,
 } from '@/domain/parts/partForm';
-import { partSchema, type Part } from '@/domain/parts/parts';
+import type { Part } from '@/domain/parts/parts';
 import { confirmRemovingFinished } from '@/src/components/partEdit/confirmRemovingFinished';
 import { ApiProblem } from '@/src/lib/api/problem';
 import { connection } from '@/src/stores/account';
+import { saveOnline } from '../api/useAction';
 import { useSchemaForm, useSubmit, type Submission } from '../form/useForm';
-import { act } from '../server/useAction';
 
 /** Someone else saved the part's steps first. Either answer keeps the form's other fields. */
 export interface StepsConflict {
@@ -45,18 +46,18 @@ export function usePartForm(part: Part): PartFormState {
     .pipe(partEditSchema);
   const form = useSchemaForm(schema, partFormOf(opened));
   const typed = useWatch({ control: form.control }) as PartForm;
-  const path = `/parts/${part.id}`;
+  const params = { id: part.id };
 
   const submission = useSubmit(form, async (edit) => {
     const isCurrent = edit.stepsVersion === part.stepsVersion;
     const leftOut = edit.steps && isCurrent ? finishedStepsLeftOut(part.steps, edit.steps) : [];
     if (!(await confirmRemovingFinished(leftOut))) return;
     try {
-      if (hasChanges(edit)) await act((api) => api('PATCH', path, partSchema, { data: edit }));
+      if (hasChanges(edit)) await saveOnline(partCalls.edit, { params, body: edit });
       setSaved(true);
     } catch (error) {
       if (!(error instanceof ApiProblem && error.code === 'conflict')) throw error;
-      setNewer(await connection().api('GET', path, partSchema));
+      setNewer(await connection().api(partCalls.read, { params }));
     }
   });
 

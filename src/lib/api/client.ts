@@ -1,27 +1,18 @@
 import axios, { type AxiosRequestConfig } from 'axios';
-import type { z } from 'zod';
-import { errorBodySchema } from '@/domain/api/errors';
+import { BYTES, pathOf, type Call, type CallInput, type InputOf, type ReplyOf } from '@/domain/api/call';
+import { errorBodySchema, RELEASE_HEADER } from '@/domain/api/errors';
+import { RELEASE } from '@/domain/common/release';
 import { parseJson } from '../json';
 import { deviceTiming } from '../timing';
-import { garbled, problemFromReply, timedOut, unreachable } from './problem';
+import { garbled, problemFromReply, releasesClash, timedOut, unreachable } from './problem';
 
-export const TIMEOUT_MS = 20_000;
+const TIMEOUT_MS = 20_000;
 
 /** For calls that carry a file of up to 25 MB over a shop's Wi-Fi. */
-export const TRANSFER_TIMEOUT_MS = 180_000;
+const TRANSFER_TIMEOUT_MS = 180_000;
 
-export interface CallOptions extends Pick<AxiosRequestConfig, 'params' | 'data' | 'responseType'> {
-  signal?: AbortSignal;
-  timeoutMs?: number;
-}
-
-/** Makes one call and checks the reply against `schema`. Throws only `ApiProblem`s. */
-export type Api = <Reply>(
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
-  path: string,
-  schema: z.ZodType<Reply>,
-  options?: CallOptions,
-) => Promise<Reply>;
+/** Makes one call and checks its reply. Throws only `ApiProblem`s. */
+export type Api = <C extends Call>(call: C, input: InputOf<C>, signal?: AbortSignal) => Promise<ReplyOf<C>>;
 
 export function createApi(
   serverUrl: string,
@@ -31,21 +22,30 @@ export function createApi(
 ): Api {
   const http = axios.create({
     baseURL: serverUrl,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: { [RELEASE_HEADER]: RELEASE, ...(token && { Authorization: `Bearer ${token}` }) },
     validateStatus: null,
     ...config,
   });
 
-  return async (method, url, schema, { signal, timeoutMs = TIMEOUT_MS, ...request } = {}) => {
+  return async <C extends Call>(call: C, input: InputOf<C>, signal?: AbortSignal) => {
+    const { params, query, body, form } = input as CallInput;
     // axios's own timeout doesn't fire when a reply stalls mid-body.
     const controller = new AbortController();
     const abort = (): void => controller.abort();
-    const cancelDeadline = schedule(abort, timeoutMs);
+    const cancelDeadline = schedule(abort, form || call.slow ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS);
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();
 
     const response = await http
-      .request<unknown>({ ...request, method, url, signal: controller.signal })
+      .request<unknown>({
+        method: call.method,
+        url: pathOf(call, params),
+        params: query,
+        // A phone labels a POST with no body as a form, which the server refuses.
+        data: form ?? body ?? (call.method === 'POST' ? {} : undefined),
+        responseType: call.reply === BYTES ? 'arraybuffer' : undefined,
+        signal: controller.signal,
+      })
       .catch(() => {
         throw controller.signal.aborted && !signal?.aborted ? timedOut() : unreachable();
       })
@@ -54,12 +54,14 @@ export function createApi(
         signal?.removeEventListener('abort', abort);
       });
 
-    if (response.status >= 300) throw problemFromReply(response.status, errorBody(response.data));
+    const serverRelease = response.headers[RELEASE_HEADER] as string | undefined;
+    if (response.status >= 300)
+      throw problemFromReply(response.status, errorBody(response.data), serverRelease);
     // We never answer a call with a page, so one mustn't pass for a file's bytes or an empty reply.
     if (String(response.headers['content-type']).includes('text/html')) throw garbled();
-    const reply = schema.safeParse(response.data);
-    if (!reply.success) throw garbled();
-    return reply.data;
+    const reply = call.reply.safeParse(response.data);
+    if (!reply.success) throw serverRelease ? releasesClash(serverRelease) : garbled();
+    return reply.data as ReplyOf<C>;
   };
 }
 

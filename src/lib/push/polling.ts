@@ -1,4 +1,4 @@
-import { notificationFeedSchema } from '@/domain/teams/notifications';
+import { notificationCalls } from '@/domain/api/notifications';
 import type { SyncPorts } from '../../sync/ports';
 import type { PushChannel, PushHandler } from './channel';
 
@@ -43,10 +43,7 @@ export class PollingChannel implements PushChannel {
 
   private async poll(signal: AbortSignal): Promise<void> {
     const since = this.cursor;
-    const feed = await this.ports.api('GET', '/notifications', notificationFeedSchema, {
-      params: { since },
-      signal,
-    });
+    const feed = await this.ports.api(notificationCalls.feed, { query: { since } }, signal);
     if (signal.aborted) return;
     this.cursor = feed.cursor;
     const missed = since === undefined;

@@ -9,9 +9,9 @@ import { KeyCard } from '@/src/components/cad/KeyCard';
 import { RobotCard } from '@/src/components/cad/RobotCard';
 import { RobotSheet } from '@/src/components/cad/RobotSheet';
 import { Loaded } from '@/src/components/Loaded';
+import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { useCadAccount } from '@/src/hooks/cad/useCadAccount';
 import { useRobots } from '@/src/hooks/part/useRobots';
-import { pullToRefresh } from '@/src/hooks/server/useAction';
 
 export default function CadLinkScreen(): ReactElement {
   const robots = useRobots();

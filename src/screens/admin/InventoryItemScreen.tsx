@@ -7,8 +7,8 @@ import { ItemBins } from '@/src/components/inventory/ItemBins';
 import { ItemHistory } from '@/src/components/inventory/ItemHistory';
 import { ItemReservations } from '@/src/components/inventory/ItemReservations';
 import { ItemSummary } from '@/src/components/inventory/ItemSummary';
+import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { useRequirements } from '@/src/hooks/inventory/useStock';
-import { pullToRefresh } from '@/src/hooks/server/useAction';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
 

@@ -15,10 +15,10 @@ import { AddBinSheet } from '@/src/components/inventory/AddBinSheet';
 import { AddItemSheet } from '@/src/components/inventory/AddItemSheet';
 import { itemRows, rowsByBin, type InventoryRow } from '@/src/components/inventory/inventoryRows';
 import { ItemRow } from '@/src/components/inventory/ItemRow';
+import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { positionKey, useGrowingList } from '@/src/hooks/common/useGrowingList';
 import { useRemembered } from '@/src/hooks/common/useRemembered';
 import { useBins, useCountedItems } from '@/src/hooks/inventory/useStock';
-import { pullToRefresh } from '@/src/hooks/server/useAction';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
 

@@ -7,8 +7,8 @@ import { Page } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/states';
 import { MACHINE_TYPE_LABELS, type Machine } from '@/domain/parts/machines';
 import { MachineSheet } from '@/src/components/machines/MachineSheet';
+import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { useMachines } from '@/src/hooks/part/useMachines';
-import { pullToRefresh } from '@/src/hooks/server/useAction';
 
 export default function MachinesScreen(): ReactElement {
   const machines = useMachines();

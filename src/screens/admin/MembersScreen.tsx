@@ -2,20 +2,16 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
-import { rosterSchema } from '@/domain/teams/teams';
 import { Loaded } from '@/src/components/Loaded';
 import { InviteList } from '@/src/components/teams/InviteList';
 import { InviteSheet } from '@/src/components/teams/InviteSheet';
 import { JoinCodeCard } from '@/src/components/teams/JoinCodeCard';
 import { JoinRequestList } from '@/src/components/teams/JoinRequestList';
 import { MemberList } from '@/src/components/teams/MemberList';
-import { useKeptFresh } from '@/src/hooks/server/useKeptFresh';
-import { useRead } from '@/src/hooks/server/useRead';
-import { useTeamId } from '@/src/stores/team';
+import { useRoster } from '@/src/hooks/teams/useRoster';
 
 export default function MembersScreen(): ReactElement {
-  const roster = useRead(`/teams/${useTeamId()}/members`, rosterSchema);
-  useKeptFresh(roster, roster.data !== undefined);
+  const roster = useRoster();
   const [inviting, setInviting] = useState(false);
 
   return (

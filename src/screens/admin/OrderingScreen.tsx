@@ -15,9 +15,9 @@ import { CatalogActions } from '@/src/components/ordering/CatalogActions';
 import { LINK_STATUS_LABELS, linkStatus, type LinkStatus } from '@/src/components/ordering/linkStatus';
 import { MatchSheet } from '@/src/components/ordering/MatchSheet';
 import { OrderSummary } from '@/src/components/ordering/OrderSummary';
+import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { useGrowingList } from '@/src/hooks/common/useGrowingList';
 import { usePartsToSource } from '@/src/hooks/inventory/useStock';
-import { pullToRefresh } from '@/src/hooks/server/useAction';
 import { useTeamView } from '@/src/stores/team';
 
 const SCREENFUL = 5;

@@ -1,6 +1,7 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
-import { registerSchema, sessionSchema } from '@/domain/teams/accounts';
+import { accountCalls } from '@/domain/api/accounts';
+import { registerSchema } from '@/domain/teams/accounts';
 import { AddressFields } from '@/src/components/auth/AddressFields';
 import { AuthColumn } from '@/src/components/auth/AuthColumn';
 import { signedOutApi, useServerAddress } from '@/src/components/auth/signedOutApi';
@@ -19,8 +20,8 @@ export default function CreateAccountScreen(): ReactElement {
     email: '',
     password: '',
   });
-  const submission = useSubmit(form, async ({ server, ...data }) =>
-    signIn(server, await signedOutApi(server)('POST', '/auth/register', sessionSchema, { data })),
+  const submission = useSubmit(form, async ({ server, ...body }) =>
+    signIn(server, await signedOutApi(server)(accountCalls.register, { body })),
   );
   return (
     <AuthColumn title="Welcome" subtitle="Next you’ll join your team, or start one.">

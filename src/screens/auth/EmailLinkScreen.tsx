@@ -1,7 +1,8 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactElement } from 'react';
 import { Callout } from '@/components/ui/badge';
-import { linkRequestSchema, SIGN_IN_LINK_MINUTES, signInOptionsSchema } from '@/domain/teams/accounts';
+import { accountCalls } from '@/domain/api/accounts';
+import { linkRequestSchema, SIGN_IN_LINK_MINUTES } from '@/domain/teams/accounts';
 import { AddressFields } from '@/src/components/auth/AddressFields';
 import { AuthColumn } from '@/src/components/auth/AuthColumn';
 import { signedOutApi, useServerAddress } from '@/src/components/auth/signedOutApi';
@@ -14,14 +15,12 @@ const formSchema = linkRequestSchema.extend({ server: serverAddressField });
 export default function EmailLinkScreen(): ReactElement {
   const [sentTo, setSentTo] = useState<string | null>(null);
   const form = useSchemaForm(formSchema, { server: useServerAddress(), email: '' });
-  const submission = useSubmit(form, async ({ server, ...data }) => {
+  const submission = useSubmit(form, async ({ server, email }) => {
     setSentTo(null);
-    const { mailsLinks } = await signedOutApi(server)('POST', '/auth/magic-link', signInOptionsSchema, {
-      data,
-    });
+    const { mailsLinks } = await signedOutApi(server)(accountCalls.mailLink, { body: { email } });
     if (!mailsLinks)
       throw new Error('This server doesn’t send mail. Ask whoever runs it for a sign-in link.');
-    setSentTo(data.email);
+    setSentTo(email);
   });
   return (
     <AuthColumn title="Forgot your password?" subtitle="Sign in with a link, then set a new one.">

@@ -6,7 +6,7 @@ import appConfig from '@/app.json';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
-import { linkSessionSchema } from '@/domain/teams/accounts';
+import { accountCalls } from '@/domain/api/accounts';
 import { AuthColumn } from '@/src/components/auth/AuthColumn';
 import { signedOutApi } from '@/src/components/auth/signedOutApi';
 import { SubmitButton } from '@/src/components/form/SubmitButton';
@@ -63,9 +63,7 @@ export default function SignInLinkScreen({ navigation, route }: ScreenProps<'Sig
 }
 
 async function signInWithLink({ server, token }: { server: string; token: string }): Promise<void> {
-  const session = await signedOutApi(server)('POST', '/auth/magic-link/verify', linkSessionSchema, {
-    data: { token },
-  });
+  const session = await signedOutApi(server)(accountCalls.redeemLink, { body: { token } });
   await signIn(server, session);
   toast({
     message: session.hasPassword

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { Callout } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { sessionSchema, signInSchema } from '@/domain/teams/accounts';
+import { accountCalls } from '@/domain/api/accounts';
+import { signInSchema } from '@/domain/teams/accounts';
 import { AddressFields } from '@/src/components/auth/AddressFields';
 import { AuthColumn } from '@/src/components/auth/AuthColumn';
 import { signedOutApi, useMailsLinks, useServerAddress } from '@/src/components/auth/signedOutApi';
@@ -23,8 +24,8 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
   const expired = useSession((session) => session.expired);
   const mailsLinks = useMailsLinks();
   const form = useSchemaForm(formSchema, { server: useServerAddress(), email: '', password: '' });
-  const submission = useSubmit(form, async ({ server, ...data }) =>
-    signIn(server, await signedOutApi(server)('POST', '/auth/login', sessionSchema, { data })),
+  const submission = useSubmit(form, async ({ server, ...body }) =>
+    signIn(server, await signedOutApi(server)(accountCalls.signIn, { body })),
   );
   const leaveFor = (screen: 'CreateAccount' | 'EmailLink'): void => {
     setPreferences({ serverUrl: form.getValues('server') });

@@ -11,12 +11,12 @@ import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Page } from '@/components/ui/page';
 import { optionsFrom, Select } from '@/components/ui/select';
 import { Text } from '@/components/ui/text';
-import { accountSchema } from '@/domain/teams/accounts';
 import { DeleteAccountSheet, NameSheet, PasswordSheet } from '@/src/components/account/accountSheets';
+import { DiagnosticsRow } from '@/src/components/account/DiagnosticsRow';
 import { TeamSection } from '@/src/components/account/TeamSection';
 import { PlainHttpNote } from '@/src/components/queue/PlainHttpNote';
+import { useAccount } from '@/src/hooks/account/useAccount';
 import { useSignOut } from '@/src/hooks/account/useSignOut';
-import { useRead } from '@/src/hooks/server/useRead';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { setPreferences, usePreferences } from '@/src/stores/preferences';
 import { useSession } from '@/src/stores/session';
@@ -25,7 +25,7 @@ const THEMES = optionsFrom({ system: 'System', light: 'Light', dark: 'Dark' });
 
 export default function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement | null {
   const savedUser = useSession((session) => session.user);
-  const account = useRead('/account', accountSchema);
+  const account = useAccount();
   const theme = usePreferences((preferences) => preferences.theme);
   const signOut = useSignOut();
   const [sheet, setSheet] = useState<'name' | 'password' | 'delete' | null>(null);
@@ -67,6 +67,7 @@ export default function AccountScreen({ navigation }: ScreenProps<'Account'>): R
             }
           />
           <ListRow icon={Clock} title="Waiting changes" onPress={() => navigation.navigate('Queue')} />
+          <DiagnosticsRow />
         </RowGroup>
         <PlainHttpNote />
       </Section>

@@ -2,9 +2,9 @@ import { useCallback, type ReactElement } from 'react';
 import { Page } from '@/components/ui/page';
 import { RobotBom } from '@/src/components/bom/RobotBom';
 import { NoRobotPrompt } from '@/src/components/NoRobotPrompt';
+import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { usePanelRobot } from '@/src/hooks/cad/usePanel';
 import { useChosenRobot } from '@/src/hooks/part/useRobots';
-import { pullToRefresh } from '@/src/hooks/server/useAction';
 import type { ScreenProps } from '@/src/navigation/routes';
 
 export default function BomScreen({ navigation }: ScreenProps<'Bom'>): ReactElement {

@@ -11,9 +11,9 @@ import { RecentCompletions } from '@/src/components/dashboard/RecentCompletions'
 import { StatusChart } from '@/src/components/dashboard/StatusChart';
 import { NoRobotPrompt } from '@/src/components/NoRobotPrompt';
 import { RobotSelect } from '@/src/components/RobotSelect';
+import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { useAllParts } from '@/src/hooks/part/useAllParts';
 import { useChosenRobot } from '@/src/hooks/part/useRobots';
-import { pullToRefresh } from '@/src/hooks/server/useAction';
 import type { Navigation } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
 

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { ListPage, Page } from '@/components/ui/page';
@@ -11,11 +11,10 @@ import { SectionLabel, Text } from '@/components/ui/text';
 import { isAssignedTo } from '@/domain/parts/status';
 import { MyPartRow } from '@/src/components/myParts/MyPartRow';
 import { MyPartsHeader } from '@/src/components/myParts/MyPartsHeader';
-import { useShop } from '@/src/components/myParts/shop';
+import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { useMyPartIds, type MyPartIds } from '@/src/hooks/myParts/useMyParts';
 import { useVisit } from '@/src/hooks/myParts/useVisit';
 import { useAllParts } from '@/src/hooks/part/useAllParts';
-import { pullToRefresh } from '@/src/hooks/server/useAction';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
 
@@ -24,7 +23,10 @@ export default function MyPartsScreen({ navigation }: ScreenProps<'MyParts'>): R
   const parts = useAllParts();
   const ids = useMyPartIds(parts, visit);
   const userId = useTeamView((view) => view.viewer.userId);
-  const hasParts = [...parts.values()].some((part) => isAssignedTo(part, userId));
+  const hasParts = useMemo(
+    () => [...parts.values()].some((part) => isAssignedTo(part, userId)),
+    [parts, userId],
+  );
   const open = useCallback((partId: string) => navigation.navigate('PartDetail', { partId }), [navigation]);
   const refresh = useCallback(() => pullToRefresh().then(regroup), [regroup]);
 
@@ -53,15 +55,14 @@ interface ListProps {
 
 const MyPartsList = memo(function MyPartsList({ ids, onOpen, onRefresh }: ListProps): ReactElement {
   const [finishedShown, setFinishedShown] = useState(false);
-  const shop = useShop();
+
   const items = (Object.keys(TITLES) as Group[]).flatMap((group): Item[] => {
     const partIds = group === 'finished' && !finishedShown ? [] : ids[group];
     return ids[group].length > 0 ? [{ group }, ...partIds.map((partId) => ({ group, partId }))] : [];
   });
 
   const renderItem = ({ item: { group, partId } }: { item: Item }): ReactElement => {
-    if (partId)
-      return <MyPartRow partId={partId} shop={shop} withActions={group === 'ready'} onOpen={onOpen} />;
+    if (partId) return <MyPartRow partId={partId} withActions={group === 'ready'} onOpen={onOpen} />;
     if (group !== 'finished') return <SectionLabel className="pt-2">{TITLES[group]}</SectionLabel>;
     return (
       <Pressable

@@ -13,7 +13,7 @@ import { openerOf } from '@/src/components/notifications/openNotification';
 import { useMarkRead, useNotificationFeed } from '@/src/hooks/notifications/useNotificationFeed';
 import { formatMoment } from '@/src/lib/time';
 
-const ICONS = { assigned: Wrench, joinApproved: UserCheck, joinDenied: UserX };
+const ICONS = { assigned: Wrench, joinApproved: UserCheck, joinDenied: UserX, other: Bell };
 
 export default function NotificationsScreen(): ReactElement {
   const feed = useNotificationFeed();

@@ -10,8 +10,8 @@ import { PartFacts } from '@/src/components/partDetail/PartFacts';
 import { PartFiles } from '@/src/components/partDetail/PartFiles';
 import { PartSummary } from '@/src/components/partDetail/PartSummary';
 import { StepTimeline } from '@/src/components/partDetail/StepTimeline';
+import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { useCadThumbnail } from '@/src/hooks/media/useCadMedia';
-import { pullToRefresh } from '@/src/hooks/server/useAction';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
 

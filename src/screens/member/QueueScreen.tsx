@@ -10,10 +10,9 @@ import { Icon } from '@/components/ui/icon';
 import { ListPage } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { PlainHttpNote } from '@/src/components/queue/PlainHttpNote';
-import { toastFailure } from '@/src/hooks/server/useAction';
+import { QueueAdvice } from '@/src/components/queue/QueueAdvice';
+import { toastFailure } from '@/src/hooks/api/useAction';
 import { formatMoment } from '@/src/lib/time';
-import { REOPENS_OFFLINE } from '@/src/lib/webInstall';
 import { connection } from '@/src/stores/account';
 import { useQueues } from '@/src/stores/queue';
 
@@ -54,7 +53,7 @@ export default function QueueScreen(): ReactElement {
     <ListPage
       data={[...notices, ...waiting]}
       renderItem={({ item }) => <EntryCard entry={item} />}
-      ListHeaderComponent={REOPENS_OFFLINE ? null : PlainHttpNote}
+      ListHeaderComponent={QueueAdvice}
       ListEmptyComponent={
         <EmptyState
           icon={CircleCheck}

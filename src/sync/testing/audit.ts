@@ -1,4 +1,6 @@
 import { changesSchema, COLLECTION_NAMES } from '@/domain/api/changes';
+import { ApiProblem } from '@/src/lib/api/problem';
+import { StorageFailure } from '../storageFailure';
 
 /** Each tap has one effect or one notice. Effects are counted in the history, not in the server's replies. */
 export async function auditTaps(run) {
@@ -115,4 +117,11 @@ function faultIn(effect, { write, device }, history, now) {
   if (datedAt < Date.parse(write.tappedAt) - device.skewMs || datedAt > now)
     return 'Dated by the wrong clock';
   return effect.round > write.undoCount + write.queuedUndoIds?.length && 'Revived work that was sent back';
+}
+
+/** The network and the storage may fail. Anything else that a retry loop caught is a bug. */
+export function auditFaults(run) {
+  for (const { error } of run.devices.flatMap(({ faults }) => faults)) {
+    if (!(error instanceof ApiProblem || error instanceof StorageFailure)) run.problems.push(error.stack);
+  }
 }

@@ -1,7 +1,9 @@
+import { partSchema } from '@/domain/parts/parts';
+
 /** Hand-made records, for testing the copy with no server. */
 export function samplePart(id, name = 'Plate') {
   const unset = (...fields) => Object.fromEntries(fields.map((field) => [field, null]));
-  return {
+  return partSchema.parse({
     ...unset('cadPartId', 'description', 'vendor', 'material', 'designerId', 'fabricatorId', 'thumbnailKey'),
     ...unset('drawingKey', 'cadFileKey', 'drawingUrl', 'cadPartNumber', 'cadMaterial', 'cadQuantity'),
     id,
@@ -28,7 +30,7 @@ export function samplePart(id, name = 'Plate') {
       status: 'todo',
       undoCount: 0,
     })),
-  };
+  });
 }
 
 export const sampleChanges = (fields) => ({

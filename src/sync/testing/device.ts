@@ -20,6 +20,7 @@ export class Device {
   onKilled = () => {};
 
   readonly requests = [];
+  readonly faults = [];
   /** What the sync has told the app since the last launch. */
   states;
   signedOut;
@@ -55,6 +56,7 @@ export class Device {
         now: () => this.now,
         random: this.random,
         schedule: life.schedule,
+        logFault: (where, error) => this.faults.push({ where, error }),
       },
       this.person.id,
       {
@@ -121,7 +123,7 @@ export class Device {
   }
 
   tap(tap) {
-    return this.world.clock.finish(this.team.tap(tap));
+    return this.world.clock.finish(this.team.enqueue(tap));
   }
 
   mark(part, index = 0) {
@@ -131,7 +133,7 @@ export class Device {
   undo(part, index = 0) {
     return this.tap({
       ...markTap(part, index),
-      type: 'undo',
+      type: 'undoStep',
       completionId: this.step(part, index).completionId,
     });
   }
@@ -167,9 +169,11 @@ export class Device {
   }
 }
 
-export const markTap = (part, index = 0) => ({ type: 'mark', partId: part.id, stepId: part.steps[index].id });
+export const markTap = (part, index = 0) => ({ type: 'completeStep', stepId: part.steps[index].id });
 
 export const stockTap = (item, delta, reason = 'Counted') => ({
   type: 'adjustStock',
-  change: { inventoryItemId: item.id, delta, reason },
+  inventoryItemId: item.id,
+  delta,
+  reason,
 });

@@ -10,7 +10,7 @@ export class Disk {
       (name, effect) =>
       async (...args) => {
         await pause();
-        if (this.fails(name)) throw new Error(`Storage failed on ${name}.`);
+        if (this.fails(name)) throw new Error(`Storage failed on ${name}: the disk is full.`);
         const result = effect(...args);
         await pause();
         return result;

@@ -3,7 +3,7 @@ import { addMember } from '@/server/features/teams/members';
 import { signUp } from '../../../server/testing/people';
 import { adjust } from '../../../server/testing/shop';
 import { ACTIONS } from './actions';
-import { auditCopies, auditProgress, auditTaps } from './audit';
+import { auditCopies, auditFaults, auditProgress, auditTaps } from './audit';
 import { Device } from './device';
 import { htmlPage, type Fate } from './network';
 import { seededRandom } from './random';
@@ -30,6 +30,7 @@ export async function openSimulation(server, deviceOptions = {}) {
       await run.play();
       await run.recover();
       await auditTaps(run);
+      auditFaults(run);
       await auditCopies(run, 'on screen');
       await run.reopenOffline();
       await auditCopies(run, 'on disk');

@@ -1,3 +1,4 @@
+import { RELEASE_HEADER } from '@/domain/api/errors';
 import { Clock } from './clock';
 
 /** The real server on the test clock, called in process. */
@@ -51,7 +52,10 @@ export class World {
     return {
       status: reply.statusCode,
       data: reply.body,
-      headers: { 'content-type': reply.headers['content-type'] },
+      headers: {
+        'content-type': reply.headers['content-type'],
+        [RELEASE_HEADER]: reply.headers[RELEASE_HEADER],
+      },
     };
   }
 

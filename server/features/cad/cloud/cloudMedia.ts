@@ -3,6 +3,7 @@ import { MEDIA_KEY_FIELDS, type MediaKind } from '@/domain/parts/media';
 import type { Background } from '@/server/core/background';
 import { writeTeam } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
+import { ownRow } from '@/server/core/db/scope';
 import type { Db } from '@/server/core/db/tables';
 import { notFound } from '@/server/core/http/refusal';
 import { setPartMedia } from '@/server/features/media/store';
@@ -22,12 +23,12 @@ interface Missing {
 }
 
 /** How to get a file that the part lacks, or null when it has one or cloud CAD doesn't. */
-async function findMissing(db: Db, partId: string, kind: MediaKind): Promise<Missing | null> {
-  const part = await db.selectFrom('parts').selectAll().where('id', '=', partId).executeTakeFirst();
+async function findMissing(db: Db, teamId: string, partId: string, kind: MediaKind): Promise<Missing | null> {
+  const part = await db.selectFrom('parts').selectAll().where(ownRow({ teamId }, partId)).executeTakeFirst();
   if (!part) throw notFound('That part no longer exists.');
   if (part[MEDIA_KEY_FIELDS[kind]]) return null;
 
-  const model = modelAmong(await loadShares(db, { partId }));
+  const model = modelAmong(await loadShares(db, { teamId, partId }));
   const source = sourceOf(kind, model, part.drawingUrl);
   if (kind === 'drawing') {
     const drawing = parseCadUrl(part.drawingUrl ?? '');
@@ -67,7 +68,7 @@ export class CloudMedia {
 
   private async fetchAndStore(teamId: string, partId: string, kind: MediaKind): Promise<void> {
     const { context } = this;
-    const missing = await findMissing(context.db, partId, kind);
+    const missing = await findMissing(context.db, teamId, partId, kind);
     if (!missing) return;
     const attempt = { teamId, partId, kind, source: missing.source };
     if (kind === 'thumbnail') {
@@ -84,7 +85,7 @@ export class CloudMedia {
     });
     await writeTeam(context, teamId, async (tx) => {
       // Someone may have uploaded a file, or changed the model or the link, while this one was on its way.
-      const stillMissing = await findMissing(tx.db, partId, kind);
+      const stillMissing = await findMissing(tx.db, teamId, partId, kind);
       if (!stillMissing) return;
       if (stillMissing.source !== missing.source)
         throw new CadFailure('The part changed in CAD just now. Try again.');

@@ -4,6 +4,7 @@ import { parseCadUrl, type IfMatching } from '@/domain/cad/cadLinks';
 import type { Background } from '@/server/core/background';
 import { writeTeam, writeTeamAs, type TeamTransaction } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
+import { ownRow } from '@/server/core/db/scope';
 import type { Actor } from '@/server/core/http/access';
 import { invalid, Refusal } from '@/server/core/http/refusal';
 import type { Bom } from '../bom/bom';
@@ -124,7 +125,7 @@ export class CloudSyncs {
       const link = await tx.db
         .selectFrom('cadLinks')
         .selectAll()
-        .where('id', '=', sync.linkId)
+        .where(ownRow(tx, sync.linkId))
         .where('syncId', '=', sync.syncId)
         .executeTakeFirst();
       if (link) await work(tx, link);

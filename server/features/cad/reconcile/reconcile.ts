@@ -4,7 +4,6 @@ import { groupBy } from '@/domain/common/collections';
 import { LIMITS } from '@/domain/common/limits';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { invalid } from '@/server/core/http/refusal';
-import { autoLinkParts } from '@/server/features/catalog/autoLink';
 import type { PartRow } from '@/server/features/parts/load';
 import { dropEmptySubsystems } from '@/server/features/robots/subsystems';
 import type { BomPart } from '../bom/bom';
@@ -58,7 +57,7 @@ export async function reconcile(
   await saveShares(tx, linkId, before, [...listed, ...dropped]);
   await dropStaleMedia(tx, listings);
   await dropEmptySubsystems(tx, robotId);
-  await autoLinkParts(tx);
+  await tx.emit('partsRelabelled', {});
   return result;
 }
 

@@ -17,23 +17,8 @@ const EDITABLE = ['name', 'material', 'quantity', 'classification'] as const;
 /** A change to these alone isn't one that a person would notice. */
 const UNSEEN: (keyof PartRow)[] = ['cadPartId', 'inCloudCad'];
 
-type CadValues = Omit<PartRow, TeamColumn>;
-type TeamColumn =
-  | 'id'
-  | 'teamId'
-  | 'robotId'
-  | 'priority'
-  | 'blocked'
-  | 'designerId'
-  | 'fabricatorId'
-  | 'thumbnailKey'
-  | 'drawingKey'
-  | 'cadFileKey'
-  | 'drawingUrl'
-  | 'editedFields'
-  | 'stepsVersion'
-  | 'createdAt'
-  | 'updatedAt';
+/** The columns that CAD decides. */
+type CadValues = ReturnType<typeof cadValues>;
 
 interface Update {
   row: PartRow;
@@ -98,7 +83,7 @@ export async function saveParts(
 const needsNewNumber = (row: PartRow, { partNumber }: BomPart): boolean =>
   partNumber !== null && partNumber !== row.cadPartNumber && !editedFieldsOf(row).includes('partNumber');
 
-function cadValues(listing: BomPart, partNumber: string, subsystemIds: string[]): CadValues {
+function cadValues(listing: BomPart, partNumber: string, subsystemIds: string[]) {
   const { cadPartId, name, description, vendor, material, quantity, classification } = listing;
   return {
     cadPartId,
@@ -119,7 +104,7 @@ function cadValues(listing: BomPart, partNumber: string, subsystemIds: string[])
     cadClassification: classification,
     inCloudCad: toFlag(listing.model !== null),
     removedFromCad: 0,
-  };
+  } satisfies Partial<PartRow>;
 }
 
 /** A new guess at COTS or not would swap a part's steps, so it never overrules steps that people have worked on. */
@@ -158,7 +143,6 @@ async function updateParts(tx: TeamTransaction, updates: Update[]): Promise<void
   for (const { row, changes } of updates) {
     await set(row.id, { ...changes, updatedAt: tx.now });
     if (changes.classification) await reclassifySteps(tx, row.id, row.classification, changes.classification);
-    tx.touch('parts', [row.id]);
   }
 }
 
@@ -185,11 +169,6 @@ async function insertParts(
     'steps',
     bought.map(({ id }) => receivedStepRow(tx, id)),
   );
-  if (parts.length > 0)
-    tx.touch(
-      'parts',
-      parts.map(({ id }) => id),
-    );
 }
 
 function summarise(inserted: number, updates: Update[]): SyncResult {

@@ -15,7 +15,7 @@ export interface Share extends Known {
 /** A robot's shares, or one part's, with the leading link's first. */
 export async function loadShares(
   db: Db,
-  of: { teamId: string; robotId: string } | { partId: string },
+  of: { teamId: string } & ({ robotId: string } | { partId: string }),
 ): Promise<Share[]> {
   const rows = await db
     .selectFrom('cadShares')

@@ -1,0 +1,55 @@
+import {
+  accountDeletionSchema,
+  accountSchema,
+  linkRequestSchema,
+  linkSessionSchema,
+  linkTokenSchema,
+  passwordChangeSchema,
+  registerSchema,
+  renameSchema,
+  sessionSchema,
+  signInOptionsSchema,
+  signInSchema,
+  userSchema,
+} from '../teams/accounts';
+import { NOTHING, type Call } from './call';
+import { readChanges } from './sync';
+import { teamCalls } from './teams';
+
+const read = { method: 'GET', path: '/account', reply: accountSchema } as const;
+
+export const accountCalls = {
+  register: { method: 'POST', path: '/auth/register', body: registerSchema, reply: sessionSchema },
+  signIn: { method: 'POST', path: '/auth/login', body: signInSchema, reply: sessionSchema },
+  signOut: { method: 'POST', path: '/auth/logout', reply: NOTHING },
+  signInOptions: { method: 'GET', path: '/auth/options', reply: signInOptionsSchema },
+  mailLink: {
+    method: 'POST',
+    path: '/auth/magic-link',
+    body: linkRequestSchema,
+    status: 202,
+    reply: signInOptionsSchema,
+  },
+  redeemLink: {
+    method: 'POST',
+    path: '/auth/magic-link/verify',
+    body: linkTokenSchema,
+    reply: linkSessionSchema,
+  },
+  read,
+  rename: {
+    method: 'PATCH',
+    path: '/account',
+    body: renameSchema,
+    reply: userSchema,
+    refreshes: [read, readChanges, teamCalls.roster],
+  },
+  changePassword: {
+    method: 'PUT',
+    path: '/account/password',
+    body: passwordChangeSchema,
+    reply: NOTHING,
+    refreshes: [read],
+  },
+  remove: { method: 'DELETE', path: '/account', body: accountDeletionSchema.nullish(), reply: NOTHING },
+} as const satisfies Record<string, Call>;

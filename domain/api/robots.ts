@@ -1,0 +1,20 @@
+import { newRobotSchema, robotEditSchema, robotSchema } from '../parts/robots';
+import type { Call } from './call';
+import { readChanges } from './sync';
+
+export const robotCalls = {
+  add: {
+    method: 'POST',
+    path: '/teams/:id/robots',
+    body: newRobotSchema,
+    reply: robotSchema,
+    refreshes: [readChanges],
+  },
+  edit: {
+    method: 'PATCH',
+    path: '/robots/:id',
+    body: robotEditSchema,
+    reply: robotSchema,
+    refreshes: [readChanges],
+  },
+} as const satisfies Record<string, Call>;

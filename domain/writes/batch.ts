@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { changesSchema } from '../api/changes';
+import { timeField } from '../common/fields';
+import { LIMITS } from '../common/limits';
+import { causeSchema } from '../common/refusals';
+
+/** What a server that doesn't list its `writeTypes` knows. */
+export const FIRST_WRITE_TYPES = ['completeStep', 'undoStep', 'adjustStock'];
+
+export const writeBatchSchema = z.object({
+  sentAt: timeField,
+  since: z.string().nullish(),
+  /** An IANA name, for the times in messages. */
+  timeZone: z.string().max(100).optional(),
+  // Each write is validated on its own, so that a bad one doesn't hold up the rest.
+  writes: z
+    .array(z.unknown())
+    .max(LIMITS.writesPerRequest, `Send up to ${LIMITS.writesPerRequest} writes per request.`),
+});
+export type WriteBatch = z.infer<typeof writeBatchSchema>;
+
+const writeResultSchema = z.object({
+  clientId: z.string(),
+  /** 200, or for a refusal 403, 404, 409 or 422. */
+  status: z.number(),
+  message: z.string().optional(),
+  cause: causeSchema.optional().catch(undefined),
+});
+export type WriteResult = z.infer<typeof writeResultSchema>;
+
+export const writeReplySchema = z.object({
+  results: z.array(writeResultSchema),
+  changes: changesSchema,
+  /** The kinds of write that this server knows. */
+  writeTypes: z.array(z.string()).default(FIRST_WRITE_TYPES),
+});
+export type WriteReply = z.infer<typeof writeReplySchema>;
+
+/** Device clocks are wrong, but the gap between a tap and its sending is right. */
+export function dateWrite(tappedAt: string, sentAt: string, now: Date): Date {
+  const waitedMs = Math.max(0, Date.parse(sentAt) - Date.parse(tappedAt));
+  return new Date(Math.max(0, now.getTime() - waitedMs));
+}

@@ -1,0 +1,79 @@
+import { defineRefusal, type Reader } from '../common/refusals';
+import { describeMoment } from '../common/wording';
+import { describeStep, type Part, type Step } from '../parts/parts';
+import { explainDenial, type Denial } from '../parts/rights';
+import { deriveStatus } from '../parts/status';
+import type { Target } from './kind';
+
+/** A mark that was made on a step, and its undo if it has had one. */
+export interface PastMark {
+  id: string;
+  /** The step's `undoCount` when it was made. */
+  round: number;
+  doneBy: string | null;
+  doneAt: string;
+  undoId: string | null;
+  undoneBy: string | null;
+  undoneAt: string | null;
+}
+
+export interface StepSubject {
+  part: Pick<Part, 'id' | 'partNumber'>;
+  step: Step;
+}
+
+/** How a refusal names a step. */
+export type StepNames = { step: string; partNumber: string };
+
+export const namesOf = ({ part, step }: StepSubject): StepNames => ({
+  step: step.name,
+  partNumber: part.partNumber,
+});
+
+export const nameStep = ({ step, partNumber }: StepNames, reader?: Reader): string =>
+  reader?.onTheSpot ? step : describeStep(step, partNumber);
+
+/** The parameters of a refusal that says who did something to a step, and when. */
+export type StepEvent = StepNames & { personId: string | null; at: string };
+
+/** "by Sam at 4:12 pm on Jan 6" */
+export const byWhomAndWhen = ({ personId, at }: StepEvent, { nameOf, timeZone }: Reader): string =>
+  `by ${nameOf(personId)} ${describeMoment(at, timeZone)}`;
+
+export const stepGone = defineRefusal('stepGone', 404, (_, { onTheSpot }) =>
+  onTheSpot ? 'That step was taken off the part.' : 'That step no longer exists.',
+);
+
+export const stepRemoved = defineRefusal<StepNames>(
+  'stepRemoved',
+  404,
+  (names) => `${nameStep(names)} was taken off the part.`,
+);
+
+export const stepAlreadyDone = defineRefusal<StepEvent>('stepAlreadyDone', 409, (event, reader) =>
+  reader.onTheSpot
+    ? `${event.step} has just been marked done by ${reader.nameOf(event.personId)}.`
+    : `${nameStep(event)} was already done ${byWhomAndWhen(event, reader)}.`,
+);
+
+export const stepDenied = defineRefusal<StepNames & { denial: Denial; personId: string | null }>(
+  'stepDenied',
+  403,
+  (params, reader) => explainDenial(params.denial, nameStep(params, reader), reader.nameOf(params.personId)),
+);
+
+/** The target of a write that changes one step. */
+export const ON_STEP: Target<{ stepId: string }, StepSubject, Step, 'parts'> = {
+  collection: 'parts',
+  namedId: ({ stepId }) => stepId,
+  recordId: ({ stepId }, held) => held.partIdOf(stepId),
+  subjectIn(part, { stepId }) {
+    const step = part.steps.find(({ id }) => id === stepId);
+    return step && { part, step };
+  },
+  merge(part, changed) {
+    const steps = part.steps.map((step) => (step.id === changed.id ? changed : step));
+    return { ...part, steps, status: deriveStatus({ ...part, steps }) };
+  },
+  gone: stepGone(),
+};

@@ -1,0 +1,26 @@
+import { sql } from 'kysely';
+import type { Feature } from '@/server/core/features';
+import { autoLinkParts } from './autoLink';
+import { loadCatalogLinks, loadStockedCatalogItems } from './load';
+import { catalogRoutes } from './routes';
+
+/** Devices copy only the listings that the inventory holds, so a change to any other is no news to them. */
+const ID_IF_STOCKED = sql<string | null>`(
+  select "catalogItemId" from "inventoryItems"
+  where "inventoryItems"."teamId" = "catalogItems"."teamId" and "catalogItemId" = "catalogItems"."id"
+)`;
+
+export const catalogFeature: Feature = {
+  routes: catalogRoutes,
+  collections: {
+    catalogItems: {
+      load: loadStockedCatalogItems,
+      madeFrom: [
+        { table: 'catalogItems', recordId: ID_IF_STOCKED },
+        { table: 'inventoryItems', recordId: 'catalogItemId', onlySetting: 'catalogItemId' },
+      ],
+    },
+    catalogLinks: { load: loadCatalogLinks, madeFrom: [{ table: 'partCatalogLinks', recordId: 'partId' }] },
+  },
+  on: { partsRelabelled: autoLinkParts },
+};
