@@ -4,7 +4,7 @@ import { migrate } from './db/migrate';
 import { openPostgres } from './db/postgres';
 import { openSqlite } from './db/sqlite';
 import type { Db } from './db/tables';
-import { Features } from './features';
+import type { Features } from './features';
 import type { Settings } from './settings';
 
 /** What every feature works with. */

@@ -1,12 +1,12 @@
 import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '@/domain/api/changes';
 import { groupBy } from '@/domain/common/collections';
 import type { RecordSource, SourcesByTable } from './changes/changeTracker';
-import { TeamTransaction } from './changes/teamTransaction';
+import type { TeamTransaction } from './changes/teamTransaction';
 import type { AnyWriteHandler } from './changes/writeHandler';
 import type { Context } from './context';
 import type { Scope } from './db/scope';
 import type { Db } from './db/tables';
-import { Routes } from './http/routes';
+import type { Routes } from './http/routes';
 
 /** What a feature can tell the others inside a transaction, with its details. Features add their own. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- filled in by declaration merging

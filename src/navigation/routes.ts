@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Facets } from '@/domain/parts/bom';
 
 export type TabName = 'MyPartsTab' | 'BomTab' | 'DashboardTab' | 'InventoryTab' | 'AdminTab';
 
@@ -12,11 +13,13 @@ export type ScreenParams = {
   Account: undefined;
   Notifications: undefined;
   Queue: undefined;
-  MyParts: undefined;
-  Bom: undefined;
+  /** `fromNotification` is its id: each one clears the filters, so that what it announced is on show. */
+  MyParts: { fromNotification?: number } | undefined;
+  Bom: { facets?: Partial<Facets> } | undefined;
   Dashboard: undefined;
   PartDetail: { partId: string };
   PartEdit: { partId: string };
+  Drawing: { partId: string };
   Inventory: undefined;
   InventoryItem: { itemId: string };
   Admin: undefined;

@@ -72,6 +72,11 @@ export const SCREENS: Record<ScreenName, Screen> = {
     lazyScreen(() => import('../screens/member/DashboardScreen')),
   ),
   PartDetail: screen('Part', 'part/:partId', PartDetailScreen),
+  Drawing: screen(
+    'Drawing',
+    'part/:partId/drawing',
+    lazyScreen(() => import('../screens/member/DrawingScreen')),
+  ),
   PartEdit: managed('Edit part', 'part/:partId/edit', () => import('../screens/admin/PartEditScreen')),
   Inventory: managed('Inventory', '', () => import('../screens/admin/InventoryScreen')),
   InventoryItem: managed('Item', 'item/:itemId', () => import('../screens/admin/InventoryItemScreen')),

@@ -17,7 +17,7 @@ export interface Tab {
   screens: [ScreenName, ...ScreenName[]];
 }
 
-const PART_SCREENS = ['PartDetail', 'PartEdit'] as const;
+const PART_SCREENS = ['PartDetail', 'Drawing', 'PartEdit'] as const;
 
 const BOM_TAB: Tab = {
   name: 'BomTab',

@@ -1,9 +1,9 @@
 import { COLLECTION_NAMES } from '@/domain/api/changes';
 import { startStandIn } from '@/server/features/cad/testing/standIn';
-import { routeOf, STORIES, storyCaller } from '@/server/testing/routeStories';
 import { startServerWithRoutes } from '@/server/testing/routeTable';
 import { playSeason } from '@/server/testing/season';
 import { seedTeam } from '@/server/testing/seed';
+import { routeOf, STORIES, storyCaller } from '@/server/testing/stories';
 import { applyChanges } from '@/src/sync/teamCopy';
 
 const SIZE = 30;

@@ -2,7 +2,7 @@ import { defineRefusal, type Cause, type RefusalStatus, type WriteRefusal } from
 import { inChunks } from '../db/bulk';
 import { precompiled } from '../db/precompiled';
 import type { Db, Tables } from '../db/tables';
-import { TeamTransaction } from './teamTransaction';
+import type { TeamTransaction } from './teamTransaction';
 
 /** What became of a write. It is stored with the write's effect, and repeated on any resend. */
 export interface Outcome {

@@ -3,7 +3,7 @@ import { readChanges, sendWrites } from '@/domain/api/sync';
 import { LIMITS } from '@/domain/common/limits';
 import type { Context } from '../context';
 import { signedInUser } from '../http/access';
-import { Routes } from '../http/routes';
+import type { Routes } from '../http/routes';
 import { applyWrites } from './applyWrites';
 import { ChangeFeed } from './changeFeed';
 import { sendChanges } from './sendChanges';

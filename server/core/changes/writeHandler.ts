@@ -8,7 +8,7 @@ import {
 } from '@/domain/writes/kind';
 import { inSavepoint } from '../db/transactions';
 import type { Outcome } from './outcomes';
-import { TeamTransaction } from './teamTransaction';
+import type { TeamTransaction } from './teamTransaction';
 
 /** The server's half of a kind of write: the loading before its rule runs, and the saving after. */
 export interface WriteHandler<Write extends AnyWrite, Subject, Changed> {

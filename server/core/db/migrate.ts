@@ -5,6 +5,13 @@ import { createParts } from './migrations/003-parts';
 import { createCad } from './migrations/004-cad';
 import { createInventory } from './migrations/005-inventory';
 import { storeRefusalCauses } from './migrations/006-refusal-causes';
+import { migratePieceCounts } from './migrations/007-piece-counts';
+import { migrateDrawingPages } from './migrations/008-drawing-pages';
+import { migrateBomPreviews } from './migrations/009-bom-previews';
+import { migratePartRemoval } from './migrations/010-part-removal';
+import { migrateStockHistory } from './migrations/011-stock-history';
+import { migrateRepeatsAndRoster } from './migrations/012-repeats-and-roster';
+import { migrateRestores } from './migrations/013-restores';
 import type { Db } from './tables';
 
 /** A released migration never changes: add another. */
@@ -15,6 +22,13 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-cad': { up: (db) => createCad(db.schema) },
   '005-inventory': { up: (db) => createInventory(db.schema) },
   '006-refusal-causes': { up: storeRefusalCauses },
+  '007-piece-counts': { up: migratePieceCounts },
+  '008-drawing-pages': { up: migrateDrawingPages },
+  '009-bom-previews': { up: migrateBomPreviews },
+  '010-part-removal': { up: migratePartRemoval },
+  '011-stock-history': { up: migrateStockHistory },
+  '012-repeats-and-roster': { up: migrateRepeatsAndRoster },
+  '013-restores': { up: migrateRestores },
 };
 
 /** All or nothing, and once however many processes start together. Stops after `upTo` where it is given. */

@@ -2,7 +2,7 @@ import { analyse } from '@/domain/analytics/figures';
 import { analyticsCalls } from '@/domain/api/analytics';
 import type { Context } from '@/server/core/context';
 import { inSnapshot } from '@/server/core/db/transactions';
-import { Routes } from '@/server/core/http/routes';
+import type { Routes } from '@/server/core/http/routes';
 import { loadRobotHistory } from './history';
 
 export function analyticsRoutes(routes: Routes, context: Context): void {

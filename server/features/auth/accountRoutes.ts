@@ -5,7 +5,7 @@ import type { Context } from '@/server/core/context';
 import { bearerToken } from '@/server/core/http/access';
 import { limitGuesses } from '@/server/core/http/rateLimits';
 import { forbidden, invalid, signedOut } from '@/server/core/http/refusal';
-import { Routes } from '@/server/core/http/routes';
+import type { Routes } from '@/server/core/http/routes';
 import { hashToken } from '@/server/core/http/sessions';
 import { deleteAccount, loadSoleTeams, renameAccount, replacePassword } from './accounts';
 import { passwordMatches } from './passwords';

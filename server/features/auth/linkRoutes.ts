@@ -3,7 +3,7 @@ import { accountCalls } from '@/domain/api/accounts';
 import { SIGN_IN_LINK_MINUTES } from '@/domain/teams/accounts';
 import type { Context } from '@/server/core/context';
 import { countAttempt } from '@/server/core/http/rateLimits';
-import { Routes } from '@/server/core/http/routes';
+import type { Routes } from '@/server/core/http/routes';
 import { createSignInLink, redeemSignInLink } from './signInLinks';
 
 export function linkRoutes(routes: Routes, context: Context): void {

@@ -4,7 +4,7 @@ import type { Context } from '@/server/core/context';
 import { bearerToken } from '@/server/core/http/access';
 import { countAttempt, limitGuesses, refuseIfSpent } from '@/server/core/http/rateLimits';
 import { conflict, Refusal } from '@/server/core/http/refusal';
-import { Routes } from '@/server/core/http/routes';
+import type { Routes } from '@/server/core/http/routes';
 import { endSession, startSession } from '@/server/core/http/sessions';
 import { accountRoutes } from './accountRoutes';
 import { linkRoutes } from './linkRoutes';

@@ -1,6 +1,6 @@
 import type { Selectable } from 'kysely';
 import type { CadLink, SyncResult } from '@/domain/cad/cadLinks';
-import { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { inScope, ownRow, type Scope } from '@/server/core/db/scope';
 import type { Db, Tables } from '@/server/core/db/tables';
 import { notFound } from '@/server/core/http/refusal';

@@ -6,7 +6,7 @@ import type { Context } from '@/server/core/context';
 import { inSnapshot } from '@/server/core/db/transactions';
 import type { Actor } from '@/server/core/http/access';
 import { invalid } from '@/server/core/http/refusal';
-import { Routes } from '@/server/core/http/routes';
+import type { Routes } from '@/server/core/http/routes';
 import { readUpload } from '@/server/core/http/upload';
 import { loadPart } from '../parts/load';
 import { readBomFile } from './bom/readBomFile';

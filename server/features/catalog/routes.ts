@@ -1,7 +1,7 @@
 import { catalogCalls } from '@/domain/api/catalog';
 import { writeTeamAs } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
-import { Routes } from '@/server/core/http/routes';
+import type { Routes } from '@/server/core/http/routes';
 import { readUpload } from '@/server/core/http/upload';
 import { catalogItemId } from './identity';
 import { chooseLink, unlinkPart } from './links';

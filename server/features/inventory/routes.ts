@@ -5,7 +5,7 @@ import { figuresOf } from '@/domain/inventory/toBuy';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { belongsToTeam } from '@/server/core/db/scope';
 import { notFound } from '@/server/core/http/refusal';
-import { Routes } from '@/server/core/http/routes';
+import type { Routes } from '@/server/core/http/routes';
 import { addBin } from './bins';
 import { loadItemCounter } from './figures';
 import { addItem, changeItem } from './items';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { machineCalls } from '@/domain/api/machines';
-import { Routes } from '@/server/core/http/routes';
+import type { Routes } from '@/server/core/http/routes';
 import { editMachine, removeMachine } from './editMachine';
 
 export function machineRoutes(routes: Routes): void {

@@ -5,7 +5,7 @@ import { TeamTransaction, writeTeamAs } from '@/server/core/changes/teamTransact
 import type { Context } from '@/server/core/context';
 import { ownRow } from '@/server/core/db/scope';
 import { notFound } from '@/server/core/http/refusal';
-import { Routes } from '@/server/core/http/routes';
+import type { Routes } from '@/server/core/http/routes';
 import { readUpload } from '@/server/core/http/upload';
 import { loadPart } from '../parts/load';
 import { setPartMedia } from './store';

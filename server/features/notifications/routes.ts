@@ -3,7 +3,7 @@ import type { NotificationFeed } from '@/domain/teams/notifications';
 import type { Context } from '@/server/core/context';
 import type { Db } from '@/server/core/db/tables';
 import { signedOut } from '@/server/core/http/refusal';
-import { Routes } from '@/server/core/http/routes';
+import type { Routes } from '@/server/core/http/routes';
 
 export function notificationRoutes(routes: Routes, { db }: Context): void {
   routes.add(notificationCalls.feed, 'signedIn', ({ userId, query }) =>

@@ -1,4 +1,4 @@
-import { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { inChunks } from '@/server/core/db/bulk';
 
 /** Takes someone who has left the team off its parts and steps. */

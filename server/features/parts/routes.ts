@@ -1,6 +1,6 @@
 import { partCalls } from '@/domain/api/parts';
 import { byPartNumber } from '@/domain/parts/parts';
-import { Routes } from '@/server/core/http/routes';
+import type { Routes } from '@/server/core/http/routes';
 import { ensureSubsystem } from '../robots/subsystems';
 import { addPart } from './addPart';
 import { editParts } from './editParts';

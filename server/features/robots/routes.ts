@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { robotCalls } from '@/domain/api/robots';
 import { toColumns } from '@/server/core/db/records';
 import { notFound } from '@/server/core/http/refusal';
-import { Routes } from '@/server/core/http/routes';
+import type { Routes } from '@/server/core/http/routes';
 import { loadRobots } from './load';
 
 export function robotRoutes(routes: Routes): void {

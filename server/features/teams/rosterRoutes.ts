@@ -3,7 +3,7 @@ import { isManager, rolesManagedBy } from '@/domain/teams/roles';
 import { JOIN_CODE_LENGTH } from '@/domain/teams/teams';
 import type { Context } from '@/server/core/context';
 import { forbidden } from '@/server/core/http/refusal';
-import { Routes } from '@/server/core/http/routes';
+import type { Routes } from '@/server/core/http/routes';
 import { randomCode } from './codes';
 import { createInvite, revokeInvite } from './invites';
 import { decideRequest } from './joining';

@@ -4,7 +4,7 @@ import { JOIN_CODE_LENGTH } from '@/domain/teams/teams';
 import { writeTeam, writeTeamIn } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
 import { limitGuesses } from '@/server/core/http/rateLimits';
-import { Routes } from '@/server/core/http/routes';
+import type { Routes } from '@/server/core/http/routes';
 import { randomCode } from './codes';
 import { findTeamIdByCode, joinWithCode, unknownCode } from './joining';
 import { loadMyTeams } from './load';

@@ -32,7 +32,13 @@ export function createApi(
     // axios's own timeout doesn't fire when a reply stalls mid-body.
     const controller = new AbortController();
     const abort = (): void => controller.abort();
-    const cancelDeadline = schedule(abort, form || call.slow ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS);
+    let isOver = false;
+    let cancelDeadline = schedule(abort, form || call.slow ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS);
+    // A file that is still arriving is never cut off, however slow the link.
+    const extendDeadline = (): void => {
+      cancelDeadline();
+      if (!isOver) cancelDeadline = schedule(abort, TIMEOUT_MS);
+    };
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();
 
@@ -44,6 +50,7 @@ export function createApi(
         // A phone labels a POST with no body as a form, which the server refuses.
         data: form ?? body ?? (call.method === 'POST' ? {} : undefined),
         responseType: call.reply === BYTES ? 'arraybuffer' : undefined,
+        onDownloadProgress: call.slow && extendDeadline,
         signal: controller.signal,
       })
       .catch(() => {
@@ -51,6 +58,7 @@ export function createApi(
       })
       .finally(() => {
         cancelDeadline();
+        isOver = true;
         signal?.removeEventListener('abort', abort);
       });
 

@@ -6,6 +6,7 @@ import { Page } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/states';
 import { countDone } from '@/domain/parts/status';
 import { isManager } from '@/domain/teams/roles';
+import { DrawingPreview } from '@/src/components/partDetail/DrawingPreview';
 import { PartFacts } from '@/src/components/partDetail/PartFacts';
 import { PartFiles } from '@/src/components/partDetail/PartFiles';
 import { PartSummary } from '@/src/components/partDetail/PartSummary';
@@ -36,6 +37,7 @@ export default function PartDetailScreen({ navigation, route }: ScreenProps<'Par
   return (
     <Page onRefresh={pullToRefresh}>
       <PartSummary part={part} />
+      <DrawingPreview part={part} />
       <Section
         label={
           part.steps.length > 0 ? `Steps · ${countDone(part.steps)} of ${part.steps.length} done` : 'Steps'

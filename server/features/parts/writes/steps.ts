@@ -1,7 +1,7 @@
 import type { WriteRefusal } from '@/domain/common/refusals';
 import type { Step } from '@/domain/parts/parts';
 import { namesOf, stepGone, stepRemoved, type PastMark, type StepSubject } from '@/domain/writes/steps';
-import { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { toColumns } from '@/server/core/db/records';
 import { ownRow } from '@/server/core/db/scope';
 import { toStep } from '../load';

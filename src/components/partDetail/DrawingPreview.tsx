@@ -1,0 +1,5 @@
+import type { Part } from '@/domain/parts/parts';
+
+export function DrawingPreview(_props: { part: Part }): null {
+  return null;
+}

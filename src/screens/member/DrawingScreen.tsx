@@ -1,0 +1,3 @@
+export default function DrawingScreen(): null {
+  return null;
+}
