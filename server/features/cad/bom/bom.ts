@@ -33,6 +33,10 @@ export interface BomPart extends PartDetails {
   subsystems: BomSubsystem[];
   /** Set only when the BOM came straight from cloud CAD. */
   model: CadModel | null;
+  /** Step names from a table's process columns, for a part that nobody has planned. */
+  steps?: string[];
+  /** Where the BOM states one. Like `steps`, it is missing from listings that 0.1.0 stored. */
+  lengthInches?: number | null;
 }
 
 /** What every source is read into. */
