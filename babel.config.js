@@ -1,4 +1,15 @@
-module.exports = (api) => {
-  api.cache(true);
-  return { presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'] };
-};
+/** Metro runs `import()`, but Jest can't. */
+const importByRequire = ({ template }) => ({
+  visitor: {
+    Import({ parentPath: call }) {
+      call.replaceWith(
+        template.expression.ast`Promise.resolve().then(() => require(${call.node.arguments[0]}))`,
+      );
+    },
+  },
+});
+
+module.exports = (api) => ({
+  presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+  plugins: api.env('test') ? [importByRequire] : [],
+});

@@ -1,13 +1,28 @@
+import 'react-native-gesture-handler/jestSetup';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
+
+// The library's own stand-in has no notch and no system bars, which hides anything that lies under them.
+jest.mock('react-native-safe-area-context', () => {
+  const standIn = jest.requireActual('react-native-safe-area-context/jest/mock').default;
+  const initialMetrics =
+    process.env.EXPO_OS === 'ios'
+      ? { frame: { x: 0, y: 0, width: 393, height: 852 }, insets: { top: 59, bottom: 34, left: 0, right: 0 } }
+      : {
+          frame: { x: 0, y: 0, width: 360, height: 800 },
+          insets: { top: 24, bottom: 48, left: 0, right: 0 },
+        };
+  return {
+    ...standIn,
+    initialWindowMetrics: initialMetrics,
+    SafeAreaProvider: (props) => standIn.SafeAreaProvider({ ...props, initialMetrics }),
+  };
+});
 
 jest.mock('expo-secure-store', () => {
   const items = new Map();
