@@ -21,7 +21,7 @@ const read = { method: 'GET', path: '/account', reply: accountSchema } as const;
 export const accountCalls = {
   register: { method: 'POST', path: '/auth/register', body: registerSchema, reply: sessionSchema },
   signIn: { method: 'POST', path: '/auth/login', body: signInSchema, reply: sessionSchema },
-  signOut: { method: 'POST', path: '/auth/logout', reply: NOTHING },
+  signOut: { method: 'POST', path: '/auth/logout', endsSession: true, reply: NOTHING },
   signInOptions: { method: 'GET', path: '/auth/options', reply: signInOptionsSchema },
   mailLink: {
     method: 'POST',
@@ -51,5 +51,11 @@ export const accountCalls = {
     reply: NOTHING,
     refreshes: [read],
   },
-  remove: { method: 'DELETE', path: '/account', body: accountDeletionSchema.nullish(), reply: NOTHING },
+  remove: {
+    method: 'DELETE',
+    path: '/account',
+    body: accountDeletionSchema.nullish(),
+    endsSession: true,
+    reply: NOTHING,
+  },
 } as const satisfies Record<string, Call>;

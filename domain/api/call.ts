@@ -12,12 +12,17 @@ export interface Call {
   uploadBytes?: number;
   /** The call can outlast the usual deadline, as an export from cloud CAD does. */
   slow?: true;
+  /** The caller is signed out by it, so a repeat gets 401 and no reply is kept. */
+  endsSession?: true;
   /** Where a success isn't 200. */
   status?: 202;
   reply: z.ZodType;
   /** The reads whose answers this call can change. */
   refreshes?: readonly Call[];
 }
+
+/** A signed-in write that repeats this header's value gets the first reply, and changes nothing. */
+export const REPEAT_KEY_HEADER = 'idempotency-key';
 
 /** The reply of a call that sends a file. */
 export const BYTES: z.ZodType<ArrayBuffer> = z.instanceof(ArrayBuffer);
@@ -51,6 +56,7 @@ export interface CallInput {
   query?: object;
   body?: unknown;
   form?: FormData;
+  repeatKey?: string;
 }
 
 export const pathOf = ({ path }: Call, params: CallInput['params'] = {}): string =>

@@ -5,6 +5,8 @@ export const errorBodySchema = z.object({
   code: z.string(),
   message: z.string(),
   field: z.string().optional(),
+  /** What a program needs to act on the refusal. Its shape goes with the `code`. */
+  details: z.unknown().optional(),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;
 

@@ -5,12 +5,13 @@ import { addMember } from '@/server/features/teams/members';
 export const PASSWORD = 'correct horse battery';
 
 /** Calls the server over HTTP. `call` returns `{status, body}`; the verbs return the body and throw on a refusal. */
-export function clientFor(url, token?) {
+export function clientFor(url, token?, headers = {}) {
   async function call(method, path, body?) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(url + path, {
       method,
       headers: {
+        ...headers,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(isJson && { 'content-type': 'application/json' }),
       },
@@ -31,6 +32,8 @@ export function clientFor(url, token?) {
   };
   return {
     call,
+    /** The same client, sending this `Idempotency-Key` with every call. */
+    withKey: (key) => clientFor(url, token, { 'idempotency-key': key }),
     get: succeeding('GET'),
     post: succeeding('POST'),
     put: succeeding('PUT'),

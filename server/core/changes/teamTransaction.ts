@@ -7,12 +7,17 @@ import type { Db, Tables } from '../db/tables';
 import { Features, type TeamEvents } from '../features';
 import { refreshActor, type Actor } from '../http/access';
 import { teamNotFound } from '../http/refusal';
+import { commitOnce, type KeyedWrite } from '../http/repeats';
+import { Turns } from '../turns';
 import { ChangeTracker } from './changeTracker';
 import { NOTIFY_PEERS } from './peers';
 
 /** A device further behind than this takes a fresh copy, which is cheaper by then. */
 export const KEPT_COMMITS = 5000;
 const PRUNE_EVERY = 500;
+
+/** Writers wait here, not at the lock, where each would hold a connection that other teams need. */
+const writersByTeam = new Turns();
 
 /** What one commit changed. */
 export interface Touched {
@@ -63,12 +68,16 @@ export async function writeTeam<Result>(
   context: Context,
   teamId: string,
   work: (tx: TeamTransaction) => Promise<Result>,
+  request: { keyedWrite?: KeyedWrite } = {},
 ): Promise<Result> {
-  const { result, version } = await context.db.transaction().execute((db) =>
-    writeTeamIn({ ...context, db }, teamId, async (tx) => ({
-      result: await work(tx),
-      version: tx.version,
-    })),
+  let version: number | undefined;
+  const result = await writersByTeam.take(teamId, () =>
+    commitOnce(context, request, (db) =>
+      writeTeamIn({ ...context, db }, teamId, (tx) => {
+        version = tx.version;
+        return work(tx);
+      }),
+    ),
   );
   context.commits.announce(teamId, version);
   return result;
@@ -80,7 +89,7 @@ export function writeTeamAs<Result>(
   actor: Actor,
   work: (tx: TeamTransaction, actor: Actor) => Promise<Result>,
 ): Promise<Result> {
-  return writeTeam(context, actor.teamId, async (tx) => work(tx, await refreshActor(tx.db, actor)));
+  return writeTeam(context, actor.teamId, async (tx) => work(tx, await refreshActor(tx.db, actor)), actor);
 }
 
 const raiseVersion = precompiled((db, { teamId }: { teamId: string }) =>
@@ -88,6 +97,7 @@ const raiseVersion = precompiled((db, { teamId }: { teamId: string }) =>
     .updateTable('teams')
     .set((row) => ({ version: row('version', '+', 1) }))
     .where('id', '=', teamId)
+    .where('deletedAt', 'is', null)
     .returning('version'),
 );
 

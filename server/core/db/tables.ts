@@ -28,7 +28,18 @@ export interface Tables {
   };
   /** Counts towards rate limits. Kept here so that every server process sees them. */
   attempts: { key: string; count: number; resetsAt: string };
-  teams: { id: string; name: string; number: number; joinCode: string; version: number; createdAt: string };
+  /** What each write with an `Idempotency-Key` was answered. */
+  firstReplies: { id: string; userId: string; sealed: string; createdAt: string };
+  teams: {
+    id: string;
+    name: string;
+    number: number;
+    joinCode: string;
+    version: number;
+    createdAt: string;
+    /** Set while a deleted team's rows are being cleared away. */
+    deletedAt: string | null;
+  };
   memberships: { teamId: string; userId: string; role: Role; joinedAt: string };
   /** What each value of a team's counter changed. `touched` is a `Touched` as JSON. */
   commits: { teamId: string; version: number; tag: string; touched: string };

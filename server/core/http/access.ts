@@ -1,5 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import type { OperandExpression } from 'kysely';
+import type { Call } from '@/domain/api/call';
 import { idField } from '@/domain/common/fields';
 import { ranksAtLeast, type Role, type Viewer } from '@/domain/teams/roles';
 import type { Context } from '../context';
@@ -7,6 +8,7 @@ import { precompiled } from '../db/precompiled';
 import type { TeamOwnedTable } from '../db/scope';
 import type { Db } from '../db/tables';
 import { forbidden, notFound, signedOut, teamNotFound } from './refusal';
+import { KeyedWrite } from './repeats';
 import { findSessionUser } from './sessions';
 import type { App } from './types';
 
@@ -18,17 +20,22 @@ export type Access = 'anyone' | 'signedIn' | TeamAccess;
 export interface Actor extends Viewer {
   teamId: string;
   needs: Role;
+  /** The request's own, which its transaction stores. */
+  keyedWrite?: KeyedWrite;
 }
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
+    call?: Call;
   }
   interface FastifyRequest {
     /** Set on every route that isn't open to anyone. */
     userId: string;
     /** Set on routes that ask for a role. */
     actor: Actor;
+    /** Set on a signed-in write that has an `Idempotency-Key`. */
+    keyedWrite?: KeyedWrite;
   }
 }
 
@@ -36,6 +43,7 @@ declare module 'fastify' {
 export function guardRoutes(app: App, context: Context): void {
   app.decorateRequest('userId', '');
   app.decorateRequest('actor');
+  app.decorateRequest('keyedWrite');
 
   app.addHook('onRoute', ({ method, url, config }) => {
     if (!config?.access) throw new Error(`${String(method)} ${url} doesn't declare who may call it.`);
@@ -50,13 +58,22 @@ export function guardRoutes(app: App, context: Context): void {
 
     const userId = await signedInUser(context, request);
     request.userId = userId;
+    const keyedWrite = KeyedWrite.of(context, request);
+    request.keyedWrite = keyedWrite;
     if (access === 'signedIn') return;
 
     const { id } = request.params as { id: string };
     const membership =
       idField.safeParse(id).success && (await findMembership(context.db, userId, access.of, id));
+    if (keyedWrite && !(membership && ranksAtLeast(membership.role, access.role))) {
+      const firstReply = await keyedWrite.replyFromBeforeRemoval();
+      if (firstReply) return reply.send(firstReply);
+    }
     if (!membership) throw access.of === 'teams' ? teamNotFound() : notFound('That no longer exists.');
-    request.actor = withRole({ userId, teamId: membership.teamId, needs: access.role }, membership.role);
+    request.actor = withRole(
+      { userId, teamId: membership.teamId, needs: access.role, keyedWrite },
+      membership.role,
+    );
   });
 }
 

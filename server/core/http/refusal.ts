@@ -7,6 +7,7 @@ export class Refusal extends Error {
     readonly code: string,
     message: string,
     readonly field?: string,
+    readonly details?: unknown,
   ) {
     super(message);
   }

@@ -51,11 +51,15 @@ export class Routes {
       ...options,
       method,
       url: path,
-      config: { access },
+      config: { access, call },
       schema: Object.fromEntries(sections),
       handler: async (request, reply) => {
-        const answered = await answer(request as RequestOf<C>, reply.code(status));
-        return call.reply === NOTHING ? {} : answered;
+        void reply.code(status);
+        const route = async (): Promise<unknown> => {
+          const answered = await answer(request as RequestOf<C>, reply);
+          return call.reply === NOTHING ? {} : answered;
+        };
+        return request.keyedWrite ? request.keyedWrite.once(route) : route();
       },
     });
   }

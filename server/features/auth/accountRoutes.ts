@@ -27,9 +27,9 @@ export function accountRoutes(routes: Routes, context: Context): void {
   );
 
   routes.add(accountCalls.changePassword, 'signedIn', async (request) => {
-    const { userId, body } = request;
+    const { userId, keyedWrite, body } = request;
     await confirmOwner(context, request, body.currentPassword);
-    await replacePassword(context, { userId, tokenHash: tokenHashOf(request) }, body.password);
+    await replacePassword(context, { userId, keyedWrite, tokenHash: tokenHashOf(request) }, body.password);
   });
 
   routes.add(accountCalls.remove, 'signedIn', async (request) => {

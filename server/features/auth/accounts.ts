@@ -5,6 +5,7 @@ import type { Context } from '@/server/core/context';
 import { emptySqliteLog } from '@/server/core/db/sqlite';
 import type { Db } from '@/server/core/db/tables';
 import { conflict, signedOut } from '@/server/core/http/refusal';
+import { commitOnce, type KeyedWrite } from '@/server/core/http/repeats';
 import { loadMembers, loadTeam } from '../teams/load';
 import { removeMember } from '../teams/members';
 import { hashPassword } from './passwords';
@@ -40,11 +41,12 @@ export function renameAccount(context: Context, userId: string, displayName: str
 /** Ends every other session and unused link: one of them may be why the password is changing. */
 export async function replacePassword(
   context: Context,
-  { userId, tokenHash }: { userId: string; tokenHash: string },
+  caller: { userId: string; tokenHash: string; keyedWrite?: KeyedWrite },
   password: string,
 ): Promise<void> {
+  const { userId, tokenHash } = caller;
   const passwordHash = await hashPassword(password, context.settings.passwordCost);
-  await context.db.transaction().execute(async (db) => {
+  await commitOnce(context, caller, async (db) => {
     await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
     // Also rolls back for a session that was ended while the password was being hashed.
     await db

@@ -4,6 +4,7 @@ import { JOIN_CODE_LENGTH } from '@/domain/teams/teams';
 import { writeTeam, writeTeamIn } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
 import { limitGuesses } from '@/server/core/http/rateLimits';
+import { commitOnce } from '@/server/core/http/repeats';
 import type { Routes } from '@/server/core/http/routes';
 import { randomCode } from './codes';
 import { findTeamIdByCode, joinWithCode, unknownCode } from './joining';
@@ -14,8 +15,9 @@ import { rosterRoutes } from './rosterRoutes';
 export function teamRoutes(routes: Routes, context: Context): void {
   routes.read(teamCalls.list, 'signedIn', (db, { userId }) => loadMyTeams(db, userId));
 
-  routes.add(teamCalls.create, 'signedIn', ({ body, userId }) =>
-    context.db.transaction().execute(async (db) => {
+  routes.add(teamCalls.create, 'signedIn', (request) =>
+    commitOnce(context, request, async (db) => {
+      const { body, userId } = request;
       const joinCode = randomCode(JOIN_CODE_LENGTH);
       const team = { ...body, id: randomUUID(), joinCode, createdAt: context.now().toISOString() };
       await db
@@ -30,12 +32,17 @@ export function teamRoutes(routes: Routes, context: Context): void {
     }),
   );
 
-  routes.add(teamCalls.join, 'signedIn', async ({ body: { code }, userId, ip }) => {
+  routes.add(teamCalls.join, 'signedIn', async (request) => {
+    const {
+      body: { code },
+      userId,
+      ip,
+    } = request;
     const teamId = await limitGuesses(context, { codesPerUser: userId, codesPerNetwork: ip }, () =>
       findTeamIdByCode(context.db, code),
     );
     if (!teamId) throw unknownCode();
-    return writeTeam(context, teamId, (tx) => joinWithCode(tx, userId, code));
+    return writeTeam(context, teamId, (tx) => joinWithCode(tx, userId, code), request);
   });
 
   rosterRoutes(routes, context);

@@ -3,6 +3,7 @@ import { toast } from '@/components/ui/toast';
 import type { Call, InputOf, ReplyOf } from '@/domain/api/call';
 import { readChanges } from '@/domain/api/sync';
 import { messageOf } from '@/src/lib/api/problem';
+import { unansweredSaves } from '@/src/lib/api/unansweredSaves';
 import { connection } from '@/src/stores/account';
 import { useTeam } from '@/src/stores/team';
 import { refreshRead } from './useRead';
@@ -19,9 +20,9 @@ async function refreshTeam(): Promise<void> {
 /** For `onRefresh`. */
 export const pullToRefresh = (): Promise<void> => refreshTeam().catch(toastFailure);
 
-/** A write that needs a connection. By the time it resolves, the reads that it affects show it. */
+/** A write that needs a connection, and is safe to try again. By the time it resolves, the reads that it affects show it. */
 export async function saveOnline<C extends Call>(call: C, input: InputOf<C>): Promise<ReplyOf<C>> {
-  const reply = await connection().api(call, input);
+  const reply = await unansweredSaves.send(connection().api, call, input);
   // The write has landed; if these fail, the next poll catches up.
   await Promise.allSettled(
     (call.refreshes ?? []).map((read) => (read === readChanges ? refreshTeam() : refreshRead(read))),

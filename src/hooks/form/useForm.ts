@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import {
   get,
   useForm,
@@ -9,6 +10,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { ApiProblem, messageOf } from '@/src/lib/api/problem';
+import { unansweredSaves } from '@/src/lib/api/unansweredSaves';
 
 /** A form checked by the same schema that the server checks it with. */
 export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
@@ -33,6 +35,8 @@ export function useSubmit<Input extends FieldValues, Output extends FieldValues>
   save: (values: Output) => Promise<unknown>,
 ): Submission {
   const { isSubmitting, isDirty, errors } = form.formState;
+  // The same values typed into a new form are meant again.
+  useEffect(() => () => unansweredSaves.forgetAll(), []);
   const trySave = async (values: Output): Promise<void> => {
     try {
       await save(values);

@@ -1,5 +1,13 @@
 import axios, { type AxiosRequestConfig } from 'axios';
-import { BYTES, pathOf, type Call, type CallInput, type InputOf, type ReplyOf } from '@/domain/api/call';
+import {
+  BYTES,
+  pathOf,
+  REPEAT_KEY_HEADER,
+  type Call,
+  type CallInput,
+  type InputOf,
+  type ReplyOf,
+} from '@/domain/api/call';
 import { errorBodySchema, RELEASE_HEADER } from '@/domain/api/errors';
 import { RELEASE } from '@/domain/common/release';
 import { parseJson } from '../json';
@@ -28,7 +36,7 @@ export function createApi(
   });
 
   return async <C extends Call>(call: C, input: InputOf<C>, signal?: AbortSignal) => {
-    const { params, query, body, form } = input as CallInput;
+    const { params, query, body, form, repeatKey } = input as CallInput;
     // axios's own timeout doesn't fire when a reply stalls mid-body.
     const controller = new AbortController();
     const abort = (): void => controller.abort();
@@ -47,6 +55,7 @@ export function createApi(
         method: call.method,
         url: pathOf(call, params),
         params: query,
+        headers: repeatKey ? { [REPEAT_KEY_HEADER]: repeatKey } : undefined,
         // A phone labels a POST with no body as a form, which the server refuses.
         data: form ?? body ?? (call.method === 'POST' ? {} : undefined),
         responseType: call.reply === BYTES ? 'arraybuffer' : undefined,

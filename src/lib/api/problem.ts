@@ -23,6 +23,7 @@ export class ApiProblem extends Error {
     message: string,
     readonly code?: string,
     readonly field?: string,
+    readonly details?: unknown,
   ) {
     super(message);
   }
@@ -76,5 +77,5 @@ export function problemFromReply(status: number, body: unknown, serverRelease?: 
   if (status === UPGRADE_REQUIRED || ours.message === NO_SUCH_CALL) return releasesClash(serverRelease);
   if (status === 401 && ours.code === SIGNED_OUT) return new ApiProblem('signedOut', ours.message);
   if (status === 404 && ours.code === TEAM_NOT_FOUND) return new ApiProblem('removed', ours.message);
-  return new ApiProblem('refused', ours.message, ours.code, ours.field);
+  return new ApiProblem('refused', ours.message, ours.code, ours.field, ours.details);
 }
