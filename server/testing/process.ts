@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { createHash, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync, renameSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, renameSync, rmdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { bundleServer } from '../../scripts/bundleServer';
 import { openDataFolder } from '../cli/dataFolder';
@@ -11,11 +11,19 @@ let cliFile;
 /** Under node_modules, where the bundle finds its libraries; named by content, so test files can share it. */
 function bundledCli() {
   if (!cliFile) {
-    const folder = join(__dirname, '../../node_modules/.cache/robot-parts');
-    const draft = join(folder, `${randomUUID()}.js`);
-    bundleServer(draft);
-    cliFile = join(folder, `${createHash('sha256').update(readFileSync(draft)).digest('hex')}.js`);
-    renameSync(draft, cliFile);
+    const cache = join(__dirname, '../../node_modules/.cache/robot-parts');
+    const draft = join(cache, randomUUID());
+    bundleServer(join(draft, 'cli.js'));
+    const names = readdirSync(draft);
+    const hash = names.reduce(
+      (sum, name) => sum.update(readFileSync(join(draft, name))),
+      createHash('sha256'),
+    );
+    const folder = join(cache, hash.digest('hex'));
+    mkdirSync(folder, { recursive: true });
+    for (const name of names) renameSync(join(draft, name), join(folder, name));
+    rmdirSync(draft);
+    cliFile = join(folder, 'cli.js');
   }
   return cliFile;
 }
