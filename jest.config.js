@@ -33,9 +33,9 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{demo,domain,releases,server,src}/**/*.test.ts'],
       moduleNameMapper,
-      transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-      // These two are published as ES modules only.
-      transformIgnorePatterns: ['/node_modules/(?!(.*/)?(content-disposition|cookie)/)'],
+      transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      // These are published as ES modules only.
+      transformIgnorePatterns: ['/node_modules/(?!(.*/)?(content-disposition|cookie|hucre)/)'],
     },
     phone('ios'),
     phone('android'),
