@@ -12,6 +12,7 @@ const FEATURES = [
   'robots',
   'machines',
   'parts',
+  'work',
   'media',
   'catalog',
   'inventory',

@@ -26,6 +26,7 @@ import { notificationsFeature } from '@/server/features/notifications';
 import { partsFeature } from '@/server/features/parts';
 import { robotsFeature } from '@/server/features/robots';
 import { teamsFeature } from '@/server/features/teams';
+import { workFeature } from '@/server/features/work';
 
 /** The one place that knows every feature. */
 export const allFeatures = (): Features =>
@@ -36,6 +37,7 @@ export const allFeatures = (): Features =>
     robotsFeature,
     machinesFeature,
     partsFeature,
+    workFeature,
     mediaFeature,
     cadFeature,
     inventoryFeature,

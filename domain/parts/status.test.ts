@@ -11,6 +11,7 @@ test.each([
   ['a designer', { designerId: 'sam' }, 'designing'],
   ['a designer on a step', { steps: [todo, { ...todo, designerId: 'sam' }] }, 'designing'],
   ['a later step done', { designerId: 'sam', steps: [todo, done] }, 'in_progress'],
+  ['a piece counted', { steps: [{ ...todo, made: 1 }] }, 'in_progress'],
   ['every step done', { steps: [done, done] }, 'done'],
   ['a block', { blocked: true, steps: [done] }, 'blocked'],
 ])('the status of a part with %s', (_, fields, status) => {

@@ -1,14 +1,20 @@
 import type { Part, PartStatus, Step } from './parts';
 
-type StatusFacts = Pick<Part, 'blocked' | 'designerId'> & { steps: Pick<Step, 'status' | 'designerId'>[] };
+type StatusFacts = Pick<Part, 'blocked' | 'designerId'> & {
+  steps: Pick<Step, 'status' | 'designerId' | 'made'>[];
+};
 
 export const countDone = (steps: readonly Pick<Step, 'status'>[]): number =>
   steps.filter((step) => step.status === 'done').length;
 
+export const hasWork = ({ steps }: { steps: readonly Pick<Step, 'status' | 'made'>[] }): boolean =>
+  steps.some(({ status, made }) => status === 'done' || made > 0);
+
 export function deriveStatus({ blocked, designerId, steps }: StatusFacts): PartStatus {
   if (blocked) return 'blocked';
   const done = countDone(steps);
-  if (done > 0) return done === steps.length ? 'done' : 'in_progress';
+  if (done > 0 && done === steps.length) return 'done';
+  if (hasWork({ steps })) return 'in_progress';
   return designerId || steps.some((step) => step.designerId) ? 'designing' : 'not_started';
 }
 

@@ -6,7 +6,21 @@ export const KEPT_NOTIFICATIONS = 50;
 const notificationSchema = z.object({
   /** Counts up for each user. */
   id: z.number(),
-  kind: z.enum(['assigned', 'joinApproved', 'joinDenied', 'other']).catch('other'),
+  kind: z
+    .enum([
+      'assigned',
+      'joinApproved',
+      'joinDenied',
+      'joinRequested',
+      'stepReady',
+      'sentBack',
+      'reopened',
+      'partChanged',
+      'problem',
+      'blocked',
+      'other',
+    ])
+    .catch('other'),
   message: z.string(),
   team: teamLabelSchema,
   /** Set where it is about one part. */

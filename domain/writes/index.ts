@@ -1,10 +1,13 @@
 import { z } from 'zod';
+import { addNote } from './addNote';
 import { adjustStock } from './adjustStock';
 import { completeStep } from './completeStep';
+import { countPieces } from './countPieces';
 import type { Stamp, WriteKind } from './kind';
+import { resolveNote } from './resolveNote';
 import { undoStep } from './undoStep';
 
-const KINDS = [completeStep, undoStep, adjustStock];
+const KINDS = [completeStep, undoStep, countPieces, addNote, resolveNote, adjustStock];
 
 export type Write = z.infer<(typeof KINDS)[number]['schema']>;
 

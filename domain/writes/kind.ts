@@ -60,6 +60,10 @@ export interface WriteKind<Write extends AnyWrite, Subject, Changed> {
   label(subject: Subject, write: Write): string;
   /** Adds what the device saw as the write was made, for the server to judge it by when it arrives late. */
   withWhatWasSeen?(subject: Subject, write: Write, memory: DeviceMemory): Write;
+  /** What its author typed, which its notice shows so that it isn't lost. */
+  typed?(write: Write): string | undefined;
+  /** What to ask for when its author chooses to do a refused write again, on things as they stand now. */
+  askAgain?(write: Write): Omit<Write, keyof Stamp | 'type'>;
   /** The device remembers when it was made, to time its undo. */
   undoable?: true;
   /** The `clientId` of the write that this one takes back. */

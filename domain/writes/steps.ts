@@ -1,24 +1,30 @@
-import { defineRefusal, type Reader } from '../common/refusals';
+import { defineRefusal, type Reader, type WriteRefusal } from '../common/refusals';
 import { describeMoment } from '../common/wording';
+import { isSameText } from '../parts/designChanges';
 import { describeStep, type Part, type Step } from '../parts/parts';
-import { explainDenial, type Denial } from '../parts/rights';
+import { denyMark, explainDenial, type Denial } from '../parts/rights';
 import { deriveStatus } from '../parts/status';
+import type { Viewer } from '../teams/roles';
 import type { Target } from './kind';
 
-/** A mark that was made on a step, and its undo if it has had one. */
+/** A time that a step stood done, and how that ended. */
 export interface PastMark {
   id: string;
-  /** The step's `undoCount` when it was made. */
+  /** The step's `undoCount` meanwhile. */
   round: number;
   doneBy: string | null;
   doneAt: string;
   undoId: string | null;
   undoneBy: string | null;
   undoneAt: string | null;
+  /** When a remake or a higher quantity opened the step again. */
+  reopenedAt: string | null;
+  /** Who asked for the remake. */
+  reopenedBy: string | null;
 }
 
 export interface StepSubject {
-  part: Pick<Part, 'id' | 'partNumber'>;
+  part: Pick<Part, 'id' | 'partNumber' | 'quantity'>;
   step: Step;
 }
 
@@ -61,6 +67,31 @@ export const stepDenied = defineRefusal<StepNames & { denial: Denial; personId: 
   403,
   (params, reader) => explainDenial(params.denial, nameStep(params, reader), reader.nameOf(params.personId)),
 );
+
+const stepRenamed = defineRefusal<StepNames & { shownAs: string }>(
+  'stepRenamed',
+  409,
+  (params, reader) =>
+    `${nameStep({ ...params, step: params.shownAs }, reader)} has since been renamed ${params.step}. Check that it is still the work you did.`,
+);
+
+/** Work logged under one name says nothing of a step that now has another. */
+export const refuseIfRenamed = (subject: StepSubject, shownAs: string | undefined): WriteRefusal | null =>
+  shownAs === undefined || isSameText(shownAs, subject.step.name)
+    ? null
+    : stepRenamed({ ...namesOf(subject), shownAs });
+
+export function refuseIfDoneByAnother(subject: StepSubject, author: Viewer): WriteRefusal | null {
+  const { doneAt, doneBy } = subject.step;
+  return doneAt && doneBy !== author.userId
+    ? stepAlreadyDone({ ...namesOf(subject), personId: doneBy, at: doneAt })
+    : null;
+}
+
+export function refuseIfNotTheirs(subject: StepSubject, author: Viewer): WriteRefusal | null {
+  const denial = denyMark(author, subject.step);
+  return denial && stepDenied({ ...namesOf(subject), denial, personId: subject.step.assigneeId });
+}
 
 /** The target of a write that changes one step. */
 export const ON_STEP: Target<{ stepId: string }, StepSubject, Step, 'parts'> = {

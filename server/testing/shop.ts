@@ -53,5 +53,10 @@ export const mark = (step, fields = {}) => tap('completeStep', { stepId: step.id
 export const undo = (markWrite, fields = {}) =>
   tap('undoStep', { stepId: markWrite.stepId, completionId: markWrite.clientId, ...fields });
 
+export const count = (step, delta, fields = {}) => tap('countPieces', { stepId: step.id, delta, ...fields });
+
+export const note = (part, text, fields = {}) =>
+  tap('addNote', { partId: part.id, text, problem: false, ...fields });
+
 export const adjust = (item, delta, fields = {}) =>
   tap('adjustStock', { inventoryItemId: item.id, delta, reason: 'Counted', ...fields });

@@ -86,7 +86,11 @@ export class Sender {
   private async noticeRefusals(batch: WaitingWrite[], results: WriteReply['results']): Promise<void> {
     for (const [index, entry] of batch.entries()) {
       const result = results[index];
-      if (result?.status !== 200)
+      if (result?.status === 200) continue;
+      // A mark that its author had already taken back is no news to them.
+      if (this.queue.waiting.some(({ write }) => kindOf(write).reverses?.(write) === entry.write.clientId))
+        await this.queue.remove([entry]);
+      else
         await this.queue.refuse(entry, {
           refusal: result?.message ?? 'The server turned this down.',
           cause: result?.cause,

@@ -4,13 +4,13 @@ import { LIMITS } from '@/domain/common/limits';
 import { kindOf, type Write, type WriteRequest } from '@/domain/writes';
 import { isOffline, isProblem, type Outdated } from '../lib/api/problem';
 import { composeWrite, WriteRefused, type Composed } from './composeWrite';
+import { presentNotice, requestAgain } from './notices';
 import type { SyncPorts } from './ports';
 import { Replica } from './replica';
 import { RetryLoop } from './retryLoop';
 import { Sender, type StuckWrite } from './sender';
 import { randomUuid } from './support';
 import { ViewBuilder, type TeamView } from './teamView';
-import { wordNotice } from './wordNotice';
 import { WriteQueue, type Notice, type WaitingWrite } from './writeQueue';
 
 export interface TeamState {
@@ -35,6 +35,9 @@ export interface TeamEvents {
 const HUNG_MS = 3000;
 /** Just over a frame, so that showing a write comes before sending it. */
 const SHOWING_MS = 20;
+
+/** For a write that is only tried, to see whether the rules would take it. */
+const TRIAL_ID = '00000000-0000-4000-8000-000000000000';
 
 /** Keeps one person's device in step with one team: queued writes go out, changes come in. */
 export class TeamSync {
@@ -81,6 +84,14 @@ export class TeamSync {
     return write;
   }
 
+  /** Does a refused write again, on things as they stand now, and dismisses its notice. */
+  async redo(key: string): Promise<void> {
+    const request = requestAgain(this.queue.notices.find((notice) => notice.key === key));
+    if (!request) return;
+    await this.enqueue(request);
+    await this.discard(key);
+  }
+
   /** Dismisses a notice, or gives up on a waiting write along with any undo of it. */
   async discard(key: string): Promise<void> {
     const abandoned = this.queue.waiting.filter((entry) => entry.key === key);
@@ -122,9 +133,12 @@ export class TeamSync {
     await this.replica.exclusively(async () => {});
   }
 
-  private compose(request: WriteRequest, tappedAt: number): Composed {
+  private compose(
+    request: WriteRequest,
+    tappedAt: number,
+    clientId = randomUuid(this.ports.random),
+  ): Composed {
     if (!this.view) throw new WriteRefused('Connect once to load this team.');
-    const clientId = randomUuid(this.ports.random);
     return composeWrite(request, {
       view: this.view,
       partIdOf: this.views.partIdOf,
@@ -211,13 +225,14 @@ export class TeamSync {
     await this.replica.wipe();
     await this.queue.read();
     const { waiting, notices } = this.queue;
-    const undone = this.undosOf([...waiting, ...notices]);
-    for (const entry of waiting.filter((candidate) => !undone.includes(candidate))) {
+    const undos = this.undosOf([...waiting, ...notices]);
+    const cancelled = waiting.filter((entry) => undos.includes(entry) || this.undosOf([entry]).length > 0);
+    for (const entry of waiting.filter((candidate) => !cancelled.includes(candidate))) {
       await this.queue.refuse(entry, {
-        refusal: 'You were taken off the team before the server confirmed this.',
+        refusal: 'The team was deleted, or you were taken off it, before the server confirmed this.',
       });
     }
-    await this.queue.remove(undone);
+    await this.queue.remove(cancelled);
     this.watching = false;
     this.events.onRemoved();
   }
@@ -247,10 +262,12 @@ export class TeamSync {
     if (this.lifetime.signal.aborted) return;
     const { view, offline } = this;
     const { waiting } = this.queue;
-    const notices = this.queue.notices.map((notice) => wordNotice(notice, view));
+    const notices = this.queue.notices.map((notice) =>
+      presentNotice(notice, view, (request) => this.compose(request, this.ports.now(), TRIAL_ID)),
+    );
     const [clash] = this.clashes.values();
     const outdated = clash ?? (this.sender.holdsBack && waiting.length > 0 ? 'serverOutdated' : null);
-    const stuck = waiting[0]?.key === this.sender.stuck?.key ? this.sender.stuck : null;
+    const stuck = waiting.some(({ key }) => key === this.sender.stuck?.key) ? this.sender.stuck : null;
     this.events.onState({ view, waiting, notices, stuck, offline, outdated });
   }
 }

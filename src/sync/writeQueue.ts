@@ -14,10 +14,9 @@ const storedEntrySchema = z.object({
   cause: causeSchema.optional(),
 });
 
-/** An entry of a kind that this release lacks, as an updated tab may leave for one that isn't. */
+/** An entry of a kind that this release lacks, saved by an updated tab. It is left for that tab to send. */
 const newerEntrySchema = z.object({
   write: z.object({ type: z.string().refine((type) => !isKnownWriteType(type)) }),
-  label: z.string(),
 });
 
 export interface WaitingWrite {
@@ -35,6 +34,10 @@ export interface Notice {
   /** As the server worded it, for when there is no `cause` that this app can word. */
   refusal: string;
   cause?: Cause;
+  /** What its author typed. */
+  typed?: string;
+  /** Whether `TeamSync.redo` would be accepted as things stand. */
+  canRedo?: boolean;
 }
 
 type Entry = WaitingWrite | Notice;
@@ -119,7 +122,8 @@ export class WriteQueue {
 
     unseen.forEach((key, index) => {
       const text = texts[index];
-      if (typeof text === 'string') this.entries.set(key, parseEntry(key, text));
+      const entry = typeof text === 'string' && parseEntry(key, text);
+      if (entry) this.entries.set(key, entry);
     });
     for (const { key } of dismissed) this.entries.delete(key);
     if (unseen.length + dismissed.length > 0) this.changed();
@@ -145,19 +149,13 @@ export class WriteQueue {
   }
 }
 
-function parseEntry(key: string, text: string): Entry {
+function parseEntry(key: string, text: string): Entry | null {
   const stored = parseJson(storedEntrySchema, text);
   if (stored)
     return stored.refusal === undefined
       ? { key, write: stored.write, label: stored.label }
       : { key, ...stored };
 
-  const newer = parseJson(newerEntrySchema, text);
-  return newer
-    ? {
-        key,
-        label: newer.label,
-        refusal: 'A newer version of the app saved this, and will send it. Update this one, or reload it.',
-      }
-    : { key, label: 'A saved change', refusal: 'It was damaged on this device. Check your last taps.' };
+  if (parseJson(newerEntrySchema, text)) return null;
+  return { key, label: 'A saved change', refusal: 'It was damaged on this device. Check your last taps.' };
 }

@@ -27,10 +27,10 @@ export interface WriteHandler<Write extends AnyWrite, Subject, Changed> {
 
 export type AnyWriteHandler = WriteHandler<AnyWrite, unknown, unknown>;
 
-/** Infers a handler's types from its kind. */
-export const handleWrite = <Write extends AnyWrite, Subject, Changed>(
+/** Infers a handler's types from its kind. It may load more than the rule needs. */
+export const handleWrite = <Write extends AnyWrite, Subject, Changed, Loaded extends Subject>(
   kind: WriteKind<Write, Subject, Changed>,
-  handler: Omit<WriteHandler<Write, NoInfer<Subject>, NoInfer<Changed>>, 'kind'>,
+  handler: Omit<WriteHandler<NoInfer<Write>, Loaded, NoInfer<Changed>>, 'kind'>,
 ): AnyWriteHandler => ({ kind, ...handler });
 
 export async function runHandler(

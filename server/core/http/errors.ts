@@ -11,9 +11,9 @@ const NUL_IN_POSTGRES_TEXT = '22021';
 
 /** Every failure leaves as `{code, message}`. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, message, field } = asRefusal(error);
+  const { status, code, message, field, details } = asRefusal(error);
   if (status === 500) request.log.error(error);
-  void reply.code(status).send({ code, message, field } satisfies ErrorBody);
+  void reply.code(status).send({ code, message, field, details } satisfies ErrorBody);
 }
 
 /** For bytes that never became a request, which Node leaves us to answer on the socket. */

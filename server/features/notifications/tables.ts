@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { Notification } from '@/domain/teams/notifications';
 
 declare module '@/server/core/db/tables' {
@@ -9,6 +10,8 @@ declare module '@/server/core/db/tables' {
       kind: Notification['kind'];
       message: string;
       partId: string | null;
+      /** How many events of a burst it stands for. */
+      eventCount: Generated<number>;
       createdAt: string;
     };
   }

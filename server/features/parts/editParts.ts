@@ -29,7 +29,7 @@ export async function editParts(
   options: EditOptions = {},
 ): Promise<Part[]> {
   await checkReferences(tx, new Set(edits.values()));
-  const changes = await inChunks([...edits.keys()], (ids) => editChunk(tx, ids, edits, options));
+  const changes = await inChunks([...edits.keys()], (ids) => editChunk(tx, editorId, ids, edits, options));
   if (changes.some(isRelabelled)) await tx.emit('partsRelabelled', {});
   await notifyAssignments(tx, editorId, changes);
   return changes.map(({ after }) => after);
@@ -40,6 +40,7 @@ const isRelabelled = ({ before, after }: PartChange): boolean =>
 
 async function editChunk(
   tx: TeamTransaction,
+  editorId: string,
   ids: string[],
   edits: ReadonlyMap<string, PartEdit>,
   options: EditOptions,
@@ -52,6 +53,12 @@ async function editChunk(
     await saveFields(tx, rowOf(id), edit);
     await saveSteps(tx, beforeOf(id), edit, options);
   }
+  const saved = await db.selectFrom('parts').selectAll().where(inScope({ teamId, ids })).execute();
+  await tx.emit('partsRevised', {
+    revisions: saved.map((after) => ({ before: rowOf(after.id), after })),
+    bySync: false,
+    editorId,
+  });
   const afterOf = finderOf(await loadParts(db, { teamId, ids }));
   return ids.map((id) => ({ before: beforeOf(id), after: afterOf(id) }));
 }

@@ -1,14 +1,14 @@
 import type { Feature } from '@/server/core/features';
 import { clearAssignments } from './clearAssignments';
-import { loadParts } from './load';
+import { loadParts, type PartRow } from './load';
 import { partRoutes } from './routes';
-import { completeStepHandler } from './writes/completeStep';
-import { undoStepHandler } from './writes/undoStep';
 
 declare module '@/server/core/features' {
   interface TeamEvents {
     /** Parts were added, renamed, renumbered or reclassified. */
     partsRelabelled: Record<string, never>;
+    /** Existing parts' rows were saved, by a CAD sync or by a person. */
+    partsRevised: { revisions: { before: PartRow; after: PartRow }[]; bySync: boolean; editorId?: string };
   }
 }
 
@@ -23,6 +23,6 @@ export const partsFeature: Feature = {
       ],
     },
   },
-  writes: [completeStepHandler, undoStepHandler],
+
   on: { memberLeft: (tx, { userId }) => clearAssignments(tx, userId) },
 };

@@ -13,6 +13,8 @@ declare module '@/server/core/db/tables' {
       cadClassification: Classification | null;
       /** The `CadField`s that were edited in the app, which a sync leaves alone. */
       editedFields: Generated<string>;
+      /** The times that it was out of CAD, as `{from, to}`, for the burndown. */
+      absences: Generated<string>;
       createdAt: string;
     };
     steps: ColumnsOf<typeof storedStepSchema> & {
@@ -22,19 +24,6 @@ declare module '@/server/core/db/tables' {
       removedAt: string | null;
       /** Taken off by a change to or from COTS, and put back when that is reversed. */
       shelved: Generated<Flag>;
-    };
-    /** Every mark, undone or not. `round` is the step's `undoCount` when it was made. */
-    completions: {
-      stepId: string;
-      round: number;
-      id: string;
-      teamId: string;
-      machineId: string | null;
-      doneBy: string | null;
-      doneAt: string;
-      undoId: string | null;
-      undoneBy: string | null;
-      undoneAt: string | null;
     };
   }
 }

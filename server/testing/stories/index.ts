@@ -3,6 +3,7 @@ import { mediaStory } from './media';
 import { planningStory } from './planning';
 import { stockStory } from './stock';
 import { teamsStory } from './teams';
+import { workStory } from './work';
 
 // Each story is one round of related calls, which leaves the seeded team about the size it was.
 // `call(route, params, body, {as, query, until})` makes a call, as the admin unless told.
@@ -10,6 +11,7 @@ import { teamsStory } from './teams';
 export const STORIES = [
   { story: teamsStory, rounds: 5 },
   { story: planningStory, rounds: 5 },
+  { story: workStory, rounds: 5 },
   { story: mediaStory, rounds: 5 },
   { story: stockStory, rounds: 5 },
   { story: cadStory, rounds: 3 },

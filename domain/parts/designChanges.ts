@@ -1,0 +1,41 @@
+import type { DesignChange, Part } from './parts';
+
+type Design = Pick<Part, 'name' | 'material' | 'description' | 'lengthInches'>;
+
+export const DRAWING_REPLACED: DesignChange = { field: 'drawing', from: null, to: null };
+
+const valuesOf = ({ name, material, description, lengthInches }: Design): Record<string, string | null> => ({
+  name,
+  material,
+  description,
+  length: lengthInches === null ? null : `${Number(lengthInches.toFixed(3))} in`,
+});
+
+/** Letter case and spacing aside. */
+export const isSameText = (a: string | null, b: string | null): boolean =>
+  (a ?? '').toLowerCase().replace(/\s/g, '') === (b ?? '').toLowerCase().replace(/\s/g, '');
+
+/** A part's warnings once its design has gone from `before` to `after`. Going back to the old value clears one. */
+export function changesAfter(
+  flagged: readonly DesignChange[],
+  before: Design,
+  after: Design,
+  { flagsNew }: { flagsNew: boolean },
+): DesignChange[] {
+  const [was, is] = [valuesOf(before), valuesOf(after)];
+  const added = Object.entries(was)
+    // Filling in an empty value is no change.
+    .filter(([field, from]) => flagsNew && from && !flagged.some((change) => change.field === field))
+    .map(([field, from]) => ({ field, from, to: from }));
+  return [...flagged, ...added].flatMap((change) => {
+    const to = is[change.field];
+    if (to === undefined) return [change];
+    return isSameText(change.from, to) ? [] : [{ ...change, to }];
+  });
+}
+
+/** "Material: Aluminium → Polycarbonate" */
+export function describeChange({ field, from, to }: DesignChange): string {
+  if (field === DRAWING_REPLACED.field) return 'The drawing was replaced';
+  return `${field.charAt(0).toUpperCase()}${field.slice(1)}: ${from} → ${to ?? 'none'}`;
+}

@@ -1,0 +1,143 @@
+import { groupBy } from '@/domain/common/collections';
+import { changesAfter, describeChange, DRAWING_REPLACED } from '@/domain/parts/designChanges';
+import type { DesignChange, Part } from '@/domain/parts/parts';
+import { withCounts } from '@/domain/parts/pieces';
+import { hasWork } from '@/domain/parts/status';
+import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import { inChunks } from '@/server/core/db/bulk';
+import { toColumns } from '@/server/core/db/records';
+import { ownRow } from '@/server/core/db/scope';
+import type { TeamEvents } from '@/server/core/features';
+import { loadPart, loadParts, toStep } from '../parts/load';
+import { saveStep } from './saveStep';
+import { tellPeopleOf } from './tellPeople';
+
+type Revision = TeamEvents['partsRevised']['revisions'][number];
+
+const WATCHED = ['quantity', 'blocked', 'name', 'material', 'description', 'lengthInches'] as const;
+
+/** Keeps work true to parts that have changed: steps follow the quantity, design changes are flagged, people are told. */
+export async function followRevisions(
+  tx: TeamTransaction,
+  { revisions, bySync, editorId }: TeamEvents['partsRevised'],
+): Promise<void> {
+  await recordAbsences(tx, revisions);
+  const revised = revisions.filter(({ before, after }) =>
+    WATCHED.some((field) => before[field] !== after[field]),
+  );
+  const befores = new Map(revised.map(({ before }) => [before.id, before]));
+  const parts = await inChunks([...befores.keys()], (ids) => loadParts(tx.db, { teamId: tx.teamId, ids }));
+  const reopenedIds = await followQuantities(tx, revised);
+
+  const changed: Part[] = [];
+  for (const part of parts) {
+    const flagged = part.changedSinceWork;
+    const changes = changesAfter(flagged, befores.get(part.id) ?? part, part, {
+      flagsNew: bySync && hasWork(part),
+    });
+    if (JSON.stringify(changes) === JSON.stringify(flagged)) continue;
+    await saveDesignChanges(tx, part.id, changes);
+    const isNews = changes.some(
+      ({ field, to }) => !flagged.some((old) => old.field === field && old.to === to),
+    );
+    if (isNews) changed.push({ ...part, changedSinceWork: changes });
+  }
+
+  await tellOfChanges(tx, changed, editorId);
+  await tellPeopleOf(
+    tx,
+    parts.filter(({ id }) => reopenedIds.has(id)),
+    editorId,
+    'reopened',
+    {
+      one: ({ quantity }) => `the quantity is now ${quantity}, so its finished steps are open again`,
+      several: 'need more pieces, so their finished steps are open again',
+    },
+  );
+  await tellPeopleOf(
+    tx,
+    parts.filter(({ id, blocked }) => blocked && !befores.get(id)?.blocked),
+    editorId,
+    'blocked',
+    {
+      one: ({ blockedReason }) => `blocked${blockedReason ? `. ${blockedReason.replace(/\.$/, '')}` : ''}`,
+      several: 'are blocked',
+    },
+  );
+}
+
+export async function flagReplacedDrawing(
+  tx: TeamTransaction,
+  { partId }: { partId: string },
+): Promise<void> {
+  const part = await loadPart(tx.db, tx.teamId, partId);
+  if (!hasWork(part)) return;
+  const changedSinceWork = [
+    ...part.changedSinceWork.filter(({ field }) => field !== DRAWING_REPLACED.field),
+    DRAWING_REPLACED,
+  ];
+  await saveDesignChanges(tx, partId, changedSinceWork);
+  await tellOfChanges(tx, [{ ...part, changedSinceWork }], undefined);
+}
+
+export async function saveDesignChanges(
+  tx: TeamTransaction,
+  partId: string,
+  changedSinceWork: DesignChange[],
+): Promise<void> {
+  await tx.db
+    .updateTable('parts')
+    .set(toColumns({ changedSinceWork, updatedAt: tx.now }))
+    .where(ownRow(tx, partId))
+    .execute();
+}
+
+const tellOfChanges = (tx: TeamTransaction, parts: Part[], editorId: string | undefined): Promise<void> =>
+  tellPeopleOf(tx, parts, editorId, 'partChanged', {
+    one: ({ changedSinceWork }) =>
+      `changed since work began. ${changedSinceWork.map(describeChange).join('. ')}`,
+    several: 'have changed since work began',
+  });
+
+/** Returns the parts on which a step was reopened. Steps put aside by a change to or from COTS follow too. */
+async function followQuantities(tx: TeamTransaction, revisions: Revision[]): Promise<Set<string>> {
+  const quantities = new Map(
+    revisions
+      .filter(({ before, after }) => before.quantity !== after.quantity)
+      .map(({ after }) => [after.id, after.quantity]),
+  );
+  const rows = await inChunks([...quantities.keys()], (ids) =>
+    tx.db
+      .selectFrom('steps')
+      .selectAll()
+      .where('partId', 'in', ids)
+      .where('made', '>', 0)
+      .where((step) => step('removedAt', 'is', null).or('shelved', '=', 1))
+      .execute(),
+  );
+  const reopenedIds = new Set<string>();
+  for (const row of rows) {
+    const before = toStep(row);
+    const after = withCounts(before, before.counts, quantities.get(row.partId) ?? 1);
+    await saveStep(tx, before, after, { reopenedAt: tx.now, reopenedBy: null });
+    if (before.status === 'done' && after.status === 'todo' && !row.removedAt) reopenedIds.add(row.partId);
+  }
+  return reopenedIds;
+}
+
+/** Notes when parts leave CAD and come back, so that the burndown's past days stay as they were. */
+async function recordAbsences({ db, now }: TeamTransaction, revisions: Revision[]): Promise<void> {
+  const moved = revisions.filter(({ before, after }) => before.removedFromCad !== after.removedFromCad);
+  const byAbsences = groupBy(moved, ({ before, after }) => {
+    const ended = (JSON.parse(before.absences) as { from: string; to: string | null }[]).map(
+      ({ from, to }) => ({ from, to: to ?? now }),
+    );
+    return JSON.stringify(after.removedFromCad ? [...ended, { from: now, to: null }] : ended);
+  });
+  for (const [absences, group] of byAbsences) {
+    await inChunks(
+      group.map(({ after }) => after.id),
+      (ids) => db.updateTable('parts').set({ absences }).where('id', 'in', ids).execute(),
+    );
+  }
+}
