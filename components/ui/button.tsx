@@ -1,22 +1,14 @@
-import { createButton } from '@gluestack-ui/core/button/creator';
 import { tva, type VariantProps } from '@gluestack-ui/utils/nativewind-utils';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import type { Tone } from './palette';
+import { GuardedPressable } from './press/guarded-pressable';
 import { Spinner } from './spinner';
 import { Text } from './text';
 
-const Base = createButton({
-  Root: (props: PressableProps) => <Pressable {...props} />,
-  Group: View,
-  Text,
-  Spinner,
-  Icon,
-});
-
 const buttonStyle = tva({
-  base: 'grow flex-row items-center justify-center gap-2 rounded-xl py-2 active:opacity-70 web:data-[active=true]:opacity-70',
+  base: 'grow flex-row items-center justify-center gap-2 rounded-xl py-2',
   variants: {
     variant: {
       primary: 'bg-primary',
@@ -41,61 +33,70 @@ const LABEL_TONES: Partial<Record<NonNullable<ButtonStyle['variant']>, Tone>> = 
   locked: 'muted',
 };
 
-/** A browser repeats a held Enter as more presses. */
-const IGNORING_KEY_REPEAT = {
-  onKeyDown: (event: KeyboardEvent): void =>
-    void (event.repeat && event.key === 'Enter' && event.preventDefault()),
-};
-
-interface ButtonProps {
-  label: string;
+interface PressProps {
   onPress: () => void;
+  /**
+   * For a button that acts without asking: it ignores double taps, rests, drags, and taps aimed at what was
+   * there before. Where what it does can change, give that, such as the id that it acts on.
+   */
+  guarded?: string | boolean;
+  disabled?: boolean;
+}
 
+const PRESSED = { opacity: 0.7 };
+
+type FrameProps = PressProps & Omit<PressableProps, 'onPress'> & { frameClassName?: string };
+
+function Frame({ guarded = false, onPress, frameClassName, ...rest }: FrameProps): ReactElement {
+  // Not `:active`, which a browser is slow to apply under a finger.
+  const [pressed, setPressed] = useState(false);
+  const pressable = {
+    ...rest,
+    style: pressed ? PRESSED : undefined,
+    onPressIn: () => setPressed(true),
+    onPressOut: () => setPressed(false),
+  };
+  if (guarded !== false)
+    return (
+      <GuardedPressable role="button" meaning={guarded} {...{ onPress, frameClassName }} {...pressable} />
+    );
+  return (
+    <View className={frameClassName}>
+      <Pressable role="button" onPress={() => onPress()} {...pressable} />
+    </View>
+  );
+}
+
+interface ButtonProps extends PressProps {
+  label: string;
   icon?: Glyph;
   variant?: ButtonStyle['variant'];
   /** `step` is the shop-floor size, for a gloved thumb. */
   size?: ButtonStyle['size'];
   busy?: boolean;
-  disabled?: boolean;
-  /** Ignores presses for a moment. Unlike `disabled`, it keeps the keyboard's focus. */
-  resting?: boolean;
   /** Read out instead of `label`, where that alone is ambiguous. */
   spokenLabel?: string;
   className?: string;
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const {
-    label,
-    icon,
-    variant = 'primary',
-    size = 'regular',
-    busy = false,
-    disabled = false,
-    resting = false,
-    className,
-  } = props;
+  const { label, icon, variant = 'primary', size = 'regular', busy = false, disabled = false } = props;
   const tone = LABEL_TONES[variant] ?? 'ink';
   return (
-    <View aria-disabled={resting || undefined} className={className}>
-      <Base
-        aria-label={props.spokenLabel ?? label}
-        aria-busy={busy}
-        disabled={disabled || busy}
-        onPress={() => resting || props.onPress()}
-        className={buttonStyle({ variant, size, dimmed: disabled || resting })}
-        {...IGNORING_KEY_REPEAT}
-      >
-        {busy ? <Spinner tone={tone} /> : icon && <Icon as={icon} tone={tone} />}
-        <Text
-          variant={size === 'small' ? 'smallStrong' : 'strong'}
-          tone={tone}
-          className="shrink text-center"
-        >
-          {label}
-        </Text>
-      </Base>
-    </View>
+    <Frame
+      aria-label={props.spokenLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      guarded={props.guarded}
+      onPress={props.onPress}
+      frameClassName={props.className}
+      className={buttonStyle({ variant, size, dimmed: disabled })}
+    >
+      {busy ? <Spinner tone={tone} /> : icon && <Icon as={icon} tone={tone} />}
+      <Text variant={size === 'small' ? 'smallStrong' : 'strong'} tone={tone} className="shrink text-center">
+        {label}
+      </Text>
+    </Frame>
   );
 }
 
@@ -104,23 +105,16 @@ const iconButtonStyle = tva({
   variants: { disabled: { true: 'opacity-30' } },
 });
 
-interface IconButtonProps {
+interface IconButtonProps extends PressProps {
   icon: Glyph;
   label: string;
-  onPress: () => void;
   tone?: Tone;
-  disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone, disabled = false }: IconButtonProps): ReactElement {
+export function IconButton({ icon, label, tone, ...press }: IconButtonProps): ReactElement {
   return (
-    <Base
-      aria-label={label}
-      isDisabled={disabled}
-      onPress={() => onPress()}
-      className={iconButtonStyle({ disabled })}
-    >
-      <Base.Icon as={icon} tone={tone} size={22} />
-    </Base>
+    <Frame aria-label={label} className={iconButtonStyle({ disabled: press.disabled })} {...press}>
+      <Icon as={icon} tone={tone} size={22} />
+    </Frame>
   );
 }

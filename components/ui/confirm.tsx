@@ -39,6 +39,7 @@ export function ConfirmHost(): ReactElement | null {
           <Button
             label={open.action}
             variant={open.destructive ? 'danger' : 'primary'}
+            guarded={open.title}
             onPress={() => open.answer(true)}
           />
           <Button label="Cancel" variant="quiet" onPress={() => open.answer(false)} />

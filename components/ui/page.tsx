@@ -1,5 +1,14 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
-import { useContext, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   FlatList,
   InteractionManager,
@@ -11,6 +20,7 @@ import {
   type FlatListProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PressArea, PressAreaContext } from './press/area';
 
 /** 20 px gutters, 12 px between cards, and a centred column on wide screens. */
 export const COLUMN = 'w-full max-w-2xl self-center';
@@ -24,9 +34,13 @@ interface PageProps {
 }
 
 export function Page({ onRefresh, footer, children }: PropsWithChildren<PageProps>): ReactElement {
+  const area = usePressArea();
+  const ref = useCallback((scroller: ScrollView | null) => area.setContents(contentsOf(scroller)), [area]);
   return (
-    <Frame footer={footer}>
+    <Frame area={area} footer={footer}>
       <ScrollView
+        ref={ref}
+        onContentSizeChange={area.onContentSizeChange}
         refreshControl={useRefreshControl(onRefresh)}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName={`${CONTENTS} gap-3`}
@@ -47,12 +61,18 @@ const RowGap = (): ReactElement => <View className="h-3" />;
 
 /** A page that is one long virtualised list. */
 export function ListPage<Item>({ onRefresh, footer, ...list }: ListProps<Item>): ReactElement {
+  const area = usePressArea();
+  const ref = useCallback(
+    (flatList: FlatList<Item> | null) => area.setContents(contentsOf(flatList?.getNativeScrollRef())),
+    [area],
+  );
   return (
-    <Frame footer={footer}>
+    <Frame area={area} footer={footer}>
       <FlatList
+        ref={ref}
+        onContentSizeChange={area.onContentSizeChange}
         refreshControl={useRefreshControl(onRefresh)}
         keyboardShouldPersistTaps="handled"
-
         contentContainerClassName={CONTENTS}
         ItemSeparatorComponent={RowGap}
         ListHeaderComponentStyle={{ paddingBottom: 12 }}
@@ -63,7 +83,22 @@ export function ListPage<Item>({ onRefresh, footer, ...list }: ListProps<Item>):
   );
 }
 
-function Frame({ footer, children }: PropsWithChildren<Pick<PageProps, 'footer'>>): ReactElement {
+/** A ScrollView has this method on every platform, though its types leave it out. */
+const contentsOf = (scroller: unknown): View | null =>
+  (scroller as { getInnerViewRef?: () => View | null } | null)?.getInnerViewRef?.() ?? null;
+
+/** The page's guarded buttons wait again when it comes back into view, or when rendering it moves them. */
+function usePressArea(): PressArea {
+  const [area] = useState(() => new PressArea());
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('focus', area.restart), [navigation, area]);
+  useEffect(() => area.checkPlaces());
+  return area;
+}
+
+type FrameProps = PropsWithChildren<Pick<PageProps, 'footer'> & { area: PressArea }>;
+
+function Frame({ area, footer, children }: FrameProps): ReactElement {
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const { bottom, left, right } = useSafeAreaInsets();
   return (
@@ -73,7 +108,7 @@ function Frame({ footer, children }: PropsWithChildren<Pick<PageProps, 'footer'>
       className="flex-1 bg-ground"
     >
       <View style={{ paddingBottom: bottom, paddingLeft: left, paddingRight: right }} className="flex-1">
-        {children}
+        <PressAreaContext value={area}>{children}</PressAreaContext>
         {footer && (
           <View className="border-t border-hairline">
             <View className={`${COLUMN} gap-2 px-5 py-3`}>{footer}</View>

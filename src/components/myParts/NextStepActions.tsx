@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SOFT_FILLS } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
+import { SETTLE_MS } from '@/components/ui/press/guard';
 import { Text } from '@/components/ui/text';
 import { describeStep } from '@/domain/parts/parts';
 import { UNDO_WINDOW_MS } from '@/domain/parts/rights';
@@ -21,10 +22,9 @@ const WIDE_STEP = { icon: Check, size: 'step', className: WIDE } as const;
 export function NextStepActions({ part, standing, waitingOn }: MyPart): ReactElement {
   const lastMark = lastOwnMark(currentView(), part);
   const nextStepId = standing.kind === 'ready' ? standing.step.id : undefined;
-  const settledStepId = useSettled(nextStepId);
-  const settledMarkId = useSettled(lastMark?.completionId);
-  const resting = settledStepId !== nextStepId || settledMarkId !== lastMark?.completionId;
-  const justMarked = resting && lastMark !== undefined && lastMark.stepId === settledStepId;
+  const settledStepId = useSettled(nextStepId, SETTLE_MS);
+  const justMarked =
+    settledStepId !== nextStepId && lastMark !== undefined && lastMark.stepId === settledStepId;
 
   return (
     // With large text, Undo drops below and the step button keeps its place.
@@ -34,7 +34,7 @@ export function NextStepActions({ part, standing, waitingOn }: MyPart): ReactEle
           compact
           stepName={describeStep(lastMark.name, part.partNumber)}
           expiresAt={lastMark.expiresAt}
-          resting={resting}
+          guarded={lastMark.completionId}
           onPress={() =>
             queueFromButton(
               { type: 'undoStep', stepId: lastMark.stepId, completionId: lastMark.completionId },
@@ -45,12 +45,18 @@ export function NextStepActions({ part, standing, waitingOn }: MyPart): ReactEle
       )}
       {justMarked ? (
         // Not disabled, which would dim it.
-        <Button label="Marked" variant="done" onPress={() => {}} {...WIDE_STEP} />
+        <Button
+          label="Marked"
+          variant="done"
+          guarded={nextStepId ?? true}
+          onPress={() => {}}
+          {...WIDE_STEP}
+        />
       ) : standing.kind === 'ready' ? (
         <Button
           label="Done next step"
           spokenLabel={`Done next step: ${describeStep(standing.step.name, part.partNumber)}`}
-          resting={resting}
+          guarded={standing.step.id}
           {...WIDE_STEP}
           onPress={() => queueFromButton({ type: 'completeStep', stepId: standing.step.id }, 'Marked done')}
         />

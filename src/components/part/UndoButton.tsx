@@ -11,7 +11,7 @@ interface Props {
   expiresAt: number | null;
   /** Leaves the countdown out, to fit beside another button. */
   compact?: boolean;
-  resting: boolean;
+  guarded: string;
   onPress: () => void;
 }
 

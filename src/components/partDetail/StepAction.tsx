@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { useSettled } from '@/src/hooks/common/useSettled';
 import { useTeamView } from '@/src/stores/team';
 import { queueFromButton } from '@/src/stores/writes';
 import { denialMessage, stepControl } from '@/src/sync/stepControl';
@@ -22,7 +21,6 @@ export function StepAction({ step, isNext, children }: PropsWithChildren<Props>)
   const members = useTeamView((view) => view.members);
   const { denial, expiresAt } = useTeamView(useShallow((view) => stepControl(view, step, Date.now())));
   const { id: stepId, completionId } = step;
-  const resting = useSettled(completionId) !== completionId;
 
   if (completionId) {
     return (
@@ -35,7 +33,7 @@ export function StepAction({ step, isNext, children }: PropsWithChildren<Props>)
           <UndoButton
             stepName={step.name}
             expiresAt={expiresAt}
-            resting={resting}
+            guarded={completionId}
             onPress={() => queueFromButton({ type: 'undoStep', stepId, completionId }, 'Undone')}
           />
         )}
@@ -50,7 +48,7 @@ export function StepAction({ step, isNext, children }: PropsWithChildren<Props>)
         icon={denial ? Lock : Check}
         variant={denial ? 'locked' : isNext ? 'primary' : 'outline'}
         size="step"
-        resting={resting}
+        guarded={step.name}
         onPress={() => queueFromButton({ type: 'completeStep', stepId }, 'Marked done')}
       />
       {denial && (

@@ -8,6 +8,7 @@ import { Pressable, View } from 'react-native';
 import { SOFT_FILLS } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN } from '@/components/ui/page';
+import { useCoversButtons } from '@/components/ui/press/area';
 import { Text } from '@/components/ui/text';
 import { counted, joinDetails } from '@/domain/common/wording';
 import { useSettled } from '@/src/hooks/common/useSettled';
@@ -41,6 +42,7 @@ interface StripProps {
 
 const Strip = memo(function Strip({ offline, outdated, waiting, notices }: StripProps): ReactElement {
   const navigation = useNavigation<Navigation>();
+  useCoversButtons();
   const tone = notices > 0 ? 'danger' : 'waiting';
   const summary = [
     notices > 0 && `${counted(notices, 'change')} not saved`,

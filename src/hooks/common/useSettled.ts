@@ -1,19 +1,12 @@
 import { useEffect, useState } from 'react';
 
-/** Longer than a double tap, shorter than reading the next step. */
-const SETTLE_MS = 700;
-
-/**
- * A value once it has held still for a moment. A step button rests until its target has: otherwise a double
- * tap would finish two steps or undo itself, and a tap aimed at a step that a teammate has just finished
- * would land on the next.
- */
-export function useSettled<Target>(target: Target, delayMs = SETTLE_MS): Target {
-  const [settled, setSettled] = useState(target);
+/** A value once it has held still for `delayMs`. */
+export function useSettled<Value>(value: Value, delayMs: number): Value {
+  const [settled, setSettled] = useState(value);
   useEffect(() => {
-    if (target === settled) return;
-    const timer = setTimeout(() => setSettled(target), delayMs);
+    if (value === settled) return;
+    const timer = setTimeout(() => setSettled(value), delayMs);
     return () => clearTimeout(timer);
-  }, [target, settled, delayMs]);
+  }, [value, settled, delayMs]);
   return settled;
 }

@@ -9,6 +9,7 @@ import {
   resetDevice,
   TEAMMATE,
 } from '@/src/testing/offlineApp';
+import { press } from '@/src/testing/press';
 
 afterEach(resetDevice);
 
@@ -42,7 +43,7 @@ test('a double tap queues one mark, which shows the clock and can be undone', as
   await launchOffline([plate]);
   const button = await findDoneButton();
   expect(button).toHaveAccessibleName('Done next step: Cut on A');
-  fireEvent.press(button);
+  await press(button);
   fireEvent.press(button);
 
   expect(await screen.findByLabelText('Waiting to send')).toBeOnTheScreen();
@@ -50,7 +51,7 @@ test('a double tap queues one mark, which shows the clock and can be undone', as
   expect(screen.getByText('Offline · 1 change waiting')).toBeOnTheScreen();
 
   await waitFor(() => expect(screen.getByRole('button', { name: /^Done next step/ })).toBeEnabled());
-  fireEvent.press(screen.getByRole('button', { name: 'Undo: Cut on A' }));
+  await press(screen.getByRole('button', { name: 'Undo: Cut on A' }));
   await screen.findByText('0 of 3 done');
   const [mark, ...rest] = await queuedWrites();
   expect(mark).toMatchObject({ type: 'completeStep', stepId: plate.steps[0].id });
@@ -61,7 +62,7 @@ test('with storage full, a tap says so and shows nothing as done', async () => {
   await launchOffline([part('A', ['Cut'])]);
   const button = await findDoneButton();
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
-  fireEvent.press(button);
+  await press(button);
 
   expect(await screen.findByText(/^That wasn’t saved: this device’s storage is full/)).toBeOnTheScreen();
   expect(row('A').getByText('0 of 1 done')).toBeOnTheScreen();

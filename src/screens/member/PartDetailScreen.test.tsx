@@ -11,6 +11,7 @@ import {
   TEAM_PREFIX,
   TEAMMATE,
 } from '@/src/testing/offlineApp';
+import { press, settled } from '@/src/testing/press';
 
 afterEach(resetDevice);
 
@@ -25,7 +26,7 @@ const REASON = 'Tap is assigned to Tia Teammate. Only they or a mentor can mark 
 test('a member’s locked step says why before the tap and again on it, and queues nothing', async () => {
   await openPart(part('A', ['Cut', { name: 'Tap', assigneeId: TEAMMATE.id }]));
   expect(screen.getAllByText(REASON)).toHaveLength(1);
-  fireEvent.press(step(2).getByRole('button', { name: 'Mark done: Tap (locked)' }));
+  await press(step(2).getByRole('button', { name: 'Mark done: Tap (locked)' }));
   await waitFor(() => expect(screen.getAllByText(REASON)).toHaveLength(2));
   expect(await queuedWrites()).toEqual([]);
 });
@@ -37,8 +38,8 @@ test('a mentor may mark anyone’s step, out of order, and undo any mark with no
     { name: 'Tap', assigneeId: TEAMMATE.id },
   ];
   await openPart(part('A', steps), 'mentor');
-  expect(step(1).getByRole('button', { name: 'Undo: Cut' })).toBeEnabled();
-  fireEvent.press(step(3).getByRole('button', { name: 'Mark done: Tap' }));
+  await settled(step(1).getByRole('button', { name: 'Undo: Cut' }));
+  await press(step(3).getByRole('button', { name: 'Mark done: Tap' }));
   expect(await step(3).findByText(/^Done by you/)).toBeOnTheScreen();
   expect(step(3).getByLabelText('Waiting to send')).toBeOnTheScreen();
 });
@@ -55,7 +56,7 @@ test('a member can undo only their own mark of the last 10 minutes', async () =>
   expect(step(1).queryByRole('button')).toBeNull();
   expect(step(2).queryByRole('button')).toBeNull();
   expect(step(2).getByText(/^Done by Tia Teammate/)).toBeOnTheScreen();
-  expect(step(3).getByRole('button', { name: /^Undo · 5:\d\d left: Deburr$/ })).toBeEnabled();
+  await settled(step(3).getByRole('button', { name: /^Undo · 5:\d\d left: Deburr$/ }));
 });
 
 test('warns of a blocked part that left CAD, shows where CAD differs, and still lets its steps be marked', async () => {
@@ -63,7 +64,7 @@ test('warns of a blocked part that left CAD, shows where CAD differs, and still 
   expect(screen.getByText(/^This part is blocked/)).toBeOnTheScreen();
   expect(screen.getByText(/^Removed from CAD\. /)).toBeOnTheScreen();
   expect(screen.getByText('CAD says 4')).toBeOnTheScreen();
-  expect(step(1).getByRole('button', { name: 'Mark done: Cut' })).toBeEnabled();
+  await settled(step(1).getByRole('button', { name: 'Mark done: Cut' }));
 });
 
 test('a drawing fetched ahead goes to the share sheet, and a missing file is disabled', async () => {

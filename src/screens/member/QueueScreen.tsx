@@ -103,6 +103,7 @@ function EntryCard({ entry: { teamId, key, label, detail, state } }: { entry: En
         spokenLabel={`${action}: ${label}`}
         size="small"
         variant="quiet"
+        guarded={key}
         onPress={() => void remove()}
       />
     </Card>
