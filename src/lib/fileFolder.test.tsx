@@ -14,3 +14,21 @@ test('after a kill, a finished save takes effect and a half-written one leaves n
   await after.remove(await after.keys('user/'));
   expect(new Directory(Paths.document, 'killed').list()).toEqual([]);
 });
+
+test('a large file is written whole, a slice at a time, and the old one reads until then', async () => {
+  const folder = new FileFolder('large');
+  const bytes = Uint8Array.from({ length: 100_001 }, (_, index) => index * 7);
+  await folder.set('drawing', 'old');
+  const saving = folder.set('drawing', bytes);
+  expect(await folder.get('drawing')).toBe('old');
+  await saving;
+  expect(Buffer.from(await folder.file('drawing').bytes()).equals(bytes)).toBe(true);
+});
+
+test('wiping a folder also removes a file that was still being written', async () => {
+  const folder = new FileFolder('wiped');
+  const saving = folder.set('user/drawing', new Uint8Array(100_000));
+  await folder.remove(await folder.keys('user/'));
+  await saving;
+  expect(new Directory(Paths.document, 'wiped').list()).toEqual([]);
+});

@@ -32,6 +32,13 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
+// The preset's stand-in for the older API writes nothing. This one shares the newer one's files.
+jest.mock('expo-file-system/legacy', () => ({
+  async writeAsStringAsync(uri, text, options) {
+    await Promise.resolve();
+    new (jest.requireActual('expo-file-system').File)(uri).write(text, options);
+  },
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: () => 'robotparts://' }));
 
