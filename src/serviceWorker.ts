@@ -1,4 +1,4 @@
-// Built on its own by scripts/build.ts, which fills in these two.
+// Built on its own by scripts/buildWeb.ts, which fills in these two.
 declare const APP_FILES: string[];
 declare const APP_VERSION: string;
 
@@ -54,6 +54,8 @@ worker.addEventListener('install', (event) => event.waitUntil(install()));
 worker.addEventListener('activate', (event) => event.waitUntil(activate()));
 worker.addEventListener('fetch', (event) => {
   const { pathname } = new URL(event.request.url);
+  // As the server does. `/` is the address that it prints, so the one that people type.
+  if (pathname === '/' || pathname === '/app') event.respondWith(Promise.resolve(Response.redirect('/app/')));
   // The side panel's page has headers of its own, which let cloud CAD frame it.
   if (pathname.startsWith('/app/') && !pathname.startsWith('/app/panel')) {
     event.respondWith(answer(event.request, pathname));

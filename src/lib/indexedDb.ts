@@ -1,8 +1,17 @@
+/** Safari can take a moment to accept a new connection after dropping one. */
+const RETRY_DELAYS_MS = [0, 200, 1000];
+
+type Work<Result> = (table: IDBObjectStore) => { result: Result };
+
 /** One IndexedDB database holding one table, for the web twins. A call resolves once its transaction has committed. */
 export class BrowserTable<Value> {
   private database?: Promise<IDBDatabase>;
 
-  constructor(private readonly name: string) {}
+  constructor(
+    private readonly name: string,
+    /** Unless it is strict, a commit may be only in memory, where a power cut loses it. */
+    private readonly durability: IDBTransactionDurability = 'default',
+  ) {}
 
   keys(prefix: string): Promise<string[]> {
     const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
@@ -21,12 +30,23 @@ export class BrowserTable<Value> {
     await this.run('readwrite', (table) => ({ result: keys.forEach((key) => table.delete(key)) }));
   }
 
-  private async run<Result>(
-    mode: IDBTransactionMode,
-    work: (table: IDBObjectStore) => { result: Result },
-  ): Promise<Result> {
+  /** Safari drops connections while a page is in the background. Every call here is safe to make twice. */
+  private async run<Result>(mode: IDBTransactionMode, work: Work<Result>): Promise<Result> {
+    for (const delayMs of RETRY_DELAYS_MS) {
+      try {
+        return await this.transact(mode, work);
+      } catch (error) {
+        if ((error as DOMException | null)?.name === 'QuotaExceededError') throw error;
+        await new Promise((resolve) => setTimeout(resolve, delayMs));
+      }
+    }
+    return this.transact(mode, work);
+  }
+
+  private async transact<Result>(mode: IDBTransactionMode, work: Work<Result>): Promise<Result> {
+    const database = (this.database ??= this.open());
     try {
-      const transaction = (await (this.database ??= this.open())).transaction('entries', mode);
+      const transaction = (await database).transaction('entries', mode, { durability: this.durability });
       const request = work(transaction.objectStore('entries'));
       transaction.commit();
       return await new Promise((resolve, reject) => {
@@ -34,8 +54,8 @@ export class BrowserTable<Value> {
         transaction.onabort = () => reject(transaction.error);
       });
     } catch (error) {
-      // Safari drops connections while a page is in the background: open a new one next time.
-      this.database = undefined;
+      if (this.database === database) this.database = undefined;
+      database.then((connection) => connection.close()).catch(() => {});
       throw error;
     }
   }

@@ -10,8 +10,13 @@ export function keepInstalled(onNewVersion: (restart: () => void) => void): void
     controlled = true;
   });
 
-  const check = async (): Promise<unknown> =>
-    (await serviceWorker.register('/app/service-worker.js')).update();
+  const check = async (): Promise<void> => {
+    const registration = await serviceWorker.register('/app/service-worker.js', { scope: '/' });
+    // Release 0.1.0 registered for /app/ alone, and the narrower scope would go on answering there.
+    const narrower = await serviceWorker.getRegistration('/app/');
+    if (registration.active && narrower?.scope !== registration.scope) await narrower?.unregister();
+    await registration.update();
+  };
   const checkIfInFront = (): void => {
     if (!document.hidden) check().catch(() => {});
   };

@@ -18,6 +18,8 @@ export async function webAppRoutes(app: App, webRoot: string): Promise<void> {
     // Bundles and assets carry a hash in their names; any path without an extension is a screen.
     if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
     if (isPanelPath(`/app/${path}`)) allowCloudCadToFrame(reply);
+    // So that it can answer for `/` too, with no network.
+    if (path === 'service-worker.js') void reply.header('service-worker-allowed', '/');
     return reply.sendFile(/\.\w+$/.test(path) ? path : 'index.html', { maxAge: 0 });
   });
 }

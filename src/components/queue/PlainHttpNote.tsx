@@ -8,7 +8,8 @@ export function PlainHttpNote(): ReactElement | null {
   return (
     <Callout tone="waiting" icon={TriangleAlert}>
       This address isn’t HTTPS, so a closed tab won’t reopen offline. Keep the tab open when you have no
-      signal. Your marks are kept either way.
+      signal. Waiting marks are saved in this browser, but Safari may erase them after seven days without a
+      visit: send them before then.
     </Callout>
   );
 }
