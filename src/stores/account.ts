@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { accountCalls } from '@/domain/api/accounts';
 import { sessionSchema, type AccountDeletion, type Session, type User } from '@/domain/teams/accounts';
+import { createApi } from '../lib/api/client';
+import { ApiProblem, isProblem } from '../lib/api/problem';
 import { logFault } from '../lib/faultLog';
 import { parseJson } from '../lib/json';
 import { keychain } from '../lib/keychain';
@@ -16,6 +18,8 @@ import { useSession } from './session';
 
 const savedSessionSchema = sessionSchema.extend({ serverUrl: z.string() });
 type SavedSession = z.infer<typeof savedSessionSchema>;
+
+const ANOTHER_SERVER = 'The server at that address doesn’t know your sign-in. To use it, sign out first.';
 
 let current: { session: SavedSession; connection: Connection } | null = null;
 
@@ -71,6 +75,23 @@ export async function deleteAccount(body: AccountDeletion): Promise<void> {
     choices: Object.fromEntries(choices.filter(([key]) => !key.startsWith(userId))),
   });
   await queueStorage.remove(await queueStorage.keys(accountPrefix(userId)));
+}
+
+/** Follows the server to a new address, once it has answered there as the one that this person is signed in to. */
+export async function changeServerAddress(serverUrl: string): Promise<void> {
+  const moving = signedIn();
+  // Whatever else is at a mistyped address is never sent the token.
+  await createApi(serverUrl)(accountCalls.signInOptions, {});
+  await createApi(serverUrl, moving.session.token)(accountCalls.read, {}).catch((error: unknown) => {
+    throw isProblem(error, 'signedOut') ? new ApiProblem('refused', ANOTHER_SERVER) : error;
+  });
+  if (current !== moving) return;
+  const session = { ...moving.session, serverUrl };
+  await keychain.write(JSON.stringify(session));
+  moving.session = session;
+  setPreferences({ serverUrl });
+  moving.connection.moveTo(serverUrl);
+  void queryClient.invalidateQueries();
 }
 
 export async function updateUser(user: User): Promise<void> {

@@ -6,6 +6,7 @@ import { isProblem } from '../lib/api/problem';
 import { logFault } from '../lib/faultLog';
 import { MediaCache } from '../lib/mediaCache';
 import { mediaFiles } from '../lib/mediaFiles';
+import { SharedPolls } from '../lib/sharedPolls';
 import { copyStorage, queueStorage } from '../lib/storage';
 import { deviceTiming } from '../lib/timing';
 import { accountPrefix, AccountSync } from '../sync/accountSync';
@@ -26,20 +27,23 @@ export class Connection {
   private readonly states = new Map<string, TeamState>();
   private readonly media = new Map<string, { cache: MediaCache; wiped: AbortController }>();
   private readonly stopListening: () => void;
+  private server: Api;
 
   constructor(
     private readonly account: Account,
-    token: string,
+    private readonly token: string,
     onSignedOut: () => void,
   ) {
-    const api = createApi(account.serverUrl, token);
+    this.server = createApi(account.serverUrl, token);
+    const api: Api = (...call) => this.server(...call);
+    const polls = process.env.EXPO_OS === 'web' ? new SharedPolls(api, account.userId) : null;
     this.api = (...call) =>
       api(...call).catch((error: unknown) => {
         if (isProblem(error, 'signedOut')) onSignedOut();
         throw error;
       });
     this.sync = new AccountSync(
-      { api, queueStorage, copyStorage, logFault, ...deviceTiming },
+      { api: polls?.api ?? api, queueStorage, copyStorage, logFault, ...deviceTiming },
       account.userId,
       {
         onState: (teamId, state) => this.mirror(teamId, state),
@@ -55,7 +59,14 @@ export class Connection {
     this.stopListening = () => {
       stopNetInfo();
       appState.remove();
+      polls?.close();
     };
+  }
+
+  /** The same server has a new address. The copies and the queue are kept by person, so they stay. */
+  moveTo(serverUrl: string): void {
+    this.server = createApi(serverUrl, this.token);
+    this.sync.nudge();
   }
 
   openTeam({ id, name, number }: OpenTeam): void {
@@ -87,8 +98,8 @@ export class Connection {
 
   /** Wipes the copies and media. The queue stays in storage for this person's return. */
   async close(): Promise<void> {
-    this.stopListening();
     const signingOut = this.sync.signOut();
+    this.stopListening();
     useTeam.setState(NO_TEAM);
     useQueues.setState({}, true);
     await Promise.all([signingOut, this.wipeMedia()]);

@@ -14,6 +14,15 @@ interface Props<Values extends { server: string; email: string }> {
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false } as const;
 
+export const SERVER_INPUT = {
+  ...AS_TYPED,
+  label: 'Server address',
+  placeholder: 'parts.myteam.org',
+  hint: 'A mentor can tell you your team’s.',
+  icon: Server,
+  inputMode: 'url',
+} as const;
+
 /** Which account, and on a phone which server: the web app talks to the one that served it. */
 export function AddressFields<Values extends { server: string; email: string }>({
   control,
@@ -24,14 +33,9 @@ export function AddressFields<Values extends { server: string; email: string }>(
     <>
       {FIXED_SERVER_URL === null && (
         <TextField
-          {...AS_TYPED}
+          {...SERVER_INPUT}
           control={control}
           name={'server' as Path<Values>}
-          label="Server address"
-          placeholder="parts.myteam.org"
-          hint="A mentor can tell you your team’s."
-          icon={Server}
-          inputMode="url"
           onBlur={() => setPreferences({ serverUrl })}
         />
       )}

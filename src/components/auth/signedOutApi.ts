@@ -2,19 +2,17 @@ import { useQuery } from '@tanstack/react-query';
 import { accountCalls } from '@/domain/api/accounts';
 import { createApi, type Api } from '@/src/lib/api/client';
 import { ApiProblem, isProblem } from '@/src/lib/api/problem';
-import { FIXED_SERVER_URL, serverAddressField } from '@/src/lib/serverAddress';
+import { adviceOnUnreachable, FIXED_SERVER_URL, serverAddressField } from '@/src/lib/serverAddress';
 import { usePreferences } from '@/src/stores/preferences';
-
-const CONNECT = FIXED_SERVER_URL
-  ? 'Connect to sign in'
-  : 'Connect to sign in. If you are online, check the server address.';
 
 /** Calls to a server that nobody is signed in to yet. */
 export function signedOutApi(serverUrl: string): Api {
   const api = createApi(serverUrl);
   return (...call) =>
     api(...call).catch((error: unknown) => {
-      throw isProblem(error, 'unreachable', 'timeout') ? new ApiProblem(error.kind, CONNECT) : error;
+      if (!isProblem(error, 'unreachable', 'timeout')) throw error;
+      const advice = FIXED_SERVER_URL ? '' : `. ${adviceOnUnreachable(serverUrl)}`;
+      throw new ApiProblem(error.kind, `Connect to sign in${advice}`);
     });
 }
 
