@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { useCoversButtons } from './press/area';
 import { Text } from './text';
 
 const Box = (props: ViewProps): ReactElement => <View {...props} />;
@@ -37,6 +38,7 @@ interface Props {
  * Its contents render outside the navigator, so pass in what they need from it.
  */
 export function Sheet(props: PropsWithChildren<Props>): ReactElement {
+  useCoversButtons();
   return (
     <Base isOpen onClose={props.onClose} className="h-full w-full web:pointer-events-auto">
       <Base.Backdrop aria-hidden tabIndex={-1} className="absolute inset-0 bg-black/50" />
