@@ -14,7 +14,7 @@ export const SOFT_FILLS = {
 export type SoftTone = keyof typeof SOFT_FILLS;
 
 const badgeStyle = tva({
-  base: 'max-w-full flex-row items-center gap-1 self-start rounded-full px-2 py-0.5',
+  base: 'max-w-full flex-row items-center gap-1 self-start rounded-xl px-2 py-0.5',
   variants: { tone: SOFT_FILLS },
 });
 const calloutStyle = tva({ base: 'flex-row gap-2 rounded-xl p-3', variants: { tone: SOFT_FILLS } });
@@ -31,7 +31,7 @@ export function Badge({
   return (
     <View className={badgeStyle({ tone })}>
       {icon && <Icon as={icon} tone={tone} size={12} />}
-      <Text variant="caption" tone={tone} className="shrink">
+      <Text variant="caption" tone={tone} numberOfLines={2} className="shrink">
         {label}
       </Text>
     </View>
