@@ -12,9 +12,10 @@ import {
   signInSchema,
   userSchema,
 } from '../teams/accounts';
+import { linkOriginSchema, scannableLinkSchema } from '../teams/teams';
 import { NOTHING, type Call } from './call';
 import { readChanges } from './sync';
-import { teamCalls } from './teams';
+import { memberParams, teamCalls } from './teams';
 
 const read = { method: 'GET', path: '/account', reply: accountSchema } as const;
 
@@ -35,6 +36,13 @@ export const accountCalls = {
     path: '/auth/magic-link/verify',
     body: linkTokenSchema,
     reply: linkSessionSchema,
+  },
+  linkForMember: {
+    method: 'POST',
+    path: '/teams/:id/members/:userId/sign-in-link',
+    params: memberParams,
+    query: linkOriginSchema,
+    reply: scannableLinkSchema,
   },
   read,
   rename: {

@@ -16,15 +16,20 @@ const passwordField = z
 
 export const newPasswordField = passwordField.min(8, 'Use at least 8 characters.');
 
+/** A random id that a device keeps. Where it has signed in before, wrong guesses made elsewhere don't lock it out. */
+const deviceIdField = z.string().min(16).max(LIMITS.textLength).optional();
+
 export const signInSchema = z.object({
   email: emailField,
   password: passwordField.min(1, 'Password is required.'),
+  deviceId: deviceIdField,
 });
 
 export const registerSchema = z.object({
   displayName: textField('Name'),
   email: emailField,
   password: newPasswordField,
+  deviceId: deviceIdField,
 });
 
 export const userSchema = z.object({
@@ -40,11 +45,17 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const SIGN_IN_LINK_MINUTES = 15;
 
+/** The code of the refusal for a link that has expired or been used. */
+export const LINK_SPENT = 'link_spent';
+
 export const signInOptionsSchema = z.object({ mailsLinks: z.boolean() });
 
 export const linkRequestSchema = z.object({ email: emailField });
 
-export const linkTokenSchema = z.object({ token: z.string('The link’s token is required.') });
+export const linkTokenSchema = z.object({
+  token: z.string('The link’s token is required.'),
+  deviceId: deviceIdField,
+});
 
 export const linkSessionSchema = sessionSchema.extend({ hasPassword: z.boolean() });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Lookup } from '../common/collections';
-import { textField, wholeNumberField } from '../common/fields';
+import { idField, textField, wholeNumberField } from '../common/fields';
 import { heldRoleSchema, roleSchema } from './roles';
 
 export const FORMER_MEMBER = 'Former member';
@@ -9,6 +9,15 @@ export const newTeamSchema = z.object({
   name: textField('Team name'),
   number: wholeNumberField('Team number', 1, 99999),
 });
+
+/** Counting the teams that an account has asked to join. */
+export const TEAMS_PER_ACCOUNT = 20;
+
+export const teamEditSchema = newTeamSchema.partial().extend({
+  /** The values that the editor saw. The edit is refused if one that it changes is no longer that. */
+  expected: z.object({ name: z.string(), number: z.number() }).partial().optional(),
+});
+export type TeamEdit = z.infer<typeof teamEditSchema>;
 
 export const teamSchema = z.object({
   id: z.string(),
@@ -25,12 +34,27 @@ export type Team = z.infer<typeof teamSchema>;
 export const teamLabelSchema = teamSchema.pick({ id: true, name: true, number: true });
 export type TeamLabel = z.infer<typeof teamLabelSchema>;
 
+const namedSchema = z.object({ id: z.string(), displayName: z.string() });
+
 /** A teammate as everyone on the team may see them. `id` is the user's. */
-export const memberSchema = z.object({ id: z.string(), displayName: z.string(), role: heldRoleSchema });
+export const memberSchema = namedSchema.extend({
+  role: heldRoleSchema,
+  /**
+   * Those who have left the team, on each admin's record, since a team always has one. Apps from 0.1.0 would
+   * list them as teammates if they were records of their own, and can't take another collection.
+   */
+  formerMembers: z.array(namedSchema).optional(),
+});
 export type Member = z.infer<typeof memberSchema>;
 
-export const nameOf = (members: Pick<Lookup<Member>, 'get'>, userId: string | null): string =>
-  members.get(userId ?? '')?.displayName ?? FORMER_MEMBER;
+/** Someone who has left the team keeps their name. Only a deleted account loses it. */
+export function nameOf(members: Lookup<Member>, userId: string | null): string {
+  if (!userId) return FORMER_MEMBER;
+  const person =
+    members.get(userId) ??
+    [...members.values()].flatMap(({ formerMembers = [] }) => formerMembers).find(({ id }) => id === userId);
+  return person?.displayName ?? FORMER_MEMBER;
+}
 
 /** "Circuit Breakers (9999)" */
 export const describeTeam = ({ name, number }: Pick<Team, 'name' | 'number'>): string =>
@@ -58,6 +82,21 @@ export const INVITE_CODE_LENGTH = 12;
 
 /** "ABCD-2345", for reading aloud. */
 export const formatCode = (code: string): string => code.replace(/(.{4})(?=.)/g, '$1-');
+
+/** Where a join code or an invite opens in the web app. */
+export const joinPath = (code: string): string => `/app/join?code=${code}`;
+
+/** The address that the caller reaches the server at, for building a link where `PUBLIC_URL` isn't set. */
+export const linkOriginSchema = z.object({
+  origin: z
+    .url({ protocol: /^https?$/ })
+    .max(200)
+    .optional(),
+});
+
+/** `qrCode` is a PNG of the link, as a `data:` URL. */
+export const scannableLinkSchema = z.object({ url: z.string(), qrCode: z.string() });
+export type ScannableLink = z.infer<typeof scannableLinkSchema>;
 
 export const joinSchema = z.object({
   code: z
@@ -90,12 +129,25 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
-export const roleChangeSchema = z.object({ role: roleSchema });
+export const roleChangeSchema = z.object({
+  role: roleSchema,
+  /** The role that the admin saw. The change is refused if it is no longer that. */
+  expected: z.object({ role: roleSchema }).optional(),
+});
 
 export const decisionSchema = z.object({
   status: z.enum(['approved', 'denied'], 'The status must be approved or denied.'),
 });
 export type Decision = z.infer<typeof decisionSchema>['status'];
+
+const DECIDED_AT_ONCE = 500;
+
+export const decisionsSchema = decisionSchema.extend({
+  requestIds: z
+    .array(idField)
+    .min(1, 'Choose at least one person.')
+    .max(DECIDED_AT_ONCE, `Up to ${DECIDED_AT_ONCE} requests can be decided at once.`),
+});
 
 /** Only its maker gets the code: anyone else could note it down, and use it once removed or demoted. */
 const listedInviteSchema = inviteSchema.partial({ code: true }).extend({ makerName: z.string() });
@@ -106,7 +158,7 @@ const personSchema = z.object({ teamId: z.string(), displayName: z.string(), ema
 /** The team's people as mentors and admins see them. */
 export const rosterSchema = z.object({
   joinCode: z.string(),
-  members: z.array(personSchema.extend({ ...memberSchema.shape, joinedAt: z.string() })),
+  members: z.array(personSchema.extend({ id: z.string(), role: heldRoleSchema, joinedAt: z.string() })),
   joinRequests: z.array(personSchema.extend({ id: z.string(), userId: z.string(), createdAt: z.string() })),
   invites: z.array(listedInviteSchema),
 });

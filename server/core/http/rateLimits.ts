@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { describeWait } from '@/domain/common/wording';
 import type { Context } from '../context';
+import type { Db } from '../db/tables';
 import { Refusal } from './refusal';
 
 const MINUTE_MS = 60_000;
@@ -8,6 +9,7 @@ const MINUTE_MS = 60_000;
 /** A whole school shares one network address, so the limits by network are only a backstop. */
 export const RATE_LIMITS = {
   passwordsPerAccount: { max: 10, minutes: 5, of: 'wrong passwords' },
+  passwordsPerKnownDevice: { max: 10, minutes: 5, of: 'wrong passwords on this device' },
   passwordsPerNetwork: { max: 300, minutes: 5, of: 'wrong passwords from this network' },
   codesPerUser: { max: 10, minutes: 5, of: 'wrong codes' },
   codesPerNetwork: { max: 300, minutes: 5, of: 'wrong codes from this network' },
@@ -29,12 +31,21 @@ const countersOf = (subjects: Subjects): { name: LimitName; key: string }[] =>
     key: hash('sha256', `${name} ${subjects[name]}`),
   }));
 
+/** A count that would reset later than this was begun before the clock went back, and is dropped. */
+const latestReset = (name: LimitName, now: Date): string =>
+  new Date(now.getTime() + (RATE_LIMITS[name].minutes + 1) * MINUTE_MS).toISOString();
+
 /** Counts one attempt, and refuses it if that passes a limit. */
 export async function countAttempt({ db, now }: Context, subjects: Subjects): Promise<void> {
   const at = now();
   await db.deleteFrom('attempts').where('resetsAt', '<=', at.toISOString()).execute();
   for (const { name, key } of countersOf(subjects)) {
     const { max, minutes } = RATE_LIMITS[name];
+    await db
+      .deleteFrom('attempts')
+      .where('key', '=', key)
+      .where('resetsAt', '>', latestReset(name, at))
+      .execute();
     const { count, resetsAt } = await db
       .insertInto('attempts')
       .values({ key, count: 1, resetsAt: new Date(at.getTime() + minutes * MINUTE_MS).toISOString() })
@@ -74,10 +85,16 @@ export async function refuseIfSpent({ db, now }: Context, subjects: Subjects): P
       .select(['count', 'resetsAt'])
       .where('key', '=', key)
       .where('resetsAt', '>', at.toISOString())
+      .where('resetsAt', '<=', latestReset(name, at))
       .executeTakeFirst();
     if (!counter) return;
     if (counter.count >= RATE_LIMITS[name].max) throw tooMany(name, counter.resetsAt, at);
   }
+}
+
+export async function forgetAttempts(db: Db, subjects: Subjects): Promise<void> {
+  const keys = countersOf(subjects).map(({ key }) => key);
+  await db.deleteFrom('attempts').where('key', 'in', keys).execute();
 }
 
 function tooMany(name: LimitName, resetsAt: string, now: Date): Refusal {

@@ -47,3 +47,7 @@ export async function findSessionUser({ db, now }: Context, token: string): Prom
 export async function endSession({ db }: Context, token: string): Promise<void> {
   await db.deleteFrom('sessions').where('tokenHash', '=', hashToken(token)).execute();
 }
+
+export async function pruneSessions({ db, now }: Context): Promise<void> {
+  await db.deleteFrom('sessions').where('expiresAt', '<=', now().toISOString()).execute();
+}

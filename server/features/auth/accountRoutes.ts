@@ -1,13 +1,14 @@
 import type { FastifyRequest } from 'fastify';
 import { accountCalls } from '@/domain/api/accounts';
 import type { User } from '@/domain/teams/accounts';
+import type { Background } from '@/server/core/background';
 import type { Context } from '@/server/core/context';
 import { bearerToken } from '@/server/core/http/access';
 import { limitGuesses } from '@/server/core/http/rateLimits';
 import { forbidden, invalid, signedOut } from '@/server/core/http/refusal';
 import type { Routes } from '@/server/core/http/routes';
 import { hashToken } from '@/server/core/http/sessions';
-import { deleteAccount, loadSoleTeams, renameAccount, replacePassword } from './accounts';
+import { clearTraces, deleteAccount, loadSoleTeams, renameAccount, replacePassword } from './accounts';
 import { passwordMatches } from './passwords';
 
 /** How long after a sign-in link its session may act without the password that was forgotten. */
@@ -15,7 +16,7 @@ const LINK_VOUCHES_MS = 60 * 60_000;
 
 type SignedInRequest = Pick<FastifyRequest, 'headers'>;
 
-export function accountRoutes(routes: Routes, context: Context): void {
+export function accountRoutes(routes: Routes, context: Context, upkeep: Background): void {
   routes.add(accountCalls.read, 'signedIn', async (request) => {
     const { user, passwordHash, vouchedFor } = await loadCaller(context, request);
     const soleTeams = await loadSoleTeams(context.db, user.id);
@@ -35,6 +36,7 @@ export function accountRoutes(routes: Routes, context: Context): void {
   routes.add(accountCalls.remove, 'signedIn', async (request) => {
     await confirmOwner(context, request, request.body?.currentPassword);
     await deleteAccount(context, request.userId, request.body?.teamIds ?? []);
+    await upkeep.run(() => clearTraces(context, upkeep));
   });
 }
 
@@ -50,7 +52,8 @@ async function loadCaller(
     .select(['id', 'email', 'displayName', 'createdAt', 'passwordHash', 'linkUsedAt'])
     .where('tokenHash', '=', tokenHashOf(request))
     .executeTakeFirstOrThrow(signedOut);
-  const vouchedFor = linkUsedAt !== null && now().getTime() - Date.parse(linkUsedAt) < LINK_VOUCHES_MS;
+  const vouchedFor =
+    linkUsedAt !== null && Math.abs(now().getTime() - Date.parse(linkUsedAt)) < LINK_VOUCHES_MS;
   return { user, passwordHash, vouchedFor };
 }
 

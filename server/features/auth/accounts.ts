@@ -1,14 +1,21 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { User } from '@/domain/teams/accounts';
 import { describeTeam, type TeamLabel } from '@/domain/teams/teams';
+import type { Background } from '@/server/core/background';
 import { writeEachTeamIn, type TeamTransaction } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
 import { emptySqliteLog } from '@/server/core/db/sqlite';
 import type { Db } from '@/server/core/db/tables';
 import { conflict, signedOut } from '@/server/core/http/refusal';
 import { commitOnce, type KeyedWrite } from '@/server/core/http/repeats';
+import { clearDeletedTeams, closeTeam } from '../teams/deleteTeam';
+import { eraseRequestNotifications } from '../teams/joinRequests';
 import { loadMembers, loadTeam } from '../teams/load';
-import { removeMember } from '../teams/members';
+import { removeMember, resendFormerMembers } from '../teams/members';
 import { hashPassword } from './passwords';
+import { forgetWrongPasswords } from './wrongPasswords';
+
+const LOG_RETRY_MS = 500;
 
 export function loadSoleTeams(db: Db, userId: string): Promise<TeamLabel[]> {
   const ownTeamIds = db.selectFrom('memberships').select('teamId').where('userId', '=', userId);
@@ -33,7 +40,10 @@ export function renameAccount(context: Context, userId: string, displayName: str
       .executeTakeFirstOrThrow(signedOut);
   // Within each team too, which is what tells that team's devices.
   return writeAcrossTeams(context, userId, {
-    inEachTeam: async ({ db }) => void (await rename(db)),
+    async inEachTeam(tx) {
+      await rename(tx.db);
+      await resendFormerMembers(tx);
+    },
     last: rename,
   });
 }
@@ -47,7 +57,13 @@ export async function replacePassword(
   const { userId, tokenHash } = caller;
   const passwordHash = await hashPassword(password, context.settings.passwordCost);
   await commitOnce(context, caller, async (db) => {
-    await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+    const user = await db
+      .updateTable('users')
+      .set({ passwordHash })
+      .where('id', '=', userId)
+      .returning(['id', 'email'])
+      .executeTakeFirstOrThrow(signedOut);
+    await forgetWrongPasswords(db, user);
     // Also rolls back for a session that was ended while the password was being hashed.
     await db
       .updateTable('sessions')
@@ -70,7 +86,6 @@ export async function deleteAccount(
   userId: string,
   agreedTeamIds: string[],
 ): Promise<void> {
-  const soleTeamIds: string[] = [];
   await writeAcrossTeams(context, userId, {
     async inEachTeam(tx) {
       const { db, teamId } = tx;
@@ -83,10 +98,9 @@ export async function deleteAccount(
             `You are the only person on ${team}, so it would be deleted too. Confirm that first.`,
           );
         }
-        soleTeamIds.push(teamId);
-        return;
+        return closeTeam(tx);
       }
-      if (member) await removeMember(tx, member);
+      await (member ? removeMember(tx, member) : resendFormerMembers(tx));
       await db
         .updateTable('steps')
         .set({ doneBy: null })
@@ -95,14 +109,25 @@ export async function deleteAccount(
         .execute();
     },
     async last(db) {
-      for (const teamId of soleTeamIds) await db.deleteFrom('teams').where('id', '=', teamId).execute();
+      await eraseRequestNotifications(db, userId);
       await db.deleteFrom('users').where('id', '=', userId).execute();
     },
   });
-  if (!context.settings.databaseUrl) await emptySqliteLog(context.db);
 }
 
-/** One transaction over every team that the user is on or has marked steps for. */
+/** After a deletion. While a backup is reading SQLite's log it can't be emptied, so that is tried until it has been. */
+export async function clearTraces(context: Context, upkeep: Background): Promise<void> {
+  const { db, settings } = context;
+  await clearDeletedTeams(context, upkeep.stopping);
+  if (settings.databaseUrl || (await emptySqliteLog(db))) return;
+  const retry = async (): Promise<void> => {
+    do await sleep(LOG_RETRY_MS);
+    while (!(await emptySqliteLog(db)) && !upkeep.stopping.aborted);
+  };
+  upkeep.detach(retry());
+}
+
+/** One transaction over every team that the user is on or has been on. */
 async function writeAcrossTeams<Result>(
   context: Context,
   userId: string,
@@ -113,8 +138,7 @@ async function writeAcrossTeams<Result>(
       .selectFrom('memberships')
       .select('teamId')
       .where('userId', '=', userId)
-      .union(db.selectFrom('steps').select('teamId').where('doneBy', '=', userId))
-
+      .union(db.selectFrom('formerMembers').select('teamId').where('userId', '=', userId))
       .execute();
     await writeEachTeamIn(
       { ...context, db },

@@ -1,10 +1,13 @@
 import { createTransport } from 'nodemailer';
 import { accountCalls } from '@/domain/api/accounts';
 import { SIGN_IN_LINK_MINUTES } from '@/domain/teams/accounts';
+import { writeTeamAs } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
 import { countAttempt } from '@/server/core/http/rateLimits';
+import { forbidden } from '@/server/core/http/refusal';
 import type { Routes } from '@/server/core/http/routes';
-import { createSignInLink, redeemSignInLink } from './signInLinks';
+import { originFor, scannable } from '../teams/scannableLink';
+import { createLinkForMember, createSignInLink, redeemSignInLink } from './signInLinks';
 
 export function linkRoutes(routes: Routes, context: Context): void {
   const mailLink = linkMailer(context);
@@ -23,7 +26,16 @@ export function linkRoutes(routes: Routes, context: Context): void {
     return options;
   });
 
-  routes.add(accountCalls.redeemLink, 'anyone', ({ body }) => redeemSignInLink(context, body.token));
+  routes.add(accountCalls.redeemLink, 'anyone', ({ body }) => redeemSignInLink(context, body));
+
+  routes.add(accountCalls.linkForMember, { role: 'admin', of: 'teams' }, (request) => {
+    const { actor, params } = request;
+    // It would let anyone at a tablet left signed in get past the current password.
+    if (params.userId === actor.userId) throw forbidden('Change your own password under Account.');
+    return writeTeamAs(context, actor, async (tx) =>
+      scannable(await createLinkForMember(tx, params.userId, originFor(context, request))),
+    );
+  });
 }
 
 /** Null where the operator has set up no mail. */
@@ -46,7 +58,9 @@ const letter = (link: string): string => `Open this link to sign in to Robot Par
 
 ${link}
 
-It works once, for ${SIGN_IN_LINK_MINUTES} minutes. You can then set a new password under Account.
+It works once, for ${SIGN_IN_LINK_MINUTES} minutes. You can then set a new password.
+If it is the first link that you use from an email, it clears your old password
+and signs your other devices out.
 
 If you did not ask for it, ignore this email.
 `;

@@ -1,10 +1,17 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { Turns } from '@/server/core/turns';
 
-// With a cost of 15, one of OWASP's scrypt settings: 32 MB a hash, so a class signing in at once fits in memory.
+// With a cost of 15, one of OWASP's scrypt settings: 32 MB a hash.
 const BLOCK_SIZE = 8;
 const PARALLELISM = 3;
 
-function derive(password: string, salt: Buffer, cost: number): Promise<Buffer> {
+// Hashes share Node's four threads with file reads and compression, which must not wait behind a class signing in.
+const hashing = new Turns(2);
+
+const derive = (password: string, salt: Buffer, cost: number): Promise<Buffer> =>
+  hashing.take('', () => deriveNow(password, salt, cost));
+
+function deriveNow(password: string, salt: Buffer, cost: number): Promise<Buffer> {
   const options = { N: 2 ** cost, r: BLOCK_SIZE, p: PARALLELISM, maxmem: 256 * 1024 * 1024 };
   return new Promise((resolve, reject) => {
     scrypt(password.normalize('NFKC'), salt, 32, options, (error, key) =>

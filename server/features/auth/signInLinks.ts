@@ -1,63 +1,105 @@
-import { SIGN_IN_LINK_MINUTES, type Session } from '@/domain/teams/accounts';
+import { LINK_SPENT, SIGN_IN_LINK_MINUTES, type Session } from '@/domain/teams/accounts';
+import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
-import type { Tables } from '@/server/core/db/tables';
-import { Refusal } from '@/server/core/http/refusal';
+import type { Db, Tables } from '@/server/core/db/tables';
+import { forbidden, Refusal } from '@/server/core/http/refusal';
 import { hashToken, newToken, startSession } from '@/server/core/http/sessions';
+import { loadMyTeams } from '../teams/load';
+import { requireMember } from '../teams/members';
+import { rememberDevice } from './wrongPasswords';
+
+type Link = Pick<Tables['signInLinks'], 'userId' | 'delivery' | 'teamId'>;
 
 interface LinkRequest {
   email: string;
   /** From the operator's settings, never from a request's Host header. */
   serverUrl: string;
-  delivery: Tables['signInLinks']['delivery'];
+  delivery: 'mailed' | 'printed';
 }
 
-/** The link opens a screen that waits for a press, so a mail scanner can't use it up. Undefined with no such account. */
+/** Undefined with no such account. */
 export async function createSignInLink(
   { db, now }: Context,
   { email, serverUrl, delivery }: LinkRequest,
 ): Promise<string | undefined> {
   const user = await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
-  if (!user) return undefined;
+  return user && storeLink(db, now(), { userId: user.id, delivery, teamId: null }, serverUrl);
+}
+
+/** An admin could use the link themselves, so it must open nothing beyond their own team. */
+export async function createLinkForMember(
+  tx: TeamTransaction,
+  userId: string,
+  serverUrl: string,
+): Promise<string> {
+  const { db, teamId, now } = tx;
+  const { displayName } = await requireMember(tx, userId);
+  if (!(await isOnlyOn(db, userId, teamId))) {
+    throw forbidden(
+      `${displayName} is on another team too, or has asked to be, so only whoever runs the server can make them a link.`,
+    );
+  }
+  await db
+    .deleteFrom('signInLinks')
+    .where('userId', '=', userId)
+    .where('delivery', '=', 'fromAdmin')
+    .execute();
+  return storeLink(db, new Date(now), { userId, delivery: 'fromAdmin', teamId }, serverUrl);
+}
+
+async function isOnlyOn(db: Db, userId: string, teamId: string | null): Promise<boolean> {
+  const { teams, joinRequests } = await loadMyTeams(db, userId);
+  return teams.length + joinRequests.length === 1 && teams[0]?.id === teamId;
+}
+
+/** The link opens a screen that waits for a press, so a mail scanner can't use it up. */
+async function storeLink(db: Db, now: Date, link: Link, serverUrl: string): Promise<string> {
   const token = newToken();
-  const expiresAt = new Date(now().getTime() + SIGN_IN_LINK_MINUTES * 60_000).toISOString();
-  await db.deleteFrom('signInLinks').where('expiresAt', '<=', now().toISOString()).execute();
+  const expiresAt = new Date(now.getTime() + SIGN_IN_LINK_MINUTES * 60_000).toISOString();
+  await db.deleteFrom('signInLinks').where('expiresAt', '<=', now.toISOString()).execute();
   await db
     .insertInto('signInLinks')
-    .values({ tokenHash: hashToken(token), userId: user.id, delivery, expiresAt })
+    .values({ ...link, tokenHash: hashToken(token), expiresAt })
     .execute();
   return new URL(`/app/sign-in-link?token=${token}`, serverUrl).href;
 }
 
 const spentLink = (): Refusal =>
-  new Refusal(401, 'link_spent', 'This link has expired or was already used. Ask for a new one.');
+  new Refusal(401, LINK_SPENT, 'This link has expired or was already used. Ask for a new one.');
 
 export function redeemSignInLink(
   context: Context,
-  token: string,
+  { token, deviceId }: { token: string; deviceId?: string },
 ): Promise<Session & { hasPassword: boolean }> {
   const now = context.now().toISOString();
   return context.db.transaction().execute(async (db) => {
-    const { userId, delivery } = await db
+    const { userId, delivery, teamId } = await db
       .deleteFrom('signInLinks')
       .where('tokenHash', '=', hashToken(token))
       .where('expiresAt', '>', now)
       .returningAll()
       .executeTakeFirstOrThrow(spentLink);
+    if (delivery === 'fromAdmin' && !(await isOnlyOn(db, userId, teamId))) throw spentLink();
 
-    if (delivery === 'mailed') {
-      // Anyone can sign up with someone else's address, so its owner's first link shuts them out.
-      const firstProof = await db
-        .updateTable('users')
-        .set({ emailProvenAt: now, passwordHash: null })
-        .where('id', '=', userId)
-        .where('emailProvenAt', 'is', null)
-        .returning('id')
-        .executeTakeFirst();
-      if (firstProof) await db.deleteFrom('sessions').where('userId', '=', userId).execute();
-    }
+    // Being signed out is also how someone learns that an admin has used a link of theirs.
+    if (delivery === 'fromAdmin' || (delivery === 'mailed' && (await proveEmail(db, userId, now))))
+      await db.deleteFrom('sessions').where('userId', '=', userId).execute();
 
     const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+    await rememberDevice({ ...context, db }, user, deviceId);
     const sessionToken = await startSession({ ...context, db }, userId, now);
     return { token: sessionToken, user, hasPassword: user.passwordHash !== null };
   });
+}
+
+/** Anyone can sign up with someone else's address, so its owner's first link clears the password. True if it did. */
+async function proveEmail(db: Db, userId: string, now: string): Promise<boolean> {
+  const firstProof = await db
+    .updateTable('users')
+    .set({ emailProvenAt: now, passwordHash: null })
+    .where('id', '=', userId)
+    .where('emailProvenAt', 'is', null)
+    .returning('id')
+    .executeTakeFirst();
+  return firstProof !== undefined;
 }

@@ -2,6 +2,14 @@ export {};
 
 declare module '@/server/core/db/tables' {
   interface Tables {
-    signInLinks: { tokenHash: string; userId: string; delivery: 'mailed' | 'printed'; expiresAt: string };
+    signInLinks: {
+      tokenHash: string;
+      userId: string;
+      delivery: 'mailed' | 'printed' | 'fromAdmin';
+      /** The team whose admin made it. */
+      teamId: string | null;
+      expiresAt: string;
+    };
+    knownDevices: { userId: string; deviceHash: string; signedInAt: string };
   }
 }

@@ -25,14 +25,16 @@ export async function createInvite(
 }
 
 export async function revokeInvite(
-  { db, teamId }: TeamTransaction,
+  { db, teamId, now }: TeamTransaction,
   revoker: Viewer,
   inviteId: string,
 ): Promise<void> {
   const revoked = await db
-    .deleteFrom('invites')
+    .updateTable('invites')
+    .set({ revokedAt: now })
     .where(ownRow({ teamId }, inviteId))
     .where('usedAt', 'is', null)
+    .where('revokedAt', 'is', null)
     .where('role', 'in', rolesManagedBy(revoker.role))
     .returning('id')
     .executeTakeFirst();

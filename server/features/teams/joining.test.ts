@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+import { toDataURL } from 'qrcode';
 import { joinSchema } from '@/domain/teams/teams';
-import { addPerson, signUp } from '@/server/testing/people';
+import { everythingStored } from '@/server/testing/everythingStored';
+import { addPerson, PASSWORD, signUp } from '@/server/testing/people';
 import { startServer } from '@/server/testing/server';
 import { openShop } from '@/server/testing/shop';
 
@@ -77,6 +79,64 @@ describe('the join code', () => {
   });
 });
 
+describe('a request to join', () => {
+  const ask = async (person) => (await join(person, team.joinCode)).body.joinRequest;
+  const told = async (person) =>
+    (await person.get('/notifications')).notifications.map(({ message }) => message);
+  const withdraw = (person, { id }) => person.call('POST', '/join/withdraw', { requestId: id });
+
+  test('is told to mentors and admins, in one notification however many ask', async () => {
+    await ask(newcomer);
+    expect(await told(admin)).toEqual(['Nia Newcomer asked to join Test Team (9999).']);
+    await ask(await signUp(server, 'Rae Rival'));
+    expect(await told(mentor)).toEqual(['Rae Rival and 1 other asked to join Test Team (9999).']);
+    expect(await told(member)).toEqual([]);
+  });
+
+  test('leaves no name behind once its account is deleted', async () => {
+    await ask(newcomer);
+    await newcomer.delete('/account', { currentPassword: PASSWORD });
+    expect(await everythingStored(server)).not.toContain('Nia');
+  });
+
+  test('can be withdrawn by its sender alone, until it is decided', async () => {
+    const request = await ask(newcomer);
+    expect((await withdraw(admin, request)).status).toBe(404);
+    expect((await withdraw(newcomer, request)).status).toBe(200);
+    expect([(await roster()).joinRequests, await told(admin)]).toEqual([[], []]);
+    expect((await decide(admin, request, 'approved')).body.message).toMatch(/withdrawn/);
+
+    const again = await ask(newcomer);
+    await decide(admin, again, 'approved');
+    expect((await withdraw(newcomer, again)).body.message).toMatch(/already been approved/);
+  });
+
+  test('can be approved with others, skipping those that are decided or another team’s', async () => {
+    const [rae, una] = [await signUp(server, 'Rae'), await signUp(server, 'Una')];
+    const other = await member.post('/teams', { name: 'Other', number: 1 });
+    const foreign = (await join(una, other.joinCode)).body.joinRequest;
+    const requests = [await ask(newcomer), await ask(rae), await ask(una), foreign];
+    await decide(admin, requests[2], 'denied');
+    const requestIds = requests.map(({ id }) => id);
+    const { decidedIds } = await mentor.patch(`/teams/${team.id}/join-requests`, {
+      requestIds,
+      status: 'approved',
+    });
+    expect(decidedIds.sort()).toEqual(requestIds.slice(0, 2).sort());
+    expect(await told(rae)).toEqual(['Your request to join Test Team (9999) was approved.']);
+    expect(await una.get('/teams')).toMatchObject({ teams: [], joinRequests: [{ id: foreign.id }] });
+    expect((await roster()).members).toHaveLength(6);
+  });
+});
+
+test('the join link is at the address that the mentor uses, with its QR code', async () => {
+  const path = `/app/join?code=${team.joinCode}`;
+  expect((await mentor.get(`/teams/${team.id}/join-link`)).url).toBe(server.url + path);
+  const { url, qrCode } = await mentor.get(`/teams/${team.id}/join-link?origin=https://parts.example.org`);
+  expect(url).toBe(`https://parts.example.org${path}`);
+  expect(qrCode).toBe(await toDataURL(url, { scale: 12 }));
+});
+
 describe('an invite', () => {
   test('admits at once with its role, and settles a waiting request', async () => {
     await join(newcomer, team.joinCode);
@@ -121,7 +181,10 @@ describe('an invite', () => {
   test('can be revoked', async () => {
     const { id, code } = await invite(admin);
     await mentor.delete(`/invites/${id}`);
-    expect((await join(newcomer, code)).status).toBe(404);
+    expect(await join(newcomer, code)).toMatchObject({
+      status: 404,
+      body: { message: expect.stringContaining('was withdrawn') },
+    });
   });
 
   test('above member is made, seen and revoked by admins only', async () => {

@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { describeTeam, JOIN_CODE_LENGTH, type Decision, type JoinResult } from '@/domain/teams/teams';
+import { describeTeam, JOIN_CODE_LENGTH, type JoinResult } from '@/domain/teams/teams';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
-import { ownRow } from '@/server/core/db/scope';
 import type { Db } from '@/server/core/db/tables';
 import { conflict, invalid, Refusal } from '@/server/core/http/refusal';
-import { notify } from '../notifications/notify';
-import { hidingCodeFromMembers, loadMyTeams, loadTeam } from './load';
-import { addMember, findMember } from './members';
+import { requestToJoin } from './joinRequests';
+import { hidingCodeFromMembers, loadTeam } from './load';
+import { addMember, findMember, requireRoomForTeam } from './members';
 
 export const unknownCode = (): Refusal =>
   new Refusal(404, 'not_found', 'No team has that code. Check it, or ask a mentor for a new one.', 'code');
@@ -21,26 +19,12 @@ export async function findTeamIdByCode(db: Db, code: string): Promise<string | u
 }
 
 export async function joinWithCode(tx: TeamTransaction, userId: string, code: string): Promise<JoinResult> {
-  // It may have been replaced or revoked while this waited for the team's lock.
+  // It may have been replaced while this waited for the team's lock.
   if (!(await findTeamIdByCode(tx.db, code))) throw unknownCode();
   if (await findMember(tx, userId)) {
     throw conflict(`You are already on ${describeTeam(await loadTeam(tx.db, tx.teamId))}.`, 'code');
   }
   return isJoinCode(code) ? requestToJoin(tx, userId) : acceptInvite(tx, userId, code);
-}
-
-async function requestToJoin({ db, teamId, now }: TeamTransaction, userId: string): Promise<JoinResult> {
-  const { joinRequests } = await loadMyTeams(db, userId);
-  const waiting = joinRequests.find((request) => request.teamId === teamId);
-  if (waiting) return { status: 'pending', joinRequest: waiting };
-
-  const request = { id: randomUUID(), teamId, status: 'pending', createdAt: now } as const;
-  await db
-    .insertInto('joinRequests')
-    .values({ ...request, userId })
-    .execute();
-  const { name, number } = await loadTeam(db, teamId);
-  return { status: 'pending', joinRequest: { ...request, teamName: name, teamNumber: number } };
 }
 
 async function acceptInvite(tx: TeamTransaction, userId: string, code: string): Promise<JoinResult> {
@@ -50,29 +34,14 @@ async function acceptInvite(tx: TeamTransaction, userId: string, code: string): 
     .selectAll()
     .where('code', '=', code)
     .executeTakeFirstOrThrow();
+  if (invite.revokedAt)
+    throw new Refusal(404, 'not_found', 'That invite was withdrawn. Ask a mentor for a new one.', 'code');
   if (invite.usedAt) throw invalid('That invite has already been used. Ask a mentor for a new one.', 'code');
   if (invite.expiresAt <= now) throw invalid('That invite has expired. Ask a mentor for a new one.', 'code');
+  await requireRoomForTeam(db, userId);
 
   await db.updateTable('invites').set({ usedBy: userId, usedAt: now }).where('id', '=', invite.id).execute();
   await addMember(tx, userId, invite.role);
   const team = hidingCodeFromMembers({ ...(await loadTeam(db, teamId)), role: invite.role });
   return { status: 'joined', team };
-}
-
-export async function decideRequest(tx: TeamTransaction, requestId: string, status: Decision): Promise<void> {
-  const request = await tx.db
-    .updateTable('joinRequests')
-    .set({ status })
-    .where(ownRow(tx, requestId))
-    .where('status', '=', 'pending')
-    .returning('userId')
-    .executeTakeFirst();
-  if (!request) throw conflict('That request has already been decided.');
-
-  if (status === 'approved') await addMember(tx, request.userId, 'member');
-  await notify(tx, request.userId, {
-    kind: status === 'approved' ? 'joinApproved' : 'joinDenied',
-    message: `Your request to join ${describeTeam(await loadTeam(tx.db, tx.teamId))} was ${status}.`,
-    partId: null,
-  });
 }

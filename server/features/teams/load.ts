@@ -4,14 +4,22 @@ import { inScope, type Scope } from '@/server/core/db/scope';
 import type { Db } from '@/server/core/db/tables';
 import type { Actor } from '@/server/core/http/access';
 
-export function loadMembers(db: Db, scope: Scope): Promise<Member[]> {
-  return db
+export async function loadMembers(db: Db, scope: Scope): Promise<Member[]> {
+  const members = await db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .select(['users.id', 'displayName', 'role'])
-
     .where(inScope(scope, 'userId'))
     .execute();
+  const formerMembers = await db
+    .selectFrom('formerMembers')
+    .innerJoin('users', 'users.id', 'formerMembers.userId')
+    .select(['users.id', 'displayName'])
+    .where('teamId', '=', scope.teamId)
+    .orderBy('users.id')
+    .execute();
+  if (formerMembers.length === 0) return members;
+  return members.map((member) => (member.role === 'admin' ? { ...member, formerMembers } : member));
 }
 
 export const loadTeam = (db: Db, teamId: string): Promise<Required<Omit<Team, 'role'>>> =>
@@ -45,14 +53,8 @@ export async function loadMyTeams(db: Db, userId: string): Promise<MyTeams> {
   return { teams: teams.map(hidingCodeFromMembers), joinRequests };
 }
 
-export async function loadRoster(db: Db, { teamId, userId, role }: Actor, now: Date): Promise<Roster> {
-  const members = await db
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['id', 'teamId', 'displayName', 'email', 'role', 'joinedAt'])
-    .where('teamId', '=', teamId)
-    .execute();
-  const joinRequests = await db
+export const loadWaitingRequests = (db: Db, teamId: string): Promise<Roster['joinRequests']> =>
+  db
     .selectFrom('joinRequests')
     .innerJoin('users', 'users.id', 'joinRequests.userId')
     .select(['joinRequests.id', 'teamId', 'userId', 'displayName', 'email', 'joinRequests.createdAt'])
@@ -60,12 +62,22 @@ export async function loadRoster(db: Db, { teamId, userId, role }: Actor, now: D
     .where('status', '=', 'pending')
     .orderBy('joinRequests.createdAt')
     .execute();
+
+export async function loadRoster(db: Db, { teamId, userId, role }: Actor, now: Date): Promise<Roster> {
+  const members = await db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['id', 'teamId', 'displayName', 'email', 'role', 'joinedAt'])
+    .where('teamId', '=', teamId)
+    .execute();
+  const joinRequests = await loadWaitingRequests(db, teamId);
   const unusedInvites = await db
     .selectFrom('invites')
     .innerJoin('users', 'users.id', 'invites.createdBy')
     .select(['invites.id', 'teamId', 'code', 'role', 'expiresAt', 'createdBy', 'displayName as makerName'])
     .where('teamId', '=', teamId)
     .where('usedAt', 'is', null)
+    .where('revokedAt', 'is', null)
     .where('expiresAt', '>', now.toISOString())
     .where('role', 'in', rolesManagedBy(role))
     .orderBy('expiresAt')

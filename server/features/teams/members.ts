@@ -1,8 +1,9 @@
 import { rolesManagedBy, type Role } from '@/domain/teams/roles';
-import { describeTeam, type Member } from '@/domain/teams/teams';
+import { describeTeam, TEAMS_PER_ACCOUNT, type Member } from '@/domain/teams/teams';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import type { Db } from '@/server/core/db/tables';
 import { invalid, notFound } from '@/server/core/http/refusal';
-import { loadMembers, loadTeam } from './load';
+import { loadMembers, loadMyTeams, loadTeam } from './load';
 
 export async function addMember(tx: TeamTransaction, userId: string, role: Role): Promise<void> {
   await tx.db
@@ -16,6 +17,29 @@ export async function addMember(tx: TeamTransaction, userId: string, role: Role)
     .where('userId', '=', userId)
     .where('status', '=', 'pending')
     .execute();
+  const wasFormer = await tx.db
+    .deleteFrom('formerMembers')
+    .where('teamId', '=', tx.teamId)
+    .where('userId', '=', userId)
+    .returning('userId')
+    .executeTakeFirst();
+  if (wasFormer) await resendFormerMembers(tx);
+}
+
+/** Their names reach devices on the admins' records, so rewriting those sends them again. */
+export async function resendFormerMembers({ db, teamId }: TeamTransaction): Promise<void> {
+  await db
+    .updateTable('memberships')
+    .set({ role: 'admin' })
+    .where('teamId', '=', teamId)
+    .where('role', '=', 'admin')
+    .execute();
+}
+
+export async function requireRoomForTeam(db: Db, userId: string): Promise<void> {
+  const { teams, joinRequests } = await loadMyTeams(db, userId);
+  if (teams.length + joinRequests.length >= TEAMS_PER_ACCOUNT)
+    throw invalid(`An account can be on up to ${TEAMS_PER_ACCOUNT} teams. Leave or delete one first.`);
 }
 
 export async function findMember(
@@ -43,13 +67,14 @@ export async function changeRole(tx: TeamTransaction, member: Member, role: Role
   await revokeInvitesBy(tx, member.id, rolesManagedBy(role));
 }
 
-/** Their assignments are cleared, and their completions stay. */
+/** Their assignments are cleared, and their completions stay, under their name. */
 export async function removeMember(tx: TeamTransaction, member: Member): Promise<void> {
   await keepAnAdmin(tx, member);
   for (const table of ['memberships', 'notifications'] as const) {
     await tx.db.deleteFrom(table).where('teamId', '=', tx.teamId).where('userId', '=', member.id).execute();
   }
-
+  await tx.db.insertInto('formerMembers').values({ teamId: tx.teamId, userId: member.id }).execute();
+  await resendFormerMembers(tx);
   await revokeInvitesBy(tx, member.id, []);
   await tx.emit('memberLeft', { userId: member.id });
 }
@@ -59,20 +84,26 @@ async function keepAnAdmin({ db, teamId }: TeamTransaction, leaving: Member): Pr
   const members = await loadMembers(db, { teamId });
   if (members.some(({ id, role }) => role === 'admin' && id !== leaving.id)) return;
   const team = describeTeam(await loadTeam(db, teamId));
-  throw invalid(`${team} must keep at least one admin. Make someone else an admin first.`);
+  const advice =
+    members.length > 1
+      ? 'Make someone else an admin first.'
+      : 'You are its only person, so you can delete it instead.';
+  throw invalid(`${team} must keep at least one admin. ${advice}`);
 }
 
 /** Otherwise someone could get their role back with an invite that they made while they had it. */
 async function revokeInvitesBy(
-  { db, teamId }: TeamTransaction,
+  { db, teamId, now }: TeamTransaction,
   userId: string,
   keptRoles: readonly Role[],
 ): Promise<void> {
   await db
-    .deleteFrom('invites')
+    .updateTable('invites')
+    .set({ revokedAt: now })
     .where('teamId', '=', teamId)
     .where('createdBy', '=', userId)
     .where('usedAt', 'is', null)
+    .where('revokedAt', 'is', null)
     .$if(keptRoles.length > 0, (invites) => invites.where('role', 'not in', keptRoles))
     .execute();
 }

@@ -1,14 +1,15 @@
 import { teamCalls } from '@/domain/api/teams';
 import { isManager, rolesManagedBy } from '@/domain/teams/roles';
-import { JOIN_CODE_LENGTH } from '@/domain/teams/teams';
+import { JOIN_CODE_LENGTH, joinPath } from '@/domain/teams/teams';
 import type { Context } from '@/server/core/context';
-import { forbidden } from '@/server/core/http/refusal';
+import { conflict, forbidden } from '@/server/core/http/refusal';
 import type { Routes } from '@/server/core/http/routes';
 import { randomCode } from './codes';
 import { createInvite, revokeInvite } from './invites';
-import { decideRequest } from './joining';
-import { loadRoster } from './load';
+import { decideRequest, decideRequests } from './joinRequests';
+import { loadRoster, loadTeam } from './load';
 import { changeRole, removeMember, requireMember } from './members';
+import { originFor, scannable } from './scannableLink';
 
 /** Who is on a team, and the ways in. */
 export function rosterRoutes(routes: Routes, context: Context): void {
@@ -16,13 +17,22 @@ export function rosterRoutes(routes: Routes, context: Context): void {
     loadRoster(db, actor, context.now()),
   );
 
+  routes.add(teamCalls.joinLink, { role: 'mentor', of: 'teams' }, async (request) => {
+    const { joinCode } = await loadTeam(context.db, request.actor.teamId);
+    return scannable(new URL(joinPath(joinCode), originFor(context, request)).href);
+  });
+
   routes.write(
     teamCalls.changeRole,
     { role: 'admin', of: 'teams' },
-    async (tx, { params, body: { role } }) => {
+    async (tx, { params, body: { role, expected } }) => {
       const member = await requireMember(tx, params.userId);
+      if (expected && member.role !== expected.role && member.role !== role)
+        throw conflict(
+          `Another admin has just changed ${member.displayName}’s role to ${member.role}. Choose ${role} again to replace it.`,
+        );
       await changeRole(tx, member, role);
-      return { ...member, role };
+      return { id: member.id, displayName: member.displayName, role };
     },
   );
 
@@ -53,6 +63,10 @@ export function rosterRoutes(routes: Routes, context: Context): void {
       return body;
     },
   );
+
+  routes.write(teamCalls.decideRequests, { role: 'mentor', of: 'teams' }, async (tx, { body }) => ({
+    decidedIds: await decideRequests(tx, body.requestIds, body.status),
+  }));
 
   routes.write(teamCalls.invite, { role: 'mentor', of: 'teams' }, (tx, { actor, body }) =>
     createInvite(tx, actor, body),

@@ -6,7 +6,7 @@ declare module '@/server/core/db/tables' {
       id: string;
       teamId: string;
       userId: string;
-      status: 'pending' | 'approved' | 'denied';
+      status: 'pending' | 'approved' | 'denied' | 'withdrawn';
       createdAt: string;
     };
     invites: {
@@ -19,6 +19,9 @@ declare module '@/server/core/db/tables' {
       usedBy: string | null;
       /** What marks an invite as spent: `usedBy` is cleared when that account is deleted. */
       usedAt: string | null;
+      revokedAt: string | null;
     };
+    /** Those who left or were removed, so that their work keeps their name. */
+    formerMembers: { teamId: string; userId: string };
   }
 }

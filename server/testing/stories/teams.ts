@@ -20,7 +20,11 @@ export async function teamsStory({ call, server, admin, team, parts, round }) {
   const invite = await call('POST /teams/:id/invites', [team], { role: 'member', days: 7 });
   await call('DELETE /invites/:id', [invite]);
   const { joinCode } = await call('POST /teams/:id/join-code', [team]);
-  const { joinRequest } = await call('POST /join', [], { code: joinCode }, newcomer);
+  await call('GET /teams/:id/join-link', [team]);
+  const ask = async () => (await call('POST /join', [], { code: joinCode }, newcomer)).joinRequest;
+  await call('POST /join/withdraw', [], { requestId: (await ask()).id }, newcomer);
+  await call('PATCH /teams/:id/join-requests', [team], { requestIds: [(await ask()).id], status: 'denied' });
+  const joinRequest = await ask();
   await call('PATCH /join-requests/:id', [joinRequest], { status: 'approved' });
   const marked = { sentAt: daysAgo(0), since: (await admin.get(`/teams/${team.id}/changes`)).cursor };
   const [{ id: stepId }] = (
@@ -34,7 +38,13 @@ export async function teamsStory({ call, server, admin, team, parts, round }) {
   );
   await call('PATCH /account', [], { displayName: 'Renamed Student' }, newcomer);
   await call('POST /notifications/read', [], { upTo: 1 }, newcomer);
+  await call('POST /teams/:id/members/:userId/sign-in-link', [team, user]);
   await call('PATCH /teams/:id/members/:userId', [team, user], { role: 'mentor' });
   await call('DELETE /teams/:id/members/:userId', [team, user]);
+  await call('PATCH /account (having left)', [], { displayName: 'Graduate' }, newcomer);
+
+  const mistake = await call('POST /teams', [], { name: 'Mistkae', number: 1 });
+  await call('PATCH /teams/:id', [mistake], { name: 'Mistake' });
+  await call('DELETE /teams/:id', [mistake]);
   await call('DELETE /account', [], { currentPassword: PASSWORD }, newcomer);
 }

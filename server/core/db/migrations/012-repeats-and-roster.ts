@@ -17,6 +17,14 @@ export async function migrateRepeatsAndRoster(db: Kysely<unknown>): Promise<void
   await schema.alterTable('invites').addColumn('revokedAt', 'text').execute();
   await schema.alterTable('signInLinks').addColumn('teamId', 'text', mayReferTo('teams')).execute();
 
+  await schema
+    .createTable('knownDevices')
+    .addColumn('userId', 'text', ownedBy('users'))
+    .addColumn('deviceHash', 'text', required)
+    .addColumn('signedInAt', 'text', required)
+    .addPrimaryKeyConstraint('knownDevices_key', ['userId', 'deviceHash'])
+    .execute();
+
   await teamTable(schema, 'formerMembers')
     .addColumn('userId', 'text', ownedBy('users'))
     .addPrimaryKeyConstraint('formerMembers_key', ['teamId', 'userId'])
