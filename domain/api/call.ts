@@ -12,6 +12,8 @@ export interface Call {
   uploadBytes?: number;
   /** The call can outlast the usual deadline, as an export from cloud CAD does. */
   slow?: true;
+  /** The reply can be long, so it runs on for as long as it is still arriving. */
+  large?: true;
   /** The caller is signed out by it, so a repeat gets 401 and no reply is kept. */
   endsSession?: true;
   /** Where a success isn't 200. */

@@ -10,7 +10,7 @@ import { openShop } from '@/server/testing/shop';
 import { routeOf, STORIES, storyCaller } from '@/server/testing/stories';
 import { pruneFirstReplies } from './repeats';
 
-const SIZE = 10;
+const SIZE = 30;
 const END_THE_SESSION = ['POST /auth/logout', 'DELETE /account'];
 
 let server, routes, standIn;

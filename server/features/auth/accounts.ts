@@ -11,7 +11,7 @@ import { commitOnce, type KeyedWrite } from '@/server/core/http/repeats';
 import { clearDeletedTeams, closeTeam } from '../teams/deleteTeam';
 import { eraseRequestNotifications } from '../teams/joinRequests';
 import { loadMembers, loadTeam } from '../teams/load';
-import { removeMember, resendFormerMembers } from '../teams/members';
+import { findMember, removeMember, resendFormerMembers } from '../teams/members';
 import { hashPassword } from './passwords';
 import { forgetWrongPasswords } from './wrongPasswords';
 
@@ -42,7 +42,7 @@ export function renameAccount(context: Context, userId: string, displayName: str
   return writeAcrossTeams(context, userId, {
     async inEachTeam(tx) {
       await rename(tx.db);
-      await resendFormerMembers(tx);
+      if (!(await findMember(tx, userId))) await resendFormerMembers(tx);
     },
     last: rename,
   });
@@ -101,6 +101,7 @@ export async function deleteAccount(
         return closeTeam(tx);
       }
       await (member ? removeMember(tx, member) : resendFormerMembers(tx));
+      await tx.emit('accountDeleting', { userId });
       await db
         .updateTable('steps')
         .set({ doneBy: null })

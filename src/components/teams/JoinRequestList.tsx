@@ -42,6 +42,7 @@ function JoinRequestRow({ id, displayName, email, createdAt }: JoinRequest): Rea
             spokenLabel={`${label} ${displayName}`}
             variant={variant}
             size="small"
+            guarded={id}
             className="flex-1"
             busy={decision.isPending && decision.variables === status}
             disabled={decision.isPending}

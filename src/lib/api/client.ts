@@ -59,7 +59,7 @@ export function createApi(
         // A phone labels a POST with no body as a form, which the server refuses.
         data: form ?? body ?? (call.method === 'POST' ? {} : undefined),
         responseType: call.reply === BYTES ? 'arraybuffer' : undefined,
-        onDownloadProgress: call.slow && extendDeadline,
+        onDownloadProgress: (call.slow ?? call.large) && extendDeadline,
         signal: controller.signal,
       })
       .catch(() => {

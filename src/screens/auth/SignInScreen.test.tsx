@@ -6,10 +6,11 @@ import { ME, resetDevice } from '@/src/testing/offlineApp';
 
 const mockServer = jest.fn();
 jest.mock('@/src/lib/api/client', () => ({
-  createApi: (serverUrl) => async ({ method, path }) => mockServer(`${method} ${serverUrl}${path}`),
+  createApi:
+    (serverUrl) =>
+    async ({ method, path }) =>
+      mockServer(`${method} ${serverUrl}${path}`),
 }));
-// Jest can't run a dynamic import, which the screen after sign-in needs.
-jest.mock('@/src/navigation/lazyScreen', () => ({ lazyScreen: () => () => null }));
 
 afterEach(resetDevice);
 

@@ -14,9 +14,11 @@ import { Text } from '@/components/ui/text';
 import { DeleteAccountSheet, NameSheet, PasswordSheet } from '@/src/components/account/accountSheets';
 import { DiagnosticsRow } from '@/src/components/account/DiagnosticsRow';
 import { TeamSection } from '@/src/components/account/TeamSection';
+import { ServerAddressRow } from '@/src/components/auth/ServerAddressRow';
 import { PlainHttpNote } from '@/src/components/queue/PlainHttpNote';
 import { useAccount } from '@/src/hooks/account/useAccount';
 import { useSignOut } from '@/src/hooks/account/useSignOut';
+import { FIXED_SERVER_URL } from '@/src/lib/serverAddress';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { setPreferences, usePreferences } from '@/src/stores/preferences';
 import { useSession } from '@/src/stores/session';
@@ -67,12 +69,13 @@ export default function AccountScreen({ navigation }: ScreenProps<'Account'>): R
             }
           />
           <ListRow icon={Clock} title="Waiting changes" onPress={() => navigation.navigate('Queue')} />
+          {!FIXED_SERVER_URL && <ServerAddressRow />}
           <DiagnosticsRow />
         </RowGroup>
         <PlainHttpNote />
       </Section>
       <View className="gap-3 pt-3">
-        <Button label="Sign out" icon={LogOut} variant="outline" onPress={signOut} />
+        <Button label="Sign out" icon={LogOut} variant="outline" guarded onPress={signOut} />
         <Button label="Delete account" variant="danger" onPress={() => openChecked('delete')} />
       </View>
       {sheet === 'name' && <NameSheet user={user} onClose={sheetProps.onClose} />}

@@ -1,9 +1,17 @@
+import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
+import type { Glyph } from '@/components/ui/icon';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { Page } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/states';
@@ -13,7 +21,19 @@ import { openerOf } from '@/src/components/notifications/openNotification';
 import { useMarkRead, useNotificationFeed } from '@/src/hooks/notifications/useNotificationFeed';
 import { formatMoment } from '@/src/lib/time';
 
-const ICONS = { assigned: Wrench, joinApproved: UserCheck, joinDenied: UserX, other: Bell };
+const ICONS: Record<Notification['kind'], Glyph> = {
+  assigned: Wrench,
+  stepReady: CirclePlay,
+  sentBack: Undo2,
+  reopened: RotateCcw,
+  partChanged: PencilRuler,
+  problem: TriangleAlert,
+  blocked: Ban,
+  joinRequested: UserPlus,
+  joinApproved: UserCheck,
+  joinDenied: UserX,
+  other: Bell,
+};
 
 export default function NotificationsScreen(): ReactElement {
   const feed = useNotificationFeed();
@@ -26,7 +46,7 @@ export default function NotificationsScreen(): ReactElement {
             <EmptyState
               icon={Bell}
               title="Nothing yet"
-              message="You’ll hear here when work is assigned to you, or a team answers your request to join."
+              message="You’ll hear here when work is yours to do or has changed, and about requests to join."
             />
           ) : (
             <RowGroup>
@@ -57,7 +77,7 @@ function NotificationRow({
     <ListRow
       icon={ICONS[kind]}
       title={message}
-      detail={formatMoment(createdAt) + (kind === 'assigned' ? ` · ${team.name}` : '')}
+      detail={formatMoment(createdAt) + (message.includes(team.name) ? '' : ` · ${team.name}`)}
       trailing={isNew && <Badge label="New" tone="progress" />}
       onPress={openerOf(notification)}
     />
