@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
+import { choresDone } from '@/server/features/media/testing/chores';
 
-/** Every row of the server's database as text, in a fixed order. */
+/** Every row of the server's database as text, in a fixed order, once its work on files has settled. */
 export async function everythingStored({ context: { db }, storage }, { except = [] } = {}) {
+  await choresDone({ context: { db } });
   const listing = storage.databaseUrl
     ? sql`select tablename as name from pg_tables where schemaname = current_schema()`
     : sql`select name from sqlite_master where type = 'table'`;

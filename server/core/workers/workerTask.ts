@@ -1,8 +1,8 @@
 import { extname } from 'node:path';
 import { Piscina } from 'piscina';
 import { Refusal } from '../http/refusal';
+import { Turns } from '../turns';
 import type { Answer, ServedTask } from './serveTask';
-import { Turns } from './turns';
 
 /** `.ts` when run from source, and `.js` in the bundle, where each worker file sits beside the command. */
 const EXTENSION = extname(__filename);
@@ -56,7 +56,8 @@ export function workerTask<Task>(options: TaskOptions): Runner<Task> {
     const { status, code, message } = answer.refusal;
     throw Object.assign(new Refusal(status, code, message), answer.refusal);
   }
-  return ((input: unknown, signal?: AbortSignal) => turns.take(() => run(input, signal))) as Runner<Task>;
+  return ((input: unknown, signal?: AbortSignal) =>
+    turns.take(file, () => run(input, signal))) as Runner<Task>;
 }
 
 function openPool(threads: number, memoryMb: number): Piscina {

@@ -2,46 +2,65 @@ import { randomUUID } from 'node:crypto';
 import { MEDIA_KEY_FIELDS, type MediaKind } from '@/domain/parts/media';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { ownRow } from '@/server/core/db/scope';
-import { invalid } from '@/server/core/http/refusal';
+import type { Db, Tables } from '@/server/core/db/tables';
+import { loadPart } from '../parts/load';
+import { requireAllowance } from './allowance';
+import { readWhole, saveContents } from './contents';
+import { identify } from './formats';
 
-/** The bytes decide a file's type, never its name or header: nothing that a browser would run gets in. */
-const FORMATS: Record<MediaKind, { expected: string; signatures: Record<string, RegExp> }> = {
-  thumbnail: {
-    expected: 'A thumbnail must be a PNG or JPEG picture.',
-    signatures: { 'image/png': /^\x89PNG/, 'image/jpeg': /^\xFF\xD8\xFF/ },
-  },
-  drawing: { expected: 'A drawing must be a PDF.', signatures: { 'application/pdf': /%PDF-/ } },
-  cadFile: { expected: 'A CAD file must be a STEP file.', signatures: { 'model/step': /ISO-10303-21/ } },
-};
+type NewFile = Pick<Tables['media'], 'partId' | 'contentType' | 'uploadedBy' | 'undrawnSince'>;
 
-function contentTypeOf(kind: MediaKind, bytes: Buffer): string {
-  const { expected, signatures } = FORMATS[kind];
-  const opening = bytes.toString('latin1', 0, 1024);
-  const [contentType] = Object.entries(signatures).find(([, signature]) => signature.test(opening)) ?? [];
-  if (!contentType) throw invalid(expected, 'file');
-  return contentType;
+/** Returns the key, which is new so that no cache can be stale. */
+export async function addMedia(
+  { db, teamId }: TeamTransaction,
+  file: NewFile,
+  bytes: Buffer,
+): Promise<string> {
+  const media = { ...file, id: randomUUID(), teamId, size: bytes.length };
+  await requireAllowance(db, media, media.size);
+  await db.insertInto('media').values(media).execute();
+  await saveContents(db, media.id, bytes);
+  return media.id;
 }
 
-/** Replaces a part's file, or removes it given null. Returns the key, which is new so that no cache can be stale. */
+async function differsFrom(db: Db, key: string, bytes: Buffer): Promise<boolean> {
+  const held = await db.selectFrom('media').select(['id', 'size']).where('id', '=', key).executeTakeFirst();
+  return held?.size !== bytes.length || !bytes.equals(await readWhole(db, held));
+}
+
+/** Replaces a part's file, or removes it given null. Returns the new key. A drawing's pages follow in the background. */
 export async function setPartMedia(
   tx: TeamTransaction,
   partId: string,
   kind: MediaKind,
   bytes: Buffer | null,
+  uploadedBy: string | null = null,
 ): Promise<string | null> {
-  const { db, teamId } = tx;
+  const { db, teamId, now } = tx;
+  const format = bytes && identify(kind, bytes);
+  const part = await loadPart(db, teamId, partId);
   const field = MEDIA_KEY_FIELDS[kind];
-  const media = bytes && { id: randomUUID(), teamId, contentType: contentTypeOf(kind, bytes), bytes };
+  const isDrawing = kind === 'drawing';
+  const oldKey = part[field];
+  const isRevision = isDrawing && oldKey && bytes && (await differsFrom(db, oldKey, bytes));
 
-  await db
-    .deleteFrom('media')
-    .where('id', '=', db.selectFrom('parts').select(field).where(ownRow(tx, partId)))
-    .execute();
-  if (media) await db.insertInto('media').values(media).execute();
+  if (oldKey) {
+    const oldKeys = isDrawing ? [oldKey, ...part.drawingPageKeys] : [oldKey];
+    await db.deleteFrom('media').where('id', 'in', oldKeys).execute();
+  }
+  const file = { partId, uploadedBy, undrawnSince: isDrawing ? now : null };
+  const key = bytes && format && (await addMedia(tx, { ...file, contentType: format.mimeType }, bytes));
   await db
     .updateTable('parts')
-    .set({ [field]: media?.id ?? null, updatedAt: tx.now })
+    .set({
+      [field]: key,
+      ...(isDrawing && { drawingPageKeys: '[]' }),
+      ...(kind === 'cadFile' && { cadFileFormat: format?.name ?? null }),
+      outdatedFiles: JSON.stringify(part.outdatedFiles.filter((outdated) => outdated !== kind)),
+      updatedAt: now,
+    })
     .where(ownRow(tx, partId))
     .execute();
-  return media?.id ?? null;
+  if (isRevision) await tx.emit('drawingReplaced', { partId });
+  return key;
 }

@@ -1,7 +1,8 @@
+import { zipSync } from 'fflate';
 import { LIMITS } from '@/domain/common/limits';
 import { fileForm } from '@/server/testing/people';
 import { startServer } from '@/server/testing/server';
-import { openShop } from '@/server/testing/shop';
+import { mark, openShop } from '@/server/testing/shop';
 
 let server, shop, part;
 beforeAll(async () => {
@@ -15,6 +16,14 @@ const PDF = '%PDF-1.7\n';
 const upload = (kind, contents, person = shop.mentor) =>
   person.call('POST', `/parts/${part.id}/media/${kind}`, fileForm('picture.png', contents));
 const download = (key, person = shop.member) => person.call('GET', `/media/${key}`);
+const zipOf = (name) =>
+  Buffer.from(zipSync({ '[Content_Types].xml': new Uint8Array(9), [name]: new Uint8Array(9) }));
+function binaryStl(triangles, header = '') {
+  const bytes = Buffer.alloc(84 + 50 * triangles);
+  bytes.write(header);
+  bytes.writeUInt32LE(triangles, 80);
+  return bytes;
+}
 
 test.each([
   ['thumbnail', 'image/png', '\x89PNG\r\n\x1a\n\0'],
@@ -32,9 +41,40 @@ test.each([
 test.each([
   ['thumbnail', '<svg xmlns="http://www.w3.org/2000/svg"/>', 'A thumbnail must be a PNG or JPEG picture.'],
   ['drawing', '', 'A drawing must be a PDF.'],
-  ['cadFile', PDF, 'A CAD file must be a STEP file.'],
+  ['cadFile', PDF, 'A CAD file must be a STEP, DXF, STL or 3MF file.'],
+  ['cadFile', zipOf('xl/workbook.xml'), 'A CAD file must be a STEP, DXF, STL or 3MF file.'],
+  ['cadFile', binaryStl(2).subarray(0, -1), 'A CAD file must be a STEP, DXF, STL or 3MF file.'],
 ])('a %s of another format is refused', async (kind, contents, message) => {
   expect(await upload(kind, contents)).toMatchObject({ status: 422, body: { message } });
+});
+
+test.each([
+  ['step', 'ISO-10303-21;'],
+  ['dxf', '  0\r\nSECTION\r\n  2\r\nHEADER\r\n'],
+  ['dxf', '999\ndxflib 3.17\n0\nSECTION\n2\nENTITIES\n'],
+  ['dxf', 'AutoCAD Binary DXF\r\n\x1a\0'],
+  ['stl', 'solid Part 1\r\n  facet normal 0 0 1\r\n'],
+  ['stl', 'solid\nfacet normal 0 0 1\n'],
+  ['stl', binaryStl(3)],
+  ['stl', binaryStl(3, 'solid, as SolidWorks heads a binary file')],
+  ['3mf', zipOf('3D/3dmodel.model')],
+])('a part says that its CAD file is %s (%#)', async (format, contents) => {
+  expect((await upload('cadFile', contents)).body.cadFileFormat).toBe(format);
+  expect((await shop.mentor.delete(`/parts/${part.id}/media/cadFile`)).cadFileFormat).toBeNull();
+});
+
+test('only a different drawing counts as a change to a part with work on it', async () => {
+  await shop.send(shop.mentor, mark(part.steps[0]));
+  const changesAfter = async (pdf) => (await upload('drawing', pdf)).body.changedSinceWork;
+  expect(await changesAfter(`${PDF}rev A`)).toEqual([]);
+  expect(await changesAfter(`${PDF}rev A`)).toEqual([]);
+  expect(await changesAfter(`${PDF}rev B`)).toMatchObject([{ field: 'drawing' }]);
+});
+
+test('a new file is no longer out of date, while the part’s others still are', async () => {
+  const outdatedFiles = JSON.stringify(['drawing', 'cadFile']);
+  await server.context.db.updateTable('parts').set({ outdatedFiles }).where('id', '=', part.id).execute();
+  expect((await upload('drawing', PDF)).body.outdatedFiles).toEqual(['cadFile']);
 });
 
 test('replacing a file gives it a new key, and removing it leaves nothing', async () => {
