@@ -29,8 +29,10 @@ test('sign-in explains a wrong password and no connection, then leads to the tea
   shop,
 }) => {
   const page = await open();
-  await expect(page.getByText('Forgot your password?')).toBeVisible();
-  await expect(button(page, 'Email me a sign-in link')).toHaveCount(0);
+  await press(page, 'Forgot password');
+  await expect(page.getByText('Ask a team admin for a sign-in link')).toBeVisible();
+  await expect(button(page, 'Send link')).toHaveCount(0);
+  await page.getByLabel(/back$/).click();
   await signIn(page, shop.member.email, 'not my password');
   await expect(page.getByRole('alert')).toHaveText('Wrong email or password.');
   expect(await accessibilityViolations(page)).toEqual([]);
@@ -90,7 +92,8 @@ withMail(
   'a forgotten password: a mailed link, which a scanner can’t use up, then a new one',
   async ({ open, server, shop, mailbox }) => {
     const page = await open();
-    await press(page, 'Email me a sign-in link');
+    await press(page, 'Forgot password');
+    await expect(page.getByText('clears your old password')).toBeVisible();
     await input(page, 'Email').fill(shop.member.email);
     await press(page, 'Send link');
     await expect(page.getByText('a link is on its way')).toBeVisible();
@@ -101,20 +104,19 @@ withMail(
     expect(await accessibilityViolations(scanner)).toEqual([]);
 
     await page.goto(pathname + search);
+    await expect(page.getByText('clears your old password')).toBeVisible();
     await press(page, 'Sign in');
-    await expect(button(page, /Test Team/)).toBeVisible();
-    expect(page.url()).not.toContain('token');
-    await press(page, 'Open');
-    await press(page, 'Set a new password');
     await input(page, 'New password').fill('a new password');
     await press(page, 'Save');
     await expect(page.getByText('Password saved.')).toBeVisible();
+    await expect(button(page, /Test Team/)).toBeVisible();
+    expect(page.url()).not.toContain('token');
     await clientFor(server.url).post('/auth/login', { email: shop.member.email, password: 'a new password' });
 
     await press(scanner, 'Sign in');
-    await expect(scanner.getByRole('alert')).toHaveText(/expired or was already used/);
-    await press(scanner, 'Cancel');
-    await expect(input(scanner, 'Password')).toBeVisible();
+    await expect(scanner.getByText(/expired or was already used/)).toBeVisible();
+    await press(scanner, 'Get a new link');
+    await expect(button(scanner, 'Send link')).toBeVisible();
   },
 );
 

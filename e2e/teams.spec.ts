@@ -98,7 +98,7 @@ test('a shared invite lets one person straight in; a revoked one nobody', async 
 
   const newcomer = await open({ person: await signUp(server, 'Bea Newcomer') });
   await joinWith(newcomer, revoked.code);
-  await expect(newcomer.getByRole('alert')).toHaveText(/No team has that code/);
+  await expect(newcomer.getByRole('alert')).toHaveText(/That invite was withdrawn/);
   await input(newcomer, 'Code').fill(shared.split(' ').at(-1));
   await press(newcomer, 'Join');
   await expect(tabs(newcomer)).toHaveCount(5);

@@ -10,7 +10,7 @@ import { HeaderActions } from './HeaderActions';
 import { HomeTabs } from './HomeTabs';
 import { linking, navigationRef } from './linking';
 import { Stack, STACK_PROPS, stackScreen } from './stack';
-import { ACCOUNT_SCREENS, SIGNED_OUT_SCREENS } from './tabs';
+import { ACCOUNT_SCREENS, LINK_SCREENS, SIGNED_OUT_SCREENS } from './tabs';
 
 export function RootNavigator(): ReactElement {
   const signedIn = useSession(({ user }) => user !== null);
@@ -24,7 +24,13 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator {...STACK_PROPS}>
         {!signedIn && SIGNED_OUT_SCREENS.map((name) => stackScreen(name, { headerShown: name !== 'SignIn' }))}
         {signedIn && teamId && (
-          <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
+          // Keyed by team, so that the next team doesn't open on this one's screens.
+          <Stack.Screen
+            navigationKey={teamId}
+            name="Home"
+            component={HomeTabs}
+            options={{ headerShown: false }}
+          />
         )}
         {signedIn && (
           // Keyed by team, so that opening or closing one also closes these.
@@ -37,7 +43,7 @@ export function RootNavigator(): ReactElement {
             )}
           </Stack.Group>
         )}
-        {stackScreen('SignInLink')}
+        {LINK_SCREENS.map((name) => stackScreen(name))}
       </Stack.Navigator>
     </NavigationContainer>
   );

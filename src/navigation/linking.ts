@@ -11,7 +11,7 @@ import { useTeam } from '../stores/team';
 import { PANEL } from './panel';
 import type { RouteParams, ScreenName } from './routes';
 import { SCREENS } from './screens';
-import { ACCOUNT_SCREENS, SIGNED_OUT_SCREENS, TABS } from './tabs';
+import { ACCOUNT_SCREENS, LINK_SCREENS, SIGNED_OUT_SCREENS, TABS } from './tabs';
 
 /** For navigating from outside a screen, as a toast does. */
 export const navigationRef = createNavigationContainerRef<RouteParams>();
@@ -52,7 +52,7 @@ export const linking: LinkingOptions<RouteParams> = {
       return startScreen();
     },
     screens: {
-      ...pathsOf([...SIGNED_OUT_SCREENS, ...ACCOUNT_SCREENS, 'SignInLink']),
+      ...pathsOf([...SIGNED_OUT_SCREENS, ...ACCOUNT_SCREENS, ...LINK_SCREENS]),
       Home: { screens: tabPaths },
     },
   },

@@ -8,7 +8,9 @@ export type ScreenParams = {
   SignIn: undefined;
   CreateAccount: undefined;
   EmailLink: undefined;
-  SignInLink: { token?: string; server?: string } | undefined;
+  /** `for` is "password" on a link that was made to replace a forgotten one. */
+  SignInLink: { token?: string; server?: string; for?: string } | undefined;
+  Join: { code?: string; server?: string } | undefined;
   TeamPicker: undefined;
   Account: undefined;
   Notifications: undefined;

@@ -35,7 +35,7 @@ export const SCREENS: Record<ScreenName, Screen> = {
     lazyScreen(() => import('../screens/auth/CreateAccountScreen')),
   ),
   EmailLink: screen(
-    'Email me a link',
+    'Forgot password',
     'email-link',
     lazyScreen(() => import('../screens/auth/EmailLinkScreen')),
   ),
@@ -43,6 +43,11 @@ export const SCREENS: Record<ScreenName, Screen> = {
     'Sign in',
     'sign-in-link',
     lazyScreen(() => import('../screens/auth/SignInLinkScreen')),
+  ),
+  Join: screen(
+    'Join a team',
+    'join',
+    lazyScreen(() => import('../screens/auth/JoinScreen')),
   ),
   TeamPicker: screen(
     'Your teams',

@@ -4,8 +4,10 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { OpenTeamChip } from '../components/teams/OpenTeamChip';
 import type { RouteParams, ScreenName } from './routes';
 import { SCREENS } from './screens';
+import { TABS } from './tabs';
 
 export const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -23,5 +25,8 @@ export const STACK_PROPS = {
 
 export function stackScreen(name: ScreenName, options?: NativeStackNavigationOptions): ReactElement {
   const { title, component } = SCREENS[name];
-  return <Stack.Screen key={name} name={name} component={component} options={{ title, ...options }} />;
+  const headerLeft = TABS.some(({ screens }) => screens[0] === name) ? () => <OpenTeamChip /> : undefined;
+  return (
+    <Stack.Screen key={name} name={name} component={component} options={{ title, headerLeft, ...options }} />
+  );
 }

@@ -56,3 +56,6 @@ export const SIGNED_OUT_SCREENS: ScreenName[] = ['SignIn', 'CreateAccount', 'Ema
 
 /** These open over the tabs, and work with no team open. */
 export const ACCOUNT_SCREENS: ScreenName[] = ['TeamPicker', 'Account', 'Notifications', 'Queue'];
+
+/** Opened by a link, whoever is signed in. They stay on screen while that changes. */
+export const LINK_SCREENS: ScreenName[] = ['SignInLink', 'Join'];

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { teamSchema } from '@/domain/teams/teams';
 import { parseJson } from '../lib/json';
+import { randomUuid } from '../sync/support';
 
 const openTeamSchema = teamSchema.pick({ id: true, name: true, number: true });
 export type OpenTeam = z.infer<typeof openTeamSchema>;
@@ -10,6 +11,8 @@ export type OpenTeam = z.infer<typeof openTeamSchema>;
 const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   serverUrl: z.string().catch(''),
+  /** See `deviceId`. */
+  deviceId: z.string().catch(''),
   /** The team to reopen, and whose it is. */
   lastTeam: openTeamSchema.extend({ userId: z.string() }).nullable().catch(null),
   /** Remembered filters and toggles: see `useRemembered`. */
@@ -30,4 +33,10 @@ export async function loadPreferences(): Promise<void> {
 export function setPreferences(changes: Partial<Preferences>): void {
   usePreferences.setState(changes);
   AsyncStorage.setItem(KEY, JSON.stringify(usePreferences.getState())).catch(() => {});
+}
+
+/** Sent with each sign-in, so that a server knows the devices on which an account has signed in before. */
+export function deviceId(): string {
+  if (!usePreferences.getState().deviceId) setPreferences({ deviceId: randomUuid(Math.random) });
+  return usePreferences.getState().deviceId;
 }

@@ -44,7 +44,7 @@ export async function createLinkForMember(
     .where('userId', '=', userId)
     .where('delivery', '=', 'fromAdmin')
     .execute();
-  return storeLink(db, new Date(now), { userId, delivery: 'fromAdmin', teamId }, serverUrl);
+  return `${await storeLink(db, new Date(now), { userId, delivery: 'fromAdmin', teamId }, serverUrl)}&for=password`;
 }
 
 async function isOnlyOn(db: Db, userId: string, teamId: string | null): Promise<boolean> {

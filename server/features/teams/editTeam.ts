@@ -1,6 +1,6 @@
-import { describeTeam, type TeamEdit } from '@/domain/teams/teams';
+import { describeTeam, teamLabelSchema, type TeamEdit } from '@/domain/teams/teams';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
-import { conflict } from '@/server/core/http/refusal';
+import { Refusal } from '@/server/core/http/refusal';
 import { loadTeam } from './load';
 
 export async function editTeam(
@@ -13,9 +13,9 @@ export async function editTeam(
   const overwritesUnseen = (['name', 'number'] as const).some(
     (field) => edited[field] !== team[field] && (expected[field] ?? team[field]) !== team[field],
   );
-  if (overwritesUnseen)
-    throw conflict(
-      `Another admin has just made it ${describeTeam(team)}. Save again to make it ${describeTeam(edited)}.`,
-    );
+  if (overwritesUnseen) {
+    const message = `Another admin has just made it ${describeTeam(team)}. Save again to make it ${describeTeam(edited)}.`;
+    throw new Refusal(409, 'conflict', message, undefined, teamLabelSchema.parse(team));
+  }
   await db.updateTable('teams').set(edited).where('id', '=', teamId).execute();
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Section } from '@/components/ui/card';
 import { confirm } from '@/components/ui/confirm';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
@@ -13,11 +13,14 @@ import { saveOnline, useAction } from '@/src/hooks/api/useAction';
 import type { Navigation } from '@/src/navigation/routes';
 import { currentAccount } from '@/src/stores/account';
 import { useQueues } from '@/src/stores/queue';
-import { useTeam } from '@/src/stores/team';
+import { useTeam, useTeamView } from '@/src/stores/team';
+import { DeleteTeamSheet } from '../teams/teamSettingsSheets';
 
 export function TeamSection(): ReactElement | null {
   const navigation = useNavigation<Navigation>();
   const team = useTeam((state) => state.team);
+  const isAlone = useTeamView(({ members }) => members.size === 1);
+  const [deleting, setDeleting] = useState(false);
   // The team's own sync hears of it, closes the team and wipes its copy.
   const leaving = useAction((teamId: string) =>
     saveOnline(teamCalls.removeMember, { params: { id: teamId, userId: currentAccount().userId } }),
@@ -44,9 +47,10 @@ export function TeamSection(): ReactElement | null {
           icon={DoorOpen}
           title="Leave team"
           trailing={leaving.isPending && <Spinner />}
-          onPress={() => void leave()}
+          onPress={() => (isAlone ? setDeleting(true) : void leave())}
         />
       </RowGroup>
+      {deleting && <DeleteTeamSheet team={team} onClose={() => setDeleting(false)} />}
     </Section>
   );
 }

@@ -4,18 +4,14 @@ import { Callout } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { accountCalls } from '@/domain/api/accounts';
-import {
-  accountDeletionSchema,
-  passwordChangeSchema,
-  renameSchema,
-  type User,
-} from '@/domain/teams/accounts';
+import { accountDeletionSchema, renameSchema, type User } from '@/domain/teams/accounts';
 import { describeTeam, FORMER_MEMBER, type TeamLabel } from '@/domain/teams/teams';
 import { saveOnline } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { deleteAccount, updateUser } from '@/src/stores/account';
 import { PasswordField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
+import { CURRENT_PASSWORD, NewPasswordFields, useNewPassword } from './newPassword';
 
 export function NameSheet({ user, onClose }: { user: User; onClose: () => void }): ReactElement {
   const form = useSchemaForm(renameSchema, { displayName: user.displayName });
@@ -41,32 +37,11 @@ interface GuardedProps {
   onClose: () => void;
 }
 
-const CURRENT_PASSWORD = {
-  name: 'currentPassword',
-  label: 'Current password',
-  autoComplete: 'current-password',
-} as const;
-
 export function PasswordSheet({ needsCurrentPassword, onClose }: GuardedProps): ReactElement {
-  const form = useSchemaForm(passwordChangeSchema, { currentPassword: '', password: '' });
-  const submission = useSubmit(form, async (body) => {
-    await saveOnline(accountCalls.changePassword, { body });
-    toast({ message: 'Password saved.', tone: 'done' });
-    onClose();
-  });
+  const { form, submission } = useNewPassword(onClose);
   return (
     <FormSheet title="Set a new password" submitLabel="Save" submission={submission} onClose={onClose}>
-      {(needsCurrentPassword || form.formState.errors.currentPassword) && (
-        <PasswordField control={form.control} {...CURRENT_PASSWORD} />
-      )}
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="New password"
-        hint="At least 8 characters. Your other devices will be signed out."
-        autoComplete="new-password"
-        onSubmitEditing={submission.submit}
-      />
+      <NewPasswordFields form={form} submission={submission} needsCurrentPassword={needsCurrentPassword} />
     </FormSheet>
   );
 }

@@ -1,16 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { confirm } from '@/components/ui/confirm';
 import { Sheet } from '@/components/ui/sheet';
+import { confirmDiscard, useUnsavedWork } from '@/src/hooks/form/unsavedWork';
 import type { Submission } from '@/src/hooks/form/useForm';
 import { SubmitButton } from './SubmitButton';
-
-export const confirmDiscard = (): Promise<boolean> =>
-  confirm({
-    title: 'Discard your changes?',
-    message: 'They haven’t been saved.',
-    action: 'Discard',
-    destructive: true,
-  });
 
 interface Props {
   title: string;
@@ -24,8 +16,10 @@ interface Props {
 
 /** A short form in a sheet. */
 export function FormSheet(props: PropsWithChildren<Props>): ReactElement {
+  const unsaved = !props.closesFreely && props.submission.dirty;
+  useUnsavedWork(unsaved && !props.submission.busy);
   const close = async (): Promise<void> => {
-    if (props.closesFreely || !props.submission.dirty || (await confirmDiscard())) props.onClose();
+    if (!unsaved || (await confirmDiscard())) props.onClose();
   };
   return (
     <Sheet

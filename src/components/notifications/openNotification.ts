@@ -1,20 +1,35 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { Notification } from '@/domain/teams/notifications';
 import { navigationRef } from '@/src/navigation/linking';
 import { PANEL } from '@/src/navigation/panel';
-import { connection } from '@/src/stores/account';
-import { useTeam } from '@/src/stores/team';
+import type { TabParams } from '@/src/navigation/routes';
+import { switchTeam } from '../teams/switchTeam';
 
-/** Opens the part or team that a notification is about. A denied request has neither. */
-export function openerOf({ kind, team, partId }: Notification): (() => void) | undefined {
-  if (kind === 'joinDenied') return undefined;
-  // The CAD side panel has only the BOM.
-  const [tab, list] = PANEL ? (['BomTab', 'Bom'] as const) : (['MyPartsTab', 'MyParts'] as const);
-  const params = partId
-    ? ({ screen: 'PartDetail', params: { partId }, initial: false } as const)
-    : ({ screen: list, pop: true } as const);
-  return () => {
-    if (useTeam.getState().team?.id !== team.id) connection().openTeam(team);
+/** Opens what a notification announces, where there is anything to open. */
+export function openerOf(notification: Notification): (() => void) | undefined {
+  const place = placeOf(notification);
+  if (!place) return undefined;
+  const open = async (): Promise<void> => {
     // Once the navigator has taken in the change of team.
-    setTimeout(() => navigationRef.navigate('Home', { screen: tab, params }, { pop: true }));
+    if (await switchTeam(notification.team))
+      setTimeout(() => navigationRef.navigate('Home', place, { pop: true }));
+  };
+  return () => void open();
+}
+
+/** The CAD side panel has only the BOM, under My Parts' name. */
+function placeOf({ id, kind, partId }: Notification): NavigatorScreenParams<TabParams> | undefined {
+  if (kind === 'joinDenied') return undefined;
+  if (kind === 'joinRequested')
+    return PANEL
+      ? undefined
+      : { screen: 'AdminTab', params: { screen: 'Members', initial: false, pop: true } };
+  if (partId)
+    return { screen: 'MyPartsTab', params: { screen: 'PartDetail', params: { partId }, initial: false } };
+  return {
+    screen: 'MyPartsTab',
+    params: PANEL
+      ? { screen: 'Bom', pop: true }
+      : { screen: 'MyParts', params: { fromNotification: id }, pop: true },
   };
 }

@@ -9,7 +9,9 @@ import { Text } from '@/components/ui/text';
 import { teamCalls } from '@/domain/api/teams';
 import { formatCode } from '@/domain/teams/teams';
 import { saveOnline, useAction } from '@/src/hooks/api/useAction';
+import { useJoinLink } from '@/src/hooks/teams/useJoinLink';
 import { useTeamId, useTeamView } from '@/src/stores/team';
+import { QrCode, QrCodePlace } from './QrCode';
 import { shareCode } from './shareCode';
 
 export function JoinCodeCard({ joinCode }: { joinCode: string }): ReactElement {
@@ -27,8 +29,9 @@ export function JoinCodeCard({ joinCode }: { joinCode: string }): ReactElement {
         {formatCode(joinCode)}
       </Text>
       <Text variant="small" tone="muted">
-        Anyone with this code can ask to join.
+        Anyone who scans or types this can ask to join.
       </Text>
+      <JoinQrCode joinCode={joinCode} />
       <View className="flex-row flex-wrap gap-2 pt-1">
         <Button
           label="Share"
@@ -52,4 +55,11 @@ export function JoinCodeCard({ joinCode }: { joinCode: string }): ReactElement {
       </View>
     </HeroCard>
   );
+}
+
+/** The code above it still works where this can't be loaded. */
+function JoinQrCode({ joinCode }: { joinCode: string }): ReactElement | null {
+  const { data: link, isError } = useJoinLink(joinCode);
+  if (link) return <QrCode link={link} label="QR code of the join link" />;
+  return isError ? null : <QrCodePlace />;
 }

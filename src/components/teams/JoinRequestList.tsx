@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
@@ -7,6 +8,7 @@ import { teamCalls } from '@/domain/api/teams';
 import type { Decision, Roster } from '@/domain/teams/teams';
 import { saveOnline, useAction } from '@/src/hooks/api/useAction';
 import { formatMoment } from '@/src/lib/time';
+import { ApproveSeveralSheet } from './ApproveSeveralSheet';
 
 type JoinRequest = Roster['joinRequests'][number];
 
@@ -16,8 +18,18 @@ const CHOICES = [
 ] as const;
 
 export function JoinRequestList({ requests }: { requests: JoinRequest[] }): ReactElement {
+  const [choosing, setChoosing] = useState(false);
   return (
     <Section label={`Asking to join · ${requests.length}`}>
+      {requests.length > 1 && (
+        <Button
+          label="Approve several"
+          icon={UserCheck}
+          variant="outline"
+          onPress={() => setChoosing(true)}
+        />
+      )}
+      {choosing && <ApproveSeveralSheet requests={requests} onClose={() => setChoosing(false)} />}
       <RowGroup>
         {requests.map((request) => (
           <JoinRequestRow key={request.id} {...request} />

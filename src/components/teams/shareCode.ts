@@ -1,4 +1,4 @@
-import { describeTeam, formatCode } from '@/domain/teams/teams';
+import { describeTeam, formatCode, joinPath } from '@/domain/teams/teams';
 import { toastFailure } from '@/src/hooks/api/useAction';
 import { shareText } from '@/src/lib/shareText';
 import { currentAccount } from '@/src/stores/account';
@@ -8,6 +8,6 @@ import { useTeam } from '@/src/stores/team';
 export function shareCode(code: string): void {
   const { team } = useTeam.getState();
   if (!team) return;
-  const text = `Join ${describeTeam(team)} on Robot Parts. Create an account at ${currentAccount().serverUrl} and choose “Join with code”: ${formatCode(code)}`;
+  const text = `Join ${describeTeam(team)} on Robot Parts. Open ${currentAccount().serverUrl}${joinPath(code)} or, in the app, choose “Join with code”: ${formatCode(code)}`;
   shareText(text, 'robot-parts-invite.txt').catch(toastFailure);
 }

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { StandInChannel } from '@/src/lib/push/testing/standIn';
 import { signOut } from '@/src/stores/account';
 import { launchOffline, part, resetDevice } from '@/src/testing/offlineApp';
+import { press } from '@/src/testing/press';
 
 const mockChannel = new StandInChannel();
 jest.mock('@/src/lib/push', () => ({ createPushChannel: () => mockChannel }));
@@ -27,7 +28,7 @@ test('a notification raises a toast that opens its part, and signing out unregis
 
   act(() => mockChannel.emit({ ...assigned, message: 'You were assigned Plate A.', missed: false }));
   expect(screen.getByText('You were assigned Plate A.')).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
+  await press(screen.getByRole('button', { name: 'Open' }));
   expect(await screen.findByText('6061 aluminium')).toBeOnTheScreen();
 
   await act(() => signOut());

@@ -23,7 +23,8 @@ export function useNotificationToasts(): void {
 
 function announce(event: PushEvent): void {
   void refreshRead(notificationCalls.feed);
-  if (event.kind !== 'assigned') void refreshRead(teamCalls.list);
+  if (event.kind === 'joinApproved' || event.kind === 'joinDenied') void refreshRead(teamCalls.list);
+  if (event.kind === 'joinRequested') void refreshRead(teamCalls.roster);
   if (event.missed) return;
   const open = openerOf(event);
   toast({ message: event.message, action: open && { label: 'Open', onPress: open } });

@@ -2,12 +2,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { Callout } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
 import { accountCalls } from '@/domain/api/accounts';
 import { signInSchema } from '@/domain/teams/accounts';
 import { AddressFields } from '@/src/components/auth/AddressFields';
 import { AuthColumn } from '@/src/components/auth/AuthColumn';
-import { signedOutApi, useMailsLinks, useServerAddress } from '@/src/components/auth/signedOutApi';
+import { signedOutApi, useServerAddress } from '@/src/components/auth/signedOutApi';
 import { PasswordField } from '@/src/components/form/fields';
 import { SubmitButton } from '@/src/components/form/SubmitButton';
 import { PlainHttpNote } from '@/src/components/queue/PlainHttpNote';
@@ -15,17 +14,19 @@ import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { serverAddressField } from '@/src/lib/serverAddress';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { signIn } from '@/src/stores/account';
-import { setPreferences } from '@/src/stores/preferences';
+import { deviceId, setPreferences } from '@/src/stores/preferences';
 import { useSession } from '@/src/stores/session';
 
 const formSchema = signInSchema.extend({ server: serverAddressField });
 
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const expired = useSession((session) => session.expired);
-  const mailsLinks = useMailsLinks();
   const form = useSchemaForm(formSchema, { server: useServerAddress(), email: '', password: '' });
   const submission = useSubmit(form, async ({ server, ...body }) =>
-    signIn(server, await signedOutApi(server)(accountCalls.signIn, { body })),
+    signIn(
+      server,
+      await signedOutApi(server)(accountCalls.signIn, { body: { ...body, deviceId: deviceId() } }),
+    ),
   );
   const leaveFor = (screen: 'CreateAccount' | 'EmailLink'): void => {
     setPreferences({ serverUrl: form.getValues('server') });
@@ -50,19 +51,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
       />
       <SubmitButton label="Sign in" {...submission} />
       <Button label="Create account" variant="outline" onPress={() => leaveFor('CreateAccount')} />
-      {mailsLinks && (
-        <Button
-          label="Email me a sign-in link"
-          variant="plain"
-          size="small"
-          onPress={() => leaveFor('EmailLink')}
-        />
-      )}
-      {mailsLinks === false && (
-        <Text variant="small" tone="muted" className="text-center">
-          Forgot your password? Whoever runs your team’s server can give you a link.
-        </Text>
-      )}
+      <Button label="Forgot password" variant="plain" size="small" onPress={() => leaveFor('EmailLink')} />
       <PlainHttpNote />
     </AuthColumn>
   );

@@ -7,20 +7,22 @@ import { Page } from '@/components/ui/page';
 import type { TeamLabel } from '@/domain/teams/teams';
 import { Loaded } from '@/src/components/Loaded';
 import { SyncStrip } from '@/src/components/queue/SyncStrip';
+import { switchTeam } from '@/src/components/teams/switchTeam';
 import { TeamList } from '@/src/components/teams/TeamList';
 import { CreateTeamSheet, JoinTeamSheet } from '@/src/components/teams/teamSheets';
+import { useKeptFresh } from '@/src/hooks/api/useKeptFresh';
 import { useMyTeams } from '@/src/hooks/teams/useMyTeams';
 import type { ScreenProps } from '@/src/navigation/routes';
-import { connection } from '@/src/stores/account';
 import { useTeamId } from '@/src/stores/team';
 
 export default function TeamPickerScreen({ navigation }: ScreenProps<'TeamPicker'>): ReactElement {
   const { list, query } = useMyTeams();
+  useKeptFresh(query, list !== null);
   const openTeamId = useTeamId();
   const [sheet, setSheet] = useState<'create' | 'join' | null>(null);
   const close = (): void => setSheet(null);
   const open = (team: TeamLabel): void =>
-    team.id === openTeamId ? navigation.popTo('Home') : connection().openTeam(team);
+    team.id === openTeamId ? navigation.popTo('Home') : void switchTeam(team);
 
   return (
     <Page
