@@ -1,76 +1,79 @@
 import { mediaCalls } from '@/domain/api/media';
 import { SerialTasks } from '../sync/support';
 import type { Api } from './api/client';
-import { isOffline } from './api/problem';
+import type { MediaShelf } from './media/shelf';
 
-/** Where a platform keeps media, and how it gives a file to the user. */
-export interface MediaFiles {
-  keys(prefix: string): Promise<string[]>;
-  remove(keys: string[]): Promise<void>;
-  save(key: string, bytes: ArrayBuffer): Promise<void>;
-  uri(key: string): Promise<string | null>;
-  /** The share sheet on a phone, a download on the web. */
-  handOver(uri: string, fileName: string, mimeType: string): Promise<void>;
-}
-
-/** One team's thumbnails and files on this device. A replaced file has a new key, so none is ever stale. */
+/** One team's pictures and files on this device. A replaced file has a new key, so none is ever stale. */
 export class MediaCache {
-  private readonly downloads = new Map<string, Promise<void>>();
+  private readonly downloads = new Map<string, Promise<ArrayBuffer>>();
+  /** One at a time: a list's worth at once would take every connection, and leave a mark waiting behind them. */
   private readonly pictureDownloads = new SerialTasks();
+  /** Fetched ahead, and then too big for the room that was left. */
+  private readonly declined = new Set<string>();
 
   constructor(
-    private readonly files: MediaFiles,
+    private readonly shelf: MediaShelf,
     private readonly api: Api,
     private readonly prefix: string,
     /** Aborts when this person's media is wiped, so that no download lands afterwards. */
     private readonly signal: AbortSignal,
   ) {}
 
-  /**
-   * Pictures download one at a time, and not at all once scrolled away: a list's worth at once would
-   * take every connection to the server, and leave a mark waiting behind them.
-   */
+  has(key: string): boolean | undefined {
+    return this.shelf.has(this.prefix + key);
+  }
+
+  /** A local address for the file, if it is on the device. */
+  heldUri(key: string): Promise<string | null> {
+    return this.shelf.disk.uri(this.prefix + key);
+  }
+
+  /** The same, downloading the picture first, unless it has scrolled away by its turn. */
   async pictureUri(key: string, unwanted: AbortSignal): Promise<string | null> {
-    const held = await this.files.uri(this.prefix + key);
-    return held ?? this.pictureDownloads.run(async () => (unwanted.aborted ? null : this.uri(key)));
-  }
-
-  /** A local address for the file, downloading it first if need be. */
-  private async uri(key: string): Promise<string> {
-    const held = await this.files.uri(this.prefix + key);
+    const held = await this.heldUri(key);
     if (held) return held;
-    await this.download(key);
-    const uri = await this.files.uri(this.prefix + key);
-    if (!uri) throw new Error('Could not save file.');
-    return uri;
+    await this.pictureDownloads.run(async () => {
+      if (!unwanted.aborted && !(await this.heldUri(key))) await this.fetchNow(key);
+    });
+    return this.heldUri(key);
   }
 
+  /** The share sheet on a phone, a download on the web. */
   async handOver(key: string, fileName: string, mimeType: string): Promise<void> {
-    const safeName = fileName.replace(/[^\p{L}\p{N}._-]+/gu, '-');
-    await this.files.handOver(await this.uri(key), safeName, mimeType);
+    const stored = this.prefix + key;
+    if (!(await this.shelf.keys(stored)).includes(stored)) await this.fetchNow(key);
+    await this.shelf.disk.share(stored, fileName, mimeType);
   }
 
-  /** Fetches `wanted` ahead, one at a time so that taps keep the connection, and drops files no part uses. */
-  async stock(wanted: readonly string[], inUse: ReadonlySet<string | null>): Promise<void> {
-    const held = new Set((await this.files.keys(this.prefix)).map((key) => key.slice(this.prefix.length)));
-    await this.files.remove([...held].filter((key) => !inUse.has(key)).map((key) => this.prefix + key));
-    for (const key of wanted.filter((candidate) => !held.has(candidate))) {
-      await this.download(key).catch((error: unknown) => {
-        if (isOffline(error)) throw error;
-      });
-    }
+  /** Ranks the files to keep, most wanted first, and drops those that no part uses any more. */
+  async keep(wanted: readonly string[], inUse: ReadonlySet<string>): Promise<void> {
+    const held = await this.shelf.keys(this.prefix);
+    await this.shelf.remove(held.filter((key) => !inUse.has(key.slice(this.prefix.length))));
+    await this.shelf.want(wanted.map((key) => this.prefix + key));
   }
 
-  private download(key: string): Promise<void> {
+  /** False when more wanted files have taken all the room. */
+  async fetchAhead(key: string): Promise<boolean> {
+    if (this.has(key) || this.declined.has(key)) return true;
+    if (!this.shelf.hasRoomFor(this.prefix + key)) return false;
+    const bytes = await this.download(key);
+    if (!this.signal.aborted && !(await this.shelf.saveAhead(this.prefix + key, bytes)))
+      this.declined.add(key);
+    return true;
+  }
+
+  private async fetchNow(key: string): Promise<void> {
+    const bytes = await this.download(key);
+    if (!this.signal.aborted) await this.shelf.save(this.prefix + key, bytes);
+  }
+
+  private download(key: string): Promise<ArrayBuffer> {
     const download =
-      this.downloads.get(key) ?? this.fetchAndSave(key).finally(() => this.downloads.delete(key));
+      this.downloads.get(key) ??
+      this.api(mediaCalls.download, { params: { id: key } }, this.signal).finally(() =>
+        this.downloads.delete(key),
+      );
     this.downloads.set(key, download);
     return download;
-  }
-
-  private async fetchAndSave(key: string): Promise<void> {
-    const { signal } = this;
-    const bytes = await this.api(mediaCalls.download, { params: { id: key } }, signal);
-    if (!signal.aborted) await this.files.save(this.prefix + key, bytes);
   }
 }

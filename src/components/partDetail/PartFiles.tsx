@@ -3,12 +3,15 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
+import { MEDIA_KEY_FIELDS } from '@/domain/parts/media';
 import type { Part } from '@/domain/parts/parts';
-import { usePartFile, type PartFileKind } from '@/src/hooks/media/usePartFile';
+import { isOutdated, useCadFile } from '@/src/hooks/media/useCadMedia';
+import { useIsOnDevice } from '@/src/hooks/media/useMedia';
+import { formatOf, usePartFile, type PartFileKind } from '@/src/hooks/media/usePartFile';
 
 const FILES = {
-  drawing: { title: 'Drawing', format: 'PDF', icon: FileText },
-  cadFile: { title: 'CAD file', format: 'STEP', icon: Box },
+  drawing: { title: 'Drawing', icon: FileText },
+  cadFile: { title: 'CAD file', icon: Box },
 };
 
 export function PartFiles({ part }: { part: Part }): ReactElement {
@@ -21,13 +24,16 @@ export function PartFiles({ part }: { part: Part }): ReactElement {
 }
 
 function FileRow({ part, kind }: { part: Part; kind: PartFileKind }): ReactElement {
-  const { title, format, icon } = FILES[kind];
+  const { title, icon } = FILES[kind];
   const { available, busy, download } = usePartFile(part, kind);
+  const whereabouts = useWhereabouts(part, kind);
+  useCadFile(part, kind);
+  const facts = [formatOf(part, kind).label, whereabouts, isOutdated(part, kind) && 'May be out of date'];
   return (
     <ListRow
       icon={icon}
       title={title}
-      detail={available ? format : 'None yet'}
+      detail={available ? facts.filter(Boolean).join(' · ') : 'None yet'}
       trailing={
         <Button
           label="Download"
@@ -41,4 +47,14 @@ function FileRow({ part, kind }: { part: Part; kind: PartFileKind }): ReactEleme
       }
     />
   );
+}
+
+function useWhereabouts(part: Part, kind: PartFileKind): string | null {
+  const key = part[MEDIA_KEY_FIELDS[kind]];
+  const pageKeys = kind === 'drawing' ? part.drawingPageKeys : [];
+  const hasFile = useIsOnDevice(key ? [key] : []);
+  const hasPages = useIsOnDevice(pageKeys);
+  if (hasFile === undefined) return null;
+  if (key && hasFile) return 'On this device';
+  return pageKeys.length > 0 && hasPages ? 'Only its picture is on this device' : 'Not on this device';
 }

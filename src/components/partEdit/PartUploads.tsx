@@ -6,17 +6,13 @@ import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { toast } from '@/components/ui/toast';
 import { mediaCalls } from '@/domain/api/media';
 import { inMegabytes, LIMITS } from '@/domain/common/limits';
-import { MEDIA_KEY_FIELDS, type MediaKind } from '@/domain/parts/media';
+import { describeFormats, formatsOf, MEDIA_KEY_FIELDS, type MediaKind } from '@/domain/parts/media';
 import type { Part } from '@/domain/parts/parts';
 import { saveOnline, toastFailure, useAction } from '@/src/hooks/api/useAction';
 import { pickFile, type PickedFile } from '@/src/lib/pickFile';
 import { DrawingLinkRow } from './DrawingLinkRow';
 
-const UPLOADS = {
-  thumbnail: { title: 'Thumbnail', format: 'PNG or JPEG', extensions: ['.png', '.jpg', '.jpeg'] },
-  drawing: { title: 'Drawing', format: 'PDF', extensions: ['.pdf'] },
-  cadFile: { title: 'CAD file', format: 'STEP', extensions: ['.step', '.stp'] },
-};
+const TITLES: Record<MediaKind, string> = { thumbnail: 'Thumbnail', drawing: 'Drawing', cadFile: 'CAD file' };
 
 export function PartUploads({ part }: { part: Part }): ReactElement {
   return (
@@ -30,7 +26,7 @@ export function PartUploads({ part }: { part: Part }): ReactElement {
 }
 
 function UploadRow({ part, kind }: { part: Part; kind: MediaKind }): ReactElement {
-  const { title, format, extensions } = UPLOADS[kind];
+  const title = TITLES[kind];
   const params = { id: part.id, kind };
   const hasFile = part[MEDIA_KEY_FIELDS[kind]] !== null;
   const upload = useAction((file: PickedFile) =>
@@ -39,7 +35,7 @@ function UploadRow({ part, kind }: { part: Part; kind: MediaKind }): ReactElemen
   const removal = useAction(() => saveOnline(mediaCalls.remove, { params }));
 
   const choose = async (): Promise<void> => {
-    const file = await pickFile(extensions);
+    const file = await pickFile(Object.values(formatsOf(kind)).flatMap(({ extensions }) => extensions));
     if (!file) return;
     if (file.size > LIMITS.mediaBytes)
       throw new Error(`${file.name} is over the limit of ${inMegabytes(LIMITS.mediaBytes)}.`);
@@ -55,7 +51,7 @@ function UploadRow({ part, kind }: { part: Part; kind: MediaKind }): ReactElemen
   return (
     <ListRow
       title={title}
-      detail={hasFile ? 'Saved' : format}
+      detail={hasFile ? 'Saved' : describeFormats(kind)}
       trailing={
         <>
           {hasFile && (

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { safeFileName } from './safeFileName';
+import { safeFileName } from './sharing';
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 

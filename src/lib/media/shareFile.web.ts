@@ -1,5 +1,5 @@
 import { toast } from '@/components/ui/toast';
-import { safeFileName } from './safeFileName';
+import { safeFileName, ShareRefused } from './sharing';
 
 /** Long enough for a browser to ask where the download should go. */
 const LINK_LIFE_MS = 60_000;
@@ -15,7 +15,8 @@ export async function shareFile(
   const file = new File([contents as BlobPart], safeFileName(name), { type: mimeType });
   if (!isOnIosHomeScreen()) return download(file);
   // Browsers have a share sheet only over HTTPS.
-  if (!navigator.canShare?.({ files: [file] })) throw new Error('Open this page in Safari to download it.');
+  if (!navigator.canShare?.({ files: [file] }))
+    throw new ShareRefused('Open your team’s address in Safari to download it.');
   await openShareSheet(file);
 }
 

@@ -1,0 +1,81 @@
+import Scan from 'lucide-react-native/icons/scan';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Animated, Image, PixelRatio, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { IconButton } from '@/components/ui/button';
+import { useWheelAndKeys } from '@/src/hooks/media/useWheelAndKeys';
+import { useZoom } from '@/src/hooks/media/useZoom';
+import { logFault } from '@/src/lib/faultLog';
+import type { Size, Stage } from '@/src/lib/media/zoom';
+
+const BUTTON_FACTOR = 1.6;
+
+interface Picture {
+  uri: string;
+  label: string;
+}
+
+/** Fills the space that it is given with a picture that can be pinched and dragged. */
+export function DrawingViewer({ uri, label }: Picture): ReactElement {
+  const [frame, setFrame] = useState<Size>();
+  const [picture, setPicture] = useState<Size>();
+  useEffect(() => {
+    Image.getSize(
+      uri,
+      (width, height) => setPicture({ width, height }),
+      (error) => logFault('Showing a drawing', error),
+    );
+  }, [uri]);
+  const stage = useMemo(() => frame && picture && { frame, picture }, [frame, picture]);
+
+  return (
+    <GestureHandlerRootView
+      testID="drawing-frame"
+      style={{ flex: 1 }}
+      // A covered screen measures nothing.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setFrame(layout)}
+    >
+      {stage && <ZoomedPicture uri={uri} label={label} stage={stage} />}
+    </GestureHandlerRootView>
+  );
+}
+
+function ZoomedPicture({ uri, label, stage }: Picture & { stage: Stage }): ReactElement {
+  const { zoomer, gesture } = useZoom(stage);
+  const frame = useRef<View>(null);
+  useWheelAndKeys(frame, zoomer);
+
+  // A phone decodes a picture only as finely as it is laid out, so it is laid out pixel for pixel and then scaled.
+  const style = useMemo(() => {
+    const density = PixelRatio.get();
+    const [width, height] = [stage.picture.width / density, stage.picture.height / density];
+    const scale = Animated.multiply(zoomer.scale, density);
+    return {
+      position: 'absolute' as const,
+      left: (stage.frame.width - width) / 2,
+      top: (stage.frame.height - height) / 2,
+      width,
+      height,
+      transform: [...zoomer.offset.getTranslateTransform(), { scale }],
+    };
+  }, [stage, zoomer]);
+
+  return (
+    <View ref={frame} className="flex-1 overflow-hidden">
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <Animated.View style={style}>
+            <Image accessible aria-label={label} source={{ uri }} resizeMethod="none" style={{ flex: 1 }} />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <View className="absolute bottom-3 right-3 flex-row rounded-full border border-outline bg-card px-1 shadow-sm">
+        <IconButton icon={ZoomOut} label="Zoom out" onPress={() => zoomer.zoomBy(1 / BUTTON_FACTOR)} />
+        <IconButton icon={Scan} label="Show the whole page" onPress={() => zoomer.fit()} />
+        <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoomer.zoomBy(BUTTON_FACTOR)} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+import type { Zoomer } from './useZoom';
+
+/** Only a browser has them. */
+export function useWheelAndKeys(_frame: RefObject<View | null>, _zoomer: Zoomer): void {}

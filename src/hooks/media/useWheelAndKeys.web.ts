@@ -1,0 +1,36 @@
+import { useEffect, type RefObject } from 'react';
+import type { View } from 'react-native';
+import type { Point } from '@/src/lib/media/zoom';
+import type { Zoomer } from './useZoom';
+
+/** How far a wheel turns to double the size. A trackpad's pinch comes as a wheel with Ctrl held, in smaller steps. */
+const PIXELS_TO_DOUBLE = { wheel: 300, pinch: 100 };
+const ARROW_PIXELS = 80;
+const ARROWS: Record<string, Point> = {
+  ArrowLeft: { x: ARROW_PIXELS, y: 0 },
+  ArrowRight: { x: -ARROW_PIXELS, y: 0 },
+  ArrowUp: { x: 0, y: ARROW_PIXELS },
+  ArrowDown: { x: 0, y: -ARROW_PIXELS },
+};
+
+/** The wheel zooms where the pointer is, and the arrow keys pan. */
+export function useWheelAndKeys(frame: RefObject<View | null>, zoomer: Zoomer): void {
+  useEffect(() => {
+    const element = frame.current as unknown as HTMLElement;
+    const listening = new AbortController();
+    const options = { signal: listening.signal, passive: false };
+
+    const onWheel = (event: WheelEvent): void => {
+      event.preventDefault();
+      const { left, top } = element.getBoundingClientRect();
+      const doublings = -event.deltaY / PIXELS_TO_DOUBLE[event.ctrlKey ? 'pinch' : 'wheel'];
+      zoomer.zoomBy(2 ** doublings, { x: event.clientX - left, y: event.clientY - top });
+    };
+    const onKey = ({ key }: KeyboardEvent): void => {
+      if (ARROWS[key]) zoomer.panBy(ARROWS[key]);
+    };
+    element.addEventListener('wheel', onWheel, options);
+    document.addEventListener('keydown', onKey, options);
+    return () => listening.abort();
+  }, [frame, zoomer]);
+}

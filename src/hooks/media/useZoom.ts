@@ -1,0 +1,73 @@
+import { useLayoutEffect, useMemo, useState } from 'react';
+import { Animated } from 'react-native';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { fitted, panned, scaleLimits, zoomed, type Point, type Stage, type Zoom } from '@/src/lib/media/zoom';
+
+const DOUBLE_TAP_FACTOR = 3;
+
+/** A picture's place in its frame. It moves the picture without rendering, so that it keeps up with a finger. */
+export class Zoomer {
+  readonly offset = new Animated.ValueXY();
+  readonly scale = new Animated.Value(1);
+  private zoom: Zoom;
+
+  constructor(private stage: Stage) {
+    this.zoom = fitted(stage);
+    this.show(this.zoom);
+  }
+
+  /** After the frame changes, as when the phone is turned, the same part of the picture stays in the middle. */
+  setStage(stage: Stage): void {
+    const wasWhole = this.isWhole();
+    this.stage = stage;
+    this.show(wasWhole ? fitted(stage) : zoomed(stage, this.zoom, 1));
+  }
+
+  panBy(by: Point): void {
+    this.show(panned(this.stage, this.zoom, by));
+  }
+
+  /** `at` is measured from the frame's top left corner. */
+  zoomBy(factor: number, at?: Point): void {
+    const { width, height } = this.stage.frame;
+    this.show(zoomed(this.stage, this.zoom, factor, at && { x: at.x - width / 2, y: at.y - height / 2 }));
+  }
+
+  fit(): void {
+    this.show(fitted(this.stage));
+  }
+
+  isWhole(): boolean {
+    return this.zoom.scale <= scaleLimits(this.stage).least;
+  }
+
+  private show(zoom: Zoom): void {
+    this.zoom = zoom;
+    this.offset.setValue({ x: zoom.x, y: zoom.y });
+    this.scale.setValue(zoom.scale);
+  }
+}
+
+function gesturesFor(zoomer: Zoomer): ComposedGesture {
+  return Gesture.Simultaneous(
+    Gesture.Pinch()
+      .runOnJS(true)
+      .onChange(({ scaleChange, focalX, focalY }) => zoomer.zoomBy(scaleChange, { x: focalX, y: focalY })),
+    Gesture.Pan()
+      .runOnJS(true)
+      .averageTouches(true)
+      .onChange(({ changeX, changeY }) => zoomer.panBy({ x: changeX, y: changeY })),
+    Gesture.Tap()
+      .runOnJS(true)
+      .numberOfTaps(2)
+      .maxDistance(24)
+      .onStart((tap) => (zoomer.isWhole() ? zoomer.zoomBy(DOUBLE_TAP_FACTOR, tap) : zoomer.fit())),
+  );
+}
+
+/** Pinch, drag and double tap, over a picture that starts whole. */
+export function useZoom(stage: Stage): { zoomer: Zoomer; gesture: ComposedGesture } {
+  const [zoomer] = useState(() => new Zoomer(stage));
+  useLayoutEffect(() => zoomer.setStage(stage), [zoomer, stage]);
+  return { zoomer, gesture: useMemo(() => gesturesFor(zoomer), [zoomer]) };
+}
