@@ -14,3 +14,20 @@ export const storedCount = (page, name) =>
       }),
     `robot-parts-${name}`,
   );
+
+/** Whether the browser refuses to store even a few bytes for this site. */
+export const isStorageFull = (page) =>
+  page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const opening = indexedDB.open('probe');
+        opening.onupgradeneeded = () => opening.result.createObjectStore('entries');
+        opening.onerror = () => resolve(true);
+        opening.onsuccess = () => {
+          const saving = opening.result.transaction('entries', 'readwrite');
+          saving.objectStore('entries').put('probe', 'probe');
+          saving.oncomplete = () => resolve(false);
+          saving.onabort = () => resolve(true);
+        };
+      }),
+  );

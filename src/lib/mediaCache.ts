@@ -8,8 +8,6 @@ export class MediaCache {
   private readonly downloads = new Map<string, Promise<ArrayBuffer>>();
   /** One at a time: a list's worth at once would take every connection, and leave a mark waiting behind them. */
   private readonly pictureDownloads = new SerialTasks();
-  /** Fetched ahead, and then too big for the room that was left. */
-  private readonly declined = new Set<string>();
 
   constructor(
     private readonly shelf: MediaShelf,
@@ -54,11 +52,10 @@ export class MediaCache {
 
   /** False when more wanted files have taken all the room. */
   async fetchAhead(key: string): Promise<boolean> {
-    if (this.has(key) || this.declined.has(key)) return true;
+    if (this.has(key)) return true;
     if (!this.shelf.hasRoomFor(this.prefix + key)) return false;
     const bytes = await this.download(key);
-    if (!this.signal.aborted && !(await this.shelf.saveAhead(this.prefix + key, bytes)))
-      this.declined.add(key);
+    if (!this.signal.aborted) await this.shelf.saveAhead(this.prefix + key, bytes);
     return true;
   }
 

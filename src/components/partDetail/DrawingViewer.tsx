@@ -31,14 +31,16 @@ export function DrawingViewer({ uri, label }: Picture): ReactElement {
   const stage = useMemo(() => frame && picture && { frame, picture }, [frame, picture]);
 
   return (
-    <GestureHandlerRootView
+    <View
       testID="drawing-frame"
-      style={{ flex: 1 }}
+      className="flex-1 bg-sunken"
       // A covered screen measures nothing.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setFrame(layout)}
     >
-      {stage && <ZoomedPicture uri={uri} label={label} stage={stage} />}
-    </GestureHandlerRootView>
+      <GestureHandlerRootView>
+        {stage && <ZoomedPicture uri={uri} label={label} stage={stage} />}
+      </GestureHandlerRootView>
+    </View>
   );
 }
 

@@ -1,3 +1,4 @@
+import { LIMITS } from '@/domain/common/limits';
 import type { KeyValueStore } from '@/src/sync/ports';
 import { StorageFailure } from '@/src/sync/storageFailure';
 import { SerialTasks } from '@/src/sync/support';
@@ -14,9 +15,10 @@ export interface MediaDisk {
 
 const MEGABYTE = 1024 * 1024;
 const DEVICE_BYTES = 200 * MEGABYTE;
-/** A file's size isn't known until it has come, so fetching ahead stops while the largest would still fit. */
-const AHEAD_SHARE = 7 / 8;
-const LEAST_GIVEN_UP_BYTES = 2 * MEGABYTE;
+/** What a full device gives up at a time. */
+const GIVEN_UP = { share: 1 / 8, leastBytes: 2 * MEGABYTE };
+/** A file's size isn't known until it has come, so room is left for the largest: 25 MB of the 200. */
+const UNKNOWN_SHARE = LIMITS.mediaBytes / DEVICE_BYTES;
 const UNWANTED = Number.MAX_SAFE_INTEGER;
 
 const isFull = (error: unknown): boolean => new StorageFailure(error).isFull;
@@ -25,17 +27,17 @@ const isFull = (error: unknown): boolean => new StorageFailure(error).isFull;
 export class MediaShelf {
   /** Oldest first. */
   private readonly sizes = new Map<string, number>();
+  /** Of files given up or turned away too, so that one which can't fit isn't fetched again. */
+  private readonly knownSizes = new Map<string, number>();
   private heldBytes = 0;
   private isCounted = false;
   private ranks = new Map<string, number>();
   private readonly changes = new SerialTasks();
   private readonly listeners = new Set<() => void>();
+  /** Lowered, until the app next starts, whenever the device turns out to be full. */
+  private budget = DEVICE_BYTES;
 
-  constructor(
-    readonly disk: MediaDisk,
-    /** Lowered, until the app next starts, whenever the device turns out to be full. */
-    private budget = DEVICE_BYTES,
-  ) {}
+  constructor(readonly disk: MediaDisk) {}
 
   /** Undefined until the shelf has been counted. */
   has(key: string): boolean | undefined {
@@ -66,8 +68,8 @@ export class MediaShelf {
 
   /** Whether the files that come before this one leave room to fetch it ahead. */
   hasRoomFor(key: string): boolean {
-    const limit = this.budget * AHEAD_SHARE;
-    return this.heldBytes < limit || this.bytesBefore(key) < limit;
+    const size = this.knownSizes.get(key);
+    return this.leavesFree(key, size ?? Math.max(1, this.budget * UNKNOWN_SHARE));
   }
 
   /** For a file that someone is waiting to see: any other gives way to it. */
@@ -80,23 +82,17 @@ export class MediaShelf {
     );
   }
 
-  /** For a file fetched ahead, to which only less wanted ones give way. False if that isn't enough. */
-  saveAhead(key: string, bytes: ArrayBuffer): Promise<boolean> {
-    const fits = (): boolean =>
-      this.heldBytes + bytes.byteLength <= this.budget ||
-      this.bytesBefore(key) + bytes.byteLength <= this.budget;
-    return this.change(async () => {
-      while (fits()) {
-        try {
-          await this.put(key, bytes);
-          return true;
-        } catch (error) {
-          if (!isFull(error)) throw error;
-          await this.giveWay();
-        }
-      }
-      return false;
-    });
+  /** For a file fetched ahead: only less wanted ones give way to it, and it isn't kept if that is too few. */
+  saveAhead(key: string, bytes: ArrayBuffer): Promise<void> {
+    this.knownSizes.set(key, bytes.byteLength);
+    return this.change(() =>
+      this.withRoom(
+        async () => {
+          if (this.hasRoomFor(key)) await this.put(key, bytes);
+        },
+        async () => (await this.giveWay()) || !this.hasRoomFor(key),
+      ),
+    );
   }
 
   /** The same store, but cached files are given up before one of its saves fails for lack of room. */
@@ -127,7 +123,7 @@ export class MediaShelf {
   private async giveWay(): Promise<boolean> {
     await this.count();
     const hadFiles = this.sizes.size > 0;
-    this.budget = Math.min(this.heldBytes * AHEAD_SHARE, this.heldBytes - LEAST_GIVEN_UP_BYTES);
+    this.budget = this.heldBytes - Math.max(this.heldBytes * GIVEN_UP.share, GIVEN_UP.leastBytes);
     await this.shrinkTo(this.budget);
     return hadFiles;
   }
@@ -174,11 +170,12 @@ export class MediaShelf {
     this.announce();
   }
 
-  private bytesBefore(key: string): number {
+  private leavesFree(key: string, bytes: number): boolean {
+    if (this.heldBytes + bytes <= this.budget) return true;
     const rank = this.rankOf(key);
-    let bytes = 0;
-    for (const [other, size] of this.sizes) if (this.rankOf(other) <= rank) bytes += size;
-    return bytes;
+    let needed = bytes;
+    for (const [other, size] of this.sizes) if (this.rankOf(other) <= rank) needed += size;
+    return needed <= this.budget;
   }
 
   private rankOf(key: string): number {
@@ -188,7 +185,7 @@ export class MediaShelf {
   private record(key: string, size: number | null): void {
     this.heldBytes += (size ?? 0) - (this.sizes.get(key) ?? 0);
     if (size === null) this.sizes.delete(key);
-    else this.sizes.set(key, size);
+    else for (const sizes of [this.sizes, this.knownSizes]) sizes.set(key, size);
   }
 
   private announce(): void {

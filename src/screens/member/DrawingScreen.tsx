@@ -42,9 +42,7 @@ function Drawing({ part }: { part: Part }): ReactElement {
         </View>
       )}
       {page.state === 'shown' && (
-        <View className="flex-1 bg-sunken">
-          <DrawingViewer key={page.uri} uri={page.uri} label={`Drawing, page ${index + 1}`} />
-        </View>
+        <DrawingViewer key={page.uri} uri={page.uri} label={`Drawing, page ${index + 1}`} />
       )}
       {page.state === 'coming' && (
         <View
