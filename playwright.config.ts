@@ -3,6 +3,7 @@ import { chromiumLaunchOptions, PHONE } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: 'webkit/**',
   fullyParallel: true,
   workers: 2,
   timeout: 90_000,

@@ -21,8 +21,10 @@ test('the web app is installable, and opens cold on My Parts with no network', a
   await page.close();
   await context.setOffline(true);
   const cold = await context.newPage();
-  await cold.goto('/app/');
-  await expect(doneButton(cold)).toBeVisible();
+  for (const path of ['/', '/app', '/app/']) {
+    await cold.goto(path);
+    await expect(doneButton(cold)).toBeVisible();
+  }
   await cold.getByRole('tab', { name: 'BOM' }).click();
   await cold.goto(`/app/bom/part/${unopened.id}`);
   await expect(cold.getByRole('heading', { name: unopened.name })).toBeVisible();
@@ -46,7 +48,7 @@ test('over plain HTTP on a shop network, marks queue and the app says to keep th
   await doneButton(page).click();
   await expect(clockIn(page)).toBeVisible();
   await page.getByText('Keep this tab open').click();
-  await expect(page.getByText('a closed tab won’t reopen offline')).toBeVisible();
+  await expect(page.getByText('a closed tab won’t reopen offline')).toContainText('Safari may erase them');
   await page.context().setOffline(false);
   await expect.poll(async () => (await shop.admin.get(`/parts/${part.id}`)).status).toBe('in_progress');
 });
@@ -74,4 +76,22 @@ upgradable('an installed app picks up a new version', async ({ serverSettings, o
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await page.getByRole('button', { name: 'Reload' }).click();
   await expect(page.locator('html')).toHaveAttribute('data-release', 'next');
+});
+
+test('a device that installed release 0.1.0, for /app/ alone, ends up with one worker for the whole site', async ({
+  open,
+}) => {
+  const page = await open({ path: '/health' });
+  await page.evaluate(() => navigator.serviceWorker.register('/app/service-worker.js'));
+  await page.goto('/app/');
+  const scopesAfterReturning = () =>
+    page.evaluate(async () => {
+      document.dispatchEvent(new Event('visibilitychange'));
+      return (await navigator.serviceWorker.getRegistrations()).map(({ scope }) => new URL(scope).pathname);
+    });
+  await expect.poll(scopesAfterReturning).toEqual(['/']);
+
+  await page.context().setOffline(true);
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { installPhoneNetwork } from './phoneNetwork';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -42,8 +43,8 @@ jest.mock('expo-file-system/legacy', () => ({
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: () => 'robotparts://' }));
 
-// Components are tested with no signal; what the server answers is tested against the real one elsewhere.
-jest.mock('axios', () => ({ create: () => ({ request: () => Promise.reject(new Error('Network Error')) }) }));
+// There is no signal until a test names a server that is in reach.
+installPhoneNetwork();
 
 // The whole app runs here on real timers, so updates between a test's own steps are expected.
 beforeEach(() => {

@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { PASSWORD } from '@/server/testing/people';
+import { ownPart, stepStatuses } from '../support/myParts';
+import { expect, test } from './browser';
+
+const BUTTON = 'button, [role=button]';
+const CLOCK = ['[role=img]', 'Waiting to send'];
+
+/** Resolves to the way to bring it back. */
+async function takeAway({ app: { server }, url }) {
+  server.close();
+  server.closeAllConnections();
+  await once(server, 'close');
+  return () => once(server.listen(Number(new URL(url).port), '127.0.0.1'), 'listening');
+}
+
+test('in WebKit, a mark made with the server away survives a reload and is sent on its return', async ({
+  server,
+  shop,
+  webKit,
+}) => {
+  const part = await ownPart(shop);
+  await webKit.goto(server.url);
+  await webKit.type('Email', shop.member.email);
+  await webKit.type('Password', PASSWORD);
+  await webKit.click(BUTTON, 'Sign in');
+  await webKit.click(BUTTON, shop.team.name);
+
+  await webKit.click(BUTTON, 'Done next step');
+  await expect.poll(() => stepStatuses(shop, part)).toEqual(['done', 'todo', 'todo']);
+  await webKit.gone(...CLOCK);
+  await expect.poll(() => webKit.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
+
+  const bringBack = await takeAway(server);
+  await webKit.click(BUTTON, 'Done next step');
+  await webKit.shown(...CLOCK);
+  await webKit.reload();
+  await webKit.shown(...CLOCK);
+  await webKit.goto(server.url);
+  await webKit.shown(...CLOCK);
+
+  await bringBack();
+  await webKit.gone(...CLOCK);
+  expect(await stepStatuses(shop, part)).toEqual(['done', 'done', 'todo']);
+});
