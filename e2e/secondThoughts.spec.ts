@@ -61,7 +61,7 @@ test('deleting a team takes its name, and turns a waiting mark into a notice', a
 
   await expect(member.getByText('You’re not on a team yet')).toBeVisible(POLLED);
   await press(member, /1 change not saved/);
-  await expect(shownText(member, /or it was deleted/)).toBeVisible();
+  await expect(shownText(member, /The team was deleted/)).toBeVisible();
 });
 
 test('the only person who taps Leave is offered to delete the team', async ({ open, server }) => {

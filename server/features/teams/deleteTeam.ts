@@ -8,7 +8,7 @@ import { Turns } from '@/server/core/turns';
 
 /** The tables that grow large, with how many rows go at a time. The rest go with the team's own row. */
 const ROWS_PER_SLICE: Partial<Record<keyof Tables, number>> = {
-  media: 1,
+  media: 200,
   completions: 500,
   steps: 500,
   parts: 100,
@@ -16,6 +16,10 @@ const ROWS_PER_SLICE: Partial<Record<keyof Tables, number>> = {
   catalogItems: 500,
   writeOutcomes: 500,
   commits: 200,
+  // Few, but each is looked for in a large table.
+  machines: 1,
+  bins: 1,
+  robots: 1,
 };
 
 const clearings = new Turns();

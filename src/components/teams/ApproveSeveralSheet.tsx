@@ -59,7 +59,7 @@ export function ApproveSeveralSheet({ requests, onClose }: Props): ReactElement 
               setRequestIds(chosen ? [...requestIds, id] : requestIds.filter((other) => other !== id))
             }
           />
-          <Text variant="small" tone="muted" pointerEvents="none" className="-mt-2">
+          <Text variant="small" tone="muted">
             {email}
           </Text>
         </View>
