@@ -32,6 +32,26 @@ test('Create team, tapped again after a lost reply, makes one team', async ({ op
   expect((await founder.get('/teams')).teams).toHaveLength(1);
 });
 
+test('Part Edit, saved again after a lost reply, reports no conflict with itself', async ({
+  open,
+  server,
+  shop,
+}) => {
+  const part = await shop.addPart(['Cut']);
+  const page = await open({ person: shop.mentor, team: shop.team, path: `/app/bom/part/${part.id}/edit` });
+  await loseNextReply(page, `${server.url}/parts/${part.id}`);
+  await input(page, 'Material').fill('Steel');
+  await input(page, 'Process').fill('Saw');
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toContainText('needs a connection');
+  await press(page, 'Save');
+  await expect(page).not.toHaveURL(/edit/);
+  expect(await shop.admin.get(`/parts/${part.id}`)).toMatchObject({
+    material: 'Steel',
+    steps: [{ name: 'Saw' }],
+  });
+});
+
 test('a rename shows another admin’s before it replaces it', async ({ open, shop }) => {
   const page = await open({ person: shop.admin, team: shop.team, path: '/app/admin' });
   await press(page, 'Rename team');
