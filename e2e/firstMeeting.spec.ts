@@ -1,6 +1,7 @@
 import { clientFor, PASSWORD, signUp } from '@/server/testing/people';
 import { accessibilityViolations, expect, shownText, test } from './support/fixtures';
 import { button, input, press } from './support/forms';
+import { touch, TOUCH_SCREEN } from './support/touch';
 
 const MEMBERS = '/app/admin/members';
 // Longer than the wait between two polls for notifications.
@@ -72,6 +73,32 @@ test('a mentor approves several requests at once, leaving out a stranger', async
   // The toast leaves Back free.
   await page.getByLabel(/back$/).click({ timeout: 2000 });
   await expect(button(page, /^Members.*1 asking/)).toBeVisible();
+});
+
+test('a double tap on Approve doesn’t approve whoever moves up under the finger', async ({
+  open,
+  server,
+  shop,
+}) => {
+  for (const name of ['Ann', 'Ben', 'Cal'])
+    await (await signUp(server, name)).post('/join', { code: shop.team.joinCode });
+  const page = await open({ person: shop.mentor, team: shop.team, path: MEMBERS, ...TOUCH_SCREEN });
+  const waiting = async () =>
+    (await shop.admin.get(`/teams/${shop.team.id}/members`)).joinRequests.map(
+      ({ displayName }) => displayName,
+    );
+  await expect(button(page, 'Approve Ann')).toBeEnabled();
+  const { x, y, width, height } = await button(page, 'Approve Ann').boundingBox();
+  const tap = () => touch(page, [{ x: x + width / 2, y: y + height / 2 }], 40);
+
+  await tap();
+  await page.waitForFunction(() => !document.querySelector('[aria-label="Approve Ann"]'));
+  await tap();
+  await expect(button(page, 'Approve Ben')).toBeEnabled();
+  expect(await waiting()).toEqual(['Ben', 'Cal']);
+
+  await tap();
+  await expect.poll(waiting).toEqual(['Cal']);
 });
 
 test('an admin’s link signs a member in, and asks for a new password', async ({ open, server, shop }) => {
