@@ -1,24 +1,19 @@
-import Scan from 'lucide-react-native/icons/scan';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Animated, Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { IconButton } from '@/components/ui/button';
 import { useWheelAndKeys } from '@/src/hooks/media/useWheelAndKeys';
-import { useZoom } from '@/src/hooks/media/useZoom';
+import { gesturesFor, type Zoomer } from '@/src/hooks/media/zoomer';
 import { logFault } from '@/src/lib/faultLog';
 import type { Size, Stage } from '@/src/lib/media/zoom';
 
-const BUTTON_FACTOR = 1.6;
-
-interface Picture {
+interface Props {
+  zoomer: Zoomer;
   uri: string;
   label: string;
 }
 
 /** Fills the space that it is given with a picture that can be pinched and dragged. */
-export function DrawingViewer({ uri, label }: Picture): ReactElement {
+export function DrawingViewer({ zoomer, uri, label }: Props): ReactElement {
   const [frame, setFrame] = useState<Size>();
   const [picture, setPicture] = useState<Size>();
   useEffect(() => {
@@ -38,14 +33,15 @@ export function DrawingViewer({ uri, label }: Picture): ReactElement {
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setFrame(layout)}
     >
       <GestureHandlerRootView>
-        {stage && <ZoomedPicture uri={uri} label={label} stage={stage} />}
+        {stage && <ZoomedPicture zoomer={zoomer} uri={uri} label={label} stage={stage} />}
       </GestureHandlerRootView>
     </View>
   );
 }
 
-function ZoomedPicture({ uri, label, stage }: Picture & { stage: Stage }): ReactElement {
-  const { zoomer, gesture } = useZoom(stage);
+function ZoomedPicture({ zoomer, uri, label, stage }: Props & { stage: Stage }): ReactElement {
+  useLayoutEffect(() => zoomer.setStage(stage), [zoomer, stage]);
+  const gesture = useMemo(() => gesturesFor(zoomer), [zoomer]);
   const frame = useRef<View>(null);
   useWheelAndKeys(frame, zoomer);
 
@@ -73,11 +69,6 @@ function ZoomedPicture({ uri, label, stage }: Picture & { stage: Stage }): React
           </Animated.View>
         </View>
       </GestureDetector>
-      <View className="absolute bottom-3 right-3 flex-row rounded-full border border-outline bg-card px-1 shadow-sm">
-        <IconButton icon={ZoomOut} label="Zoom out" onPress={() => zoomer.zoomBy(1 / BUTTON_FACTOR)} />
-        <IconButton icon={Scan} label="Show the whole page" onPress={() => zoomer.fit()} />
-        <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoomer.zoomBy(BUTTON_FACTOR)} />
-      </View>
     </View>
   );
 }

@@ -28,12 +28,13 @@ function FileRow({ part, kind }: { part: Part; kind: PartFileKind }): ReactEleme
   const { available, busy, download } = usePartFile(part, kind);
   const whereabouts = useWhereabouts(part, kind);
   useCadFile(part, kind);
-  const facts = [formatOf(part, kind).label, whereabouts, isOutdated(part, kind) && 'May be out of date'];
+  const facts = [formatOf(part, kind).label, whereabouts].filter(Boolean).join(' · ');
+  const warning = isOutdated(part, kind) ? '\nMay be out of date' : '';
   return (
     <ListRow
       icon={icon}
       title={title}
-      detail={available ? facts.filter(Boolean).join(' · ') : 'None yet'}
+      detail={available ? facts + warning : 'None yet'}
       trailing={
         <Button
           label="Download"

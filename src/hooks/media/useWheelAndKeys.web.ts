@@ -1,7 +1,7 @@
 import { useEffect, type RefObject } from 'react';
 import type { View } from 'react-native';
 import type { Point } from '@/src/lib/media/zoom';
-import type { Zoomer } from './useZoom';
+import type { Zoomer } from './zoomer';
 
 /** How far a wheel turns to double the size. A trackpad's pinch comes as a wheel with Ctrl held, in smaller steps. */
 const PIXELS_TO_DOUBLE = { wheel: 300, pinch: 100 };

@@ -11,7 +11,7 @@ test('with no signal, a kept page opens full screen, and one that never came say
   const drawing = { drawingKey: 'pdf', drawingPageKeys: ['first', 'second'], outdatedFiles: ['drawing'] };
   await launchOffline([part('A-1', ['Cut'], drawing)]);
   fireEvent.press(await screen.findByText('Plate A-1'));
-  expect(await screen.findByText('PDF · Not on this device · May be out of date')).toBeOnTheScreen();
+  expect(await screen.findByText('PDF · Not on this device May be out of date')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('button', { name: 'Open the drawing' }));
   const layout = { width: 390, height: 700 };

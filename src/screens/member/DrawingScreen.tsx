@@ -6,12 +6,13 @@ import { Button } from '@/components/ui/button';
 import { Spinner } from '@/components/ui/spinner';
 import { EmptyState } from '@/components/ui/states';
 import type { Part } from '@/domain/parts/parts';
+import { DrawingControls } from '@/src/components/partDetail/DrawingControls';
 import { DrawingOutdatedNote } from '@/src/components/partDetail/DrawingOutdatedNote';
-import { DrawingPager } from '@/src/components/partDetail/DrawingPager';
 import { DrawingViewer } from '@/src/components/partDetail/DrawingViewer';
 import { isOutdated } from '@/src/hooks/media/useCadMedia';
 import { useDrawingPage } from '@/src/hooks/media/useDrawingPage';
 import { usePartFile } from '@/src/hooks/media/usePartFile';
+import { Zoomer } from '@/src/hooks/media/zoomer';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
 
@@ -26,10 +27,15 @@ export default function DrawingScreen({ navigation, route }: ScreenProps<'Drawin
 
 function Drawing({ part }: { part: Part }): ReactElement {
   const [index, setIndex] = useState(0);
+  const [zoomer] = useState(() => new Zoomer());
   const page = useDrawingPage(part, index);
   const pdf = usePartFile(part, 'drawing');
   const pageCount = part.drawingPageKeys.length;
   const { bottom, left, right } = useSafeAreaInsets();
+  const turnTo = (next: number): void => {
+    zoomer.fit();
+    setIndex(next);
+  };
 
   return (
     <View
@@ -42,7 +48,7 @@ function Drawing({ part }: { part: Part }): ReactElement {
         </View>
       )}
       {page.state === 'shown' && (
-        <DrawingViewer key={page.uri} uri={page.uri} label={`Drawing, page ${index + 1}`} />
+        <DrawingViewer key={page.uri} zoomer={zoomer} uri={page.uri} label={`Drawing, page ${index + 1}`} />
       )}
       {page.state === 'coming' && (
         <View
@@ -59,7 +65,7 @@ function Drawing({ part }: { part: Part }): ReactElement {
           {part.drawingKey && <Button label="Download the PDF" busy={pdf.busy} onPress={pdf.download} />}
         </EmptyState>
       )}
-      {pageCount > 1 && <DrawingPager index={index} count={pageCount} onTurn={setIndex} />}
+      {pageCount > 0 && <DrawingControls zoomer={zoomer} index={index} count={pageCount} onTurn={turnTo} />}
     </View>
   );
 }

@@ -1,20 +1,16 @@
-import { useLayoutEffect, useMemo, useState } from 'react';
 import { Animated } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { fitted, panned, scaleLimits, zoomed, type Point, type Stage, type Zoom } from '@/src/lib/media/zoom';
 
 const DOUBLE_TAP_FACTOR = 3;
+const UNMEASURED: Stage = { picture: { width: 1, height: 1 }, frame: { width: 1, height: 1 } };
 
 /** A picture's place in its frame. It moves the picture without rendering, so that it keeps up with a finger. */
 export class Zoomer {
   readonly offset = new Animated.ValueXY();
   readonly scale = new Animated.Value(1);
-  private zoom: Zoom;
-
-  constructor(private stage: Stage) {
-    this.zoom = fitted(stage);
-    this.show(this.zoom);
-  }
+  private stage = UNMEASURED;
+  private zoom = fitted(UNMEASURED);
 
   /** After the frame changes, as when the phone is turned, the same part of the picture stays in the middle. */
   setStage(stage: Stage): void {
@@ -48,7 +44,8 @@ export class Zoomer {
   }
 }
 
-function gesturesFor(zoomer: Zoomer): ComposedGesture {
+/** Pinch, drag and double tap. */
+export function gesturesFor(zoomer: Zoomer): ComposedGesture {
   return Gesture.Simultaneous(
     Gesture.Pinch()
       .runOnJS(true)
@@ -63,11 +60,4 @@ function gesturesFor(zoomer: Zoomer): ComposedGesture {
       .maxDistance(24)
       .onStart((tap) => (zoomer.isWhole() ? zoomer.zoomBy(DOUBLE_TAP_FACTOR, tap) : zoomer.fit())),
   );
-}
-
-/** Pinch, drag and double tap, over a picture that starts whole. */
-export function useZoom(stage: Stage): { zoomer: Zoomer; gesture: ComposedGesture } {
-  const [zoomer] = useState(() => new Zoomer(stage));
-  useLayoutEffect(() => zoomer.setStage(stage), [zoomer, stage]);
-  return { zoomer, gesture: useMemo(() => gesturesFor(zoomer), [zoomer]) };
 }
