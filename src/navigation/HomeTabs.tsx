@@ -1,6 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { Fragment, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { SafeAreaInsetsContext, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
@@ -21,6 +22,9 @@ import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
+/** These take the tab bar's room too. */
+const FULL_SCREEN: string[] = ['Drawing'] satisfies ScreenName[];
+
 export function HomeTabs(): ReactElement {
   const teamId = useTeam(({ team, view }) => view && team?.id);
   if (!teamId) return <AwaitingFirstCopy />;
@@ -32,7 +36,7 @@ export function HomeTabs(): ReactElement {
   );
 }
 
-/** Apart from the tabs, since it renders whenever any part changes. */
+/** Apart from the tabs, since it renders whenever the signal comes or goes. */
 function MediaPrefetch(): null {
   useMediaPrefetch();
   return null;
@@ -57,7 +61,7 @@ function TeamTabs(): ReactElement {
     <Tabs.Navigator
       initialRouteName={PANEL ? PANEL_TAB.name : firstTab}
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => (PANEL ? <SyncStrip /> : <TabBar {...props} />)}
+      tabBar={(props) => <BottomBar {...props} />}
     >
       {TABS.filter(({ screens }) => canOpen(role, screens[0])).map((tab) => (
         <Tabs.Screen key={tab.name} name={tab.name}>
@@ -72,20 +76,35 @@ function TeamTabs(): ReactElement {
   );
 }
 
+function BottomBar(props: BottomTabBarProps): ReactElement | null {
+  const tab = props.state.routes[props.state.index];
+  if (tab && FULL_SCREEN.includes(getFocusedRouteNameFromRoute(tab) ?? '')) return null;
+  return PANEL ? <SyncStrip /> : <TabBar {...props} />;
+}
+
 function TabStack({ tab: { screens } }: { tab: Tab }): ReactElement {
   const role = useTeamView((view) => view.viewer.role);
   const [first, ...rest] = screens;
-  const insets = useSafeAreaInsets();
-  // The tab bar already keeps these screens clear of the home bar.
-  const aboveTabBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
   return (
-    <SafeAreaInsetsContext value={aboveTabBar}>
-      <Stack.Navigator {...STACK_PROPS}>
-        {stackScreen(first, { headerRight: () => <HeaderActions /> })}
-        {rest.filter((name) => canOpen(role, name)).map((name) => stackScreen(name))}
-      </Stack.Navigator>
-    </SafeAreaInsetsContext>
+    <Stack.Navigator
+      {...STACK_PROPS}
+      screenLayout={({ route, children }) =>
+        STACK_PROPS.screenLayout({
+          children: FULL_SCREEN.includes(route.name) ? children : <AboveTabBar>{children}</AboveTabBar>,
+        })
+      }
+    >
+      {stackScreen(first, { headerRight: () => <HeaderActions /> })}
+      {rest.filter((name) => canOpen(role, name)).map((name) => stackScreen(name))}
+    </Stack.Navigator>
   );
+}
+
+/** The tab bar already keeps these screens clear of the home bar. */
+function AboveTabBar({ children }: PropsWithChildren): ReactElement {
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  return <SafeAreaInsetsContext value={aboveTabBar}>{children}</SafeAreaInsetsContext>;
 }
 
 function AwaitingFirstCopy(): ReactElement {

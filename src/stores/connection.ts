@@ -43,7 +43,13 @@ export class Connection {
         throw error;
       });
     this.sync = new AccountSync(
-      { api: polls?.api ?? api, queueStorage, copyStorage, logFault, ...deviceTiming },
+      {
+        api: polls?.api ?? api,
+        queueStorage: mediaFiles.yieldingTo(queueStorage),
+        copyStorage: mediaFiles.yieldingTo(copyStorage),
+        logFault,
+        ...deviceTiming,
+      },
       account.userId,
       {
         onState: (teamId, state) => this.mirror(teamId, state),
