@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { columnChoicesSchema } from '../cad/bomFile';
+import { bomPreviewSchema, pairsField } from '../cad/bomPreview';
 import {
   assemblyUrlSchema,
   cadAccountSchema,
@@ -15,15 +17,42 @@ import { readChanges } from './sync';
 
 const account = { method: 'GET', path: '/teams/:id/cad-key', reply: cadAccountSchema } as const;
 
+const switchField = (name: string): z.ZodOptional<z.ZodCodec<z.ZodString, z.ZodBoolean>> =>
+  z.stringbool(`${name} must be true or false.`).optional();
+
+const columnsField = z
+  .string()
+  .transform((text, { issues }): unknown => {
+    try {
+      return JSON.parse(text);
+    } catch {
+      issues.push({ code: 'custom', input: text, message: 'columns must be JSON, like {"name":"Piece"}.' });
+      return z.NEVER;
+    }
+  })
+  .pipe(columnChoicesSchema);
+
+const importOptionsSchema = z.object({
+  preview: switchField('preview'),
+  skipOddRows: switchField('skipOddRows'),
+  removeMost: switchField('removeMost'),
+  ifMatching: ifMatchingSchema.optional(),
+  columns: columnsField.optional(),
+  pairs: pairsField.optional(),
+});
+export type ImportOptions = z.output<typeof importOptionsSchema>;
+
 /** Takes a BOM file, or JSON for cloud CAD. */
-const importBom = {
+const sendBom = {
   method: 'POST',
-  query: z.object({ ifMatching: ifMatchingSchema.optional() }),
+  query: importOptionsSchema,
   body: assemblyUrlSchema.partial().nullish(),
   uploadBytes: LIMITS.tableFileBytes,
-  reply: cadLinkSchema,
-  refreshes: [readChanges],
 } as const;
+const importBom = { ...sendBom, reply: cadLinkSchema, refreshes: [readChanges] } as const;
+
+/** The same as `?preview=true`, at an address of its own: a server too old to know that option would import the file. */
+const previewBom = { ...sendBom, reply: bomPreviewSchema } as const;
 
 export const cadCalls = {
   links: {
@@ -33,6 +62,9 @@ export const cadCalls = {
   },
   link: { path: '/robots/:id/cad-links', ...importBom },
   sync: { path: '/cad-links/:id/sync', ...importBom },
+  previewLink: { path: '/robots/:id/cad-links/preview', ...previewBom },
+  previewSync: { path: '/cad-links/:id/sync/preview', ...previewBom },
+  cancelSync: { method: 'DELETE', path: '/cad-links/:id/sync', reply: cadLinkSchema, refreshes: [readChanges] },
   unlink: { method: 'DELETE', path: '/cad-links/:id', reply: NOTHING, refreshes: [readChanges] },
   account,
   saveKey: {

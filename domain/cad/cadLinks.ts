@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { textField } from '../common/fields';
+import { partChangesSchema } from './bomPreview';
 
 /** How many parts a sync added (or brought back), changed, and flagged as removed. */
 export const syncResultSchema = z.object({ added: z.number(), changed: z.number(), removed: z.number() });
@@ -19,6 +20,10 @@ export const cadLinkSchema = z.object({
   lastSyncStatus: z.enum(['ok', 'error', 'running']).catch('running'),
   lastSyncError: z.string().nullable(),
   lastSyncResult: syncResultSchema.nullable(),
+  /** The first few of the parts that `lastSyncResult` counts. */
+  lastSyncParts: partChangesSchema.nullable().default(null),
+  /** Set when a cloud sync stopped to ask before removing this many parts, most of the link's. */
+  wouldRemove: z.number().nullable().default(null),
   /** Set when a cloud link's first sync stopped to ask whether it replaces this other link. */
   matchesLinkId: z.string().nullable(),
 });
@@ -76,6 +81,9 @@ export type CadKey = z.infer<typeof cadKeySchema>;
 
 /** A free or education plan's calls in a year, and the counts at which media stops so that syncs never starve. */
 export const CALL_BUDGET = { yearly: 2500, thumbnail: 1500, files: 2250 } as const;
+
+/** Onshape answers no call past an account's allowance, so a count beyond it has run into a new year or a larger plan. */
+export const callsTowardBudget = (calls: number): number => ((calls - 1) % CALL_BUDGET.yearly) + 1;
 
 /** A team's standing with cloud CAD. The key itself never leaves the server. */
 export const cadAccountSchema = z.object({ keySavedAt: z.string().nullable(), callsThisYear: z.number() });

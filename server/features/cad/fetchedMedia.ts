@@ -1,7 +1,11 @@
+import { groupBy } from '@/domain/common/collections';
 import type { MediaKind } from '@/domain/parts/media';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import { updateAll } from '@/server/core/db/bulk';
 import { ownRow } from '@/server/core/db/scope';
+import type { Db, Tables } from '@/server/core/db/tables';
 import { setPartMedia } from '../media/store';
+import type { PartRow } from '../parts/load';
 import type { BomPart, CadModel } from './bom/bom';
 import { hashOf } from './hash';
 
@@ -17,38 +21,70 @@ export function sourceOf(kind: MediaKind, model: CadModel | null, drawingUrl: st
   return hashOf([version, kind === 'drawing' ? drawingUrl : null]);
 }
 
-/** Drops the fetched files of parts whose model has changed. A part removed from CAD keeps its last ones. */
-export async function dropStaleMedia(
-  tx: TeamTransaction,
-  listings: ReadonlyMap<string, BomPart | null>,
-): Promise<void> {
-  const fetched = await tx.db
+export const outdatedFilesOf = (part: Pick<PartRow, 'outdatedFiles'>): MediaKind[] =>
+  JSON.parse(part.outdatedFiles) as MediaKind[];
+
+type FetchedFile = Tables['cadMedia'] & Pick<PartRow, 'drawingUrl' | 'outdatedFiles'>;
+
+/** The files of a robot's parts that came from cloud CAD. A part removed from CAD just keeps its last ones. */
+export function loadFetchedFiles(db: Db, teamId: string, robotId: string): Promise<FetchedFile[]> {
+  return db
     .selectFrom('cadMedia')
     .innerJoin('parts', 'parts.id', 'cadMedia.partId')
-    .select(['partId', 'kind', 'source', 'drawingUrl'])
-    .where('teamId', '=', tx.teamId)
+    .selectAll('cadMedia')
+    .select(['drawingUrl', 'outdatedFiles'])
+    .where('teamId', '=', teamId)
+    .where('robotId', '=', robotId)
+    .where('removedFromCad', '=', 0)
+    .orderBy('kind')
     .execute();
-  for (const { partId, kind, source, drawingUrl } of fetched) {
-    const listing = listings.get(partId);
-    if (listing && source !== sourceOf(kind, listing.model, drawingUrl))
-      await setPartMedia(tx, partId, kind, null);
-  }
 }
 
-/** A drawing fetched from the old link goes with it; an uploaded one stays. */
+/** What each drawing that was checked is at now, by its link. */
+export type DrawingRevisions = ReadonlyMap<string, string>;
+
+/** Flags the fetched files that may no longer show their part, and clears those that do again. None is dropped. */
+export async function flagOutdatedFiles(
+  { db, teamId, now }: TeamTransaction,
+  robotId: string,
+  listings: ReadonlyMap<string, BomPart | null>,
+  revisions: DrawingRevisions,
+): Promise<void> {
+  const isOutdated = (file: FetchedFile): boolean => {
+    const { kind, drawingUrl } = file;
+    // A drawing's own revision is surer than its model's, which moves with any edit in the Part Studio.
+    const revision = kind === 'drawing' && revisions.get(drawingUrl ?? '');
+    if (revision) return revision !== file.revision;
+    const listing = listings.get(file.partId);
+    const wasOutdated = outdatedFilesOf(file).includes(kind);
+    if (!listing || (kind === 'drawing' && wasOutdated)) return wasOutdated;
+    return file.source !== sourceOf(kind, listing.model, drawingUrl);
+  };
+  const filesByPart = groupBy(await loadFetchedFiles(db, teamId, robotId), ({ partId }) => partId);
+  const updates = [...filesByPart].flatMap(([id, files]) => {
+    const outdatedFiles = JSON.stringify(files.filter(isOutdated).map(({ kind }) => kind));
+    return outdatedFiles === files[0]?.outdatedFiles ? [] : { id, outdatedFiles, updatedAt: now };
+  });
+  await updateAll(db, 'parts', updates);
+}
+
+/** A drawing fetched from the old link is outdated by a new one, and goes when there is none. An uploaded one stays. */
 export async function setDrawingUrl(
   tx: TeamTransaction,
   partId: string,
   drawingUrl: string | null,
 ): Promise<void> {
-  const { db } = tx;
-  const part = await db
+  const part = await tx.db
     .selectFrom('parts')
     .leftJoin('cadMedia', 'cadMedia.mediaId', 'parts.drawingKey')
-    .select(['drawingUrl', 'mediaId'])
+    .select(['drawingUrl', 'mediaId', 'outdatedFiles'])
     .where(ownRow(tx, partId))
     .executeTakeFirstOrThrow();
   if (part.drawingUrl === drawingUrl) return;
-  if (part.mediaId) await setPartMedia(tx, partId, 'drawing', null);
-  await db.updateTable('parts').set({ drawingUrl, updatedAt: tx.now }).where('id', '=', partId).execute();
+  if (part.mediaId && !drawingUrl) await setPartMedia(tx, partId, 'drawing', null);
+  const outdatedFiles =
+    part.mediaId && drawingUrl
+      ? JSON.stringify([...new Set([...outdatedFilesOf(part), 'drawing'])].sort())
+      : undefined;
+  await updateAll(tx.db, 'parts', [{ id: partId, drawingUrl, outdatedFiles, updatedAt: tx.now }]);
 }

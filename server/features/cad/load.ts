@@ -1,11 +1,24 @@
 import type { Selectable } from 'kysely';
-import type { CadLink, SyncResult } from '@/domain/cad/cadLinks';
-import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import type { ColumnChoices } from '@/domain/cad/bomFile';
+import type { PartChanges } from '@/domain/cad/bomPreview';
+import type { CadLink, IfMatching, SyncResult } from '@/domain/cad/cadLinks';
 import { inScope, ownRow, type Scope } from '@/server/core/db/scope';
 import type { Db, Tables } from '@/server/core/db/tables';
 import { notFound } from '@/server/core/http/refusal';
 
 export type LinkRow = Selectable<Tables['cadLinks']>;
+
+/** A cloud sync that stopped to ask, with what it takes to run it again. */
+export interface HeldSync {
+  url: string;
+  ifMatching?: IfMatching;
+  wouldRemove: number;
+}
+
+const fromColumn = <Value>(json: string | null): Value | null => (json ? (JSON.parse(json) as Value) : null);
+
+export const heldSyncOf = (row: LinkRow): HeldSync | null => fromColumn(row.heldSync);
+export const columnChoicesOf = (row: LinkRow): ColumnChoices => fromColumn(row.columnChoices) ?? {};
 
 export async function loadCadLinks(db: Db, scope: Scope): Promise<CadLink[]> {
   const rows = await db
@@ -17,10 +30,16 @@ export async function loadCadLinks(db: Db, scope: Scope): Promise<CadLink[]> {
   return rows.map(toCadLink);
 }
 
-export async function loadLinkRow(tx: TeamTransaction, id: string): Promise<LinkRow> {
-  const row = await tx.db.selectFrom('cadLinks').selectAll().where(ownRow(tx, id)).executeTakeFirst();
-  if (!row) throw notFound('That link no longer exists.');
-  return row;
+export async function loadLinkRow(team: { db: Db; teamId: string }, id: string): Promise<LinkRow> {
+  const row = await team.db.selectFrom('cadLinks').selectAll().where(ownRow(team, id)).executeTakeFirst();
+  return existing(row);
+}
+
+export const currentLink = (links: LinkRow[], id: string): LinkRow => existing(links.find((link) => link.id === id));
+
+function existing(link: LinkRow | undefined): LinkRow {
+  if (!link) throw notFound('That link no longer exists.');
+  return link;
 }
 
 export function loadRobotLinks(db: Db, teamId: string, robotId: string): Promise<LinkRow[]> {
@@ -46,7 +65,9 @@ export function toCadLink(row: LinkRow): CadLink {
     lastSyncAt: row.lastSyncAt,
     lastSyncStatus: row.lastSyncStatus,
     lastSyncError: row.lastSyncError,
-    lastSyncResult: row.lastSyncResult ? (JSON.parse(row.lastSyncResult) as SyncResult) : null,
+    lastSyncResult: fromColumn<SyncResult>(row.lastSyncResult),
+    lastSyncParts: fromColumn<PartChanges>(row.lastSyncParts),
+    wouldRemove: heldSyncOf(row)?.wouldRemove ?? null,
     matchesLinkId: row.matchesLinkId,
   };
 }

@@ -15,7 +15,8 @@ import { fetchThumbnailsWhenAssigned } from './cloud/assignedThumbnails';
 import { CloudMedia } from './cloud/cloudMedia';
 import { CloudSyncs, linkForUrl } from './cloud/cloudSyncs';
 import { setDrawingUrl } from './fetchedMedia';
-import { importFile, linkFile, unlink } from './links';
+import { importRoutes } from './importRoutes';
+import { unlink } from './links';
 import { loadCadLinks, loadLinkRow, toCadLink, type LinkRow } from './load';
 
 export function cadRoutes(routes: Routes, context: Context): void {
@@ -24,13 +25,15 @@ export function cadRoutes(routes: Routes, context: Context): void {
   app.addHook('preClose', () => background.stop());
   const media = new CloudMedia(context, background);
   fetchThumbnailsWhenAssigned(context, background, media);
+  const syncs = new CloudSyncs(context, background);
 
-  linkRoutes(routes, context, new CloudSyncs(context, background));
+  importRoutes(routes, context, background, syncs);
+  linkRoutes(routes, syncs);
   keyRoutes(routes, context);
   partFileRoutes(routes, context, media);
 }
 
-function linkRoutes(routes: Routes, context: Context, syncs: CloudSyncs): void {
+function linkRoutes(routes: Routes, syncs: CloudSyncs): void {
   routes.read(
     cadCalls.links,
     { role: 'member', of: 'robots' },
@@ -39,28 +42,9 @@ function linkRoutes(routes: Routes, context: Context, syncs: CloudSyncs): void {
     }),
   );
 
-  routes.add(cadCalls.link, { role: 'mentor', of: 'robots' }, async (request) => {
-    const { actor, params, query, body } = request;
-    if (request.isMultipart()) {
-      const file = await readBomFile(await readUpload(request, cadCalls.link));
-      return toCadLink(
-        await writeTeamAs(context, actor, (tx) => linkFile(tx, params.id, file, query.ifMatching)),
-      );
-    }
-    const url = body?.url;
-    if (!url) throw invalid('Attach a BOM as the multipart field "file", or send an Onshape link as "url".');
-    return toCadLink(await syncs.start(actor, (tx) => linkForUrl(tx, params.id, url), query));
-  });
-
-  routes.add(cadCalls.sync, { role: 'mentor', of: 'cadLinks' }, async (request) => {
-    const { actor, params, query, body } = request;
-    const findLink = (tx: TeamTransaction): Promise<LinkRow> => loadLinkRow(tx, params.id);
-    if (!request.isMultipart()) return toCadLink(await syncs.start(actor, findLink, { ...query, ...body }));
-    const file = await readBomFile(await readUpload(request, cadCalls.sync));
-    return toCadLink(
-      await writeTeamAs(context, actor, async (tx) => importFile(tx, await findLink(tx), file)),
-    );
-  });
+  routes.write(cadCalls.cancelSync, { role: 'mentor', of: 'cadLinks' }, async (tx, { params }) =>
+    toCadLink(await syncs.cancel(tx, await loadLinkRow(tx, params.id))),
+  );
 
   routes.write(cadCalls.unlink, { role: 'mentor', of: 'cadLinks' }, async (tx, { params }) =>
     unlink(tx, await loadLinkRow(tx, params.id)),

@@ -5,7 +5,7 @@ import type { Flag } from '@/server/core/db/tables';
 
 declare module '@/server/core/db/tables' {
   interface Tables {
-    cadLinks: Omit<CadLink, 'kind' | 'partCount' | 'lastSyncResult'> & {
+    cadLinks: Omit<CadLink, 'kind' | 'partCount' | 'lastSyncResult' | 'lastSyncParts' | 'wouldRemove'> & {
       teamId: string;
       /** Where links disagree about a part, the lowest position wins. */
       position: number;
@@ -17,6 +17,11 @@ declare module '@/server/core/db/tables' {
       fingerprint: string | null;
       partCount: Generated<number>;
       lastSyncResult: string | null;
+      lastSyncParts: string | null;
+      /** The `ColumnChoices` made for its files. */
+      columnChoices: string | null;
+      /** A `HeldSync`, while it waits for an answer. */
+      heldSync: string | null;
       /** The running sync, which holds the link for as long as its process renews the lease. */
       syncId: string | null;
       leaseUntil: string | null;
@@ -33,7 +38,9 @@ declare module '@/server/core/db/tables' {
     };
     cadCalls: { teamId: string; day: string; calls: number };
     /** Marks a part's file as fetched and not uploaded. `source` names the model or drawing that it shows. */
-    cadMedia: { mediaId: string; partId: string; kind: MediaKind; source: string };
+    cadMedia: { mediaId: string; partId: string; kind: MediaKind; source: string;
+ /** A drawing's own version, where cloud CAD told it. */
+ revision: string | null };
     cadExportFailures: {
       partId: string;
       teamId: string;

@@ -6,7 +6,7 @@ import { confirm } from '@/components/ui/confirm';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { cadCalls } from '@/domain/api/cad';
-import { CALL_BUDGET, type CadAccount } from '@/domain/cad/cadLinks';
+import { CALL_BUDGET, callsTowardBudget, type CadAccount } from '@/domain/cad/cadLinks';
 import { counted } from '@/domain/common/wording';
 import { saveOnline, useAction } from '@/src/hooks/api/useAction';
 import { formatMoment } from '@/src/lib/time';
@@ -66,15 +66,16 @@ function describeBudget(calls: number): string {
 }
 
 function CallCount({ calls }: { calls: number }): ReactElement {
+  const spent = callsTowardBudget(calls);
   return (
     <View className="gap-1.5">
       <Text variant="smallStrong">{counted(calls, 'call')} in the last year</Text>
       <ProgressBar
         label="Share of a free plan’s calls used"
-        percent={Math.min(100, (calls / CALL_BUDGET.yearly) * 100)}
+        percent={(spent / CALL_BUDGET.yearly) * 100}
       />
-      <Text variant="small" tone={calls >= CALL_BUDGET.thumbnail ? 'waiting' : 'muted'}>
-        Free and education plans allow {CALL_BUDGET.yearly.toLocaleString('en-US')}. {describeBudget(calls)}
+      <Text variant="small" tone={spent >= CALL_BUDGET.thumbnail ? 'waiting' : 'muted'}>
+        Free and education plans allow {CALL_BUDGET.yearly.toLocaleString('en-US')}. {describeBudget(spent)}
       </Text>
     </View>
   );

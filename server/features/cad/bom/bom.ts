@@ -55,13 +55,18 @@ export const isFromTable = ({ cadPartId }: Pick<BomPart, 'cadPartId'>): boolean 
 /** Equal for values that differ only in letter case. */
 export const keyOf = (...values: (string | number | null)[]): string => values.join('\n').toLowerCase();
 
-const DEFAULT_NAME = /^(composite )?(part|body|component|assembly) ?\d*$/i;
+const DEFAULT_NAME = /^(composite )?(part|body|component|assembly|surface) ?\d*( ?[<(]\d+[>)])?$/i;
+
+/** A name that CAD made up ("Part 1"), with no real number beside it, says nothing about which part this is. */
+export const hasDefaultName = ({ name, partNumber }: PartDetails): boolean =>
+  DEFAULT_NAME.test(name) && (!partNumber || DEFAULT_NAME.test(partNumber));
 
 /**
  * Equal for rows under different parents that are one part. With no part number to go by, everything
- * else must agree, and a name that CAD made up ("Part 1") says nothing: then it is null.
+ * else must agree. Null for a part with a default name.
  */
-export function samePartKey({ name, partNumber, description, material }: PartDetails): string | null {
-  if (partNumber) return keyOf(name, partNumber);
-  return DEFAULT_NAME.test(name) ? null : keyOf(name, null, description, material);
+export function samePartKey(part: PartDetails): string | null {
+  const { name, partNumber, description, material } = part;
+  if (hasDefaultName(part)) return null;
+  return partNumber ? keyOf(name, partNumber) : keyOf(name, null, description, material);
 }

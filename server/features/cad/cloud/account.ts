@@ -4,6 +4,7 @@ import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
 import type { Db } from '@/server/core/db/tables';
 import { Refusal } from '@/server/core/http/refusal';
+import { ifRefused } from './failures';
 
 const CIPHER = 'aes-256-gcm';
 const IV_BYTES = 12;
@@ -27,13 +28,18 @@ function unseal(secretKey: Buffer, teamId: string, sealed: string): CadKey {
   return cadKeySchema.parse(JSON.parse(text.toString()));
 }
 
-/** Replaces the team's key, or removes it given null. Fetches that failed under the old one get another try. */
+/**
+ * Replaces the team's key, or removes it given null. Fetches that failed under the old one get another try,
+ * and another key starts its own count of calls.
+ */
 export async function saveKey(
   { db, teamId, now }: TeamTransaction,
   secretKey: Buffer,
   key: CadKey | null,
   savedBy: string,
 ): Promise<void> {
+  const old = await loadKey(db, secretKey, teamId).catch(ifRefused(null));
+  if (key && key.accessKey !== old?.accessKey) await db.deleteFrom('cadCalls').where('teamId', '=', teamId).execute();
   for (const table of ['cadKeys', 'cadThumbnailTries', 'cadExportFailures'] as const) {
     await db.deleteFrom(table).where('teamId', '=', teamId).execute();
   }
@@ -78,6 +84,15 @@ export async function countCall({ db, now }: Context, teamId: string): Promise<v
 export async function pauseMedia({ db, now }: Context, teamId: string, seconds: number): Promise<void> {
   const pausedUntil = new Date(now().getTime() + seconds * 1000).toISOString();
   await db.updateTable('cadKeys').set({ pausedUntil }).where('teamId', '=', teamId).execute();
+}
+
+/** A sync that succeeds shows that the key and the service work, so nothing need wait any longer. */
+export async function liftStops({ db, teamId }: TeamTransaction): Promise<void> {
+  const longAgo = new Date(0).toISOString();
+  await db.updateTable('cadKeys').set({ pausedUntil: null }).where('teamId', '=', teamId).execute();
+  await db.deleteFrom('cadExportFailures').where('teamId', '=', teamId).execute();
+  // The rows stay, since they also say which assigned parts have had their one fetch.
+  await db.updateTable('cadThumbnailTries').set({ triedAt: longAgo }).where('teamId', '=', teamId).execute();
 }
 
 /** The year is the last 365 days, since only Onshape knows when an account's own year turns. */

@@ -27,7 +27,7 @@ export class CadClient {
     private readonly context: Context,
     private readonly teamId: string,
     private readonly key: CadKey,
-    /** Aborts when the server is stopping. */
+    /** Aborts when the server is stopping, or the work is cancelled. */
     readonly stopping: AbortSignal,
   ) {}
 
@@ -90,7 +90,6 @@ export class CadClient {
 
     for (let redirects = 0; redirects <= MOST_REDIRECTS; redirects += 1) {
       const target = destinationFor(url, this.context.settings.onshapeStandInUrl);
-      await countCall(this.context, this.teamId);
       const response = await fetch(target, {
         method,
         headers: { ...signedHeaders(this.key, method, target), Accept: accept },
@@ -102,6 +101,8 @@ export class CadClient {
           'The server couldn’t reach Onshape. Check its internet connection, or upload the BOM as a file.',
         );
       });
+      // Onshape counts only the calls that succeed or redirect.
+      if (response.status < 400) await countCall(this.context, this.teamId);
       const location = response.status >= 300 && response.status < 400 && response.headers.get('location');
       if (!location || !URL.canParse(location, url.href)) return response;
       url = new URL(location, url);

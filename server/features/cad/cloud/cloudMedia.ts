@@ -1,4 +1,4 @@
-import { CALL_BUDGET, parseCadUrl } from '@/domain/cad/cadLinks';
+import { CALL_BUDGET, callsTowardBudget, parseCadUrl } from '@/domain/cad/cadLinks';
 import { MEDIA_KEY_FIELDS, type MediaKind } from '@/domain/parts/media';
 import type { Background } from '@/server/core/background';
 import { writeTeam } from '@/server/core/changes/teamTransaction';
@@ -7,7 +7,7 @@ import { ownRow } from '@/server/core/db/scope';
 import type { Db } from '@/server/core/db/tables';
 import { notFound } from '@/server/core/http/refusal';
 import { setPartMedia } from '@/server/features/media/store';
-import { sourceOf } from '../fetchedMedia';
+import { outdatedFilesOf, sourceOf } from '../fetchedMedia';
 import { loadShares, modelAmong } from '../reconcile/shares';
 import { loadAccount } from './account';
 import { CadClient } from './client';
@@ -19,14 +19,14 @@ const RETRY_THUMBNAIL_MS = 24 * 3_600_000;
 
 interface Missing {
   source: string;
-  fetch: (client: CadClient) => Promise<Buffer>;
+  fetch: (client: CadClient) => Promise<{ bytes: Buffer; revision: string | null }>;
 }
 
-/** How to get a file that the part lacks, or null when it has one or cloud CAD doesn't. */
+/** How to get a file that the part lacks or has an outdated copy of. Null when it needs none, or cloud CAD has none. */
 async function findMissing(db: Db, teamId: string, partId: string, kind: MediaKind): Promise<Missing | null> {
   const part = await db.selectFrom('parts').selectAll().where(ownRow({ teamId }, partId)).executeTakeFirst();
   if (!part) throw notFound('That part no longer exists.');
-  if (part[MEDIA_KEY_FIELDS[kind]]) return null;
+  if (part[MEDIA_KEY_FIELDS[kind]] && !outdatedFilesOf(part).includes(kind)) return null;
 
   const model = modelAmong(await loadShares(db, { teamId, partId }));
   const source = sourceOf(kind, model, part.drawingUrl);
@@ -34,9 +34,8 @@ async function findMissing(db: Db, teamId: string, partId: string, kind: MediaKi
     const drawing = parseCadUrl(part.drawingUrl ?? '');
     return drawing && { source, fetch: (client) => fetchDrawing(client, drawing) };
   }
-  return (
-    model && { source, fetch: (client) => (kind === 'thumbnail' ? fetchThumbnail : fetchStep)(client, model) }
-  );
+  const fetchFile = kind === 'thumbnail' ? fetchThumbnail : fetchStep;
+  return model && { source, fetch: async (client) => ({ bytes: await fetchFile(client, model), revision: null }) };
 }
 
 /** Fetches a part's files from cloud CAD, once each, and stores them as if they had been uploaded. */
@@ -63,7 +62,7 @@ export class CloudMedia {
   /** Nobody asks for a thumbnail by name, so it is the first thing given up. */
   async canSpareThumbnails(teamId: string): Promise<boolean> {
     const { keySavedAt, pauseLeftMs, callsThisYear } = await loadAccount(this.context, teamId);
-    return keySavedAt !== null && pauseLeftMs === 0 && callsThisYear < CALL_BUDGET.thumbnail;
+    return keySavedAt !== null && pauseLeftMs === 0 && callsTowardBudget(callsThisYear) < CALL_BUDGET.thumbnail;
   }
 
   private async fetchAndStore(teamId: string, partId: string, kind: MediaKind): Promise<void> {
@@ -79,7 +78,7 @@ export class CloudMedia {
     }
 
     const client = await CadClient.open(context, teamId, this.background.stopping);
-    const bytes = await missing.fetch(client).catch(async (error: unknown) => {
+    const { bytes, revision } = await missing.fetch(client).catch(async (error: unknown) => {
       if (kind !== 'thumbnail' && !client.stopping.aborted) await rememberFailure(context, attempt, error);
       throw error;
     });
@@ -93,7 +92,7 @@ export class CloudMedia {
       if (mediaId)
         await tx.db
           .insertInto('cadMedia')
-          .values({ mediaId, partId, kind, source: missing.source })
+          .values({ mediaId, partId, kind, source: missing.source, revision })
           .execute();
     });
   }

@@ -1,35 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import { parseCadUrl, type IfMatching } from '@/domain/cad/cadLinks';
 import type { Background } from '@/server/core/background';
 import { writeTeam, writeTeamAs, type TeamTransaction } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
 import { ownRow } from '@/server/core/db/scope';
 import type { Actor } from '@/server/core/http/access';
-import { invalid, Refusal } from '@/server/core/http/refusal';
-import type { Bom } from '../bom/bom';
-import {
-  createLink,
-  deleteLink,
-  describeMatch,
-  findMatchingLink,
-  importBom,
-  SETTLED,
-  updateLink,
-} from '../links';
-import { loadRobotLinks, type LinkRow } from '../load';
+import { Refusal } from '@/server/core/http/refusal';
+import { createLink, failSync, SETTLED, updateLink } from '../links';
+import { heldSyncOf, loadRobotLinks, type LinkRow } from '../load';
 import { loadKey } from './account';
 import { CadClient } from './client';
+import { linkAt, prepareCloudImport, UNNAMED, urlToSync, type SyncOrder } from './cloudImport';
 import { interrupted } from './failures';
-import { fetchBom } from './requests';
 
 export const HEARTBEAT_MS = 2000;
 export const LEASE_MS = 12_000;
 
-const UNNAMED = 'Onshape assembly';
-
 interface Sync {
   teamId: string;
+  robotId: string;
   linkId: string;
   syncId: string;
 }
@@ -38,13 +27,14 @@ interface SyncRequest {
   /** Points the link at this assembly, once the sync has succeeded. */
   url?: string;
   ifMatching?: IfMatching;
+  /** Confirms a sync that removes most of the link's parts. */
+  removeMost?: boolean;
 }
 
 /** The robot's link to this assembly, made if there is none. */
 export async function linkForUrl(tx: TeamTransaction, robotId: string, url: string): Promise<LinkRow> {
   const address = parseCadUrl(url);
-  const links = await loadRobotLinks(tx.db, tx.teamId, robotId);
-  const same = links.find((link) => link.url && isDeepStrictEqual(parseCadUrl(link.url), address));
+  const same = linkAt(await loadRobotLinks(tx.db, tx.teamId, robotId), url);
   const ids = { documentId: address?.documentId, workspaceId: address?.wvmId, elementId: address?.elementId };
   return same ?? updateLink(tx, await createLink(tx, robotId, UNNAMED), { url, ...ids });
 }
@@ -54,7 +44,8 @@ export async function linkForUrl(tx: TeamTransaction, robotId: string, url: stri
  * renews: so a link has one sync at a time across processes, and any of them can end one whose process died.
  */
 export class CloudSyncs {
-  private readonly own = new Set<string>();
+  /** This process's running syncs, by id. */
+  private readonly own = new Map<string, AbortController>();
 
   constructor(
     private readonly context: Context,
@@ -75,40 +66,37 @@ export class CloudSyncs {
     const { context, background } = this;
     const syncId = randomUUID();
     return background.run(async () => {
+      let order: SyncOrder | undefined;
       const link = await writeTeamAs(context, actor, async (tx) => {
         const found = await findLink(tx);
-        const url = request.url ?? found.url;
-        if (!url)
-          throw invalid('This link is a file. Attach the new one, as the multipart field "file".', 'file');
+        const wanted = orderFor(found, request);
         await loadKey(tx.db, context.settings.secretKey, tx.teamId);
-        if (url === found.url && (found.leaseUntil ?? '') > tx.now) return found;
-        return updateLink(tx, found, {
-          ...SETTLED,
-          lastSyncStatus: 'running',
-          syncId,
-          leaseUntil: this.leaseEnd(),
-        });
+        if (wanted.url === found.url && (found.leaseUntil ?? '') > tx.now) return found;
+        order = wanted;
+        return updateLink(tx, found, { ...SETTLED, lastSyncStatus: 'running', syncId, leaseUntil: this.leaseEnd() });
       });
-      if (link.syncId === syncId) {
-        const sync = { teamId: link.teamId, linkId: link.id, syncId };
-        background.detach(this.perform(sync, request.url ?? link.url ?? '', request.ifMatching));
-      }
+      const { teamId, robotId, id: linkId } = link;
+      if (order) background.detach(this.perform({ teamId, robotId, linkId, syncId }, order));
       return link;
     });
   }
 
-  private async perform(sync: Sync, url: string, ifMatching?: IfMatching): Promise<void> {
-    this.own.add(sync.syncId);
+  /** Ends a running sync, or one that waits for an answer. Another process lets go of its call at its next heartbeat. */
+  async cancel(tx: TeamTransaction, link: LinkRow): Promise<LinkRow> {
+    if (!link.syncId && !link.heldSync) return link;
+    this.own.get(link.syncId ?? '')?.abort();
+    return failSync(tx, link, 'It was cancelled, and no part was changed.');
+  }
+
+  private async perform(sync: Sync, order: SyncOrder): Promise<void> {
+    const { context, background } = this;
+    const cancelling = new AbortController();
+    this.own.set(sync.syncId, cancelling);
     try {
-      const address = parseCadUrl(url);
-      if (!address) throw invalid('That is not an Onshape link. Paste it again.');
-      const bom = await fetchBom(
-        await CadClient.open(this.context, sync.teamId, this.background.stopping),
-        address,
-      );
-      await this.whileHeld(sync, (tx, link) => importCloudBom(tx, link, url, bom, ifMatching));
+      const client = await CadClient.open(context, sync.teamId, AbortSignal.any([background.stopping, cancelling.signal]));
+      await this.whileHeld(sync, await prepareCloudImport(context, client, sync, order));
     } catch (error) {
-      if (!(error instanceof Refusal)) this.background.logFault(error);
+      if (!(error instanceof Refusal)) background.logFault(error);
       const message = error instanceof Refusal ? error.message : 'The server ran into a problem. Sync again.';
       await this.whileHeld(sync, (tx, link) => failSync(tx, link, message));
     } finally {
@@ -116,7 +104,7 @@ export class CloudSyncs {
     }
   }
 
-  /** Does nothing if the link was meanwhile unlinked, given a file, or taken over by another sync. */
+  /** Does nothing if the link was meanwhile unlinked or given a file, or the sync was cancelled or overtaken. */
   private async whileHeld(
     sync: Sync,
     work: (tx: TeamTransaction, link: LinkRow) => Promise<unknown>,
@@ -137,18 +125,22 @@ export class CloudSyncs {
   }
 
   private async renewLeases(): Promise<void> {
-    if (this.own.size === 0) return;
-    await this.context.db
+    const running = [...this.own];
+    if (running.length === 0) return;
+    const renewed = await this.context.db
       .updateTable('cadLinks')
       .set({ leaseUntil: this.leaseEnd() })
-      .where('syncId', 'in', [...this.own])
+      .where('syncId', 'in', [...this.own.keys()])
+      .returning('syncId')
       .execute();
+    const held = new Set(renewed.map(({ syncId }) => syncId));
+    for (const [syncId, cancelling] of running) if (!held.has(syncId)) cancelling.abort();
   }
 
   private async endAbandoned(): Promise<void> {
     const abandoned = await this.context.db
       .selectFrom('cadLinks')
-      .select(['teamId', 'id as linkId', 'syncId'])
+      .select(['teamId', 'robotId', 'id as linkId', 'syncId'])
       .where('leaseUntil', '<', this.context.now().toISOString())
       .$narrowType<{ syncId: string }>()
       .execute();
@@ -158,41 +150,9 @@ export class CloudSyncs {
   }
 }
 
-function failSync(
-  tx: TeamTransaction,
-  link: LinkRow,
-  lastSyncError: string,
-  matchesLinkId: string | null = null,
-): Promise<LinkRow> {
-  return updateLink(tx, link, {
-    ...SETTLED,
-    lastSyncAt: tx.now,
-    lastSyncStatus: 'error',
-    lastSyncError,
-    matchesLinkId,
-  });
-}
-
-/** Only now are a new link's parts known, so the question of whether it replaces another is left on the link. */
-async function importCloudBom(
-  tx: TeamTransaction,
-  link: LinkRow,
-  url: string,
-  bom: Bom,
-  ifMatching?: IfMatching,
-): Promise<LinkRow> {
-  const name = bom.assemblyName ?? UNNAMED;
-  const isNew = link.fingerprint === null;
-  const matching = isNew && ifMatching !== 'add' ? await findMatchingLink(tx, link.robotId, bom) : undefined;
-  if (matching && !ifMatching) {
-    return failSync(tx, await updateLink(tx, link, { name }), describeMatch(matching), matching.link.id);
-  }
-  const importing = matching ? await takeOver(tx, link, matching.link) : link;
-  return importBom(tx, importing, bom, { name, url, looseSubsystem: name });
-}
-
-async function takeOver(tx: TeamTransaction, link: LinkRow, replaced: LinkRow): Promise<LinkRow> {
-  await tx.db.updateTable('cadShares').set({ linkId: link.id }).where('linkId', '=', replaced.id).execute();
-  await deleteLink(tx, replaced);
-  return updateLink(tx, link, { position: replaced.position });
+/** Confirming a held sync runs that one again, and covers no more parts than it asked about. */
+function orderFor(link: LinkRow, { url, ifMatching, removeMost }: SyncRequest): SyncOrder {
+  const held = removeMost && !url ? heldSyncOf(link) : null;
+  if (held) return { url: held.url, ifMatching: held.ifMatching, mayRemove: held.wouldRemove };
+  return { url: urlToSync(link, url), ifMatching, mayRemove: removeMost ? Infinity : 0 };
 }

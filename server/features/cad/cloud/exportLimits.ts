@@ -1,4 +1,4 @@
-import { CALL_BUDGET } from '@/domain/cad/cadLinks';
+import { CALL_BUDGET, callsTowardBudget } from '@/domain/cad/cadLinks';
 import { describeWait } from '@/domain/common/wording';
 import type { Context } from '@/server/core/context';
 import type { Tables } from '@/server/core/db/tables';
@@ -11,13 +11,13 @@ const RETRY_PASSING_MS = 5 * 60_000;
 
 type Export = Omit<Tables['cadExportFailures'], 'message' | 'retryAt'>;
 
-/** An export costs up to nine calls, so none starts that the team can't afford or that is bound to fail. */
+/** An export costs up to eleven calls, so none starts that the team can't afford or that is bound to fail. */
 export async function refuseWastefulExport(
   context: Context,
   { teamId, partId, kind, source }: Export,
 ): Promise<void> {
   const { callsThisYear, pauseLeftMs } = await loadAccount(context, teamId);
-  if (callsThisYear >= CALL_BUDGET.files) {
+  if (callsTowardBudget(callsThisYear) >= CALL_BUDGET.files) {
     throw new Refusal(
       422,
       'cad_budget',

@@ -23,6 +23,14 @@ export const cutOff = (): CadFailure =>
 export const interrupted = (): CadFailure =>
   new CadFailure('The server restarted before Onshape had answered. Try again.');
 
+/** For `catch`, where a refusal only means doing without. */
+export const ifRefused =
+  <Value>(fallback: Value) =>
+  (error: unknown): Value => {
+    if (error instanceof Refusal) return fallback;
+    throw error;
+  };
+
 /** By the status alone: the service's error bodies vary. */
 export function failureFor({ status, headers }: Response): CadFailure {
   switch (status) {

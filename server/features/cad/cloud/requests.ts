@@ -9,7 +9,7 @@ import { readAssemblyBom } from '../bom/assemblyBom';
 import type { Bom, CadModel } from '../bom/bom';
 import { clipped } from '../bom/details';
 import { overLimit, type CadClient } from './client';
-import { CadFailure, cutOff, interrupted, LastingFailure } from './failures';
+import { CadFailure, cutOff, ifRefused, interrupted, LastingFailure } from './failures';
 
 const segments = (...values: string[]): string =>
   values.map((value) => `/${encodeURIComponent(value)}`).join('');
@@ -54,17 +54,38 @@ export async function fetchThumbnail(client: CadClient, model: CadModel): Promis
   return Buffer.from(images.flat()[0] ?? '', 'base64');
 }
 
-export function fetchStep(client: CadClient, model: CadModel): Promise<Buffer> {
-  return translate(client, model.partId ? 'partstudios' : 'assemblies', model, /\.ste?p$/i, {
+export async function fetchStep(client: CadClient, model: CadModel): Promise<Buffer> {
+  const job = await startExport(client, model.partId ? 'partstudios' : 'assemblies', model, {
     formatName: 'STEP',
     partIds: model.partId || undefined,
     configuration: model.configuration ?? undefined,
     linkDocumentId: linkDocumentOf(model) ?? undefined,
   });
+  return finishExport(client, model, job, /\.ste?p$/i);
 }
 
-export const fetchDrawing = (client: CadClient, drawing: CadAddress): Promise<Buffer> =>
-  translate(client, 'drawings', drawing, /\.pdf$/i, { formatName: 'PDF' });
+export async function fetchDrawing(
+  client: CadClient,
+  drawing: CadAddress,
+): Promise<{ bytes: Buffer; revision: string | null }> {
+  const job = await startExport(client, 'drawings', drawing, { formatName: 'PDF' });
+  const revisionOf = await fetchRevisions(client, drawing).catch(ifRefused(null));
+  return { bytes: await finishExport(client, drawing, job, /\.pdf$/i), revision: revisionOf?.(drawing) ?? null };
+}
+
+const tabsSchema = z.array(z.object({ id: z.string(), microversionId: z.string().nullish() }));
+
+/** Gives what each tab of this workspace is at now, in one call. A version never changes, so it takes none. */
+export async function fetchRevisions(
+  client: CadClient,
+  { host, documentId, wvmType, wvmId }: CadAddress,
+): Promise<(tab: CadAddress) => string> {
+  if (wvmType !== 'w') return ({ elementId }) => `${elementId}:${wvmId}`;
+  const path = segments('documents', 'd', documentId, wvmType, wvmId, 'elements');
+  const tabs = await client.json({ host, path }, tabsSchema);
+  const microversions = new Map(tabs.map(({ id, microversionId }) => [id, microversionId]));
+  return ({ elementId }) => `${elementId}:${microversions.get(elementId) ?? 'gone'}`;
+}
 
 const translationSchema = z.object({
   id: z.string(),
@@ -73,18 +94,12 @@ const translationSchema = z.object({
   documentId: z.string().nullish(),
   resultExternalDataIds: z.array(z.string()).nullish(),
 });
+type Translation = z.infer<typeof translationSchema>;
 
 /** Each poll costs a call. Together they stay within the time that the app waits for a file. */
 const POLL_AFTER_SECONDS = [3, 5, 8, 12, 20, 30, 40];
 
-async function translate(
-  client: CadClient,
-  kind: string,
-  tab: CadAddress,
-  fileName: RegExp,
-  options: object,
-): Promise<Buffer> {
-  const { host } = tab;
+function startExport(client: CadClient, kind: string, tab: CadAddress, options: object): Promise<Translation> {
   if (tab.wvmType === 'm') {
     throw new CadFailure(
       'Onshape can’t export from a point in a document’s history. Link its workspace or a version.',
@@ -92,7 +107,12 @@ async function translate(
   }
   // Without `storeInDocument: false`, every export adds a tab to the team's document.
   const body = { ...options, storeInDocument: false };
-  let job = await client.json({ host, path: `${tabPath(kind, tab)}/translations`, body }, translationSchema);
+  return client.json({ host: tab.host, path: `${tabPath(kind, tab)}/translations`, body }, translationSchema);
+}
+
+async function finishExport(client: CadClient, tab: CadAddress, started: Translation, fileName: RegExp): Promise<Buffer> {
+  const { host } = tab;
+  let job = started;
   for (const seconds of POLL_AFTER_SECONDS) {
     if (job.requestState !== 'ACTIVE') break;
     await sleep(seconds * 1000, undefined, { signal: client.stopping }).catch(() =>

@@ -1,5 +1,6 @@
 import { groupBy } from '@/domain/common/collections';
-import { isFromTable, keyOf, samePartKey, type BomPart } from '../bom/bom';
+import { hasDefaultName, isFromTable, keyOf, samePartKey, type BomPart } from '../bom/bom';
+import { idAtAnyLength, statedIdOf } from '../bom/configurations';
 
 /** A part that the robot already has, as some link last listed it. */
 export interface Known {
@@ -14,24 +15,33 @@ export interface Candidates {
   former: Known[];
   /** Other links' parts. */
   elsewhere: Known[];
+  /** Parts added in the app, which CAD takes over by their number. */
+  byHand: Known[];
 }
 
 type Clue = (part: BomPart) => string | null;
 
-const place = (part: BomPart): string => keyOf(...part.subsystems.map(({ name }) => keyOf(name)).sort());
+export const place = (part: BomPart): string => keyOf(...part.subsystems.map(({ name }) => keyOf(name)).sort());
 const cadId: Clue = (part) => (isFromTable(part) ? null : part.cadPartId);
 const label =
   (details: (part: BomPart) => (string | number | null)[]): Clue =>
   (part) =>
     keyOf(part.name, part.partNumber, ...details(part));
 
-const everything = label((part) => [part.description, part.material, part.quantity]);
+const traits = (part: BomPart): (string | number | null)[] => [part.description, part.material, part.lengthInches ?? null];
+const everything = label((part) => [...traits(part), part.quantity]);
+const number: Clue = (part) => part.partNumber && keyOf(part.partNumber);
 
 /** Ways to tell apart parts with one name and number, surest first. */
 const LABELS = [
+  label((part) => [...traits(part), place(part), part.quantity]),
+  label((part) => [...traits(part), place(part)]),
+  everything,
+  label(traits),
+  label((part) => [part.lengthInches ?? null]),
   label((part) => [part.description, part.material, place(part), part.quantity]),
   label((part) => [part.description, part.material, place(part)]),
-  everything,
+  label((part) => [part.description, part.material, part.quantity]),
   label((part) => [part.description, part.material]),
   label((part) => [part.description]),
   label((part) => [place(part), part.quantity]),
@@ -43,13 +53,19 @@ const LABELS = [
 /** The id of the existing part that each incoming one is. Ids change as models are edited, so they are only the first clue. */
 export function matchParts(
   incoming: BomPart[],
-  { listed, former, elsewhere }: Candidates,
+  { listed, former, elsewhere, byHand }: Candidates,
 ): Map<BomPart, string> {
   const matches = new Map<BomPart, string>();
   const claimed = new Set<string>();
 
+  // While another link lists a part at one length, another length is another part.
+  const lengthsElsewhere = new Map(elsewhere.map(({ partId, listing }) => [partId, listing.lengthInches]));
+  const fits = ({ lengthInches }: BomPart, partId: string): boolean =>
+    !lengthInches || (lengthsElsewhere.get(partId) ?? lengthInches) === lengthInches;
+
   /** Pairs off the unmatched parts that share a clue, where `accept` finds that safe. */
   function pair(known: Known[], clue: Clue, accept: (parts: BomPart[], known: Known[]) => boolean): void {
+    if (matches.size === incoming.length) return;
     const open = groupBy(
       known.filter(({ partId }) => !claimed.has(partId)),
       ({ listing }) => clue(listing),
@@ -64,7 +80,7 @@ export function matchParts(
       if (key === null || !accept(parts, candidates)) continue;
       parts.forEach((part, index) => {
         const partId = candidates[index]?.partId;
-        if (!partId) return;
+        if (!partId || !fits(part, partId)) return;
         matches.set(part, partId);
         claimed.add(partId);
       });
@@ -83,10 +99,18 @@ export function matchParts(
     elsewhere.filter(({ listing }) => listing.partNumber).map(({ partId }) => partId),
   );
 
+  /** A table's "Part 1" that has left is known again only by the very same row, in the same subsystem. */
+  const formerId: Clue = (part) =>
+    isFromTable(part) && hasDefaultName(part) ? keyOf(part.cadPartId, place(part)) : part.cadPartId;
+
   pair(listed, (part) => part.cadPartId, always);
+  // Where a part turns out to be several lengths, one of them carries its progress on.
+  const unconfigured = listed.filter(({ listing }) => statedIdOf(listing) === listing.cadPartId);
+  pair(unconfigured, statedIdOf, always);
   pair(elsewhere, cadId, always);
-  pair(former, (part) => part.cadPartId, always);
-  for (const known of [listed, former]) {
+  pair(former, formerId, always);
+  pair(listed, idAtAnyLength, oneEach);
+  for (const known of [listed, former.filter(({ listing }) => !hasDefaultName(listing))]) {
     for (const clue of LABELS) pair(known, clue, oneEach);
     // A table's identical rows are interchangeable, so any pairing is right.
     pair(known, everything, eitherIsTable);
@@ -95,7 +119,7 @@ export function matchParts(
     const listings = known.map(({ listing }) => listing);
     pair(
       known,
-      unshared((part) => part.partNumber && keyOf(part.partNumber), incoming, listings),
+      unshared(number, incoming, listings),
       oneEach,
     );
     pair(
@@ -105,6 +129,8 @@ export function matchParts(
     );
   }
   pair(elsewhere, samePartKey, (parts, known) => oneEach(parts, known) && eitherIsTable(parts, known));
+  pair(byHand, label(() => []), always);
+  pair(byHand, number, always);
   return matches;
 }
 

@@ -7,13 +7,16 @@ type Numberable = Pick<PartDetails, 'name' | 'partNumber'>;
 
 /**
  * A number for each part that none of `taken` or the others has. CAD's own is used where it is free and fits;
- * otherwise it is shortened, or made from the name, and repeats end in " #2", " #3".
+ * otherwise it is shortened, or made from the name, and repeats end in " #2", " #3". A repeat also passes over
+ * `spared`: numbers that CAD's own may take, but that one made up has no need to.
  */
 export function assignPartNumbers<Part extends Numberable>(
   parts: readonly Part[],
   taken: Iterable<string>,
+  spared: Iterable<string> = [],
 ): Map<Part, string> {
   const used = new Set([...taken].map(partNumberKey));
+  const avoided = new Set([...spared].map(partNumberKey));
   const numbers = new Map<Part, string>();
   const claim = (part: Part, number: string): boolean => {
     if (number.length > LIMITS.partNumberLength || used.has(partNumberKey(number))) return false;
@@ -29,7 +32,10 @@ export function assignPartNumbers<Part extends Numberable>(
     const base = part.partNumber ?? fromName(part.name);
     const stem = partNumberKey(fitted(base, ''));
     let repeat = repeats.get(stem) ?? 1;
-    while (!claim(part, fitted(base, repeat > 1 ? ` #${repeat}` : ''))) repeat += 1;
+    for (; ; repeat += 1) {
+      const number = fitted(base, repeat > 1 ? ` #${repeat}` : '');
+      if ((repeat === 1 || !avoided.has(partNumberKey(number))) && claim(part, number)) break;
+    }
     repeats.set(stem, repeat);
   }
   return numbers;

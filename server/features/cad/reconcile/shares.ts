@@ -1,6 +1,6 @@
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { inChunks, insertAll } from '@/server/core/db/bulk';
-import { toFlag, type Db } from '@/server/core/db/tables';
+import { toFlag, type Db, type Tables } from '@/server/core/db/tables';
 import type { BomPart, CadModel } from '../bom/bom';
 import type { Known } from './matchParts';
 
@@ -32,31 +32,41 @@ export async function loadShares(
   }));
 }
 
-/** Writes those of a link's shares that differ from `before`. */
+/** A link's shares that differ from its saved ones. */
+export interface ShareChanges {
+  rows: Omit<Tables['cadShares'], 'linkId'>[];
+  /** The parts among them that have a saved share. */
+  replacing: string[];
+}
+
+export function changedShares(before: Share[], after: Share[]): ShareChanges {
+  const toRow = ({ partId, present, listing }: Share): ShareChanges['rows'][number] => ({
+    partId,
+    present: toFlag(present),
+    listing: JSON.stringify(listing),
+  });
+  const saved = new Map(before.map((share) => [share.partId, toRow(share)]));
+  const rows = after.map(toRow).filter(({ partId, present, listing }) => {
+    const old = saved.get(partId);
+    return old?.present !== present || old.listing !== listing;
+  });
+  return { rows, replacing: rows.map(({ partId }) => partId).filter((partId) => saved.has(partId)) };
+}
+
 export async function saveShares(
   { db }: TeamTransaction,
   linkId: string,
-  before: Share[],
-  after: Share[],
+  { rows, replacing }: ShareChanges,
 ): Promise<void> {
-  const stateOf = ({ present, listing }: Share): string => JSON.stringify([present, listing]);
-  const saved = new Map(before.map((share) => [share.partId, stateOf(share)]));
-  const changed = after.filter((share) => saved.get(share.partId) !== stateOf(share));
-  await inChunks(
-    changed.map(({ partId }) => partId).filter((partId) => saved.has(partId)),
-    (ids) => db.deleteFrom('cadShares').where('linkId', '=', linkId).where('partId', 'in', ids).execute(),
+  await inChunks(replacing, (ids) =>
+    db.deleteFrom('cadShares').where('linkId', '=', linkId).where('partId', 'in', ids).execute(),
   );
-  await insertAll(
-    db,
-    'cadShares',
-    changed.map(({ partId, present, listing }) => ({
-      linkId,
-      partId,
-      present: toFlag(present),
-      listing: JSON.stringify(listing),
-    })),
-  );
+  await insertAll(db, 'cadShares', rows.map((row) => ({ linkId, ...row })));
 }
 
 export const modelAmong = (shares: Share[]): CadModel | null =>
   shares.find(({ present, listing }) => present && listing.model)?.listing.model ?? null;
+
+/** The steps that the leading link to name any has for a part. */
+export const fileStepsAmong = (shares: Share[] = []): string[] =>
+  shares.find(({ listing }) => listing.steps?.length)?.listing.steps ?? [];

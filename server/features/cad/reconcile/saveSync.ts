@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import type { Insertable } from 'kysely';
+import { DEFAULT_PRIORITY } from '@/domain/parts/parts';
+import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import { insertAll, updateAll } from '@/server/core/db/bulk';
+import type { Tables } from '@/server/core/db/tables';
+import { reclassifySteps } from '@/server/features/parts/steps';
+import { dropEmptySubsystems } from '@/server/features/robots/subsystems';
+import { flagOutdatedFiles, type DrawingRevisions } from '../fetchedMedia';
+import type { NewPart, Update } from './planParts';
+import type { SyncPlan } from './planSync';
+import { saveShares } from './shares';
+
+/** Carries a plan out, as this link's. */
+export async function saveSync(
+  tx: TeamTransaction,
+  linkId: string,
+  plan: SyncPlan,
+  drawings: DrawingRevisions = new Map(),
+): Promise<void> {
+  const { teamId, robotId } = plan.state;
+  await insertAll(tx.db, 'subsystems', plan.newSubsystems.map((subsystem) => ({ ...subsystem, teamId, robotId })));
+  await updateParts(tx, plan.updates);
+  await insertParts(tx, robotId, plan.newParts);
+  await saveShares(tx, linkId, plan.shares);
+  await flagOutdatedFiles(tx, robotId, plan.listings, drawings);
+  await dropEmptySubsystems(tx, robotId);
+  const revisions = plan.updates.map(({ row, changes }) => ({ before: row, after: { ...row, ...changes } }));
+  if (revisions.length > 0) await tx.emit('partsRevised', { revisions, bySync: true });
+  await tx.emit('partsRelabelled', {});
+}
+
+async function updateParts(tx: TeamTransaction, updates: Update[]): Promise<void> {
+  // Two parts can trade numbers, so each lets go of its own before any takes a new one.
+  const renumbered = updates.filter(({ changes }) => changes.partNumberKey);
+  await updateAll(tx.db, 'parts', renumbered.map(({ row }) => ({ id: row.id, partNumberKey: randomUUID() })));
+  await updateAll(
+    tx.db,
+    'parts',
+    updates.map(({ row, changes, steps }) => ({
+      ...changes,
+      id: row.id,
+      stepsVersion: steps && row.stepsVersion + 1,
+      updatedAt: tx.now,
+    })),
+  );
+  for (const { row, changes } of updates) {
+    if (changes.classification) await reclassifySteps(tx, row.id, row.classification, changes.classification);
+  }
+  await changeSteps(tx, updates);
+}
+
+const stepRow = (tx: TeamTransaction, partId: string, name: string, index: number): Insertable<Tables['steps']> => ({
+  id: randomUUID(),
+  teamId: tx.teamId,
+  partId,
+  order: index + 1,
+  name,
+  createdAt: tx.now,
+});
+
+/** A step that stays keeps its id, since a mark for it may be waiting on a device. */
+async function changeSteps(tx: TeamTransaction, updates: Update[]): Promise<void> {
+  const added: Insertable<Tables['steps']>[] = [];
+  const changed: { id: string; order?: number; removedAt?: string }[] = [];
+  for (const { row, steps } of updates) {
+    const leftOut = new Set(steps?.from);
+    steps?.to.forEach((name, index) => {
+      const staying = [...leftOut].find((step) => step.name === name);
+      if (staying && leftOut.delete(staying)) changed.push({ id: staying.id, order: index + 1 });
+      else added.push(stepRow(tx, row.id, name, index));
+    });
+    for (const { id } of leftOut) changed.push({ id, removedAt: tx.now });
+  }
+  await updateAll(tx.db, 'steps', changed);
+  await insertAll(tx.db, 'steps', added);
+}
+
+async function insertParts(tx: TeamTransaction, robotId: string, parts: NewPart[]): Promise<void> {
+  const common = { teamId: tx.teamId, robotId, priority: DEFAULT_PRIORITY, createdAt: tx.now, updatedAt: tx.now };
+  await insertAll(tx.db, 'parts', parts.map(({ id, values }) => ({ id, ...common, ...values })));
+  await insertAll(
+    tx.db,
+    'steps',
+    parts.flatMap(({ id, steps }) => steps.map((name, index) => stepRow(tx, id, name, index))),
+  );
+}
