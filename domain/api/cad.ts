@@ -64,7 +64,12 @@ export const cadCalls = {
   sync: { path: '/cad-links/:id/sync', ...importBom },
   previewLink: { path: '/robots/:id/cad-links/preview', ...previewBom },
   previewSync: { path: '/cad-links/:id/sync/preview', ...previewBom },
-  cancelSync: { method: 'DELETE', path: '/cad-links/:id/sync', reply: cadLinkSchema, refreshes: [readChanges] },
+  cancelSync: {
+    method: 'DELETE',
+    path: '/cad-links/:id/sync',
+    reply: cadLinkSchema,
+    refreshes: [readChanges],
+  },
   unlink: { method: 'DELETE', path: '/cad-links/:id', reply: NOTHING, refreshes: [readChanges] },
   account,
   saveKey: {

@@ -3,7 +3,11 @@ import { classificationSchema } from '../parts/parts';
 import { bomReadingSchema } from './bomFile';
 
 /** One difference in a part, in words. */
-const fieldChangeSchema = z.object({ field: z.string(), from: z.string().nullable(), to: z.string().nullable() });
+const fieldChangeSchema = z.object({
+  field: z.string(),
+  from: z.string().nullable(),
+  to: z.string().nullable(),
+});
 export type FieldChange = z.infer<typeof fieldChangeSchema>;
 
 const namedPartSchema = z.object({ name: z.string(), partNumber: z.string(), quantity: z.number() });
@@ -56,12 +60,26 @@ export const pairsField = z
     new RegExp(`^[\\w-]+:\\d+(,[\\w-]+:\\d+){0,${MOST_PAIRS - 1}}$`),
     `pairs must be up to ${MOST_PAIRS} of ID:INDEX, with commas between.`,
   )
-  .transform(
-    (text): Pairs =>
-      Object.fromEntries(
-        text
-          .split(',')
-          .map((pair) => pair.split(':'))
-          .map(([id, index]) => [id, Number(index)]),
-      ),
+  .transform((text): Pairs =>
+    Object.fromEntries(
+      text
+        .split(',')
+        .map((pair) => pair.split(':'))
+        .map(([id, index]) => [id, Number(index)]),
+    ),
   );
+
+/** The preview with each pair as one changed part, as the import will have it. */
+export function withPairs(preview: BomPreview, pairs: Pairs): BomPreview {
+  const taken = new Set(Object.values(pairs));
+  const renamed = preview.removed.flatMap((old) => {
+    const part = old.id in pairs && preview.added.find(({ index }) => index === pairs[old.id]);
+    return part ? { ...part, changes: [{ field: 'Name', from: old.name, to: part.name }] } : [];
+  });
+  return {
+    ...preview,
+    added: preview.added.filter(({ index }) => !taken.has(index)),
+    changed: [...renamed, ...preview.changed],
+    removed: preview.removed.filter(({ id }) => !(id in pairs)),
+  };
+}

@@ -6,7 +6,13 @@ import type { Context } from '@/server/core/context';
 import type { Actor } from '@/server/core/http/access';
 import { Refusal } from '@/server/core/http/refusal';
 import type { Upload } from '@/server/core/http/upload';
-import { looseSubsystemOf, previewBomFile, readBomFile, type BomFile, type ReadOptions } from './bom/readBomFile';
+import {
+  looseSubsystemOf,
+  previewBomFile,
+  readBomFile,
+  type BomFile,
+  type ReadOptions,
+} from './bom/readBomFile';
 import { planImport, saveImport, type Destination, type PlannedImport } from './imports';
 import { createLink } from './links';
 import { columnChoicesOf, currentLink, toCadLink } from './load';
@@ -21,7 +27,12 @@ const readOptionsFor = ({ link }: Destination, { columns, skipOddRows }: ImportO
 });
 
 /** The very same BOM as one of the robot's links resyncs that link unasked. */
-function planFile(state: RobotState, { link }: Destination, file: BomFile, options: ImportOptions): PlannedImport {
+function planFile(
+  state: RobotState,
+  { link }: Destination,
+  file: BomFile,
+  options: ImportOptions,
+): PlannedImport {
   const { fileName: name, bom } = file;
   return planImport(
     state,
@@ -44,7 +55,10 @@ export async function previewFile(
 ): Promise<BomPreview> {
   const file = await previewBomFile(upload, readOptionsFor(destination, options));
   if (file.bom.parts.length === 0) return emptyPreview(file.reading);
-  return previewImport(planFile(await readRobotState(db, destination), destination, file, options), file.reading);
+  return previewImport(
+    planFile(await readRobotState(db, destination), destination, file, options),
+    file.reading,
+  );
 }
 
 export async function importFile(
@@ -57,7 +71,9 @@ export async function importFile(
   const reading = readOptionsFor(destination, options);
   const file = await readBomFile(upload, reading);
   const columnChoices = JSON.stringify({ ...reading.remembered, ...reading.columns });
-  const planIn = await planAhead(context.db, destination, (state) => planFile(state, destination, file, options));
+  const planIn = await planAhead(context.db, destination, (state) =>
+    planFile(state, destination, file, options),
+  );
 
   return writeTeamAs(context, actor, async (tx) => {
     const planned = await planIn(tx);

@@ -12,7 +12,7 @@ import { previewCloudImport, urlToSync } from './cloud/cloudImport';
 import { linkForUrl, type CloudSyncs } from './cloud/cloudSyncs';
 import { importFile, previewFile } from './fileImport';
 import type { Destination } from './imports';
-import { loadLinkRow, toCadLink } from './load';
+import { loadLinkRow } from './load';
 
 type Request = RequestOf<typeof cadCalls.link>;
 
@@ -22,8 +22,16 @@ const TARGETS = [
   { of: 'cadLinks', call: cadCalls.sync, previewCall: cadCalls.previewSync },
 ] as const;
 
-export function importRoutes(routes: Routes, context: Context, background: Background, syncs: CloudSyncs): void {
-  async function destinationOf(of: 'robots' | 'cadLinks', { actor: { teamId }, params }: Request): Promise<Destination> {
+export function importRoutes(
+  routes: Routes,
+  context: Context,
+  background: Background,
+  syncs: CloudSyncs,
+): void {
+  async function destinationOf(
+    of: 'robots' | 'cadLinks',
+    { actor: { teamId }, params }: Request,
+  ): Promise<Destination> {
     if (of === 'robots') return { teamId, robotId: params.id };
     const link = await loadLinkRow({ db: context.db, teamId }, params.id);
     return { teamId, robotId: link.robotId, link };
@@ -31,7 +39,8 @@ export function importRoutes(routes: Routes, context: Context, background: Backg
 
   async function preview(request: Request, destination: Destination): Promise<BomPreview> {
     const { query, body } = request;
-    if (request.isMultipart()) return previewFile(context, destination, await readUpload(request, cadCalls.link), query);
+    if (request.isMultipart())
+      return previewFile(context, destination, await readUpload(request, cadCalls.link), query);
     const url = urlToSync(destination.link, body?.url);
     return background.run(async () => {
       const client = await CadClient.open(context, destination.teamId, background.stopping);
@@ -46,12 +55,11 @@ export function importRoutes(routes: Routes, context: Context, background: Backg
       return importFile(context, actor, destination, await readUpload(request, cadCalls.link), query);
     }
     if (query.pairs) throw invalid('Only a file’s parts can be paired.', 'pairs');
-    const started = await syncs.start(
+    return syncs.start(
       actor,
       (tx) => (link ? loadLinkRow(tx, link.id) : linkForUrl(tx, robotId, urlToSync(undefined, body?.url))),
       { ...query, url: link && body?.url },
     );
-    return toCadLink(started);
   }
 
   for (const { of, call, previewCall } of TARGETS) {

@@ -1,17 +1,13 @@
 import type { ImportOptions } from '@/domain/api/cad';
-import type { BomReading } from '@/domain/cad/bomFile';
-import type { BomPreview, PartChanges } from '@/domain/cad/bomPreview';
+import type { PartChanges } from '@/domain/cad/bomPreview';
 import type { SyncResult } from '@/domain/cad/cadLinks';
-import { CLASSIFICATIONS } from '@/domain/parts/parts';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import type { Bom } from './bom/bom';
 import type { DrawingRevisions } from './fetchedMedia';
 import { SETTLED, updateLink } from './links';
 import type { LinkRow } from './load';
-import { describeMatch, findMatchingLink, fingerprintOf, type LinkMatch } from './matchingLink';
+import { findMatchingLink, fingerprintOf, type LinkMatch } from './matchingLink';
 import { describeSync } from './reconcile/describeSync';
-import { hasWork } from './reconcile/fileSteps';
-import { likelyPairs } from './reconcile/likelyPairs';
 import { planSync, type SyncPlan } from './reconcile/planSync';
 import type { RobotRef, RobotState } from './reconcile/robotState';
 import { saveSync } from './reconcile/saveSync';
@@ -54,7 +50,10 @@ export function planImport(
   const looseSubsystem = looseSubsystemIn(replaces);
   const parts = bom.parts.map((part) => ({
     ...part,
-    subsystems: part.subsystems.map((subsystem) => ({ ...subsystem, name: subsystem.name ?? looseSubsystem })),
+    subsystems: part.subsystems.map((subsystem) => ({
+      ...subsystem,
+      name: subsystem.name ?? looseSubsystem,
+    })),
   }));
   const { documentId, workspaceId, elementId } = bom;
   const record = { name, url, looseSubsystem, documentId, workspaceId, elementId, partCount: parts.length };

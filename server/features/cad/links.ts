@@ -39,7 +39,13 @@ export function failSync(
   lastSyncError: string,
   question: Partial<LinkRow> = {},
 ): Promise<LinkRow> {
-  return updateLink(tx, link, { ...SETTLED, lastSyncAt: tx.now, lastSyncStatus: 'error', lastSyncError, ...question });
+  return updateLink(tx, link, {
+    ...SETTLED,
+    lastSyncAt: tx.now,
+    lastSyncStatus: 'error',
+    lastSyncError,
+    ...question,
+  });
 }
 
 /** Takes the link's share off the robot. Its parts stay, flagged as removed unless another link has them. */

@@ -35,7 +35,8 @@ export async function loadLinkRow(team: { db: Db; teamId: string }, id: string):
   return existing(row);
 }
 
-export const currentLink = (links: LinkRow[], id: string): LinkRow => existing(links.find((link) => link.id === id));
+export const currentLink = (links: LinkRow[], id: string): LinkRow =>
+  existing(links.find((link) => link.id === id));
 
 function existing(link: LinkRow | undefined): LinkRow {
   if (!link) throw notFound('That link no longer exists.');

@@ -22,12 +22,17 @@ export const emptyPreview = (reading: BomReading): BomPreview => ({
 
 const idsOf = (parts: { id: string }[]): Set<string> => new Set(parts.map(({ id }) => id));
 
-export function previewImport({ bom, replaces, match, sync }: PlannedImport, reading = NO_READING): BomPreview {
+export function previewImport(
+  { bom, replaces, match, sync }: PlannedImport,
+  reading = NO_READING,
+): BomPreview {
   const { added, changed, removed } = describeSync(sync);
   const [addedIds, removedIds] = [idsOf(added), idsOf(removed)];
   const indexes = new Map(sync.listed.map(({ partId }, index) => [partId, index]));
   const worked = new Set(
-    sync.updates.filter(({ row }) => removedIds.has(row.id) && hasWork(sync.state, row)).map(({ row }) => row.id),
+    sync.updates
+      .filter(({ row }) => removedIds.has(row.id) && hasWork(sync.state, row))
+      .map(({ row }) => row.id),
   );
   const likely = likelyPairs(
     sync.dropped.filter(({ partId }) => removedIds.has(partId)),
@@ -44,7 +49,11 @@ export function previewImport({ bom, replaces, match, sync }: PlannedImport, rea
     })),
     totals: CLASSIFICATIONS.map((classification) => {
       const parts = bom.parts.filter((part) => part.classification === classification);
-      return { classification, parts: parts.length, pieces: parts.reduce((sum, part) => sum + part.quantity, 0) };
+      return {
+        classification,
+        parts: parts.length,
+        pieces: parts.reduce((sum, part) => sum + part.quantity, 0),
+      };
     }),
     replaces: replaces ? { name: replaces.name, partCount: replaces.partCount } : null,
     match: match ? { name: match.link.name, message: describeMatch(match) } : null,

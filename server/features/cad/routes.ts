@@ -1,23 +1,20 @@
 import { cadCalls } from '@/domain/api/cad';
 import type { CadAccount, CadKey } from '@/domain/cad/cadLinks';
 import { Background } from '@/server/core/background';
-import { writeTeamAs, type TeamTransaction } from '@/server/core/changes/teamTransaction';
+import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
 import { inSnapshot } from '@/server/core/db/transactions';
 import type { Actor } from '@/server/core/http/access';
-import { invalid } from '@/server/core/http/refusal';
 import type { Routes } from '@/server/core/http/routes';
-import { readUpload } from '@/server/core/http/upload';
 import { loadPart } from '../parts/load';
-import { readBomFile } from './bom/readBomFile';
 import { loadAccount, saveKey } from './cloud/account';
 import { fetchThumbnailsWhenAssigned } from './cloud/assignedThumbnails';
 import { CloudMedia } from './cloud/cloudMedia';
-import { CloudSyncs, linkForUrl } from './cloud/cloudSyncs';
+import { CloudSyncs } from './cloud/cloudSyncs';
 import { setDrawingUrl } from './fetchedMedia';
 import { importRoutes } from './importRoutes';
 import { unlink } from './links';
-import { loadCadLinks, loadLinkRow, toCadLink, type LinkRow } from './load';
+import { loadCadLinks, loadLinkRow, toCadLink } from './load';
 
 export function cadRoutes(routes: Routes, context: Context): void {
   const { app } = routes;

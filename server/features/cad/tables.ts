@@ -38,9 +38,14 @@ declare module '@/server/core/db/tables' {
     };
     cadCalls: { teamId: string; day: string; calls: number };
     /** Marks a part's file as fetched and not uploaded. `source` names the model or drawing that it shows. */
-    cadMedia: { mediaId: string; partId: string; kind: MediaKind; source: string;
- /** A drawing's own version, where cloud CAD told it. */
- revision: string | null };
+    cadMedia: {
+      mediaId: string;
+      partId: string;
+      kind: MediaKind;
+      source: string;
+      /** A drawing's own version, where cloud CAD told it. */
+      revision: string | null;
+    };
     cadExportFailures: {
       partId: string;
       teamId: string;

@@ -28,10 +28,16 @@ export async function cadStory({ call, admin, standIn, size }) {
   const team = await call('POST /teams', [], { name: 'Import Team', number: 9998 });
   const robot = await call('POST /teams/:id/robots', [team], { name: 'From a file', season: 2027 });
   await call('POST /teams/:id/catalog/import', [team], catalogFile(size));
+  await call('POST /robots/:id/cad-links/preview', [robot], fileForm('bom.json', bomText(size)));
   const link = await call(
     'POST /robots/:id/cad-links (BOM file)',
     [robot],
     fileForm('bom.json', bomText(size)),
+  );
+  await call(
+    'POST /cad-links/:id/sync/preview (every part changed)',
+    [link],
+    fileForm('bom.json', bomText(size, 2)),
   );
   await call(
     'POST /cad-links/:id/sync (file, every part changed)',
@@ -62,6 +68,11 @@ export async function cadStory({ call, admin, standIn, size }) {
     { until },
   );
   await call('POST /cad-links/:id/sync (cloud, unchanged, until synced)', [cloudLink], {}, { until });
+  const { arrived, release } = standIn.holdNext();
+  await admin.post(`/cad-links/${cloudLink.id}/sync`);
+  await arrived;
+  await call('DELETE /cad-links/:id/sync', [cloudLink]);
+  release();
   await call('POST /parts/:id/cad-media/:kind', [(await parts())[0], 'thumbnail']);
   await call('DELETE /teams/:id/cad-key', [team]);
 }

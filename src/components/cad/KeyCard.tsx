@@ -70,10 +70,7 @@ function CallCount({ calls }: { calls: number }): ReactElement {
   return (
     <View className="gap-1.5">
       <Text variant="smallStrong">{counted(calls, 'call')} in the last year</Text>
-      <ProgressBar
-        label="Share of a free plan’s calls used"
-        percent={(spent / CALL_BUDGET.yearly) * 100}
-      />
+      <ProgressBar label="Share of a free plan’s calls used" percent={(spent / CALL_BUDGET.yearly) * 100} />
       <Text variant="small" tone={spent >= CALL_BUDGET.thumbnail ? 'waiting' : 'muted'}>
         Free and education plans allow {CALL_BUDGET.yearly.toLocaleString('en-US')}. {describeBudget(spent)}
       </Text>

@@ -1,22 +1,18 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/button';
 import { confirm } from '@/components/ui/confirm';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { cadCalls } from '@/domain/api/cad';
-import type { CadLink, IfMatching } from '@/domain/cad/cadLinks';
+import type { CadLink } from '@/domain/cad/cadLinks';
 import { counted } from '@/domain/common/wording';
 import { saveOnline, useAction } from '@/src/hooks/api/useAction';
-import { useBomUpload } from '@/src/hooks/cad/useBomUpload';
-import { AssemblySheet } from './AssemblySheet';
-import { MatchAnswers } from './MatchAnswers';
+import { LinkActions } from './LinkActions';
 import { SyncStatus } from './SyncStatus';
-import { UploadOutcome } from './UploadOutcome';
 
 export function LinkRow({ link }: { link: CadLink }): ReactElement {
   const { id, name, kind, partCount } = link;
@@ -49,61 +45,5 @@ export function LinkRow({ link }: { link: CadLink }): ReactElement {
       <SyncStatus link={link} />
       <LinkActions link={link} />
     </View>
-  );
-}
-
-function LinkActions({ link }: { link: CadLink }): ReactElement {
-  const { name, kind, matchesLinkId } = link;
-  const destination = { call: cadCalls.sync, id: link.id };
-  const [pasting, setPasting] = useState(false);
-  const upload = useBomUpload(destination);
-  const sync = useAction((ifMatching: IfMatching | undefined) =>
-    saveOnline(cadCalls.sync, { params: { id: link.id }, query: { ifMatching } }),
-  );
-  const running = sync.isPending || link.lastSyncStatus === 'running';
-  const action = (label: string) =>
-    ({ label, spokenLabel: `${label}: ${name}`, size: 'small', variant: 'quiet' }) as const;
-
-  return (
-    <>
-      <UploadOutcome upload={upload} />
-      <View className="flex-row flex-wrap gap-2">
-        {matchesLinkId ? (
-          <MatchAnswers size="small" onAnswer={sync.mutate} />
-        ) : (
-          <>
-            {kind === 'cloud' && (
-              <Button
-                {...action('Sync')}
-                icon={RefreshCw}
-                busy={running}
-                onPress={() => sync.mutate(undefined)}
-              />
-            )}
-            {/* A cloud link that has parts takes a file too, for when the year's calls have run out. */}
-            {link.partCount > 0 && (
-              <Button
-                {...action(kind === 'cloud' ? 'Use a file' : 'Replace file')}
-                busy={upload.busy}
-                disabled={running}
-                onPress={upload.pick}
-              />
-            )}
-            <Button
-              {...action(kind === 'cloud' ? 'Change link' : 'Use Onshape')}
-              disabled={running}
-              onPress={() => setPasting(true)}
-            />
-          </>
-        )}
-      </View>
-      {pasting && (
-        <AssemblySheet
-          destination={destination}
-          note={`The assembly takes the place of ${name}. Parts that are in both keep their progress.`}
-          onClose={() => setPasting(false)}
-        />
-      )}
-    </>
   );
 }

@@ -3,17 +3,11 @@ import { Button } from '@/components/ui/button';
 import type { IfMatching } from '@/domain/cad/cadLinks';
 
 /** The two answers for a new link whose parts mostly match an existing one's. */
-export function MatchAnswers({
-  size,
-  onAnswer,
-}: {
-  size?: 'small';
-  onAnswer: (answer: IfMatching) => void;
-}): ReactElement {
+export function MatchAnswers({ onAnswer }: { onAnswer: (answer: IfMatching) => void }): ReactElement {
   return (
     <>
-      <Button label="Replace it" size={size} onPress={() => onAnswer('replace')} />
-      <Button label="Add anyway" size={size} variant="quiet" onPress={() => onAnswer('add')} />
+      <Button label="Replace it" size="small" guarded onPress={() => onAnswer('replace')} />
+      <Button label="Add anyway" size="small" variant="quiet" guarded onPress={() => onAnswer('add')} />
     </>
   );
 }

@@ -6,22 +6,21 @@ import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { cadCalls } from '@/domain/api/cad';
 import type { Robot } from '@/domain/parts/robots';
-import { useBomUpload } from '@/src/hooks/cad/useBomUpload';
+import { toRobot, useBomFile } from '@/src/hooks/cad/useBomUpload';
 import { useTeamView } from '@/src/stores/team';
 import { AssemblySheet } from './AssemblySheet';
 import { LinkRow } from './LinkRow';
+import { PreviewSheet } from './preview/PreviewSheet';
 import { RobotSheet } from './RobotSheet';
-import { UploadOutcome } from './UploadOutcome';
 
 /** A robot with its CAD links, and the two ways to add one. */
 export function RobotCard({ robot }: { robot: Robot }): ReactElement {
-  const destination = { call: cadCalls.link, id: robot.id };
+  const destination = toRobot(robot.id);
   const links = [...useTeamView((view) => view.cadLinks).values()].filter(
     ({ robotId }) => robotId === robot.id,
   );
-  const upload = useBomUpload(destination);
+  const upload = useBomFile();
   const [sheet, setSheet] = useState<'robot' | 'assembly'>();
   const close = (): void => setSheet(undefined);
   const isEmpty = links.length === 0;
@@ -53,7 +52,6 @@ export function RobotCard({ robot }: { robot: Robot }): ReactElement {
             ? 'No CAD yet. Upload a BOM as CSV, XLSX or Onshape’s JSON, or link an Onshape assembly.'
             : 'Add another file or assembly'}
         </Text>
-        <UploadOutcome upload={upload} />
         <View className="flex-row flex-wrap gap-2">
           <Button
             label="Upload BOM"
@@ -62,7 +60,6 @@ export function RobotCard({ robot }: { robot: Robot }): ReactElement {
             size="small"
             variant={isEmpty ? 'primary' : 'outline'}
             className="grow"
-            busy={upload.busy}
             onPress={upload.pick}
           />
           <Button
@@ -76,6 +73,7 @@ export function RobotCard({ robot }: { robot: Robot }): ReactElement {
           />
         </View>
       </View>
+      {upload.file && <PreviewSheet destination={destination} file={upload.file} onClose={upload.drop} />}
       {sheet === 'robot' && <RobotSheet robot={robot} onClose={close} />}
       {sheet === 'assembly' && (
         <AssemblySheet

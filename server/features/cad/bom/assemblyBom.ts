@@ -57,12 +57,18 @@ export function readAssemblyBom(json: unknown, address?: CadAddress): Bom {
   const leaves = leavesOf(rows).filter((row) => !excluded.has(row));
   checkHasParts(leaves);
 
-  const parts = [...groupBy(leaves, ({ source }) => cadPartIdOf(source))].map(([cadPartId, uses]): BomPart => {
-    const [{ details, source }] = uses as [AssemblyRow];
-    const part = { ...details, ...totalUses(uses), cadPartId, model: null };
-    if (source.nonGeometricItemId) return asItem(part, uses);
-    return { ...part, ...withRealLength(details.name, source), model: address ? modelOf(source, address) : null };
-  });
+  const parts = [...groupBy(leaves, ({ source }) => cadPartIdOf(source))].map(
+    ([cadPartId, uses]): BomPart => {
+      const [{ details, source }] = uses as [AssemblyRow];
+      const part = { ...details, ...totalUses(uses), cadPartId, model: null };
+      if (source.nonGeometricItemId) return asItem(part, uses);
+      return {
+        ...part,
+        ...withRealLength(details.name, source),
+        model: address ? modelOf(source, address) : null,
+      };
+    },
+  );
   const { document, workspace, element } = reply.bomSource ?? {};
   return {
     assemblyName: element?.name ? clipped(element.name) : null,
@@ -118,7 +124,15 @@ function readRows(reply: Reply): { rows: AssemblyRow[]; excluded: Set<BomRow | u
     const details = readDetails(cells, fault);
     const quantity = isItem ? 0 : readQuantity(cells.quantity, fault);
     const amount = Number.parseFloat(cells.quantity) || 1;
-    const row = { details, quantity, amount, parent, cadElementId: source.elementId ?? undefined, source, fault };
+    const row = {
+      details,
+      quantity,
+      amount,
+      parent,
+      cadElementId: source.elementId ?? undefined,
+      source,
+      fault,
+    };
     path.splice(indentLevel, Infinity, row);
     if (isExcluded) excluded.add(row);
     return row;
@@ -134,13 +148,16 @@ function cellText(value: unknown): string {
 
 /** Something to buy. Half a tube of grease is one tube, and 1,500 mm of wire is one length. */
 function asItem(part: BomPart, uses: AssemblyRow[]): BomPart {
-  const amounts = uses.map((row) => ancestorsOf(row).reduce((amount, { quantity }) => amount * quantity, row.amount));
+  const amounts = uses.map((row) =>
+    ancestorsOf(row).reduce((amount, { quantity }) => amount * quantity, row.amount),
+  );
   const amount = Number(amounts.reduce((sum, one) => sum + one).toFixed(3));
   const quantity = amount > 0 && amount <= LIMITS.partQuantity ? Math.ceil(amount) : 1;
   return {
     ...part,
     quantity,
-    description: quantity === amount ? part.description : joinDetails(part.description, `The BOM asks for ${amount}.`),
+    description:
+      quantity === amount ? part.description : joinDetails(part.description, `The BOM asks for ${amount}.`),
     classification: part.classification === 'custom' ? 'cots' : part.classification,
   };
 }

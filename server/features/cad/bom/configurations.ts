@@ -18,7 +18,8 @@ const UNITS_PER_INCH = new Map([
   ['inch', 1],
 ]);
 
-const distinctOf = ({ distinctConfigurations }: Configured): string[] => [...new Set(distinctConfigurations)].sort();
+const distinctOf = ({ distinctConfigurations }: Configured): string[] =>
+  [...new Set(distinctConfigurations)].sort();
 
 export function realConfigurationsOf(source: Configured): string[] {
   const distinct = distinctOf(source);

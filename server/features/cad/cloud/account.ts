@@ -1,32 +1,12 @@
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 import { cadKeySchema, type CadAccount, type CadKey } from '@/domain/cad/cadLinks';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
 import type { Db } from '@/server/core/db/tables';
 import { Refusal } from '@/server/core/http/refusal';
+import { seal, unseal } from '@/server/core/sealing';
 import { ifRefused } from './failures';
 
-const CIPHER = 'aes-256-gcm';
-const IV_BYTES = 12;
-const TAG_BYTES = 16;
 const YEAR_MS = 365 * 24 * 3_600_000;
-
-/** The team's id is part of the seal, so a row copied to another team doesn't open. */
-function seal(secretKey: Buffer, teamId: string, key: CadKey): string {
-  const iv = randomBytes(IV_BYTES);
-  const cipher = createCipheriv(CIPHER, secretKey, iv).setAAD(Buffer.from(teamId));
-  const body = Buffer.concat([cipher.update(JSON.stringify(key)), cipher.final()]);
-  return Buffer.concat([iv, cipher.getAuthTag(), body]).toString('base64');
-}
-
-function unseal(secretKey: Buffer, teamId: string, sealed: string): CadKey {
-  const bytes = Buffer.from(sealed, 'base64');
-  const decipher = createDecipheriv(CIPHER, secretKey, bytes.subarray(0, IV_BYTES))
-    .setAAD(Buffer.from(teamId))
-    .setAuthTag(bytes.subarray(IV_BYTES, IV_BYTES + TAG_BYTES));
-  const text = Buffer.concat([decipher.update(bytes.subarray(IV_BYTES + TAG_BYTES)), decipher.final()]);
-  return cadKeySchema.parse(JSON.parse(text.toString()));
-}
 
 /**
  * Replaces the team's key, or removes it given null. Fetches that failed under the old one get another try,
@@ -39,7 +19,8 @@ export async function saveKey(
   savedBy: string,
 ): Promise<void> {
   const old = await loadKey(db, secretKey, teamId).catch(ifRefused(null));
-  if (key && key.accessKey !== old?.accessKey) await db.deleteFrom('cadCalls').where('teamId', '=', teamId).execute();
+  if (key && key.accessKey !== old?.accessKey)
+    await db.deleteFrom('cadCalls').where('teamId', '=', teamId).execute();
   for (const table of ['cadKeys', 'cadThumbnailTries', 'cadExportFailures'] as const) {
     await db.deleteFrom(table).where('teamId', '=', teamId).execute();
   }
@@ -61,7 +42,7 @@ export async function loadKey(db: Db, secretKey: Buffer, teamId: string): Promis
   const row = await db.selectFrom('cadKeys').select('sealed').where('teamId', '=', teamId).executeTakeFirst();
   if (!row) throw needsKey('The team has no Onshape API key. A mentor can enter one under CAD Link.');
   try {
-    return unseal(secretKey, teamId, row.sealed);
+    return cadKeySchema.parse(unseal(secretKey, teamId, row.sealed));
   } catch {
     throw needsKey(
       'The server’s secret has changed since the Onshape API key was saved. Enter the key again under CAD Link.',

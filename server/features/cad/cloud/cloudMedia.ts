@@ -35,7 +35,9 @@ async function findMissing(db: Db, teamId: string, partId: string, kind: MediaKi
     return drawing && { source, fetch: (client) => fetchDrawing(client, drawing) };
   }
   const fetchFile = kind === 'thumbnail' ? fetchThumbnail : fetchStep;
-  return model && { source, fetch: async (client) => ({ bytes: await fetchFile(client, model), revision: null }) };
+  return (
+    model && { source, fetch: async (client) => ({ bytes: await fetchFile(client, model), revision: null }) }
+  );
 }
 
 /** Fetches a part's files from cloud CAD, once each, and stores them as if they had been uploaded. */
@@ -62,7 +64,9 @@ export class CloudMedia {
   /** Nobody asks for a thumbnail by name, so it is the first thing given up. */
   async canSpareThumbnails(teamId: string): Promise<boolean> {
     const { keySavedAt, pauseLeftMs, callsThisYear } = await loadAccount(this.context, teamId);
-    return keySavedAt !== null && pauseLeftMs === 0 && callsTowardBudget(callsThisYear) < CALL_BUDGET.thumbnail;
+    return (
+      keySavedAt !== null && pauseLeftMs === 0 && callsTowardBudget(callsThisYear) < CALL_BUDGET.thumbnail
+    );
   }
 
   private async fetchAndStore(teamId: string, partId: string, kind: MediaKind): Promise<void> {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { parseCadUrl, type IfMatching } from '@/domain/cad/cadLinks';
+import { parseCadUrl, type CadLink, type IfMatching } from '@/domain/cad/cadLinks';
 import type { Background } from '@/server/core/background';
 import { writeTeam, writeTeamAs, type TeamTransaction } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
@@ -7,7 +7,7 @@ import { ownRow } from '@/server/core/db/scope';
 import type { Actor } from '@/server/core/http/access';
 import { Refusal } from '@/server/core/http/refusal';
 import { createLink, failSync, SETTLED, updateLink } from '../links';
-import { heldSyncOf, loadRobotLinks, type LinkRow } from '../load';
+import { heldSyncOf, loadRobotLinks, toCadLink, type LinkRow } from '../load';
 import { loadKey } from './account';
 import { CadClient } from './client';
 import { linkAt, prepareCloudImport, UNNAMED, urlToSync, type SyncOrder } from './cloudImport';
@@ -62,7 +62,7 @@ export class CloudSyncs {
     actor: Actor,
     findLink: (tx: TeamTransaction) => Promise<LinkRow>,
     request: SyncRequest,
-  ): Promise<LinkRow> {
+  ): Promise<CadLink> {
     const { context, background } = this;
     const syncId = randomUUID();
     return background.run(async () => {
@@ -71,12 +71,18 @@ export class CloudSyncs {
         const found = await findLink(tx);
         const wanted = orderFor(found, request);
         await loadKey(tx.db, context.settings.secretKey, tx.teamId);
-        if (wanted.url === found.url && (found.leaseUntil ?? '') > tx.now) return found;
+        if (wanted.url === found.url && (found.leaseUntil ?? '') > tx.now) return toCadLink(found);
         order = wanted;
-        return updateLink(tx, found, { ...SETTLED, lastSyncStatus: 'running', syncId, leaseUntil: this.leaseEnd() });
+        const running = {
+          ...SETTLED,
+          lastSyncStatus: 'running',
+          syncId,
+          leaseUntil: this.leaseEnd(),
+        } as const;
+        return toCadLink(await updateLink(tx, found, running));
       });
-      const { teamId, robotId, id: linkId } = link;
-      if (order) background.detach(this.perform({ teamId, robotId, linkId, syncId }, order));
+      const sync = { teamId: actor.teamId, robotId: link.robotId, linkId: link.id, syncId };
+      if (order) background.detach(this.perform(sync, order));
       return link;
     });
   }
@@ -93,7 +99,11 @@ export class CloudSyncs {
     const cancelling = new AbortController();
     this.own.set(sync.syncId, cancelling);
     try {
-      const client = await CadClient.open(context, sync.teamId, AbortSignal.any([background.stopping, cancelling.signal]));
+      const client = await CadClient.open(
+        context,
+        sync.teamId,
+        AbortSignal.any([background.stopping, cancelling.signal]),
+      );
       await this.whileHeld(sync, await prepareCloudImport(context, client, sync, order));
     } catch (error) {
       if (!(error instanceof Refusal)) background.logFault(error);

@@ -70,7 +70,10 @@ export async function fetchDrawing(
 ): Promise<{ bytes: Buffer; revision: string | null }> {
   const job = await startExport(client, 'drawings', drawing, { formatName: 'PDF' });
   const revisionOf = await fetchRevisions(client, drawing).catch(ifRefused(null));
-  return { bytes: await finishExport(client, drawing, job, /\.pdf$/i), revision: revisionOf?.(drawing) ?? null };
+  return {
+    bytes: await finishExport(client, drawing, job, /\.pdf$/i),
+    revision: revisionOf?.(drawing) ?? null,
+  };
 }
 
 const tabsSchema = z.array(z.object({ id: z.string(), microversionId: z.string().nullish() }));
@@ -99,7 +102,12 @@ type Translation = z.infer<typeof translationSchema>;
 /** Each poll costs a call. Together they stay within the time that the app waits for a file. */
 const POLL_AFTER_SECONDS = [3, 5, 8, 12, 20, 30, 40];
 
-function startExport(client: CadClient, kind: string, tab: CadAddress, options: object): Promise<Translation> {
+function startExport(
+  client: CadClient,
+  kind: string,
+  tab: CadAddress,
+  options: object,
+): Promise<Translation> {
   if (tab.wvmType === 'm') {
     throw new CadFailure(
       'Onshape can’t export from a point in a document’s history. Link its workspace or a version.',
@@ -110,7 +118,12 @@ function startExport(client: CadClient, kind: string, tab: CadAddress, options: 
   return client.json({ host: tab.host, path: `${tabPath(kind, tab)}/translations`, body }, translationSchema);
 }
 
-async function finishExport(client: CadClient, tab: CadAddress, started: Translation, fileName: RegExp): Promise<Buffer> {
+async function finishExport(
+  client: CadClient,
+  tab: CadAddress,
+  started: Translation,
+  fileName: RegExp,
+): Promise<Buffer> {
   const { host } = tab;
   let job = started;
   for (const seconds of POLL_AFTER_SECONDS) {

@@ -13,11 +13,12 @@ const WORDINGS: Record<string, Wording> = {
   'Part number': (part) => part.partNumber,
   Quantity: (part) => String(part.quantity),
   Material: (part) => part.material,
-  Length: (part) => (part.lengthInches === null ? null : `${part.lengthInches}"`),
+  Length: (part) => (part.lengthInches === null ? null : `${Number(part.lengthInches.toFixed(3))} in`),
   Classification: (part) => CLASSIFICATION_LABELS[part.classification],
   Description: (part) => part.description,
   Vendor: (part) => part.vendor,
-  Subsystem: (part, names) => (JSON.parse(part.subsystemIds) as string[]).map((id) => names.get(id)).join(', '),
+  Subsystem: (part, names) =>
+    (JSON.parse(part.subsystemIds) as string[]).map((id) => names.get(id)).join(', '),
 };
 
 /** CAD's values, which are news only where an edit in the app stands in their place. */
@@ -28,7 +29,10 @@ const OVERRULED = [
   ['Material', 'material'],
 ] as const;
 
-function changesOf({ row, changes, steps }: Update, subsystemNames: ReadonlyMap<string, string>): FieldChange[] {
+function changesOf(
+  { row, changes, steps }: Update,
+  subsystemNames: ReadonlyMap<string, string>,
+): FieldChange[] {
   const after = { ...row, ...changes };
   const isTakenOver = row.cadPartId === null;
   return [
@@ -43,7 +47,15 @@ function changesOf({ row, changes, steps }: Update, subsystemNames: ReadonlyMap<
       from: row[CAD_COLUMNS[field]]?.toString() ?? null,
       to: after[CAD_COLUMNS[field]]?.toString() ?? null,
     })),
-    ...(steps ? [{ field: 'Steps', from: steps.from.map(({ name }) => name).join(', ') || null, to: steps.to.join(', ') }] : []),
+    ...(steps
+      ? [
+          {
+            field: 'Steps',
+            from: steps.from.map(({ name }) => name).join(', ') || null,
+            to: steps.to.join(', '),
+          },
+        ]
+      : []),
   ].filter(({ from, to }) => from !== to);
 }
 
@@ -58,7 +70,10 @@ const named = (id: string, { name, partNumber, quantity }: NamedPart): NamedPart
 
 /** The parts that a plan adds (or brings back), changes, and flags as removed. */
 export function describeSync({ state, newSubsystems, newParts, updates }: SyncPlan): DescribedSync {
-  const subsystemNames = new Map([...state.subsystemNames, ...newSubsystems.map(({ id, name }) => [id, name] as const)]);
+  const subsystemNames = new Map([
+    ...state.subsystemNames,
+    ...newSubsystems.map(({ id, name }) => [id, name] as const),
+  ]);
   const described: DescribedSync = {
     added: newParts.map(({ id, values }) => named(id, values)),
     changed: [],

@@ -20,7 +20,10 @@ function areFromImport(steps: StepRow[], lastFileSteps: string[]): boolean {
 }
 
 export const isPlanned = (steps: StepRow[], lastFileSteps: string[]): boolean =>
-  !areFromImport(steps.filter(({ shelved }) => !shelved), lastFileSteps);
+  !areFromImport(
+    steps.filter(({ shelved }) => !shelved),
+    lastFileSteps,
+  );
 
 /** Whether people have put something into a part that a blank twin would lack. */
 export function hasWork({ steps }: RobotState, row: PartRow): boolean {
@@ -43,5 +46,10 @@ export function newStepsFor(
   const from = steps.filter(({ shelved }) => Boolean(shelved) === wasBought);
   const wereCleared = !wasBought && from.length === 0 && lastFileSteps.length > 0;
   if (to.length === 0 || wereCleared || !areFromImport(from, lastFileSteps)) return undefined;
-  return isDeepStrictEqual(from.map(({ name }) => name), to) ? undefined : { from, to };
+  return isDeepStrictEqual(
+    from.map(({ name }) => name),
+    to,
+  )
+    ? undefined
+    : { from, to };
 }

@@ -23,8 +23,14 @@ export function likelyPairs(removed: Known[], added: Known[]): Map<string, strin
 
   for (const { from, to } of alikeInName(removed, added)) pair(from, to);
   // With a wholly new name, only the one part that is otherwise the same is likely.
-  const addedAlike = groupBy(added.filter(({ partId }) => !taken.has(partId)), allButName);
-  for (const [key, [from, ...others]] of groupBy(removed.filter(({ partId }) => !pairs.has(partId)), allButName)) {
+  const addedAlike = groupBy(
+    added.filter(({ partId }) => !taken.has(partId)),
+    allButName,
+  );
+  for (const [key, [from, ...others]] of groupBy(
+    removed.filter(({ partId }) => !pairs.has(partId)),
+    allButName,
+  )) {
     const [to, ...rivals] = addedAlike.get(key) ?? [];
     if (from && to && others.length + rivals.length === 0) pair(from, to);
   }
@@ -42,10 +48,15 @@ function alikeInName(removed: Known[], added: Known[]): { from: Known; to: Known
   return removed
     .flatMap((from) => {
       const [words, rest] = [[...wordsOf(from.listing)], allButName(from)];
-      const sharing = words.map((word) => byWord.get(word) ?? []).filter(({ length }) => length <= MOST_SHARING_A_WORD);
+      const sharing = words
+        .map((word) => byWord.get(word) ?? [])
+        .filter(({ length }) => length <= MOST_SHARING_A_WORD);
       return [...new Set(sharing.flat().map(({ candidate }) => candidate))].flatMap((to) => {
-        const likeness = (2 * words.filter((word) => to.words.has(word)).length) / (words.length + to.words.size);
-        return likeness < LEAST_LIKENESS ? [] : { from, to: to.part, rank: likeness + Number(to.rest === rest) };
+        const likeness =
+          (2 * words.filter((word) => to.words.has(word)).length) / (words.length + to.words.size);
+        return likeness < LEAST_LIKENESS
+          ? []
+          : { from, to: to.part, rank: likeness + Number(to.rest === rest) };
       });
     })
     .sort((a, b) => b.rank - a.rank);

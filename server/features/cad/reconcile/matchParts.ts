@@ -21,14 +21,19 @@ export interface Candidates {
 
 type Clue = (part: BomPart) => string | null;
 
-export const place = (part: BomPart): string => keyOf(...part.subsystems.map(({ name }) => keyOf(name)).sort());
+export const place = (part: BomPart): string =>
+  keyOf(...part.subsystems.map(({ name }) => keyOf(name)).sort());
 const cadId: Clue = (part) => (isFromTable(part) ? null : part.cadPartId);
 const label =
   (details: (part: BomPart) => (string | number | null)[]): Clue =>
   (part) =>
     keyOf(part.name, part.partNumber, ...details(part));
 
-const traits = (part: BomPart): (string | number | null)[] => [part.description, part.material, part.lengthInches ?? null];
+const traits = (part: BomPart): (string | number | null)[] => [
+  part.description,
+  part.material,
+  part.lengthInches ?? null,
+];
 const everything = label((part) => [...traits(part), part.quantity]);
 const number: Clue = (part) => part.partNumber && keyOf(part.partNumber);
 
@@ -117,11 +122,7 @@ export function matchParts(
     // A table joins alike parts that CAD keeps apart, so one of them carries its progress on.
     pair(known, samePartKey, onlyOneIsTable);
     const listings = known.map(({ listing }) => listing);
-    pair(
-      known,
-      unshared(number, incoming, listings),
-      oneEach,
-    );
+    pair(known, unshared(number, incoming, listings), oneEach);
     pair(
       known.filter(({ partId }) => !numberedElsewhere.has(partId)),
       unshared((part) => keyOf(part.name), incoming, listings),
@@ -129,7 +130,11 @@ export function matchParts(
     );
   }
   pair(elsewhere, samePartKey, (parts, known) => oneEach(parts, known) && eitherIsTable(parts, known));
-  pair(byHand, label(() => []), always);
+  pair(
+    byHand,
+    label(() => []),
+    always,
+  );
   pair(byHand, number, always);
   return matches;
 }

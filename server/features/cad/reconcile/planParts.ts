@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy } from '@/domain/common/collections';
 import { partNumberKey } from '@/domain/parts/parts';
+import { isRetiredNumber, retiredNumber } from '@/domain/parts/retiredNumbers';
 import type { Subsystem } from '@/domain/parts/robots';
 import { toFlag } from '@/server/core/db/tables';
 import { editedFieldsOf } from '@/server/features/parts/cadFields';
 import type { PartRow } from '@/server/features/parts/load';
-import { isRetiredNumber, retiredNumber } from '@/server/features/parts/partNumbers';
 import type { BomPart, BomSubsystem } from '../bom/bom';
 import { hasWork, isPlanned, newStepsFor, stepsForNewPart, type StepChange } from './fileSteps';
 import { assignPartNumbers } from './partNumbers';
@@ -46,7 +46,9 @@ export function planParts(state: RobotState, listings: ReadonlyMap<string, BomPa
   const listed = [...listings].flatMap(([id, listing]): Listed[] =>
     listing ? [{ id, listing, row: rowsById.get(id) }] : [],
   );
-  const gone = state.rows.filter((row) => (listings.has(row.id) ? !listings.get(row.id) : row.removedFromCad));
+  const gone = state.rows.filter((row) =>
+    listings.has(row.id) ? !listings.get(row.id) : row.removedFromCad,
+  );
   const { numbers, retired } = planNumbers(state, listed, gone);
   const { newSubsystems, subsystemId } = planSubsystems(state);
   const sharesByPart = groupBy(state.shares, ({ partId }) => partId);
@@ -62,7 +64,8 @@ export function planParts(state: RobotState, listings: ReadonlyMap<string, BomPa
     }
     const [steps = [], lastFileSteps] = [state.steps.get(id), fileStepsAmong(sharesByPart.get(id))];
     const wanted = keepingEdits(row, values, isPlanned(steps, lastFileSteps));
-    const stepChange = wanted.classification === 'cots' ? undefined : newStepsFor(row, steps, lastFileSteps, listing);
+    const stepChange =
+      wanted.classification === 'cots' ? undefined : newStepsFor(row, steps, lastFileSteps, listing);
     updates.push({ row, changes: differences(row, wanted), steps: stepChange });
   }
   for (const row of gone) {
@@ -163,7 +166,9 @@ function keepingEdits(row: PartRow, values: NewPart['values'], planned: boolean)
   const keptByHand = row.material && !values.material ? (['material'] as const) : [];
   const edited: readonly string[] = row.cadPartId === null ? keptByHand : editedFieldsOf(row);
   const keepsSteps = planned && (row.classification === 'cots') !== (values.classification === 'cots');
-  const kept = EDITABLE.filter((field) => edited.includes(field) || (field === 'classification' && keepsSteps));
+  const kept = EDITABLE.filter(
+    (field) => edited.includes(field) || (field === 'classification' && keepsSteps),
+  );
   return {
     ...values,
     ...Object.fromEntries(kept.map((field) => [field, row[field]])),

@@ -55,7 +55,14 @@ export function planSync(
   );
   const after = [...listed, ...dropped];
   const listings = new Map(after.map(({ partId }) => [partId, combine(sharesByPart.get(partId))]));
-  return { ...planParts(state, listings), state, listed, dropped, listings, shares: changedShares(before, after) };
+  return {
+    ...planParts(state, listings),
+    state,
+    listed,
+    dropped,
+    listings,
+    shares: changedShares(before, after),
+  };
 }
 
 /** A person's pairs join only a part that would leave with one that would arrive. */
@@ -65,7 +72,10 @@ function addPairs(matches: Map<BomPart, string>, incoming: BomPart[], listed: Kn
   for (const [partId, index] of Object.entries(pairs)) {
     const part = incoming[index];
     if (!part || listedIds.has(matches.get(part) ?? '') || !listedIds.has(partId) || matchedIds.has(partId)) {
-      throw conflict('A pair no longer joins a removed part with an added one. Preview the file again.', 'pairs');
+      throw conflict(
+        'A pair no longer joins a removed part with an added one. Preview the file again.',
+        'pairs',
+      );
     }
     matches.set(part, partId);
   }

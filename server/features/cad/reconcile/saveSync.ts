@@ -19,7 +19,11 @@ export async function saveSync(
   drawings: DrawingRevisions = new Map(),
 ): Promise<void> {
   const { teamId, robotId } = plan.state;
-  await insertAll(tx.db, 'subsystems', plan.newSubsystems.map((subsystem) => ({ ...subsystem, teamId, robotId })));
+  await insertAll(
+    tx.db,
+    'subsystems',
+    plan.newSubsystems.map((subsystem) => ({ ...subsystem, teamId, robotId })),
+  );
   await updateParts(tx, plan.updates);
   await insertParts(tx, robotId, plan.newParts);
   await saveShares(tx, linkId, plan.shares);
@@ -33,7 +37,11 @@ export async function saveSync(
 async function updateParts(tx: TeamTransaction, updates: Update[]): Promise<void> {
   // Two parts can trade numbers, so each lets go of its own before any takes a new one.
   const renumbered = updates.filter(({ changes }) => changes.partNumberKey);
-  await updateAll(tx.db, 'parts', renumbered.map(({ row }) => ({ id: row.id, partNumberKey: randomUUID() })));
+  await updateAll(
+    tx.db,
+    'parts',
+    renumbered.map(({ row }) => ({ id: row.id, partNumberKey: randomUUID() })),
+  );
   await updateAll(
     tx.db,
     'parts',
@@ -50,7 +58,12 @@ async function updateParts(tx: TeamTransaction, updates: Update[]): Promise<void
   await changeSteps(tx, updates);
 }
 
-const stepRow = (tx: TeamTransaction, partId: string, name: string, index: number): Insertable<Tables['steps']> => ({
+const stepRow = (
+  tx: TeamTransaction,
+  partId: string,
+  name: string,
+  index: number,
+): Insertable<Tables['steps']> => ({
   id: randomUUID(),
   teamId: tx.teamId,
   partId,
@@ -77,8 +90,18 @@ async function changeSteps(tx: TeamTransaction, updates: Update[]): Promise<void
 }
 
 async function insertParts(tx: TeamTransaction, robotId: string, parts: NewPart[]): Promise<void> {
-  const common = { teamId: tx.teamId, robotId, priority: DEFAULT_PRIORITY, createdAt: tx.now, updatedAt: tx.now };
-  await insertAll(tx.db, 'parts', parts.map(({ id, values }) => ({ id, ...common, ...values })));
+  const common = {
+    teamId: tx.teamId,
+    robotId,
+    priority: DEFAULT_PRIORITY,
+    createdAt: tx.now,
+    updatedAt: tx.now,
+  };
+  await insertAll(
+    tx.db,
+    'parts',
+    parts.map(({ id, values }) => ({ id, ...common, ...values })),
+  );
   await insertAll(
     tx.db,
     'steps',

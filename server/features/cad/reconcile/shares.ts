@@ -61,7 +61,11 @@ export async function saveShares(
   await inChunks(replacing, (ids) =>
     db.deleteFrom('cadShares').where('linkId', '=', linkId).where('partId', 'in', ids).execute(),
   );
-  await insertAll(db, 'cadShares', rows.map((row) => ({ linkId, ...row })));
+  await insertAll(
+    db,
+    'cadShares',
+    rows.map((row) => ({ linkId, ...row })),
+  );
 }
 
 export const modelAmong = (shares: Share[]): CadModel | null =>

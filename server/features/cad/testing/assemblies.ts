@@ -11,6 +11,27 @@ const PROPERTIES = ['vendor', 'quantity', 'name', 'material', 'excludeFromBom', 
 /** A part of an assembly. Its CAD id comes from its name unless `partId` is given. */
 export const part = (name, fields = {}) => ({ name, partId: name, ...fields });
 
+/** The `source` of a part in the robot's own document. */
+export const AT_HOME = { documentId: DOCUMENT, wvmType: 'w', wvmId: WORKSPACE };
+
+export const lengthOf = (inches) => `Length=${inches * 0.0254}+meter;List_Bore=Default`;
+
+/** A row that names the default length, and holds its real ones only in `distinctConfigurations`. */
+export const shaft = (lengths, fields = {}) =>
+  part('1/2" Hex (1" L)', {
+    partId: 'JHD',
+    partNumber: 'HEX',
+    source: { fullConfiguration: lengthOf(1), distinctConfigurations: lengths.map(lengthOf) },
+    ...fields,
+  });
+
+/** A non-geometric item, which has no model and no document. */
+export const item = (name, quantity) =>
+  part(name, {
+    quantity,
+    source: { nonGeometricItemId: name, documentId: undefined, elementId: null, partId: null, wvmId: null },
+  });
+
 export const assembly = (name, children, fields = {}) => ({
   name,
   children,
@@ -21,7 +42,7 @@ export const assembly = (name, children, fields = {}) => ({
 
 function rowsOf(node, indentLevel) {
   const { children = [], partId, elementId = tabId(99), configuration = 'default', ...rest } = node;
-  const { standard = false, microversion = 'first', material, ...properties } = rest;
+  const { standard = false, microversion = 'first', material, source, ...properties } = rest;
   const values = { quantity: 1, material: material ? { displayName: material } : 'N/A', ...properties };
   const row = {
     indentLevel,
@@ -35,6 +56,7 @@ function rowsOf(node, indentLevel) {
       wvmId: 'c'.repeat(24),
       isStandardContent: standard,
       sourceElementMicroversionId: microversion,
+      ...source,
     },
   };
   return [row, ...children.flatMap((child) => rowsOf(child, indentLevel + 1))];

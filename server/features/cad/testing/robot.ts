@@ -32,8 +32,8 @@ export function robotOf({ admin, team, robot }) {
     part: async (name) => (await parts()).find((part) => part.name === name),
     subsystems: async () => (await admin.get(`/teams/${team.id}/changes`)).subsystems ?? [],
     upload: (contents, name = 'bom.csv', query = '') => admin.post(linksPath + query, asForm(contents, name)),
-    replace: (link, contents, name = 'bom.csv') =>
-      admin.post(`/cad-links/${link.id}/sync`, asForm(contents, name)),
+    replace: (link, contents, name = 'bom.csv', query = '') =>
+      admin.post(`/cad-links/${link.id}/sync${query}`, asForm(contents, name)),
     saveKey: (key = KEY) => admin.put(`/teams/${team.id}/cad-key`, key),
     linkTab: async (tab) => settled(await admin.post(linksPath, { url: tabUrl(tab) })),
     sync: async (link, body = {}, query = '') =>

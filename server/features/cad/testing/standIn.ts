@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { strToU8, zipSync } from 'fflate';
-import { bomOf, tabId } from './assemblies';
+import { bomOf, DOCUMENT, tabId } from './assemblies';
 
 export const KEY = { accessKey: 'standInAccessKey', secretKey: 'standInSecretKey0123456789' };
 export const PNG = Buffer.from(
@@ -23,6 +23,7 @@ export async function startStandIn() {
   const nonces = new Set();
   const intercepts = [];
   const calls = [];
+  const revisions = new Map(Array.from({ length: 10 }, (_, tab) => [tabId(tab), 1]));
 
   function isSigned({ method, url, headers }) {
     const [path, query = ''] = url.split('?');
@@ -39,16 +40,24 @@ export async function startStandIn() {
   function answer({ path, query, body }) {
     const match = (pattern) => new RegExp(`^/api/v16${pattern}$`).exec(path);
     let found;
+    // A part in another document is reached only through the robot's.
+    const isReachable = path.includes(`/d/${DOCUMENT}/`) || (body || query).linkDocumentId === DOCUMENT;
+    if (match('/documents/d/[0-9a-f]{24}/w/[0-9a-f]{24}/elements')) {
+      return [...revisions].map(([id, revision]) => ({ id, microversionId: `m${revision}` }));
+    }
     if ((found = match(`/assemblies${TAB}/bom`))) {
       const isWhole = ['indented', 'multiLevel', 'generateIfAbsent'].every((name) => query[name] === 'true');
       return (isWhole && boms.get(found[1])) || 404;
     }
     if (match(`/(parts${TAB}/partid/[^/]+|assemblies${TAB})/shadedviews`)) {
-      return query.linkDocumentId ? { images: [[PNG.toString('base64')]] } : 403;
+      return isReachable ? { images: [[PNG.toString('base64')]] } : 403;
     }
     if ((found = match(`/(?:partstudios|assemblies|drawings)${TAB}/translations`))) {
       if (body?.storeInDocument !== false) return 400;
-      const id = String(exports.push({ ...body, elementId: found[1] }) - 1);
+      if (!isReachable) return 403;
+      const id = String(
+        exports.push({ ...body, elementId: found[1], revision: revisions.get(found[1]) }) - 1,
+      );
       return standIn.exportsAtOnce ? finished(id) : { id, requestState: 'ACTIVE' };
     }
     if ((found = match('/translations/(\\d+)'))) return finished(found[1]);
@@ -56,8 +65,8 @@ export async function startStandIn() {
       return new URL(`https://downloads.onshape.com/api/v16/blobs/${found[1]}?ticket=A%2Bb`);
     }
     if ((found = match('/blobs/(\\d+)'))) {
-      const { formatName, partIds, elementId } = exports[Number(found[1])];
-      if (formatName === 'PDF') return Buffer.from(`%PDF-1.7 ${elementId}`);
+      const { formatName, partIds, elementId, revision } = exports[Number(found[1])];
+      if (formatName === 'PDF') return Buffer.from(`%PDF-1.7 ${elementId} revision ${revision}`);
       return zipSync({ 'part.step': strToU8(`ISO-10303-21; ${partIds} export ${found[1]}`) });
     }
     return 404;
@@ -73,6 +82,10 @@ export async function startStandIn() {
       body: body && JSON.parse(body),
     };
     calls.push(call);
+    response.on('close', () => {
+      if (!response.headersSent) standIn.hungUp += 1;
+      else if (response.statusCode < 400) standIn.billed += 1;
+    });
     if (!isSigned(request)) return response.writeHead(401).end();
     await intercepts.shift()?.(response);
     if (response.headersSent) return;
@@ -88,6 +101,11 @@ export async function startStandIn() {
   const standIn = {
     url: `http://127.0.0.1:${server.address().port}`,
     calls,
+    /** The calls that count against a plan: those that succeeded or were redirected. */
+    billed: 0,
+    /** The calls that the client gave up on. */
+    hungUp: 0,
+    reviseDrawing: (tab) => void revisions.set(tabId(tab), revisions.get(tabId(tab)) + 1),
     /** False makes an export wait for a poll, as the real ones do. */
     exportsAtOnce: true,
     setAssembly: (tab, nodes, name?) => void boms.set(tabId(tab), bomOf(nodes, name)),
