@@ -4,5 +4,6 @@ export async function migrateBomPreviews({ schema }: Kysely<unknown>): Promise<v
   for (const column of ['lastSyncParts', 'columnChoices', 'heldSync']) {
     await schema.alterTable('cadLinks').addColumn(column, 'text').execute();
   }
+  await schema.alterTable('parts').addColumn('vendorNumber', 'text').execute();
   await schema.alterTable('cadMedia').addColumn('revision', 'text').execute();
 }

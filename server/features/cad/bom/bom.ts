@@ -37,6 +37,8 @@ export interface BomPart extends PartDetails {
   steps?: string[];
   /** Where the BOM states one. Like `steps`, it is missing from listings that 0.1.0 stored. */
   lengthInches?: number | null;
+  /** The vendor's own number, where a table gives one beside the team's part number. */
+  vendorNumber?: string | null;
 }
 
 /** What every source is read into. */

@@ -2,7 +2,7 @@ import { clientFor } from '@/server/testing/people';
 import { startProcess, withDatabase } from '@/server/testing/process';
 import { mark, openShop } from '@/server/testing/shop';
 import { createStorage } from '@/server/testing/storage';
-import { bomOf, DOCUMENT, part, tabId, tabUrl, twelveParts, WORKSPACE } from '../testing/assemblies';
+import { bomOf, DOCUMENT, item, part, tabId, tabUrl, twelveParts, WORKSPACE } from '../testing/assemblies';
 import { openCloudShop } from '../testing/cloudShop';
 import { eventually, robotOf } from '../testing/robot';
 import { KEY, startStandIn } from '../testing/standIn';
@@ -155,6 +155,69 @@ describe('moving from a file to the cloud doubles nothing', () => {
     await robot.sync(link, {}, '?ifMatching=replace');
     await expectOneCloudRobot();
   });
+});
+
+test('a hanging sync can be cancelled, which hangs up its call and changes no part', async () => {
+  const link = await robot.linkTab(1);
+  const before = await robot.parts();
+  standIn.setAssembly(1, twelveParts('Intake plate'));
+  const { arrived } = standIn.holdNext();
+  await shop.admin.post(`/cad-links/${link.id}/sync`);
+  await arrived;
+  const cancelled = await shop.mentor.delete(`/cad-links/${link.id}/sync`);
+  expect(cancelled).toMatchObject({
+    lastSyncStatus: 'error',
+    lastSyncError: expect.stringMatching(/cancelled/),
+  });
+  await eventually(() => standIn.hungUp);
+  expect([await robot.parts(), await robot.links()]).toEqual([before, [cancelled]]);
+
+  const synced = await robot.sync(link);
+  expect(synced.lastSyncParts).toMatchObject({ added: [], changed: [], removed: [{ name: 'Intake plate' }] });
+  expect(await shop.mentor.delete(`/cad-links/${link.id}/sync`)).toEqual(synced);
+});
+
+describe('a sync that would remove most of a link’s parts', () => {
+  let link, before;
+  const [intake] = twelveParts();
+  beforeEach(async () => {
+    link = await robot.linkTab(1);
+    before = await robot.parts();
+    standIn.setAssembly(2, [intake], 'Intake');
+    expect(await robot.sync(link, { url: tabUrl(2) })).toMatchObject({
+      wouldRemove: 8,
+      elementId: tabId(1),
+      lastSyncError: expect.stringMatching(/remove 8 of the 12 parts.*“(Shooter|Climber) /),
+    });
+  });
+
+  test('changes nothing until it is confirmed', async () => {
+    expect(await robot.parts()).toEqual(before);
+    expect(await robot.sync(link, {}, '?removeMost=true')).toMatchObject({
+      wouldRemove: null,
+      elementId: tabId(2),
+      lastSyncResult: { removed: 8 },
+    });
+  });
+
+  test('asks again if it would by then remove more', async () => {
+    standIn.setAssembly(2, [part('Other')]);
+    expect(await robot.sync(link, {}, '?removeMost=true')).toMatchObject({ wouldRemove: 12 });
+    expect(await robot.parts()).toEqual(before);
+  });
+
+  test('can be cancelled, which keeps the old address', async () => {
+    expect(await shop.admin.delete(`/cad-links/${link.id}/sync`)).toMatchObject({ wouldRemove: null });
+    expect(await robot.sync(link)).toMatchObject({ elementId: tabId(1), lastSyncResult: { removed: 0 } });
+  });
+});
+
+test('an assembly can be previewed, which links nothing', async () => {
+  standIn.setAssembly(1, [...twelveParts(), item('Grease', 0.5)]);
+  const preview = await shop.admin.post(`${robot.linksPath}?preview=true`, { url: tabUrl(1) });
+  expect([preview.added.length, await robot.links(), await robot.parts()]).toEqual([13, [], []]);
+  expect(await robot.linkTab(1)).toMatchObject({ lastSyncStatus: 'ok', partCount: 13 });
+  expect(await robot.part('Grease')).toMatchObject({ inCloudCad: false });
 });
 
 test('a sync that is overtaken by an upload imports nothing', async () => {
