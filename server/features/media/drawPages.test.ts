@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { deflateSync } from 'node:zlib';
 import { PNG } from 'pngjs';
 import { MOST_DRAWN_PAGES } from '@/domain/parts/media';
 import { fileForm } from '@/server/testing/people';
@@ -66,6 +67,13 @@ test('a PDF that can’t be drawn still downloads, and the next one is drawn', a
   expect(String(await shop.member.get(`/media/${drawingKey}`))).toBe('%PDF-1.4 damaged');
   await upload(pdfOf([platePage()]));
   expect(await pageKeys()).toHaveLength(1);
+});
+
+test('a small PDF that unpacks to more than the memory allowed gets no picture', async () => {
+  const packed = deflateSync(Buffer.alloc(300 * 1024 * 1024, ' '), { level: 1 }).toString('latin1');
+  const pdf = pdfOf([packed]).toString('latin1').replace('<< /Length', '<< /Filter /FlateDecode /Length');
+  await upload(Buffer.from(pdf, 'latin1'));
+  expect(await pageKeys()).toEqual([]);
 });
 
 test('an old revision’s pictures go the moment that it is replaced or removed', async () => {

@@ -9,7 +9,7 @@ const PIXELS_PER_POINT = 240 / 72;
 const LONG_SIDE = { least: 2400, most: 4096 };
 /** Line drawings come to a tenth of this. A scan or a photograph is drawn smaller to fit it. */
 const PAGE_BYTES = 3 * 1024 * 1024;
-const PDFIUM_MEMORY_BYTES = 384 * 1024 * 1024;
+const PDFIUM_MEMORY_BYTES = 256 * 1024 * 1024;
 const PNG_COLOURS = { grey: 0, rgb: 2, rgba: 6 } as const;
 const PNG_FILTER_UP = 2;
 

@@ -1,7 +1,7 @@
-import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { Animated, Image, PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useWheelAndKeys } from '@/src/hooks/media/useWheelAndKeys';
+import { pinchInFrame, useWheelAndKeys } from '@/src/hooks/media/frameInput';
 import { gesturesFor, type Zoomer } from '@/src/hooks/media/zoomer';
 import { logFault } from '@/src/lib/faultLog';
 import type { Size, Stage } from '@/src/lib/media/zoom';
@@ -41,8 +41,8 @@ export function DrawingViewer({ zoomer, uri, label }: Props): ReactElement {
 
 function ZoomedPicture({ zoomer, uri, label, stage }: Props & { stage: Stage }): ReactElement {
   useLayoutEffect(() => zoomer.setStage(stage), [zoomer, stage]);
-  const gesture = useMemo(() => gesturesFor(zoomer), [zoomer]);
-  const frame = useRef<View>(null);
+  const [frame, setFrame] = useState<View | null>(null);
+  const gesture = useMemo(() => gesturesFor(zoomer, (focus) => pinchInFrame(frame, focus)), [zoomer, frame]);
   useWheelAndKeys(frame, zoomer);
 
   // A phone decodes a picture only as finely as it is laid out, so it is laid out pixel for pixel and then scaled.
@@ -61,7 +61,7 @@ function ZoomedPicture({ zoomer, uri, label, stage }: Props & { stage: Stage }):
   }, [stage, zoomer]);
 
   return (
-    <View ref={frame} className="flex-1 overflow-hidden">
+    <View ref={setFrame} className="flex-1 overflow-hidden">
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View style={style}>

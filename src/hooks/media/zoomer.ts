@@ -45,11 +45,13 @@ export class Zoomer {
 }
 
 /** Pinch, drag and double tap. */
-export function gesturesFor(zoomer: Zoomer): ComposedGesture {
+export function gesturesFor(zoomer: Zoomer, inFrame: (focus: Point) => Point): ComposedGesture {
   return Gesture.Simultaneous(
     Gesture.Pinch()
       .runOnJS(true)
-      .onChange(({ scaleChange, focalX, focalY }) => zoomer.zoomBy(scaleChange, { x: focalX, y: focalY })),
+      .onChange(({ scaleChange, focalX, focalY }) =>
+        zoomer.zoomBy(scaleChange, inFrame({ x: focalX, y: focalY })),
+      ),
     Gesture.Pan()
       .runOnJS(true)
       .averageTouches(true)

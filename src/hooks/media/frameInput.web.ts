@@ -1,4 +1,4 @@
-import { useEffect, type RefObject } from 'react';
+import { useEffect } from 'react';
 import type { View } from 'react-native';
 import type { Point } from '@/src/lib/media/zoom';
 import type { Zoomer } from './zoomer';
@@ -13,18 +13,26 @@ const ARROWS: Record<string, Point> = {
   ArrowDown: { x: 0, y: -ARROW_PIXELS },
 };
 
+function fromWindow(frame: View | null, { x, y }: Point): Point {
+  const { left = 0, top = 0 } = (frame as unknown as HTMLElement | null)?.getBoundingClientRect() ?? {};
+  return { x: x - left, y: y - top };
+}
+
+/** In a browser, the gesture library measures a pinch from the window's corner. */
+export const pinchInFrame = fromWindow;
+
 /** The wheel zooms where the pointer is, and the arrow keys pan. */
-export function useWheelAndKeys(frame: RefObject<View | null>, zoomer: Zoomer): void {
+export function useWheelAndKeys(frame: View | null, zoomer: Zoomer): void {
   useEffect(() => {
-    const element = frame.current as unknown as HTMLElement;
+    if (!frame) return;
+    const element = frame as unknown as HTMLElement;
     const listening = new AbortController();
     const options = { signal: listening.signal, passive: false };
 
     const onWheel = (event: WheelEvent): void => {
       event.preventDefault();
-      const { left, top } = element.getBoundingClientRect();
       const doublings = -event.deltaY / PIXELS_TO_DOUBLE[event.ctrlKey ? 'pinch' : 'wheel'];
-      zoomer.zoomBy(2 ** doublings, { x: event.clientX - left, y: event.clientY - top });
+      zoomer.zoomBy(2 ** doublings, fromWindow(frame, { x: event.clientX, y: event.clientY }));
     };
     const onKey = ({ key }: KeyboardEvent): void => {
       if (ARROWS[key]) zoomer.panBy(ARROWS[key]);
