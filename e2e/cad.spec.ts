@@ -120,7 +120,6 @@ test('opening a part fetches its thumbnail, and its files when asked; a list fet
   open,
   standIn,
 }) => {
-  await shop.admin.put(`/parts/${plate.id}/drawing-url`, { url: tabUrl(5) });
   const page = await open({ person: shop.member, team: shop.team, path: '/app/bom' });
   await expect(shownText(page, 'Intake').first()).toBeVisible();
   expect(standIn.calls).toHaveLength(1);
@@ -128,6 +127,7 @@ test('opening a part fetches its thumbnail, and its files when asked; a list fet
   await page.goto(`/app/bom/part/${plate.id}`);
   await expect(page.locator('img[src^="blob:"]').first()).toBeAttached();
   expect(standIn.calls).toHaveLength(2);
+  await shop.admin.put(`/parts/${plate.id}/drawing-url`, { url: tabUrl(5) });
   for (const [button, name, contents] of [
     ['Download CAD file', '27-INT-001.step', 'ISO-10303-21; Intake plate'],
     ['Download Drawing', '27-INT-001.pdf', `%PDF-1.7 ${tabId(5)}`],
@@ -149,16 +149,23 @@ test('a new team adds a robot, uploads its BOM, replaces it, renames the robot a
   await page.getByLabel('Robot name').fill('Alpha');
   await press(page, 'Add robot');
 
-  await chooseFile(page, 'Upload BOM for Alpha', 'arm.csv', 'Name,Qty\nPlate,2\nTube,lots');
-  await expect(shownText(page, /arm.csv wasn’t imported. Row 3, column “Qty”/)).toBeVisible();
+  await chooseFile(page, 'Upload BOM for Alpha', 'arm.json', '{"rows": [');
+  await expect(shownText(page, /arm.json wasn’t imported. That JSON is damaged/)).toBeVisible();
+  await press(page, 'Close');
   await chooseFile(page, 'Upload BOM for Alpha', 'arm.csv', 'Name,Qty\nPlate,2\nTube,1');
+  await expect(shownText(page, '2 parts, 3 pieces')).toBeVisible();
+  await press(page, 'Import');
   await expect(shownText(page, '2 added, 0 changed, 0 removed')).toBeVisible();
   await chooseFile(page, 'Replace file: arm.csv', 'arm.csv', 'Name,Qty\nPlate,3\nTube,1');
+  await press(page, 'Import');
   await expect(shownText(page, '0 added, 1 changed, 0 removed')).toBeVisible();
+  await press(page, 'See which parts changed: arm.csv');
+  await expect(shownText(page, 'Quantity: 2 → 3')).toBeVisible();
+  await press(page, 'Close');
 
   await chooseFile(page, 'Upload BOM for Alpha', 'arm-v2.csv', 'Name,Qty\nPlate,3\nTube,1\nGusset,4');
   await expect(shownText(page, /“arm.csv” already has 2 of these parts/)).toBeVisible();
-  await press(page, 'Replace it');
+  await press(page, 'Import');
   await expect(shownText(page, 'File · 3 parts')).toBeVisible();
   await expect(shownText(page, /^arm/)).toHaveText(['arm-v2.csv']);
 
@@ -189,4 +196,81 @@ test('a cloud link that matches an uploaded file asks, and replacing doubles not
   await expect(shownText(page, 'Onshape · 12 parts')).toBeVisible();
   await expect(shownText(page, 'robot.csv')).toHaveCount(0);
   expect(await robot.parts()).toHaveLength(12);
+});
+
+async function choose(page, select, option) {
+  await page.getByRole('button', { name: new RegExp(`^${select}:`) }).click();
+  await page.getByRole('radio', { name: option, exact: true }).click();
+}
+
+test('an unrelated file names what it would remove, and can be cancelled', async ({
+  cadPage: page,
+  robot,
+}) => {
+  await robot.upload('Name,Qty\nPlate,2\nTube,1\nGusset,4', 'arm.csv');
+  const before = await robot.parts();
+  await chooseFile(page, 'Replace file: arm.csv', 'drive.csv', 'Name,Qty\nRail,2');
+  await expect(shownText(page, /Most of the parts in arm.csv would be removed/)).toBeVisible();
+  await expect(shownText(page, /^(Gusset|Plate|Tube|Rail)$/)).toHaveText(['Gusset', 'Plate', 'Tube', 'Rail']);
+  await expect(page.getByRole('button', { name: 'Import and remove 3 parts' })).toBeEnabled();
+  expect(await accessibilityViolations(page)).toEqual([]);
+  await press(page, 'Close');
+  expect(await robot.parts()).toEqual(before);
+});
+
+test('columns are chosen and odd rows confirmed in the preview, and the link remembers the columns', async ({
+  cadPage: page,
+  robot,
+}) => {
+  const file = (plates) => `Widget,Bunch,Colour\nPlate,${plates},Red\nTube,1,Blue\nCord,2.5,Grey`;
+  await chooseFile(page, 'Upload BOM for Test Robot', 'arm.csv', file(2));
+  await expect(page.getByRole('button', { name: 'Import', exact: true })).toBeDisabled();
+  await choose(page, 'Name column', 'Widget');
+  await choose(page, 'Quantity column', 'Bunch');
+  await expect(shownText(page, 'Not used: Colour')).toBeVisible();
+  await expect(shownText(page, /^Row 4.*Cord/)).toBeVisible();
+  await press(page, 'Import and leave out 1 row');
+
+  await chooseFile(page, 'Replace file: arm.csv', 'arm.csv', file(5));
+  await press(page, 'Import and leave out 1 row');
+  await expect(shownText(page, '0 added, 1 changed, 0 removed')).toBeVisible();
+  expect(await robot.parts()).toMatchObject([{ name: 'Plate', quantity: 5 }, { name: 'Tube' }]);
+});
+
+test('a renamed part is paired in the preview, and keeps its work', async ({
+  cadPage: page,
+  robot,
+  shop,
+}) => {
+  await robot.upload('Name,Qty\nMotor plate,1\nFork,2', 'swerve.csv');
+  const { id, steps } = await shop.admin.patch(`/parts/${(await robot.part('Motor plate')).id}`, {
+    steps: [{ name: 'Cut' }],
+  });
+  await shop.send(shop.member, mark(steps[0]));
+  await chooseFile(page, 'Replace file: swerve.csv', 'swerve.csv', 'Name,Qty\nFork,2\nTop motor plate,1');
+  await press(page, 'Pair Motor plate with Top motor plate');
+  await press(page, 'Import');
+  await expect(shownText(page, '0 added, 1 changed, 0 removed')).toBeVisible();
+  expect(await robot.parts()).toMatchObject([
+    { name: 'Fork' },
+    { id, name: 'Top motor plate', status: 'done' },
+  ]);
+});
+
+test('a hanging sync is cancelled, and one that removes most parts asks first', async ({
+  plate: _plate,
+  cadPage: page,
+  standIn,
+}) => {
+  const { arrived } = standIn.holdNext();
+  await press(page, 'Sync: Main assembly');
+  await arrived;
+  await press(page, 'Cancel sync: Main assembly');
+  await expect(shownText(page, /It was cancelled/)).toBeVisible();
+
+  standIn.setAssembly(1, twelveParts().slice(0, 1), 'Main assembly');
+  await press(page, 'Sync: Main assembly');
+  await expect(shownText(page, /would remove 8 of the 12 parts/)).toBeVisible();
+  await press(page, 'Remove 8 parts: Main assembly');
+  await expect(shownText(page, '0 added, 0 changed, 8 removed')).toBeVisible();
 });
