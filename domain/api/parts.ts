@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { bulkEditReplySchema, bulkEditSchema, newPartSchema, partEditSchema } from '../parts/partEdit';
 import { partSchema } from '../parts/parts';
-import type { Call } from './call';
+import { NOTHING, type Call } from './call';
 import { readChanges } from './sync';
 
 export const partCalls = {
@@ -28,4 +28,5 @@ export const partCalls = {
     reply: partSchema,
     refreshes: [readChanges],
   },
+  remove: { method: 'DELETE', path: '/parts/:id', reply: NOTHING, refreshes: [readChanges] },
 } as const satisfies Record<string, Call>;

@@ -1,5 +1,5 @@
 import { newRobotSchema, robotEditSchema, robotSchema } from '../parts/robots';
-import type { Call } from './call';
+import { NOTHING, type Call } from './call';
 import { readChanges } from './sync';
 
 export const robotCalls = {
@@ -17,4 +17,5 @@ export const robotCalls = {
     reply: robotSchema,
     refreshes: [readChanges],
   },
+  remove: { method: 'DELETE', path: '/robots/:id', slow: true, reply: NOTHING, refreshes: [readChanges] },
 } as const satisfies Record<string, Call>;

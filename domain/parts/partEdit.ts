@@ -20,13 +20,32 @@ const stepListOf = <Schema extends z.ZodType>(step: Schema): z.ZodArray<Schema> 
 
 export const partFieldsSchema = editableFieldsSchema.extend({ steps: stepListOf(stepEditSchema) });
 
+const subsystemField = textField('Subsystem');
+
+export const fieldValueSchema = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+const editedFieldSchema = z.enum([...editableFieldsSchema.keyof().options, 'subsystem']);
+export type EditedField = z.infer<typeof editedFieldSchema>;
+
+/** Free of the fields' own rules, since what CAD gave a part needn't keep to them. */
+const fieldValuesSchema = z.partialRecord(editedFieldSchema, fieldValueSchema);
+export type FieldValues = z.infer<typeof fieldValuesSchema>;
+
 /** Strict, so that a misspelt field is an error and not an edit that silently did nothing. */
-export const partEditSchema = partFieldsSchema.extend({ stepsVersion: z.number().int() }).partial().strict();
+export const partEditSchema = partFieldsSchema
+  .extend({
+    /** By name, for a part that was added by hand. */
+    subsystem: subsystemField,
+    stepsVersion: z.number().int(),
+    /** What the author saw. */
+    expected: fieldValuesSchema,
+  })
+  .partial()
+  .strict();
 export type PartEdit = z.infer<typeof partEditSchema>;
 
 export const newPartSchema = partFieldsSchema
   .pick({ name: true, partNumber: true, quantity: true, classification: true })
-  .extend({ subsystem: textField('Subsystem') });
+  .extend({ subsystem: subsystemField });
 
 /** What several parts can be given at once. Its steps have no ids: see `matchStepsByName`. */
 export const planSchema = partFieldsSchema
@@ -35,6 +54,16 @@ export const planSchema = partFieldsSchema
   .partial()
   .strict();
 export type Plan = z.infer<typeof planSchema>;
+
+const seenPlanSchema = z
+  .strictObject({
+    classification: z.string(),
+    priority: z.number(),
+    designerId: z.string().nullable(),
+    fabricatorId: z.string().nullable(),
+    stepsVersion: z.number().int(),
+  })
+  .partial();
 
 export const bulkEditSchema = z.object({
   partIds: z
@@ -45,7 +74,12 @@ export const bulkEditSchema = z.object({
     (plan) => Object.values(plan).some((value) => value !== undefined),
     'Choose at least one thing to change.',
   ),
+  /** The plan's steps go after each part's own, in place of replacing them. */
+  append: z.boolean().optional(),
+  /** What the author saw, by part id. */
+  expected: z.record(idField, seenPlanSchema).optional(),
 });
+export type BulkEdit = z.infer<typeof bulkEditSchema>;
 
 export const bulkEditReplySchema = z.object({ edited: z.number() });
 
@@ -58,6 +92,15 @@ export function matchStepsByName(
   const byName = groupBy(unclaimed, ({ name }) => name.toLowerCase());
   return wanted.map((step) => ({ ...step, id: step.id ?? byName.get(step.name.toLowerCase())?.shift()?.id }));
 }
+
+/** The current steps as they are, then those of `added` that the part doesn't have by name. */
+export const appendSteps = (
+  current: readonly Pick<Step, 'id' | 'name'>[],
+  added: readonly StepEdit[],
+): StepEdit[] => [
+  ...current.map(({ id, name }) => ({ id, name })),
+  ...matchStepsByName(current, added).filter(({ id }) => !id),
+];
 
 /** A part that becomes COTS, or stops being so, swaps its steps for another set. */
 export const swapsSteps = (from: Classification, to: Classification): boolean =>

@@ -42,6 +42,16 @@ describe('someone else got there first', () => {
     expect((await device.open()).state.notices).toEqual([]);
   });
 
+  test.each(['robot', 'part'])('a mark whose %s was deleted meanwhile becomes a notice', async (what) => {
+    const device = await offlineDevice();
+    await device.mark(part);
+    await shop.admin.delete(what === 'robot' ? `/robots/${shop.robot.id}` : `/parts/${part.id}`);
+    await device.drain();
+    expect(device.state.notices).toMatchObject([
+      { label: expect.stringContaining('Cut on 27-INT-001'), refusal: 'That step no longer exists.' },
+    ]);
+  });
+
   test.each([
     [
       'reassigned',

@@ -1,10 +1,14 @@
 import type { Feature } from '@/server/core/features';
 import { dropKeySavedBy } from './cloud/account';
+import { deleteRobotLinks } from './links';
 import { loadCadLinks } from './load';
 import { cadRoutes } from './routes';
 
 export const cadFeature: Feature = {
   routes: cadRoutes,
   collections: { cadLinks: { load: loadCadLinks, madeFrom: [{ table: 'cadLinks', recordId: 'id' }] } },
-  on: { memberLeft: (tx, { userId }) => dropKeySavedBy(tx, userId) },
+  on: {
+    memberLeft: (tx, { userId }) => dropKeySavedBy(tx, userId),
+    robotDeleting: (tx, { robotId }) => deleteRobotLinks(tx, robotId),
+  },
 };

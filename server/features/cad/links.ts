@@ -57,3 +57,7 @@ export async function unlink(tx: TeamTransaction, link: LinkRow): Promise<void> 
 export async function deleteLink(tx: TeamTransaction, link: LinkRow): Promise<void> {
   await tx.db.deleteFrom('cadLinks').where('id', '=', link.id).execute();
 }
+
+export async function deleteRobotLinks({ db, teamId }: TeamTransaction, robotId: string): Promise<void> {
+  await db.deleteFrom('cadLinks').where('teamId', '=', teamId).where('robotId', '=', robotId).execute();
+}

@@ -56,3 +56,11 @@ export async function notifyOnceForBurst(
     .where('sequence', '=', recent.sequence)
     .execute();
 }
+
+/** Takes back the notifications that would open these parts. */
+export async function withdrawNotifications(
+  { db }: TeamTransaction,
+  { partIds }: { partIds: string[] },
+): Promise<void> {
+  await db.deleteFrom('notifications').where('partId', 'in', partIds).execute();
+}

@@ -1,5 +1,5 @@
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
-import { inChunks } from '@/server/core/db/bulk';
+import { raiseStepsVersions } from './steps';
 
 /** Takes someone who has left the team off its parts and steps. */
 export async function clearAssignments(tx: TeamTransaction, userId: string): Promise<void> {
@@ -14,11 +14,5 @@ export async function clearAssignments(tx: TeamTransaction, userId: string): Pro
     for (const { partId } of await steps.returning('partId').execute()) partIds.add(partId);
   }
   // A step list that someone has open still names this person.
-  await inChunks([...partIds], (ids) =>
-    db
-      .updateTable('parts')
-      .set((row) => ({ stepsVersion: row('stepsVersion', '+', 1), updatedAt: tx.now }))
-      .where('id', 'in', ids)
-      .execute(),
-  );
+  await raiseStepsVersions(tx, [...partIds]);
 }

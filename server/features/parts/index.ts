@@ -1,5 +1,6 @@
 import type { Feature } from '@/server/core/features';
 import { clearAssignments } from './clearAssignments';
+import { deleteParts } from './deleteParts';
 import { loadParts, type PartRow } from './load';
 import { partRoutes } from './routes';
 
@@ -9,6 +10,8 @@ declare module '@/server/core/features' {
     partsRelabelled: Record<string, never>;
     /** Existing parts' rows were saved, by a CAD sync or by a person. */
     partsRevised: { revisions: { before: PartRow; after: PartRow }[]; bySync: boolean; editorId?: string };
+    /** Their rows are about to go. Devices don't hear of what a foreign key takes with them. */
+    partsDeleting: { partIds: string[] };
   }
 }
 
@@ -23,6 +26,8 @@ export const partsFeature: Feature = {
       ],
     },
   },
-
-  on: { memberLeft: (tx, { userId }) => clearAssignments(tx, userId) },
+  on: {
+    memberLeft: (tx, { userId }) => clearAssignments(tx, userId),
+    partsAbandoned: (tx, { partIds }) => deleteParts(tx, partIds),
+  },
 };

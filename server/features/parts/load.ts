@@ -2,6 +2,7 @@ import type { Selectable } from 'kysely';
 import { groupBy } from '@/domain/common/collections';
 import { partSchema, stepSchema, type Part, type Step } from '@/domain/parts/parts';
 import { deriveStatus } from '@/domain/parts/status';
+import { inChunks } from '@/server/core/db/bulk';
 import { recordReader } from '@/server/core/db/records';
 import { inScope, type Scope } from '@/server/core/db/scope';
 import type { Db, Tables } from '@/server/core/db/tables';
@@ -16,6 +17,8 @@ export const storedStepSchema = stepSchema.omit({ status: true });
 export const STEP_COLUMNS = storedStepSchema.keyof().options;
 const readPart = recordReader(storedPartSchema);
 const readStep = recordReader(storedStepSchema);
+
+const partGone = (): Error => notFound('That part no longer exists.');
 
 export async function loadParts(db: Db, scope: Scope): Promise<Part[]> {
   const parts = await db.selectFrom('parts').selectAll().where(inScope(scope)).execute();
@@ -32,8 +35,19 @@ export async function loadParts(db: Db, scope: Scope): Promise<Part[]> {
 
 export async function loadPart(db: Db, teamId: string, id: string): Promise<Part> {
   const [part] = await loadParts(db, { teamId, ids: [id] });
-  if (!part) throw notFound('That part no longer exists.');
+  if (!part) throw partGone();
   return part;
+}
+
+export async function loadPartRows(
+  { db, teamId }: { db: Db; teamId: string },
+  partIds: readonly string[],
+): Promise<PartRow[]> {
+  const rows = await inChunks(partIds, (ids) =>
+    db.selectFrom('parts').selectAll().where(inScope({ teamId, ids })).execute(),
+  );
+  if (rows.length < partIds.length) throw partGone();
+  return rows;
 }
 
 export function toStep(row: Parameters<typeof readStep>[0]): Step {

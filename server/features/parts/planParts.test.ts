@@ -101,3 +101,103 @@ test.each([
   const { status, body } = await plan(Array(count).fill({ id: randomUUID() }), edit);
   expect([status, body.message]).toEqual([422, expect.stringMatching(message)]);
 });
+
+const send = (parts, body) =>
+  shop.mentor.call('PATCH', `/robots/${shop.robot.id}/parts`, {
+    partIds: parts.map(({ id }) => id),
+    ...body,
+  });
+const stepNames = async () => (await allParts()).map(({ steps }) => steps.map(({ name }) => name).join());
+
+describe('appending', () => {
+  test('adds the steps that each part lacks after its own, which stay as they are', async () => {
+    const parts = [
+      await shop.addPart(['Cut', 'deburr']),
+      await shop.addPart(['Turn']),
+      await shop.addPart([]),
+    ];
+    await shop.send(shop.member, mark(parts[0].steps[0]));
+    const [before] = await allParts();
+    const steps = [{ name: 'Deburr', assigneeId: shop.member.id }, { name: 'Paint' }];
+    await send(parts, { edit: { steps }, append: true });
+    expect(await stepNames()).toEqual(['Cut,deburr,Paint', 'Turn,Deburr,Paint', 'Deburr,Paint']);
+    expect((await allParts())[0].steps.slice(0, 2)).toEqual(before.steps);
+  });
+
+  test('names a part that would have too many, and changes none', async () => {
+    const parts = [await shop.addPart([]), await shop.addPart(Array(30).fill('Cut'))];
+    const { status, body } = await send(parts, { edit: { steps: named('Paint') }, append: true });
+    expect([status, body.message]).toEqual([422, expect.stringContaining('27-INT-002 would have 31 steps')]);
+    expect(await allParts()).toEqual(parts);
+  });
+});
+
+describe('over what another mentor has just saved', () => {
+  let parts, expected;
+  beforeEach(async () => {
+    parts = [await shop.addPart(['Cut']), await shop.addPart(['Cut'])];
+    expected = Object.fromEntries(parts.map(({ id, stepsVersion }) => [id, { stepsVersion }]));
+    await plan([parts[1]], { steps: named('Cut', 'Anodise'), priority: 1 }, shop.admin);
+  });
+
+  test('a plan of steps shows both lists, and replaces theirs only once it has seen them', async () => {
+    const edit = { steps: named('Cut', 'Tap') };
+    const { status, body } = await send(parts, { edit, expected });
+    expect([status, body.message]).toEqual([
+      409,
+      expect.stringMatching(/27-INT-002.*Cut, Anodise.*Cut, Tap/),
+    ]);
+    expect(await stepNames()).toEqual(['Cut', 'Cut,Anodise']);
+
+    const [conflict, ...others] = body.details.conflicts;
+    expect(others).toEqual([]);
+    await send(parts, { edit, expected: { ...expected, [conflict.partId]: conflict.expected } });
+    expect(await stepNames()).toEqual(['Cut,Tap', 'Cut,Tap']);
+    expect((await send(parts, { edit, expected })).status).toBe(200);
+  });
+
+  test('appending overwrites nothing, so it asks nothing', async () => {
+    await send(parts, { edit: { steps: named('Tap') }, append: true, expected });
+    expect(await stepNames()).toEqual(['Cut,Tap', 'Cut,Anodise,Tap']);
+  });
+
+  test('a field is asked about too', async () => {
+    const { body } = await send(parts, {
+      edit: { priority: 4 },
+      expected: { [parts[1].id]: { priority: 3 } },
+    });
+    expect(body.message).toMatch(/Priority.*Urgent.*Low/);
+    expect(await allParts()).toMatchObject([{ priority: 3 }, { priority: 1 }]);
+  });
+});
+
+test('the largest plan fits in a request, with all that its author saw', async () => {
+  const parts = Array.from({ length: 10_000 }, () => ({ id: randomUUID() }));
+  const { id } = shop.member;
+  const seen = {
+    classification: 'hardware',
+    priority: 3,
+    designerId: id,
+    fabricatorId: id,
+    stepsVersion: 100,
+  };
+  const expected = Object.fromEntries(parts.map((part) => [part.id, seen]));
+  expect((await send(parts, { edit: { priority: 1 }, expected })).body.message).toMatch(/not on this robot/);
+});
+
+test('parts that become COTS together, and go back, each get their own steps again', async () => {
+  const parts = [await shop.addPart(['Cut', 'Tap']), await shop.addPart([]), await shop.addPart(['Turn'])];
+  await plan([parts[2]], { classification: 'cots' });
+  await plan(parts, { classification: 'cots' });
+  expect(await stepNames()).toEqual(['Received', 'Received', 'Received']);
+  await plan(parts, { classification: 'custom' });
+  expect((await allParts()).map(({ steps }) => steps)).toEqual(parts.map(({ steps }) => steps));
+});
+
+test('someone given one step is told which', async () => {
+  const part = await shop.addPart();
+  await plan([part], { steps: [{ name: 'Cut' }, { name: 'Deburr', assigneeId: shop.member.id }] });
+  expect((await shop.member.get('/notifications')).notifications).toMatchObject([
+    { message: 'You were assigned Deburr on Plate 1 (27-INT-001).', partId: part.id },
+  ]);
+});

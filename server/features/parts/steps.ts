@@ -1,11 +1,31 @@
 import { randomUUID } from 'node:crypto';
 import type { Insertable } from 'kysely';
+import { groupBy } from '@/domain/common/collections';
 import { swapsSteps, type StepEdit } from '@/domain/parts/partEdit';
 import { RECEIVED_STEP, type Classification, type Step } from '@/domain/parts/parts';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
-import { insertAll } from '@/server/core/db/bulk';
+import { inChunks, insertAll, updateAll } from '@/server/core/db/bulk';
+import { inScope } from '@/server/core/db/scope';
 import type { Tables } from '@/server/core/db/tables';
 import { conflict, invalid } from '@/server/core/http/refusal';
+import { differences } from './differences';
+
+const PLANNED_COLUMNS = ['id', 'partId', 'order', 'name', 'machineId', 'assigneeId', 'designerId'] as const;
+
+/** A step without the work done on it. */
+export type PlannedStep = Pick<Step, (typeof PLANNED_COLUMNS)[number]>;
+
+/** What turns one list of steps into another. A changed step has only the fields that differ. */
+export interface StepChanges {
+  added: (StepEdit & Pick<Step, 'partId' | 'order'>)[];
+  changed: (Partial<PlannedStep> & Pick<Step, 'id'>)[];
+  removedIds: string[];
+}
+
+export const NO_STEP_CHANGES: StepChanges = { added: [], changed: [], removedIds: [] };
+
+export const changesSteps = ({ added, changed, removedIds }: StepChanges): boolean =>
+  added.length + changed.length + removedIds.length > 0;
 
 export function receivedStepRow(
   { teamId, now }: TeamTransaction,
@@ -14,73 +34,117 @@ export function receivedStepRow(
   return { id: randomUUID(), teamId, partId, order: 1, name: RECEIVED_STEP, createdAt: now };
 }
 
+/** By part id, in order. */
+export async function loadPlannedSteps(
+  { db, teamId }: TeamTransaction,
+  partIds: readonly string[],
+): Promise<Map<string, PlannedStep[]>> {
+  const steps = await inChunks(partIds, (ids) =>
+    db
+      .selectFrom('steps')
+      .select(PLANNED_COLUMNS)
+      .where(inScope({ teamId, ids }, 'partId'))
+      .where('removedAt', 'is', null)
+      .orderBy('order')
+      .execute(),
+  );
+  return groupBy(steps, ({ partId }) => partId);
+}
+
 /**
  * A part that becomes COTS, or stops being so, swaps its steps for the set it had the last time it was
  * on that side, so no history is lost either way.
  */
 export async function reclassifySteps(
   tx: TeamTransaction,
-  partId: string,
-  from: Classification,
-  to: Classification,
+  parts: readonly { id: string; from: Classification; to?: Classification }[],
 ): Promise<void> {
-  if (!swapsSteps(from, to)) return;
-  const steps = tx.db.updateTable('steps').where('partId', '=', partId);
-  const shelved = await tx.db
-    .selectFrom('steps')
-    .select('id')
-    .where('partId', '=', partId)
-    .where('shelved', '=', 1)
-    .execute();
-
-  await steps.set({ removedAt: tx.now, shelved: 1 }).where('removedAt', 'is', null).execute();
-  if (shelved.length > 0) {
-    await steps
-      .set({ removedAt: null, shelved: 0 })
-      .where(
-        'id',
-        'in',
-        shelved.map(({ id }) => id),
-      )
-      .execute();
-  } else if (to === 'cots') {
-    await insertAll(tx.db, 'steps', [receivedStepRow(tx, partId)]);
-  }
-  await raiseStepsVersion(tx, partId);
+  const { db, now } = tx;
+  const swapping = parts.filter(({ from, to = from }) => swapsSteps(from, to));
+  const partIds = swapping.map(({ id }) => id);
+  const swapped = await inChunks(partIds, (ids) =>
+    db
+      .updateTable('steps')
+      .set((step) => ({
+        removedAt: step.case().when('shelved', '=', 0).then(now).end(),
+        shelved: step
+          .case()
+          .when('shelved', '=', 0)
+          .then(1 as const)
+          .else(0 as const)
+          .end(),
+      }))
+      .where('partId', 'in', ids)
+      .where((step) => step('removedAt', 'is', null).or('shelved', '=', 1))
+      .returning(['partId', 'shelved'])
+      .execute(),
+  );
+  const withSteps = new Set(swapped.filter(({ shelved }) => !shelved).map(({ partId }) => partId));
+  const newlyBought = swapping.filter(({ id, to }) => to === 'cots' && !withSteps.has(id));
+  await insertAll(
+    db,
+    'steps',
+    newlyBought.map(({ id }) => receivedStepRow(tx, id)),
+  );
+  await raiseStepsVersions(tx, partIds);
 }
 
-/** Makes the part's steps this list. Steps that stay keep their id, done state and history. */
-export async function replaceSteps(
-  tx: TeamTransaction,
+/** Steps that stay keep their id, done state and history. */
+export function stepChangesFor(
   partId: string,
-  current: readonly Step[],
+  current: readonly PlannedStep[],
   wanted: readonly StepEdit[],
-): Promise<void> {
+): StepChanges {
   const leftOut = new Set(current.map(({ id }) => id));
-  const added: Insertable<Tables['steps']>[] = [];
+  const added: StepChanges['added'] = [];
+  const changed: StepChanges['changed'] = [];
   for (const [index, { id, ...fields }] of wanted.entries()) {
     const values = { ...fields, order: index + 1 };
-    if (!id) added.push({ ...values, id: randomUUID(), teamId: tx.teamId, partId, createdAt: tx.now });
-    else if (leftOut.delete(id)) await tx.db.updateTable('steps').set(values).where('id', '=', id).execute();
-    else if (current.some((step) => step.id === id))
-      throw invalid(`${fields.name} is listed twice.`, 'steps');
-    else throw conflict(`${fields.name} is no longer one of this part’s steps.`, 'steps');
+    if (!id) {
+      added.push({ ...values, partId });
+      continue;
+    }
+    const step = current.find((one) => one.id === id);
+    if (!step) throw conflict(`${fields.name} is no longer one of this part’s steps.`, 'steps');
+    if (!leftOut.delete(id)) throw invalid(`${fields.name} is listed twice.`, 'steps');
+    const changes = differences(step, values);
+    if (Object.keys(changes).length > 0) changed.push({ ...changes, id });
   }
-  await insertAll(tx.db, 'steps', added);
-  if (leftOut.size > 0) {
-    await tx.db
-      .updateTable('steps')
-      .set({ removedAt: tx.now })
-      .where('id', 'in', [...leftOut])
-      .execute();
-  }
-  await raiseStepsVersion(tx, partId);
+  return { added, changed, removedIds: [...leftOut] };
 }
 
-async function raiseStepsVersion({ db }: TeamTransaction, partId: string): Promise<void> {
-  await db
-    .updateTable('parts')
-    .set((row) => ({ stepsVersion: row('stepsVersion', '+', 1) }))
-    .where('id', '=', partId)
-    .execute();
+export async function saveStepChanges(
+  { db, teamId, now }: TeamTransaction,
+  changes: readonly StepChanges[],
+): Promise<void> {
+  await inChunks(
+    changes.flatMap(({ removedIds }) => removedIds),
+    (ids) => db.updateTable('steps').set({ removedAt: now }).where('id', 'in', ids).execute(),
+  );
+  await updateAll(
+    db,
+    'steps',
+    changes.flatMap(({ changed }) => changed),
+  );
+  await insertAll(
+    db,
+    'steps',
+    changes.flatMap(({ added }) =>
+      added.map((step) => ({ ...step, id: randomUUID(), teamId, createdAt: now })),
+    ),
+  );
+}
+
+/** Puts any list of these parts' steps that someone has open out of date. */
+export async function raiseStepsVersions(
+  { db, now }: TeamTransaction,
+  partIds: readonly string[],
+): Promise<void> {
+  await inChunks(partIds, (ids) =>
+    db
+      .updateTable('parts')
+      .set((row) => ({ stepsVersion: row('stepsVersion', '+', 1), updatedAt: now }))
+      .where('id', 'in', ids)
+      .execute(),
+  );
 }

@@ -12,4 +12,10 @@ export async function planningStory({ call, team, robot, round }) {
   });
   await call('PUT /parts/:id/drawing-url', [added], { url: tabUrl(2) });
   await call('DELETE /machines/:id', [machine]);
+  await call('PATCH /parts/:id (to another subsystem)', [added], { subsystem: 'Spares' });
+  await call('DELETE /parts/:id', [added]);
+
+  const mistake = await call('POST /teams/:id/robots', [team], { name: 'Mistake', season: 2027 });
+  await call('POST /robots/:id/parts', [mistake], { ...fields, subsystem: 'Intake' });
+  await call('DELETE /robots/:id', [mistake]);
 }

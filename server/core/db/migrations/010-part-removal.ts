@@ -1,3 +1,7 @@
 import type { Kysely } from 'kysely';
+import { addIndex } from './columns';
 
-export async function migratePartRemoval(_db: Kysely<unknown>): Promise<void> {}
+export async function migratePartRemoval({ schema }: Kysely<unknown>): Promise<void> {
+  await schema.alterTable('robots').addColumn('deletedAt', 'text').execute();
+  await addIndex(schema, 'notifications', 'partId');
+}

@@ -46,6 +46,7 @@ export async function loadRobotState(db: Db, { teamId, robotId }: RobotRef): Pro
     .innerJoin('teams', 'teams.id', 'robots.teamId')
     .select('teams.version')
     .where('robots.id', '=', robotId)
+    .where('robots.deletedAt', 'is', null)
     .where('teams.id', '=', teamId)
     .executeTakeFirst();
   if (!team) throw notFound('That robot no longer exists.');

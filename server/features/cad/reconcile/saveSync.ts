@@ -52,9 +52,10 @@ async function updateParts(tx: TeamTransaction, updates: Update[]): Promise<void
       updatedAt: tx.now,
     })),
   );
-  for (const { row, changes } of updates) {
-    if (changes.classification) await reclassifySteps(tx, row.id, row.classification, changes.classification);
-  }
+  await reclassifySteps(
+    tx,
+    updates.map(({ row, changes }) => ({ id: row.id, from: row.classification, to: changes.classification })),
+  );
   await changeSteps(tx, updates);
 }
 
