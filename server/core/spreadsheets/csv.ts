@@ -1,20 +1,25 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import { LIMITS } from '@/domain/common/limits';
-import { badFile, filledRows, HEADER_SEARCH_ROWS, tooManyRows, type Row } from './rows';
+import { badFile, filledCells, filledRow, HEADER_SEARCH_ROWS, tooManyRows, type Row } from './rows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
 /** Blank rows aren't held against the limit, but reading has to stop somewhere. */
 const MOST_RECORDS = LIMITS.tableRows * 3;
 
-/** Reads with the delimiter under which the file has the wanted header. With none, there are no rows. */
+/** Reads with the delimiter under which the file has the wanted header, or else the one that splits most rows. */
 export function readCsv(text: string, isHeader: (row: Row) => boolean): Row[] {
-  const delimiter = DELIMITERS.find((candidate) => openingRows(text, candidate).some(isHeader));
-  if (!delimiter) return [];
+  const trials = DELIMITERS.map((delimiter) => {
+    const rows = toRows(parseRecords(text, delimiter, HEADER_SEARCH_ROWS, true));
+    return { delimiter, rows, split: rows.filter((row) => filledCells(row).length > 1).length };
+  });
+  const { delimiter } =
+    trials.find(({ rows }) => rows.some(isHeader)) ??
+    trials.reduce((best, trial) => (trial.split >= best.split && trial.split > 0 ? trial : best));
   try {
-    const records = parseRecords(text, delimiter, MOST_RECORDS + 1);
+    const records = parseRecords(withoutBlankEnd(text, delimiter), delimiter, MOST_RECORDS + 1);
     if (records.length > MOST_RECORDS) throw tooManyRows();
-    return filledRows(records, String);
+    return toRows(records);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw badFile(
@@ -23,8 +28,14 @@ export function readCsv(text: string, isHeader: (row: Row) => boolean): Row[] {
   }
 }
 
-function openingRows(text: string, delimiter: string): Row[] {
-  return filledRows(parseRecords(text, delimiter, HEADER_SEARCH_ROWS, true), String);
+const toRows = (records: string[][]): Row[] =>
+  records.flatMap((texts, index) => filledRow(index + 1, texts) ?? []);
+
+/** A spreadsheet writes a line of bare delimiters for each row that was only formatted. */
+function withoutBlankEnd(text: string, delimiter: string): string {
+  let end = text.length;
+  while (end > 0 && `${delimiter}\r\n`.includes(text.charAt(end - 1))) end -= 1;
+  return text.slice(0, end);
 }
 
 function parseRecords(text: string, delimiter: string, count: number, skipBroken = false): string[][] {

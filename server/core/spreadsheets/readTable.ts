@@ -1,8 +1,8 @@
 import { LIMITS } from '@/domain/common/limits';
 import type { Refusal } from '../http/refusal';
-import { readCsv } from './csv';
-import { badFile, checkFileSize, decodeText, HEADER_SEARCH_ROWS, tooManyRows, type Row } from './rows';
-import { isZip, readXlsx, type Sheet } from './xlsx';
+import { positionsOf, repeatsHeader } from './headings';
+import { OVERFLOW_PROBLEM, overflows, readSheets } from './readSheets';
+import { badFile, HEADER_SEARCH_ROWS, tooManyRows, type Row } from './rows';
 
 export interface TableShape<Column extends string> {
   /** The headings that each column goes by, best first. Case, spaces and punctuation don't matter. */
@@ -21,25 +21,20 @@ export interface TableRow<Column extends string> {
 export interface Table<Column extends string> {
   /** The rows under the header, less blank ones and repeats of the header. */
   rows: TableRow<Column>[];
-  has: (column: Column) => boolean;
   /** A refusal that points at a cell: `Row 7, column “Qty”: ${problem}` */
   faultAt: (rowNumber: number, column: Column, problem: string) => Refusal;
 }
 
-/** Reads a CSV file or an XLSX workbook, told apart by their bytes. Whatever is wrong is thrown as a `Refusal`. */
+/** Reads a file that holds one plain table. Whatever is wrong is thrown as a `Refusal`. */
 export async function readTable<Column extends string>(
-  bytes: Buffer,
+  bytes: Uint8Array,
   shape: TableShape<Column>,
 ): Promise<Table<Column>> {
-  checkFileSize(bytes);
   const isHeader = (row: Row): boolean => {
     const positions = findColumns(row, shape);
     return shape.required.every((choices) => choices.some((column) => positions.has(column)));
   };
-  const sheets: Sheet[] = isZip(bytes)
-    ? await readXlsx(bytes)
-    : [{ name: '', rows: readCsv(decodeText(bytes), isHeader) }];
-
+  const sheets = (await readSheets(bytes, isHeader)).filter(({ hidden }) => !hidden);
   const tables = sheets.flatMap(({ name, rows }) => {
     const header = rows.slice(0, HEADER_SEARCH_ROWS).find(isHeader);
     return header ? [{ name, header, body: rows.filter((row) => isUnder(header, row)) }] : [];
@@ -51,21 +46,17 @@ export async function readTable<Column extends string>(
   }
   const table = filled[0] ?? tables[0];
   if (!table) throw noHeader(shape);
+  const overlong = table.body.find((row) => overflows(table, table.header, row));
+  if (overlong) throw badFile(`Row ${overlong.number}, column ${overlong.cells.length}: ${OVERFLOW_PROBLEM}`);
   return toTable(table.header, table.body, shape);
 }
 
-const headingKey = (heading: string): string => heading.toLowerCase().replace(/[^\p{L}\p{N}#]/gu, '');
-
-const isUnder = (header: Row, row: Row): boolean =>
-  row.number > header.number && header.cells.some((heading, index) => heading !== row.cells[index]);
+const isUnder = (header: Row, row: Row): boolean => row.number > header.number && !repeatsHeader(header, row);
 
 function findColumns<Column extends string>(row: Row, { headings }: TableShape<Column>): Map<Column, number> {
-  const keys = row.cells.map(headingKey);
   const positions = new Map<Column, number>();
   for (const column of Object.keys(headings) as Column[]) {
-    const position = headings[column]
-      .map((heading) => keys.indexOf(headingKey(heading)))
-      .find((at) => at >= 0);
+    const [position] = positionsOf(headings[column], row.cells);
     if (position !== undefined) positions.set(column, position);
   }
   return positions;
@@ -80,13 +71,6 @@ function noHeader<Column extends string>({ headings, required }: TableShape<Colu
 
 function toTable<Column extends string>(header: Row, body: Row[], shape: TableShape<Column>): Table<Column> {
   if (body.length > LIMITS.tableRows) throw tooManyRows();
-  const overlong = body.find(({ cells }) => cells.slice(header.cells.length).some(Boolean));
-  if (overlong) {
-    throw badFile(
-      `Row ${overlong.number}, column ${overlong.cells.length}: the row has more cells than the header. Put quotes around any text that holds a comma or semicolon.`,
-    );
-  }
-
   const positions = findColumns(header, shape);
   const columns = Object.keys(shape.headings) as Column[];
   const cellOf = ({ cells }: Row, column: Column): string => cells[positions.get(column) ?? -1] ?? '';
@@ -98,7 +82,6 @@ function toTable<Column extends string>(header: Row, body: Row[], shape: TableSh
         string
       >,
     })),
-    has: (column) => positions.has(column),
     faultAt: (rowNumber, column, problem) =>
       badFile(
         `Row ${rowNumber}, column “${cellOf(header, column) || shape.headings[column][0]}”: ${problem}`,

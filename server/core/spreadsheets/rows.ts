@@ -2,12 +2,23 @@ import { isUtf8 } from 'node:buffer';
 import { inMegabytes, LIMITS } from '@/domain/common/limits';
 import { counted } from '@/domain/common/wording';
 import { invalid, tooLarge, type Refusal } from '../http/refusal';
+import { unguarded } from './plainText';
 
 /** A row that holds something. `number` is what a spreadsheet shows beside it. */
 export interface Row {
   number: number;
   cells: string[];
 }
+
+export interface Sheet {
+  /** Empty for a CSV file. */
+  name: string;
+  hidden: boolean;
+  rows: Row[];
+}
+
+/** Columns past this hold only stray cells, and aren't read. */
+export const MOST_COLUMNS = 256;
 
 /** How many rows of titles and notes may stand above the header. */
 export const HEADER_SEARCH_ROWS = 50;
@@ -34,12 +45,13 @@ export const asOneLine = (text: string): string =>
     .trim()
     .normalize('NFC');
 
-/** Numbers a grid's rows, and drops the blank ones. */
-export function filledRows<Cell>(grid: Cell[][], textOf: (cell: Cell) => string): Row[] {
-  return grid
-    .map((cells, index) => ({ number: index + 1, cells: cells.map((cell) => asOneLine(textOf(cell))) }))
-    .filter(({ cells }) => cells.some(Boolean));
+/** The row with its cells tidied, or null if it is blank. */
+export function filledRow(number: number, texts: string[]): Row | null {
+  const cells = texts.slice(0, MOST_COLUMNS).map((text) => text && unguarded(asOneLine(text)));
+  return cells.some(Boolean) ? { number, cells } : null;
 }
+
+export const filledCells = ({ cells }: Row): string[] => cells.filter(Boolean);
 
 /** The bytes as UTF-8, less any byte-order mark. Another encoding is refused, since a guess could garble names. */
 export function decodeText(bytes: Uint8Array): string {

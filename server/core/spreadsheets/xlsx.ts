@@ -1,76 +1,82 @@
-import { unzipSync, zipSync, type Unzipped } from 'fflate';
-import readWorkbook from 'read-excel-file/node';
+import { unzipSync } from 'fflate';
+import { readXlsx as readWorkbook, streamXlsxRows, type CellValue } from 'hucre/xlsx';
 import { inMegabytes, LIMITS } from '@/domain/common/limits';
 import { Refusal, tooLarge } from '../http/refusal';
-import { badFile, filledRows, HEADER_SEARCH_ROWS, tooManyRows, type Row } from './rows';
+import {
+  badFile,
+  filledRow,
+  HEADER_SEARCH_ROWS,
+  MOST_COLUMNS,
+  tooManyRows,
+  type Row,
+  type Sheet,
+} from './rows';
 
-export interface Sheet {
-  name: string;
-  rows: Row[];
-}
+/** A sheet that was formatted to its last row spells out a million empty ones. After this many, it has ended. */
+const LONGEST_GAP = LIMITS.tableRows * 5;
 
-const LAST_EXCEL_ROW = 1_048_576;
-const MOST_CELLS = 5_000_000;
-/** The address of each row, and of each cell that holds something. */
-const ADDRESSES =
-  /<(?:\w{1,9}:)?(?:row\s[^<>]*?\br=["'](\d+)|c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>/]*>(?!<\/))/g;
+/** Those empty rows can pass 100 MB, but sheets are streamed and never held whole. */
+const MOST_SHEET_BYTES = LIMITS.tableUnpackedBytes * 3;
+const BEST_COMPRESSION = 1032;
 
-export const isZip = (bytes: Buffer): boolean => bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
+export const isZip = (bytes: Uint8Array): boolean =>
+  String.fromCharCode(...bytes.subarray(0, 4)) === 'PK\x03\x04';
 
-export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
+export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const entries = unpack(bytes);
-    Object.values(entries).forEach(checkExtent);
-    // The reader has no limits of its own, so it gets only what was measured.
-    const sheets = await readWorkbook(asBuffer(zipSync(entries, { level: 0 })));
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: filledRows(data, cellText) }));
+    checkUnpackedSize(bytes);
+    const sheets: Sheet[] = [];
+    for (const { name, hidden } of await listSheets(bytes)) {
+      sheets.push({ name, hidden, rows: await readRows(bytes, name) });
+    }
+    return sheets;
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw badFile('That file is damaged, or is not an XLSX workbook. Save it again as XLSX or “CSV UTF-8”.');
   }
 }
 
-const asBuffer = (bytes: Uint8Array): Buffer => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-
-function unpack(bytes: Buffer): Unzipped {
-  let unpackedBytes = 0;
+/** Unpacked bytes are outside the heap, so the worker's cap doesn't see them. */
+function checkUnpackedSize(bytes: Uint8Array): void {
+  const sheets = { bytes: 0, limit: MOST_SHEET_BYTES };
+  const rest = { bytes: 0, limit: LIMITS.tableUnpackedBytes };
   unzipSync(bytes, {
-    filter({ originalSize }) {
-      unpackedBytes += originalSize;
+    filter({ name, size, originalSize }) {
+      // The reader holds an entry to the size that it states, unless that is zero.
+      (name.startsWith('xl/worksheets/') ? sheets : rest).bytes += originalSize || size * BEST_COMPRESSION;
       return false;
     },
   });
-  if (unpackedBytes > LIMITS.tableUnpackedBytes) {
-    throw tooLarge(`That workbook is over the limit of ${inMegabytes(LIMITS.tableUnpackedBytes)} unpacked.`);
-  }
-  return unzipSync(bytes, { filter: ({ name }) => /\.xml(\.rels)?$/.test(name) });
+  const over = [sheets, rest].find((kind) => kind.bytes > kind.limit);
+  if (over) throw tooLarge(`That workbook is over the limit of ${inMegabytes(over.limit)} unpacked.`);
 }
 
-/** The reader fills in the whole grid up to the furthest cell, so that is measured first. */
-function checkExtent(xml: Uint8Array): void {
-  const usedRows = new Set<number>();
-  let lastRow = 0;
-  let lastColumn = 0;
-  for (const [, rowTag, letters, digits] of asBuffer(xml).toString('latin1').matchAll(ADDRESSES)) {
-    if (Number(rowTag) > LAST_EXCEL_ROW) throw tooManyRows();
-    if (!letters) continue;
-    usedRows.add(Number(digits));
-    if (usedRows.size > LIMITS.tableRows + HEADER_SEARCH_ROWS) throw tooManyRows();
-    lastRow = Math.max(lastRow, Number(digits));
-    lastColumn = Math.max(lastColumn, columnNumber(letters));
-    if (lastRow * lastColumn > MOST_CELLS) {
-      throw tooLarge(
-        `Cell ${letters}${digits} lies far outside the table. Clear it, or copy the table to a new file.`,
-      );
-    }
-  }
+/** The reader offers each sheet to a filter, and loads none that it turns down. */
+async function listSheets(bytes: Uint8Array): Promise<Omit<Sheet, 'rows'>[]> {
+  const sheets: Omit<Sheet, 'rows'>[] = [];
+  await readWorkbook(bytes, {
+    sheets({ name, hidden, veryHidden }) {
+      sheets.push({ name, hidden: Boolean(hidden || veryHidden) });
+      return false;
+    },
+  });
+  return sheets;
 }
 
-const columnNumber = (letters: string): number =>
-  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+async function readRows(bytes: Uint8Array, sheet: string): Promise<Row[]> {
+  const rows: Row[] = [];
+  let gap = 0;
+  for await (const { index, values } of streamXlsxRows(bytes, { sheet })) {
+    const row = filledRow(index + 1, values.slice(0, MOST_COLUMNS).map(cellText));
+    gap = row ? 0 : gap + 1;
+    if (gap > LONGEST_GAP) break;
+    if (row && rows.push(row) > LIMITS.tableRows + HEADER_SEARCH_ROWS) throw tooManyRows();
+  }
+  return rows;
+}
 
-function cellText(value: unknown): string {
-  if (value instanceof Date) return value.toISOString().slice(0, 10);
+function cellText(value: CellValue): string {
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
   // Excel shows 15 digits; a formula's result can hold noise beyond them.
   if (typeof value === 'number') return String(Number(value.toPrecision(15)));
   return String(value ?? '');

@@ -1,9 +1,6 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { MATCHES_EXISTING_LINK } from '@/domain/cad/cadLinks';
 import { LIMITS } from '@/domain/common/limits';
 import { fileForm } from '@/server/testing/people';
-import { runCli } from '@/server/testing/process';
 import { startServer } from '@/server/testing/server';
 import { mark, openShop } from '@/server/testing/shop';
 import { assembly, bomOf, DOCUMENT, part, twelveParts } from './testing/assemblies';
@@ -77,7 +74,7 @@ test('a broken or oversized file changes nothing', async () => {
     );
     expect(broken).toMatchObject({
       status: 422,
-      body: { message: expect.stringMatching(/^Row 3, column “Qty”/) },
+      body: { message: expect.stringMatching(/^Row 3, column “Qty”/m) },
     });
   }
   const huge = await shop.admin.call(
@@ -180,11 +177,11 @@ test('a part number that several parts share is no reason to move progress', asy
 });
 
 test('a table’s part that CAD has as two keeps its progress on one of them', async () => {
-  const link = await robot.upload('System,Name,Qty\nArm,Belt,1\nDrive,Belt,2');
-  const id = await startWorkOn('Belt');
+  const link = await robot.upload('System,Name,Qty\nArm,Rib,1\nDrive,Rib,2');
+  const id = await startWorkOn('Rib');
   await robot.replace(
     link,
-    bomOf([assembly('Arm', [part('Belt')]), assembly('Drive', [part('Belt', { partId: 'B', quantity: 2 })])]),
+    bomOf([assembly('Arm', [part('Rib')]), assembly('Drive', [part('Rib', { partId: 'B', quantity: 2 })])]),
   );
   expect(await robot.parts()).toMatchObject([
     { id, quantity: 1, removedFromCad: false, status: 'in_progress' },
@@ -277,27 +274,3 @@ test.each([
     expect([(await robot.links()).length, (await robot.part('Plate')).quantity]).toEqual([links, quantity]);
   },
 );
-
-test('check-bom shows what a file would import, or why it wouldn’t', async () => {
-  const file = join(server.storage.data, 'Arm.csv');
-  writeFileSync(file, csv('Side plate,,2,Steel'));
-  expect(JSON.parse((await runCli(['check-bom', file, '--json'])).stdout)).toEqual({
-    parts: [
-      {
-        name: 'Side plate',
-        partNumber: 'SIDE-PLATE',
-        quantity: 2,
-        material: 'Steel',
-        classification: 'custom',
-        subsystems: ['Arm'],
-      },
-    ],
-  });
-  expect((await runCli(['check-bom', file])).stdout).toContain('1 part, 2 pieces, 1 subsystem');
-  writeFileSync(file, csv('Side plate,,two'));
-  expect(await runCli(['check-bom', file])).toMatchObject({
-    status: 1,
-    stdout: '',
-    stderr: expect.stringContaining('Row 2'),
-  });
-});

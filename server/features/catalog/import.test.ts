@@ -60,6 +60,15 @@ test.each([
   expect(await room.search('acme')).toEqual([]);
 });
 
+test('a total is no item, and a pack of “1,000” is a thousand', async () => {
+  await importLines(
+    'vendor,sku,name,price,pack size',
+    'Acme,AC-1,Rivet,30.00,"1,000"',
+    'Acme total,,,30.00,',
+  );
+  expect(await room.search('acme')).toMatchObject([{ sku: 'AC-1', packSize: 1000 }]);
+});
+
 test('a pack size that could be one or a thousand is refused', async () => {
   const { body } = await importLines('vendor,sku,name,pack size', 'Acme,AC-1,Rivet,1.000');
   expect(body.message).toContain('Row 2, column “pack size”: Write a whole number in plain digits');

@@ -1,45 +1,10 @@
-import { isDeepStrictEqual } from 'node:util';
-import { typedEntrySchema, type CatalogEntry } from '@/domain/inventory/catalog';
-import { readTable, type Table, type TableRow } from '@/server/core/spreadsheets/readTable';
-import { badFile } from '@/server/core/spreadsheets/rows';
-import { catalogItemId } from './identity';
+import { join } from 'node:path';
+import { FILE_READER_LIMITS } from '@/server/core/spreadsheets/fileReader';
+import { workerTask } from '@/server/core/workers/workerTask';
+import type task from './parseCatalog.worker';
 
-type Column = keyof CatalogEntry;
-
-const HEADINGS: Record<Column, string[]> = {
-  vendor: ['vendor', 'supplier', 'vendor name', 'store', 'manufacturer'],
-  sku: ['sku', 'vendor sku', 'part number', 'part no', 'part #', 'item number'],
-  name: ['name', 'item name', 'product name', 'part name', 'product', 'item', 'title', 'description'],
-  priceCents: ['price', 'price usd', 'pack price', 'price per pack', 'cost', 'cost usd'],
-  packSize: ['pack size', 'pack qty', 'pack quantity', 'qty per pack', 'pack'],
-  priceYear: ['price year', 'year'],
-  url: ['url', 'link', 'product url', 'product link', 'website'],
-};
-
-/** A CSV or XLSX file's rows by `catalogItemId`. One bad row refuses the whole file. */
-export async function readCatalogFile(bytes: Buffer): Promise<Map<string, CatalogEntry>> {
-  // Without its SKU column, every row would come in a second time, under its name.
-  const table = await readTable(bytes, { headings: HEADINGS, required: [['vendor'], ['sku'], ['name']] });
-  if (table.rows.length === 0) throw badFile('That file has no items under its header.');
-
-  const found = new Map<string, { entry: CatalogEntry; rowNumber: number }>();
-  for (const row of table.rows) {
-    const entry = readEntry(table, row);
-    const id = catalogItemId(entry);
-    const earlier = found.get(id);
-    if (earlier && !isDeepStrictEqual(earlier.entry, entry)) {
-      const column = entry.sku ? 'sku' : 'name';
-      const problem = `“${entry[column]}” is also in row ${earlier.rowNumber}, with other details. Keep one of the two.`;
-      throw table.faultAt(row.number, column, problem);
-    }
-    found.set(id, { entry, rowNumber: row.number });
-  }
-  return new Map([...found].map(([id, { entry }]) => [id, entry]));
-}
-
-function readEntry(table: Table<Column>, { number, values }: TableRow<Column>): CatalogEntry {
-  const { data: entry, error } = typedEntrySchema.safeParse(values);
-  if (entry) return entry;
-  const [issue] = error.issues;
-  throw table.faultAt(number, issue?.path[0] as Column, issue?.message ?? '');
-}
+/** `parseCatalog`, off the main thread. */
+export const readCatalogFile = workerTask<typeof task>({
+  file: join(__dirname, 'parseCatalog.worker'),
+  ...FILE_READER_LIMITS,
+});

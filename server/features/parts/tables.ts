@@ -11,6 +11,8 @@ declare module '@/server/core/db/tables' {
       partNumberKey: string;
       cadName: string | null;
       cadClassification: Classification | null;
+      /** The vendor's own number, where a BOM gives one beside the team's. */
+      vendorNumber: string | null;
       /** The `CadField`s that were edited in the app, which a sync leaves alone. */
       editedFields: Generated<string>;
       /** The times that it was out of CAD, as `{from, to}`, for the burndown. */

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/domain/common/limits';
-import { CLASSIFICATIONS, type Classification } from '@/domain/parts/parts';
 import type { Refusal } from '@/server/core/http/refusal';
 import type { PartDetails } from './bom';
+import { classify, isVendor, type Clues } from './classify';
 
 export type Cells = Record<keyof PartDetails | 'quantity', string>;
 
@@ -10,18 +10,6 @@ export type Fault = (column: 'name' | 'quantity', problem: string) => Refusal;
 
 const DESCRIPTION_LENGTH = 1000;
 const PLACEHOLDER = /^[-–— ]*(n\/a|none|no material|material <not specified>)?[-–— ]*$/i;
-
-const VENDOR_SKUS = [
-  /(wcp|ttb|am)-\d{4}/,
-  /rev-\d\d-\d{4}/,
-  // VEX
-  /217-\d{4}(?!-?\d)/,
-  // goBILDA
-  /\d{4}-\d{4}-\d{4}\b/,
-  // McMaster-Carr, but not an aluminium temper such as 6061T6
-  /(?!\d{4}t([3-8]|651)\b)\d{4,5}[aknt]\d{1,3}\b/,
-];
-const VENDOR_SKU = new RegExp(`(?<![a-z0-9-])(${VENDOR_SKUS.map(({ source }) => source).join('|')})`, 'i');
 
 /** Cuts between characters, never inside one. */
 export const clipped = (text: string, length: number = LIMITS.textLength): string =>
@@ -36,7 +24,11 @@ export function meaningful(text: string, length?: number): string | null {
   return PLACEHOLDER.test(kept) ? null : kept;
 }
 
-export function readDetails(cells: Cells, fault: Fault): PartDetails {
+export function readDetails(
+  cells: Cells,
+  fault: Fault,
+  clues: Pick<Clues, 'vendorNumber' | 'steps'> = {},
+): PartDetails {
   if (cells.name.length > LIMITS.textLength) {
     throw fault('name', `a name can be up to ${LIMITS.textLength} characters.`);
   }
@@ -44,14 +36,14 @@ export function readDetails(cells: Cells, fault: Fault): PartDetails {
   const name = cells.name || (meaningful(cells.description) ?? partNumber);
   if (!name) throw fault('name', 'the row needs a name or a part number.');
   const vendor = meaningful(cells.vendor);
-  const guess: Classification = vendor || VENDOR_SKU.test(`${name} ${partNumber}`) ? 'cots' : 'custom';
+  const material = meaningful(cells.material);
   return {
     name,
     partNumber,
     description: meaningful(cells.description, DESCRIPTION_LENGTH),
-    vendor,
-    material: meaningful(cells.material),
-    classification: CLASSIFICATIONS.find((known) => known === cells.classification.toLowerCase()) ?? guess,
+    vendor: vendor && isVendor(vendor) ? vendor : null,
+    material,
+    classification: classify({ name, partNumber, vendor, material, stated: cells.classification, ...clues }),
   };
 }
 
@@ -61,9 +53,16 @@ export function plainDigits(text: string): string {
   return /^\d(\.\d+)?e[+-]\d+$/i.test(narrow) ? String(Number(narrow)) : narrow;
 }
 
-export function readQuantity(text: string, fault: Fault): number {
+const PIECES = /^[x×] ?| ?([x×]|pcs?\.?|pieces?|ea\.?|each|units?)$/i;
+
+/** Reads "2", "2.0" or "2 pcs". Anything else is NaN. */
+export function wholeNumber(text: string): number {
   // Exactly three zeros could be a thousand, so "1.000" isn't taken for 1.
-  const quantity = Number(/^\+?(\d+)(?:[.,](?!000$)0+)?$/.exec(plainDigits(text))?.[1]);
+  return Number(/^\+?(\d+)(?:[.,](?!000$)0+)?$/.exec(plainDigits(text).replace(PIECES, ''))?.[1]);
+}
+
+export function readQuantity(text: string, fault: Fault): number {
+  const quantity = wholeNumber(text);
   if (quantity >= 1 && quantity <= LIMITS.partQuantity) return quantity;
   const found = text ? `not “${clipped(text, 40)}”` : 'and it is empty';
   throw fault('quantity', `the quantity must be a whole number from 1 to ${LIMITS.partQuantity}, ${found}.`);

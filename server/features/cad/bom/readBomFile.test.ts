@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { workbook } from '@/server/core/spreadsheets/testing/workbook';
+import { rowsXml, workbook } from '@/server/core/spreadsheets/testing/workbook';
 import { assembly, bomOf, part } from '../testing/assemblies';
 import { readBomFile } from './readBomFile';
 
@@ -114,6 +114,29 @@ describe('a table', () => {
   });
 });
 
+describe('a small table is read within the worker’s memory and deadline, from a workbook', () => {
+  const table = rowsXml([
+    ['Name', 'Qty'],
+    ['Plate', 2],
+  ]);
+
+  test('that is formatted down to its last row', async () => {
+    const format = 'customFormat="false" ht="12.8" hidden="false" customHeight="false" outlineLevel="0"';
+    const empty = Array.from({ length: 1_048_574 }, (_, index) => index + 3).map(
+      (row) => `<row r="${row}" ${format}><c r="A${row}" s="0"/></row>`,
+    );
+    expect(await summary(workbook({ BOM: table + empty.join('') }))).toEqual([['Plate', 2, null]]);
+  });
+
+  test('with a stray cell at XFD300 on each of 16 sheets', async () => {
+    const names = Array.from({ length: 16 }, (_, index) => `Module ${index}`);
+    const sheet = `${table}<row r="300"><c r="XFD300"><v>1</v></c></row>`;
+    expect(await summary(workbook(Object.fromEntries(names.map((name) => [name, sheet]))))).toEqual([
+      ['Plate', 32, ...names],
+    ]);
+  });
+});
+
 describe('the CAD API’s JSON', () => {
   test('has the tree’s leaves as parts, told apart by element, part id and configuration', async () => {
     const bearing = part('Bearing', { partId: 'JHD', quantity: 2 });
@@ -139,7 +162,7 @@ describe('the CAD API’s JSON', () => {
     [part('Motor', { vendor: 'REV' }), 'cots'],
     [part('Flanged Bearing (217-2731)'), 'cots'],
     [part('Gear', { partNumber: 'wcp-0783' }), 'cots'],
-    [part('Washer', { partNumber: '91251A342' }), 'cots'],
+    [part('Spring', { partNumber: '91251A342' }), 'cots'],
     [part('Plate 6061T6', { vendor: 'N/A', partNumber: '27-BEAM-2027' }), 'custom'],
   ])('guesses that %j is %s', async (node, classification) => {
     expect(await read(json(node))).toMatchObject([{ classification }]);

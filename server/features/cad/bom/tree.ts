@@ -52,8 +52,8 @@ export const overQuantityLimit = (name: string): string =>
 /** Far past any real assembly, and it keeps walking up the tree cheap. */
 export const DEEPEST_LEVEL = 50;
 
-export function checkHasParts(leaves: BomRow[]): void {
-  if (leaves.length === 0) {
+export function checkHasParts(parts: unknown[]): void {
+  if (parts.length === 0) {
     throw badFile('That BOM lists no parts, so nothing was changed. Check that it is of the right assembly.');
   }
 }

@@ -145,6 +145,7 @@ function cadValues(listing: BomPart, partNumber: string, subsystemIds: string[])
     quantity,
     classification,
     lengthInches: listing.lengthInches ?? null,
+    vendorNumber: listing.vendorNumber ?? null,
     subsystemId: subsystemIds[0] ?? '',
     subsystemIds: JSON.stringify(subsystemIds),
     cadName: name,

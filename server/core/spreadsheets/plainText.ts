@@ -1,0 +1,19 @@
+/** What a spreadsheet would run as a formula, or turn into a number or a date. */
+const NOT_LEFT_AS_TEXT = new RegExp(
+  `^'*(?:${[
+    /[=+\-@＝＋－＠]/,
+    // 0012, 12E3, and more digits than a number holds
+    /(?:0\d+|\d+e\+?\d+|\d{12,})$/,
+    // 10-32, 1/2
+    /\d{1,2}[-/]\d{1,2}(?:[-/]\d{2,4})?$/,
+  ]
+    .map(({ source }) => source)
+    .join('|')})`,
+  'i',
+);
+
+/** Puts an apostrophe before text that a spreadsheet wouldn't leave as text. */
+export const guarded = (text: string): string => (NOT_LEFT_AS_TEXT.test(text) ? `'${text}` : text);
+
+export const unguarded = (text: string): string =>
+  text.startsWith("'") && NOT_LEFT_AS_TEXT.test(text) ? text.slice(1) : text;

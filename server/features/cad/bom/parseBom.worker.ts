@@ -1,0 +1,4 @@
+import { serveTask } from '@/server/core/workers/serveTask';
+import { parseBom } from './parseBom';
+
+export default serveTask(parseBom);
