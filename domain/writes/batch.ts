@@ -1,17 +1,23 @@
 import { z } from 'zod';
 import { changesSchema } from '../api/changes';
-import { timeField } from '../common/fields';
+import { idField, timeField } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { causeSchema } from '../common/refusals';
+import type { Stamp } from './kind';
 
 /** What a server that doesn't list its `writeTypes` knows. */
 export const FIRST_WRITE_TYPES = ['completeStep', 'undoStep', 'adjustStock'];
+
+/** How long a device keeps an accepted write, to send it again if the server is restored from a backup. */
+export const RESEND_WINDOW_MS = 14 * 24 * 60 * 60_000;
 
 export const writeBatchSchema = z.object({
   sentAt: timeField,
   since: z.string().nullish(),
   /** An IANA name, for the times in messages. */
   timeZone: z.string().max(100).optional(),
+  /** Writes that this server has accepted before. If it has forgotten any, nothing is applied. */
+  answered: z.array(idField).max(LIMITS.writesPerRequest).optional(),
   // Each write is validated on its own, so that a bad one doesn't hold up the rest.
   writes: z
     .array(z.unknown())
@@ -30,6 +36,8 @@ export type WriteResult = z.infer<typeof writeResultSchema>;
 
 export const writeReplySchema = z.object({
   results: z.array(writeResultSchema),
+  /** Those of `answered` that a restore took away. They must be sent again first. */
+  forgotten: z.array(z.string()).optional(),
   changes: changesSchema,
   /** The kinds of write that this server knows. */
   writeTypes: z.array(z.string()).default(FIRST_WRITE_TYPES),
@@ -37,7 +45,7 @@ export const writeReplySchema = z.object({
 export type WriteReply = z.infer<typeof writeReplySchema>;
 
 /** Device clocks are wrong, but the gap between a tap and its sending is right. */
-export function dateWrite(tappedAt: string, sentAt: string, now: Date): Date {
-  const waitedMs = Math.max(0, Date.parse(sentAt) - Date.parse(tappedAt));
-  return new Date(Math.max(0, now.getTime() - waitedMs));
+export function dateWrite({ tappedAt, firstDatedAt }: Stamp, sentAt: string, now: number): string {
+  const waitedMs = firstDatedAt ? now - Date.parse(firstDatedAt) : Date.parse(sentAt) - Date.parse(tappedAt);
+  return new Date(Math.max(0, now - Math.max(0, waitedMs))).toISOString();
 }

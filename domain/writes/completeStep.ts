@@ -5,7 +5,7 @@ import { defineRefusal } from '../common/refusals';
 import type { Step } from '../parts/parts';
 import { countsOf, countTo, withCounts } from '../parts/pieces';
 import type { Viewer } from '../teams/roles';
-import { ALREADY_SO, stampSchema, type WriteKind } from './kind';
+import { ALREADY_SO, ANY_EARLIER_WRITE, stampSchema, type WriteKind } from './kind';
 import {
   byWhomAndWhen,
   namesOf,
@@ -92,6 +92,10 @@ export const completeStep: WriteKind<CompleteStep, Subject, Step> = {
 
   apply: ({ part, step }, { clientId, quantity = part.quantity }, { author, at }) =>
     countTo(step, part.quantity, quantity, { id: clientId, userId: author.userId, at }),
+
+  // Its author had seen their earlier mark undone.
+  awaits: ({ step }, { undoCount = 0 }, objection) =>
+    objection === ALREADY_SO && undoCount > step.undoCount ? ANY_EARLIER_WRITE : undefined,
 
   askAgain: ({ stepId }) => ({ stepId }),
 

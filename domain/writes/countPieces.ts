@@ -5,7 +5,7 @@ import { defineRefusal } from '../common/refusals';
 import { counted } from '../common/wording';
 import type { Step } from '../parts/parts';
 import { countTo } from '../parts/pieces';
-import { ALREADY_SO, stampSchema, type WriteKind } from './kind';
+import { ALREADY_SO, ANY_EARLIER_WRITE, stampSchema, type WriteKind } from './kind';
 import {
   namesOf,
   nameStep,
@@ -53,6 +53,8 @@ export const countPieces: WriteKind<CountPieces, StepSubject, Step> = {
 
   apply: ({ part, step }, { clientId, delta }, { author, at }) =>
     countTo(step, part.quantity, step.made + delta, { id: clientId, userId: author.userId, at }),
+
+  awaits: (_subject, _write, objection) => (objection === ALREADY_SO ? ANY_EARLIER_WRITE : undefined),
 
   askAgain: ({ stepId, delta }) => ({ stepId, delta }),
 

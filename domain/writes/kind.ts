@@ -6,7 +6,12 @@ import { defineRefusal, type WriteRefusal } from '../common/refusals';
 import type { Viewer } from '../teams/roles';
 
 /** What every write carries. */
-export const stampSchema = z.object({ clientId: idField, tappedAt: timeField });
+export const stampSchema = z.object({
+  clientId: idField,
+  tappedAt: timeField,
+  /** Set when it is sent again after a restore: the date that the server gave it the first time. */
+  firstDatedAt: timeField.optional(),
+});
 export type Stamp = z.infer<typeof stampSchema>;
 export type AnyWrite = Stamp & { type: string };
 
@@ -19,6 +24,12 @@ export interface Authorship {
 /** What the write asks for is so already, as after a double tap: it succeeds, and changes nothing. */
 export const ALREADY_SO = 'alreadySo';
 export type Objection = WriteRefusal | typeof ALREADY_SO;
+
+export const isNotFound = (objection: Objection): boolean =>
+  objection !== ALREADY_SO && objection.status === 404;
+
+/** What a resent write awaits when it can't name it: a write to the same target, made before it. */
+export const ANY_EARLIER_WRITE = 'anyEarlierWrite';
 
 /** The collections that queued writes change. */
 export type WritableName = 'parts' | 'inventoryItems';
@@ -68,6 +79,8 @@ export interface WriteKind<Write extends AnyWrite, Subject, Changed> {
   undoable?: true;
   /** The `clientId` of the write that this one takes back. */
   reverses?(write: Write): string;
+  /** For a write resent after a restore: the `clientId` of one that it depends on and that hasn't come back yet. */
+  awaits?(subject: Subject, write: Write, objection: Objection, by: Authorship): string | undefined;
 }
 
 /** The refusal for a write that breaks its schema. */

@@ -3,7 +3,8 @@ import { idField } from '../common/fields';
 import { defineRefusal } from '../common/refusals';
 import { canResolve } from '../parts/notes';
 import type { Note } from '../parts/parts';
-import { ALREADY_SO, stampSchema, type WriteKind } from './kind';
+import { isManager } from '../teams/roles';
+import { ALREADY_SO, isNotFound, stampSchema, type WriteKind } from './kind';
 import { ON_NOTES, type NotesSubject } from './notes';
 
 const schema = stampSchema.extend({ type: z.literal('resolveNote'), partId: idField, noteId: idField });
@@ -30,6 +31,9 @@ export const resolveNote: WriteKind<ResolveNote, NotesSubject, Note[]> = {
 
   apply: ({ notes }, { noteId }, { at }) =>
     notes.map((note) => (note.id === noteId ? { ...note, resolvedAt: at } : note)),
+
+  awaits: (_subject, { noteId }, objection, { author }) =>
+    isManager(author.role) && isNotFound(objection) ? noteId : undefined,
 
   askAgain: ({ partId, noteId }) => ({ partId, noteId }),
   label: ({ partNumber }) => `Resolve a problem with ${partNumber}`,

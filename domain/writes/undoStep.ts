@@ -4,8 +4,8 @@ import { defineRefusal } from '../common/refusals';
 import type { PieceCount, Step } from '../parts/parts';
 import { countsOf, withCounts } from '../parts/pieces';
 import { denyUndo } from '../parts/rights';
-import type { Viewer } from '../teams/roles';
-import { ALREADY_SO, stampSchema, type AnyWrite, type WriteKind } from './kind';
+import { isManager, type Viewer } from '../teams/roles';
+import { ALREADY_SO, isNotFound, stampSchema, type AnyWrite, type WriteKind } from './kind';
 import {
   byWhomAndWhen,
   namesOf,
@@ -110,6 +110,10 @@ export const undoStep: WriteKind<UndoStep, Subject, Step> = {
     const others = countsOf(step, part.quantity).filter(({ id }) => id !== count?.id);
     return withCounts({ ...step, sentBack }, others, part.quantity);
   },
+
+  // Only a mentor's right to undo is known without the mark.
+  awaits: (_subject, { completionId }, objection, { author }) =>
+    isManager(author.role) && isNotFound(objection) ? completionId : undefined,
 
   typed: ({ reason }) => reason,
 

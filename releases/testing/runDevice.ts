@@ -2,6 +2,7 @@ import { createApi } from '@/src/lib/api/client';
 import { unreachable } from '@/src/lib/api/problem';
 import { deviceTiming } from '@/src/lib/timing';
 import { AccountSync } from '@/src/sync/accountSync';
+import { sentPrefix } from '@/src/sync/sentLog';
 import { Disk } from '@/src/sync/testing/disk';
 
 function diskWith(entries = []) {
@@ -12,9 +13,12 @@ function diskWith(entries = []) {
 
 const noSignal = () => Promise.reject(unreachable());
 
-/** Runs the real sync over a stored `{queue, copy}` while `work` does, and returns them as it leaves them. With no `url`, there is no signal. */
+/** Runs the real sync over a stored `{queue, sent, copy}` while `work` does, and returns them as it leaves them. With no `url`, there is no signal. */
 export async function runDevice({ url, token, userId, teamId }: any, stored, work) {
-  const [queueDisk, copyDisk] = [diskWith(stored.queue), diskWith(stored.copy)];
+  const [queueDisk, copyDisk] = [
+    diskWith([...(stored.queue ?? []), ...(stored.sent ?? [])]),
+    diskWith(stored.copy),
+  ];
   let api = url ? createApi(url, token) : noSignal;
   let state;
   const noPause = async () => {};
@@ -32,5 +36,12 @@ export async function runDevice({ url, token, userId, teamId }: any, stored, wor
   );
   await work(sync.team(teamId), () => (api = noSignal));
   await sync.stop();
-  return { queue: [...queueDisk.entries], copy: [...copyDisk.entries], state };
+  const entries = [...queueDisk.entries];
+  const sent = entries.filter(([key]) => key.startsWith(sentPrefix('')));
+  return {
+    queue: entries.filter((entry) => !sent.includes(entry)),
+    sent,
+    copy: [...copyDisk.entries],
+    state,
+  };
 }

@@ -30,7 +30,10 @@ async function save() {
   await admin.put(`/inventory/${item.id}/reservations/${robot.id}`, { qty: 3 });
 
   const device = { url: server.url, token: mentor.token, userId: mentor.id, teamId: team.id };
-  const { queue, copy } = await runDevice(device, {}, async (sync, cutSignal) => {
+  const { queue, sent, copy } = await runDevice(device, {}, async (sync, cutSignal) => {
+    await sync.refresh();
+    await sync.enqueue({ type: 'addNote', partId: part.id, text: 'Use the 1/8" bit', problem: true });
+    sync.nudge();
     await sync.refresh();
     cutSignal();
     await sync.enqueue(markTap(part, 1));
@@ -48,6 +51,7 @@ async function save() {
     itemId: item.id,
     userId: mentor.id,
     queue,
+    sent,
     copy,
     records,
   };

@@ -12,6 +12,7 @@ import { deviceTiming } from '../lib/timing';
 import { protectStorage } from '../lib/webInstall';
 import { accountPrefix } from '../sync/accountSync';
 import { RetryLoop } from '../sync/retryLoop';
+import { sentPrefix } from '../sync/sentLog';
 import { Connection, type Account } from './connection';
 import { loadPreferences, setPreferences, usePreferences } from './preferences';
 import { useSession } from './session';
@@ -74,7 +75,8 @@ export async function deleteAccount(body: AccountDeletion): Promise<void> {
     lastTeam: null,
     choices: Object.fromEntries(choices.filter(([key]) => !key.startsWith(userId))),
   });
-  await queueStorage.remove(await queueStorage.keys(accountPrefix(userId)));
+  for (const prefix of [accountPrefix(userId), sentPrefix(accountPrefix(userId))])
+    await queueStorage.remove(await queueStorage.keys(prefix));
 }
 
 /** Follows the server to a new address, once it has answered there as the one that this person is signed in to. */

@@ -85,7 +85,7 @@ test('a removed member gets a notice naming part and step, and their copy is wip
   expect(device.state).toMatchObject({
     view: null,
     waiting: [],
-    notices: [{ label: 'Mark Cut on 27-INT-001 done' }, { label: 'Mark Deburr on 27-INT-001 done' }],
+    notices: [{ label: 'Mark Cut on 27-INT-001 done' }],
   });
   expect(device.copyDisk.entries.size).toBe(0);
   expect(await rows('completions').execute()).toEqual([]);

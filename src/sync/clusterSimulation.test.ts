@@ -8,6 +8,7 @@ function balance(servers) {
   const context = { ...first.context };
   context.commits = Object.assign(Object.create(first.context.commits), {
     onCommit: (listener) => servers.forEach((server) => server.context.commits.onCommit(listener)),
+    announceGap: () => servers.forEach((server) => server.context.commits.announceGap()),
   });
   for (const server of servers) server.context.now = () => context.now();
   let requests = 0;

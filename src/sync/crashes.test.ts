@@ -11,7 +11,10 @@ afterEach(() => server.stop());
 
 const waitingIds = (device) => device.state.waiting.map(({ write }) => write.clientId);
 const storedIds = (device) =>
-  [...device.queueDisk.entries].sort().map(([, text]) => JSON.parse(text).write.clientId);
+  [...device.queueDisk.entries]
+    .filter(([key]) => key.startsWith(device.person.id))
+    .sort()
+    .map(([, text]) => JSON.parse(text).write.clientId);
 
 describe('the app is killed', () => {
   test.each(['request', 'reply'])(

@@ -79,6 +79,7 @@ describe('the network fails', () => {
   test('after one 503, with no tap or network event, the queue drains by itself', async () => {
     const device = await openDevice(shop.member, { network: onWrites({ answer: htmlPage(503) }, 1) });
     device.sync.watch(null);
+    await clock.run(10);
     await device.mark(part);
     await clock.run(100);
     expect(device.state).toMatchObject({ waiting: [{}], stuck: null });
@@ -99,6 +100,7 @@ describe('the network fails', () => {
     Object.assign(device, { online: true, network: onWrites({ outMs: 400 }) });
     device.sync.nudge();
     device.sync.watch(shop.team.id);
+    await clock.run(10);
     writes.push(await device.mark(part, 1));
     device.sync.nudge();
     await emptied(device);

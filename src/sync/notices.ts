@@ -26,7 +26,9 @@ export function presentNotice(
       : notice.refusal;
   return {
     ...notice,
-    refusal,
+    refusal: write?.firstDatedAt
+      ? `The server was restored from a backup, and this couldn’t be put back. ${refusal}`
+      : refusal,
     typed: write && kindOf(write).typed?.(write),
     canRedo: isAccepted(requestAgain(notice), tryComposing),
   };

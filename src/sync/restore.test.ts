@@ -9,7 +9,7 @@ import { setScene, statuses } from './testing/scene';
 const onSqlite = TEST_DATABASE_URL ? test.skip : test;
 
 onSqlite(
-  'after a restore that has passed its cursor, a device takes a fresh copy and its queued writes land',
+  'after a restore that has passed its cursor, a device takes a fresh copy, and its sent and queued writes land',
   async () => {
     const { server, world, clock, shop, part, openDevice, savedSteps } = await setScene();
     const other = await shop.addPart();
@@ -40,7 +40,7 @@ onSqlite(
       expect(await versionOf(context)).toBeGreaterThan(deviceVersion);
 
       await device.drain();
-      expect(statuses(await savedSteps())).toEqual(['todo', 'done', 'todo']);
+      expect(statuses(await savedSteps())).toEqual(['done', 'done', 'todo']);
       expect(device.state.notices).toEqual([]);
 
       device.online = false;

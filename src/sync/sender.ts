@@ -1,12 +1,14 @@
 import { sendWrites } from '@/domain/api/sync';
 import { LIMITS } from '@/domain/common/limits';
 import { kindOf } from '@/domain/writes';
-import { FIRST_WRITE_TYPES, type WriteBatch, type WriteReply } from '@/domain/writes/batch';
+import { dateWrite, FIRST_WRITE_TYPES, type WriteBatch, type WriteReply } from '@/domain/writes/batch';
 import { garbled, isProblem } from '../lib/api/problem';
 import { DEVICE_TIME_ZONE } from '../lib/time';
 import type { SyncPorts } from './ports';
 import type { Replica } from './replica';
+import type { SentLog } from './sentLog';
 import { explainUnsaved } from './storageFailure';
+import { readKey } from './storageKeys';
 import type { WaitingWrite, WriteQueue } from './writeQueue';
 
 /** The write at the head of the queue, when the server fails on it alone or its effect can't be saved. */
@@ -15,11 +17,16 @@ export interface StuckWrite {
   message: string;
 }
 
+/** How many accepted batches one request asks after, when the server may have been restored. */
+const BATCHES_CHECKED = 20;
+
 /** Sends the queue's head in one request, and settles each write by its answer. */
 export class Sender {
   stuck: StuckWrite | null = null;
   /** Whether writes are being kept back because the server is too old to know their kind. */
   holdsBack = false;
+  /** Whether to ask the server if it still has the accepted writes, even with nothing to send. */
+  suspectsRestore = true;
   /** The kinds that the server knows, once it has said. */
   private serverTypes: readonly string[] | null = null;
   private batchSize: number = LIMITS.writesPerRequest;
@@ -29,42 +36,72 @@ export class Sender {
     private readonly teamId: string,
     private readonly queue: WriteQueue,
     private readonly replica: Replica,
+    private readonly log: SentLog,
   ) {}
 
   /** Returns whether there may be more to send. Call it within `replica.exclusively`. */
   async sendBatch(signal: AbortSignal): Promise<boolean> {
+    const suspected = this.suspectsRestore;
+    this.suspectsRestore = false;
+    try {
+      return await this.exchange(suspected, signal);
+    } catch (error) {
+      this.suspectsRestore ||= suspected;
+      throw error;
+    }
+  }
+
+  private async exchange(suspectsRestore: boolean, signal: AbortSignal): Promise<boolean> {
+    // The log before the queue, so that a write which another tab is moving back is seen in one of them.
+    const logged = (await this.log.keys()).slice(suspectsRestore ? -BATCHES_CHECKED : -1);
     const { stored, gone } = await this.queue.read();
-    if (stored.length + gone.length === 0) {
+    if (stored.length + gone.length === 0 && !(suspectsRestore && logged.length > 0)) {
       this.batchSize = LIMITS.writesPerRequest;
       this.holdsBack = false;
       return false;
     }
 
     // An empty batch goes too: its reply says which kinds the server knows by now.
-    const sent = this.sendable(stored).slice(0, this.batchSize);
-    const reply = await this.post(sent, signal);
-    const { changes, writeTypes } = reply;
+    const sent = await this.queue.withoutRefused(this.sendable(stored).slice(0, this.batchSize));
+    const sentAt = new Date(this.ports.now()).toISOString();
+    const reply = await this.post(
+      sent,
+      { sentAt, answered: logged.map((key) => readKey(key).clientId) },
+      signal,
+    );
+    const { changes, writeTypes, forgotten } = reply;
     this.serverTypes = writeTypes;
+    if (forgotten) {
+      // The batches before these may be gone too.
+      this.suspectsRestore = true;
+      await this.log.requeue(logged.filter((key) => forgotten.includes(readKey(key).clientId)));
+      return true;
+    }
+
     this.holdsBack = stored.some(({ write }) => !writeTypes.includes(write.type));
     const batch = sent.filter(({ write }) => writeTypes.includes(write.type));
     const results = reply.results.filter((_, index) => writeTypes.includes(sent[index]?.write.type ?? ''));
     const answered = [...gone, ...batch].map(({ write }) => write);
+    const accepted = batch.filter((_, index) => results[index]?.status === 200);
+    const serverTime = Date.parse(changes.serverTime);
+    const dated = accepted.map((entry) => ({
+      ...entry,
+      write: { ...entry.write, firstDatedAt: dateWrite(entry.write, sentAt, serverTime) },
+    }));
     try {
       await this.replica.advance(changes, this.ports.now(), answered);
+      await this.log.add(dated, serverTime, logged.at(-1));
     } catch (error) {
-      const accepted = batch.find((_, index) => results[index]?.status === 200);
-      if (accepted)
-        this.stuck = {
-          key: accepted.key,
-          message: `The server has this, but ${explainUnsaved(error)}`,
-        };
+      if (accepted[0])
+        this.stuck = { key: accepted[0].key, message: `The server has this, but ${explainUnsaved(error)}` };
       throw error;
     } finally {
       // The screen has rolled these back by now, even if the copy couldn't be saved.
       await this.noticeRefusals(batch, results);
     }
     // Only now that the saved copy includes their effects can the writes go.
-    await this.queue.remove([...gone, ...batch.filter((_, index) => results[index]?.status === 200)]);
+    await this.queue.remove([...gone, ...accepted]);
+    if (suspectsRestore) await this.log.dropExpired(serverTime);
     return sent.length + gone.length > 0 || this.sendable(stored).length > 0;
   }
 
@@ -98,16 +135,23 @@ export class Sender {
     }
   }
 
-  private async post(batch: WaitingWrite[], signal: AbortSignal): Promise<WriteReply> {
+  private async post(
+    batch: WaitingWrite[],
+    stamp: Pick<WriteBatch, 'sentAt' | 'answered'>,
+    signal: AbortSignal,
+  ): Promise<WriteReply> {
     const body: WriteBatch = {
-      sentAt: new Date(this.ports.now()).toISOString(),
+      ...stamp,
       since: this.replica.copy?.cursor,
       timeZone: DEVICE_TIME_ZONE,
       writes: batch.map(({ write }) => write),
     };
     try {
       const reply = await this.ports.api(sendWrites, { params: { id: this.teamId }, body }, signal);
-      if (batch.some(({ write }, index) => reply.results[index]?.clientId !== write.clientId))
+      if (
+        !reply.forgotten &&
+        batch.some(({ write }, index) => reply.results[index]?.clientId !== write.clientId)
+      )
         throw garbled();
       this.batchSize = Math.min(LIMITS.writesPerRequest, this.batchSize * 2);
       this.stuck = null;

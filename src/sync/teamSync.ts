@@ -9,6 +9,7 @@ import type { SyncPorts } from './ports';
 import { Replica } from './replica';
 import { RetryLoop } from './retryLoop';
 import { Sender, type StuckWrite } from './sender';
+import { SentLog } from './sentLog';
 import { randomUuid } from './support';
 import { ViewBuilder, type TeamView } from './teamView';
 import { WriteQueue, type Notice, type WaitingWrite } from './writeQueue';
@@ -66,7 +67,13 @@ export class TeamSync {
     this.views = new ViewBuilder(userId);
     this.queue = new WriteQueue(ports.queueStorage, prefix, () => this.rebuildView());
     this.replica = new Replica(ports, prefix, () => this.rebuildView());
-    this.sender = new Sender(ports, teamId, this.queue, this.replica);
+    this.sender = new Sender(
+      ports,
+      teamId,
+      this.queue,
+      this.replica,
+      new SentLog(ports.queueStorage, prefix),
+    );
     this.sending = new RetryLoop(ports, 'Sending', () => this.send());
     this.polling = new RetryLoop(ports, 'Fetching changes', () => this.poll());
     // The queue first, so that the copy never shows without the taps made on it. Sending retries a failed read.
@@ -188,9 +195,9 @@ export class TeamSync {
       const receivedAt = this.ports.now();
       this.lastPollAnswered = true;
       this.clashes.delete(this.polling);
-      // An updated server starts every copy over, and may now know a write that was kept back.
-      if (this.offline || changes.includedWrites.length > 0 || (changes.reset && this.sender.holdsBack))
-        this.sending.prompt();
+      // A server that starts the copy over may have been restored, or updated to know a write that was kept back.
+      if (changes.reset) this.sender.suspectsRestore = true;
+      if (this.offline || changes.includedWrites.length > 0 || changes.reset) this.sending.prompt();
       this.setOffline(false);
       await this.replica.exclusively(async () => {
         // A send may have moved the copy meanwhile. This reply could then be older, so ask again.

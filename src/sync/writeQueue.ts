@@ -3,6 +3,7 @@ import { causeSchema, type Cause } from '@/domain/common/refusals';
 import { isKnownWriteType, writeSchema, type Write } from '@/domain/writes';
 import { parseJson } from '../lib/json';
 import type { KeyValueStore } from './ports';
+import { orderedKey, readKey } from './storageKeys';
 import { SerialTasks } from './support';
 
 /** The stored form of one write. Every later release must be able to read it. */
@@ -42,7 +43,6 @@ export interface Notice {
 
 type Entry = WaitingWrite | Notice;
 
-const ORDER_DIGITS = 15;
 const isNotice = (entry: Entry): entry is Notice => 'refusal' in entry;
 
 /**
@@ -72,6 +72,16 @@ export class WriteQueue {
         stored: this.waiting.filter(({ key }) => keys.has(key)),
         gone: this.waiting.filter(({ key }) => !keys.has(key)),
       };
+    });
+  }
+
+  /** Leaves out the writes that another tab has turned into notices, which a restored server might accept after all. */
+  withoutRefused(waiting: WaitingWrite[]): Promise<WaitingWrite[]> {
+    return this.tasks.run(async () => {
+      const notices = (await this.load(waiting.map(({ key }) => key))).filter(isNotice);
+      for (const notice of notices) this.entries.set(notice.key, notice);
+      if (notices.length > 0) this.changed();
+      return waiting.filter(({ key }) => !notices.some((notice) => notice.key === key));
     });
   }
 
@@ -108,23 +118,26 @@ export class WriteQueue {
   }
 
   private async save(entry: Entry): Promise<void> {
-    const { key, ...fields } = entry;
-    await this.storage.set(key, JSON.stringify({ format: 1, ...fields }));
-    this.entries.set(key, entry);
+    await storeEntry(this.storage, entry);
+    this.entries.set(entry.key, entry);
     this.changed();
+  }
+
+  private async load(keys: string[]): Promise<Entry[]> {
+    const texts = await Promise.all(keys.map((key) => this.storage.get(key)));
+    return keys.flatMap((key, index) => {
+      const text = texts[index];
+      return (typeof text === 'string' && parseEntry(key, text)) || [];
+    });
   }
 
   private async takeInStorage(): Promise<Set<string>> {
     const keys = new Set(await this.storage.keys(this.prefix));
     const unseen = [...keys].filter((key) => !this.entries.has(key));
-    const texts = await Promise.all(unseen.map((key) => this.storage.get(key)));
+    const loaded = await this.load(unseen);
     const dismissed = this.notices.filter(({ key }) => !keys.has(key));
 
-    unseen.forEach((key, index) => {
-      const text = texts[index];
-      const entry = typeof text === 'string' && parseEntry(key, text);
-      if (entry) this.entries.set(key, entry);
-    });
+    for (const entry of loaded) this.entries.set(entry.key, entry);
     for (const { key } of dismissed) this.entries.delete(key);
     if (unseen.length + dismissed.length > 0) this.changed();
     return keys;
@@ -132,13 +145,12 @@ export class WriteQueue {
 
   /**
    * A key's number is above both the last key's and the current time. The first keeps the order when the clock
-   * is set back, and the second when another tab has emptied the queue. The id separates ties between tabs.
+   * is set back, and the second when another tab has emptied the queue.
    */
   private nextKey({ clientId, tappedAt }: Write): string {
     let last = Math.max(0, Date.parse(tappedAt));
-    for (const key of this.entries.keys())
-      last = Math.max(last, parseInt(key.slice(this.prefix.length), 10) || 0);
-    return `${this.prefix}${String(last + 1).padStart(ORDER_DIGITS, '0')}_${clientId}`;
+    for (const key of this.entries.keys()) last = Math.max(last, readKey(key).order);
+    return orderedKey(this.prefix, last + 1, clientId);
   }
 
   private changed(): void {
@@ -148,6 +160,9 @@ export class WriteQueue {
     this.onChange();
   }
 }
+
+export const storeEntry = (storage: KeyValueStore, { key, ...fields }: Entry): Promise<void> =>
+  storage.set(key, JSON.stringify({ format: 1, ...fields }));
 
 function parseEntry(key: string, text: string): Entry | null {
   const stored = parseJson(storedEntrySchema, text);

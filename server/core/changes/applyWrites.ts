@@ -2,13 +2,15 @@ import { z } from 'zod';
 import { idField } from '@/domain/common/fields';
 import { defineRefusal, wordRefusal, type Reader, type WriteRefusal } from '@/domain/common/refusals';
 import { nameOf } from '@/domain/teams/teams';
-import { dateWrite, type WriteBatch, type WriteResult } from '@/domain/writes/batch';
-import { malformed } from '@/domain/writes/kind';
+import { dateWrite, type WriteBatch, type WriteReply, type WriteResult } from '@/domain/writes/batch';
+import { malformed, type AnyWrite } from '@/domain/writes/kind';
 import type { Context } from '../context';
 import type { Actor } from '../http/access';
-import { loadOutcomes, storeOutcome } from './outcomes';
+import { EarlyWrites } from './earlyWrites';
+import { loadOutcomes, storeOutcome, type Outcome } from './outcomes';
+import { refuseIfMaybePruned } from './pruneOutcomes';
 import { TeamTransaction, writeTeamAs } from './teamTransaction';
-import { runHandler } from './writeHandler';
+import { runHandler, type AnyWriteHandler } from './writeHandler';
 
 const unknownWrite = defineRefusal(
   'unknownWrite',
@@ -21,25 +23,44 @@ const envelopeSchema = z
   .object({ clientId: z.string().catch(''), type: z.string().catch('') })
   .catch({ clientId: '', type: '' });
 
+type Answers = Pick<WriteReply, 'results' | 'forgotten'>;
+
 const isId = (text: string): boolean => idField.safeParse(text).success;
 
 /** Applies a batch in order, in one transaction. Storing each outcome with its effect makes a lost reply harmless. */
-export async function applyWrites(
-  context: Context,
-  asking: Actor,
-  batch: WriteBatch,
-): Promise<WriteResult[]> {
-  if (batch.writes.length === 0) return [];
+export async function applyWrites(context: Context, asking: Actor, batch: WriteBatch): Promise<Answers> {
+  const { answered = [] } = batch;
+  const forgottenIn = (outcomes: Map<string, Outcome>): Answers | undefined => {
+    const forgotten = answered.filter((clientId) => !outcomes.has(clientId));
+    return forgotten.length > 0 ? { results: [], forgotten } : undefined;
+  };
+  if (batch.writes.length === 0)
+    return forgottenIn(await loadOutcomes(context.db, asking.userId, answered)) ?? { results: [] };
   // Read before waiting for the lock, which is no part of the time since the tap.
-  const receivedAt = context.now();
+  const receivedAt = context.now().getTime();
   const sent = batch.writes.map((unchecked) => ({ ...envelopeSchema.parse(unchecked), unchecked }));
 
   return writeTeamAs(context, asking, async (tx, author) => {
-    const outcomes = await loadOutcomes(
-      tx.db,
-      author.userId,
-      sent.map(({ clientId }) => clientId).filter(isId),
-    );
+    const outcomes = await loadOutcomes(tx.db, author.userId, [
+      ...answered,
+      ...sent.map(({ clientId }) => clientId).filter(isId),
+    ]);
+    const afterRestore = forgottenIn(outcomes);
+    if (afterRestore) return afterRestore;
+    const earlyWrites = await EarlyWrites.load(tx, context.features.writeHandlers);
+
+    async function make(handler: AnyWriteHandler, write: AnyWrite): Promise<Outcome> {
+      const by = {
+        author: { userId: author.userId, role: author.role },
+        at: dateWrite(write, batch.sentAt, receivedAt),
+      };
+      const refusal = await refuseIfMaybePruned(tx, by.at);
+      if (refusal) return { refusal, completionId: null };
+      const { awaits, ...outcome } = await runHandler(tx, handler, write, by);
+      if (awaits) await earlyWrites.hold({ write, by, awaits });
+      else if (!outcome.refusal) await earlyWrites.releaseAfter({ write, by });
+      return outcome;
+    }
 
     async function answer({
       clientId,
@@ -53,12 +74,7 @@ export async function applyWrites(
       if (!handler) return unknownWrite();
 
       const { data: write, error } = handler.kind.schema.safeParse(unchecked);
-      const outcome = write
-        ? await runHandler(tx, handler, write, {
-            author,
-            at: dateWrite(write.tappedAt, batch.sentAt, receivedAt).toISOString(),
-          })
-        : { refusal: malformed(error), completionId: null };
+      const outcome = write ? await make(handler, write) : { refusal: malformed(error), completionId: null };
       if (isId(clientId)) {
         await storeOutcome(tx, author.userId, clientId, outcome);
         outcomes.set(clientId, outcome);
@@ -76,7 +92,7 @@ export async function applyWrites(
         results.push({ clientId: write.clientId, status, message: wordRefusal(cause, reader), cause });
       } else results.push({ clientId: write.clientId, status: 200 });
     }
-    return results;
+    return { results };
   });
 }
 

@@ -43,8 +43,13 @@ export async function loadOutcomes(
 }
 
 const insertOutcome = precompiled(
-  (db, { userId, clientId, teamId, version, status, cause, completionId }: Tables['writeOutcomes']) =>
-    db.insertInto('writeOutcomes').values({ userId, clientId, teamId, version, status, cause, completionId }),
+  (
+    db,
+    { userId, clientId, teamId, version, status, cause, completionId, answeredAt }: Tables['writeOutcomes'],
+  ) =>
+    db
+      .insertInto('writeOutcomes')
+      .values({ userId, clientId, teamId, version, status, cause, completionId, answeredAt }),
 );
 
 export async function storeOutcome(
@@ -53,9 +58,9 @@ export async function storeOutcome(
   clientId: string,
   { refusal, completionId }: Outcome,
 ): Promise<void> {
-  const { teamId, version } = tx;
+  const { teamId, version, now: answeredAt } = tx;
   const status = refusal?.status ?? 200;
   const cause = refusal && JSON.stringify({ code: refusal.code, params: refusal.params });
-  await insertOutcome(tx.db, { userId, clientId, teamId, version, status, cause, completionId });
+  await insertOutcome(tx.db, { userId, clientId, teamId, version, status, cause, completionId, answeredAt });
   tx.answered(userId, clientId);
 }

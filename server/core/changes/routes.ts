@@ -4,8 +4,10 @@ import { LIMITS } from '@/domain/common/limits';
 import type { Context } from '../context';
 import { signedInUser } from '../http/access';
 import type { Routes } from '../http/routes';
+import { startUpkeep } from '../upkeep';
 import { applyWrites } from './applyWrites';
 import { ChangeFeed } from './changeFeed';
+import { pruneOutcomes } from './pruneOutcomes';
 import { sendChanges } from './sendChanges';
 import { WaitingPolls } from './waitingPolls';
 
@@ -27,6 +29,7 @@ export function syncRoutes(routes: Routes, context: Context): void {
   const feed = new ChangeFeed(context);
   const polls = new WaitingPolls(context.commits);
   routes.app.addHook('preClose', async () => polls.close());
+  startUpkeep(routes.app, (stopping) => pruneOutcomes(context, stopping));
 
   routes.add(
     readChanges,
@@ -55,7 +58,7 @@ export function syncRoutes(routes: Routes, context: Context): void {
     sendWrites,
     ON_TEAM,
     async ({ actor, body }) => ({
-      results: await applyWrites(context, actor, body),
+      ...(await applyWrites(context, actor, body)),
       changes: await feed.read(actor, body.since),
       writeTypes: [...context.features.writeHandlers.keys()],
     }),

@@ -33,21 +33,27 @@ export const handleWrite = <Write extends AnyWrite, Subject, Changed, Loaded ext
   handler: Omit<WriteHandler<NoInfer<Write>, Loaded, NoInfer<Changed>>, 'kind'>,
 ): AnyWriteHandler => ({ kind, ...handler });
 
+/** `awaits` is set for a resent write that came too early, and has changed nothing yet. */
 export async function runHandler(
   tx: TeamTransaction,
   handler: AnyWriteHandler,
   write: AnyWrite,
   by: Authorship,
-): Promise<Outcome> {
+): Promise<Outcome & { awaits?: string }> {
   const loaded = await handler.load(tx, write, by);
   if (loaded === ALREADY_SO) return { refusal: null, completionId: null };
   if (!('subject' in loaded)) return { refusal: loaded, completionId: null };
 
   const { subject } = loaded;
+  const checked = handler.kind.check(subject, write, by);
+  const awaits = checked && write.firstDatedAt && handler.kind.awaits?.(subject, write, checked, by);
   const save = (): Promise<WriteRefusal | void> =>
     handler.save(tx, handler.kind.apply(subject, write, by), { ...by, write, subject });
-  const objection =
-    handler.kind.check(subject, write, by) ?? (await inSavepoint(tx.db, save, (refusal) => !refusal));
-  if (objection && objection !== ALREADY_SO) return { refusal: objection, completionId: null };
-  return { refusal: null, completionId: handler.completionIdOf?.(subject, write) ?? null };
+  const objection = checked ?? (await inSavepoint(tx.db, save, (refusal) => !refusal));
+  if (objection && objection !== ALREADY_SO && !awaits) return { refusal: objection, completionId: null };
+  return {
+    refusal: null,
+    completionId: handler.completionIdOf?.(subject, write) ?? null,
+    awaits: awaits || undefined,
+  };
 }

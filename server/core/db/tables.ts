@@ -39,6 +39,8 @@ export interface Tables {
     createdAt: string;
     /** Set while a deleted team's rows are being cleared away. */
     deletedAt: string | null;
+    /** The outcomes of writes answered up to this time have been forgotten. */
+    outcomesPrunedTo: string | null;
   };
   memberships: { teamId: string; userId: string; role: Role; joinedAt: string };
   /** What each value of a team's counter changed. `touched` is a `Touched` as JSON. */
@@ -53,7 +55,10 @@ export interface Tables {
     cause: string | null;
     /** The completion that a mark made, or was merged with when its author had already marked the step elsewhere. */
     completionId: string | null;
+    answeredAt: string;
   };
+  /** Resent writes that are waiting for another, each as JSON in `held`. */
+  earlyWrites: { teamId: string; userId: string; clientId: string; at: string; held: string };
 }
 
 /** The database, or a transaction on it. */

@@ -25,6 +25,7 @@ const OPEN_TO = {
     'PATCH /account',
     'POST /auth/logout',
     'POST /join',
+    'POST /join/withdraw',
     'POST /notifications/read',
     'POST /teams',
     'PUT /account/password',

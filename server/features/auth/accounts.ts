@@ -102,12 +102,6 @@ export async function deleteAccount(
       }
       await (member ? removeMember(tx, member) : resendFormerMembers(tx));
       await tx.emit('accountDeleting', { userId });
-      await db
-        .updateTable('steps')
-        .set({ doneBy: null })
-        .where('teamId', '=', teamId)
-        .where('doneBy', '=', userId)
-        .execute();
     },
     async last(db) {
       await eraseRequestNotifications(db, userId);

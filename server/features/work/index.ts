@@ -1,4 +1,5 @@
 import type { Feature } from '@/server/core/features';
+import { forgetPerson } from './forgetPerson';
 import { flagReplacedDrawing, followRevisions } from './revisions';
 import { workRoutes } from './routes';
 import { completeStepHandler } from './writes/completeStep';
@@ -17,5 +18,5 @@ declare module '@/server/core/features' {
 export const workFeature: Feature = {
   routes: workRoutes,
   writes: [completeStepHandler, undoStepHandler, countPiecesHandler, addNoteHandler, resolveNoteHandler],
-  on: { partsRevised: followRevisions, drawingReplaced: flagReplacedDrawing },
+  on: { partsRevised: followRevisions, drawingReplaced: flagReplacedDrawing, accountDeleting: forgetPerson },
 };

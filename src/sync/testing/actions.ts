@@ -1,5 +1,6 @@
 import { WriteRefused } from '../composeWrite';
 import { StorageFailure } from '../storageFailure';
+import { backUp, restore } from './backups';
 import { stockTap } from './device';
 
 const isStorageFault = (error) => error instanceof StorageFailure;
@@ -15,12 +16,15 @@ function tap(run, device, made) {
   );
 }
 
-/** Presses a step's button as drawn, often the same one again: mark, undo, mark is where queues go wrong. */
+/** Often the same one again: mark, undo, mark is where queues go wrong. */
+function pickStep({ random, parts }, device) {
+  if (!device.place || random.chance(0.6)) device.place = [random.pick(parts), random.below(3)];
+  return device.step(...device.place);
+}
+
+/** Presses a step's button as drawn. */
 function pressStep(run, device) {
-  const { random } = run;
-  if (!device.place || random.chance(0.6)) device.place = [random.pick(run.parts), random.below(3)];
-  const [part, index] = device.place;
-  const step = device.step(part, index);
+  const step = pickStep(run, device);
   if (!step) return;
   const { id: stepId, completionId } = step;
   tap(run, device, { type: completionId ? 'undoStep' : 'completeStep', stepId, completionId });
@@ -31,6 +35,21 @@ async function pressStepAgainAndAgain(run, device) {
     pressStep(run, device);
     await run.world.clock.run(run.random.below(150));
   }
+}
+
+function countPieces(run, device) {
+  const step = pickStep(run, device);
+  if (step)
+    tap(run, device, { type: 'countPieces', stepId: step.id, delta: run.random.pick([-2, -1, 1, 2, 3]) });
+}
+
+function addOrResolveNote(run, device) {
+  const { id: partId } = run.random.pick(run.parts);
+  const open = device.state?.view?.parts.get(partId).notes.find((note) => note.problem && !note.resolvedAt);
+  const fields = open
+    ? { type: 'resolveNote', noteId: open.id }
+    : { type: 'addNote', text: 'The hole is off', problem: run.random.chance(0.7) };
+  tap(run, device, { ...fields, partId });
 }
 
 function adjustStock(run) {
@@ -68,9 +87,25 @@ async function editSteps(run) {
   const steps = (await run.asAdmin('GET', `/parts/${id}`)).steps.map(({ id, name }) => ({ id, name }));
   const index = random.below(steps.length);
   const assigneeId = random.pick([people.member.id, people.teammate.id, null]);
-  steps[index] = random.chance(0.3) ? { name: 'Rework', assigneeId } : { ...steps[index], assigneeId };
+  const name = random.chance(0.3) ? `Renamed ${random.below(100)}` : steps[index].name;
+  steps[index] = random.chance(0.25) ? { name: 'Rework', assigneeId } : { ...steps[index], name, assigneeId };
   await run.asAdmin('PATCH', `/parts/${id}`, { steps, blocked: random.chance(0.2) });
   run.count('adminEdits');
+}
+
+async function changeQuantity(run) {
+  const [{ id }, quantity] = [run.random.pick(run.parts), 1 + run.random.below(6)];
+  await run.asAdmin('PATCH', `/parts/${id}`, { quantity });
+  run.ledger.events.push({ type: 'quantity', partId: id, quantity });
+  run.count('quantityChanges');
+}
+
+async function remake(run) {
+  const { id, quantity, steps } = await run.asAdmin('GET', `/parts/${run.random.pick(run.parts).id}`);
+  const pieces = 1 + run.random.below(quantity);
+  await run.asAdmin('POST', `/parts/${id}/remake`, { pieces });
+  for (const step of steps) run.ledger.events.push({ type: 'remake', partId: id, stepId: step.id, pieces });
+  run.count('remakes');
 }
 
 async function changeRole(run) {
@@ -87,12 +122,18 @@ function outlastTheUndoWindow(run) {
 const WEIGHTS = [
   [pressStep, 16],
   [pressStepAgainAndAgain, 5],
+  [countPieces, 10],
+  [addOrResolveNote, 4],
   [adjustStock, 6],
   [dieSoonAfterATap, 6],
   [toggleSignal, 9],
   [toggleForeground, 2],
   [dismissNotice, 2],
   [editSteps, 3],
+  [changeQuantity, 2],
+  [remake, 1],
+  [backUp, 2],
+  [restore, 1],
   [changeRole, 1],
   [outlastTheUndoWindow, 1],
 ] as const;

@@ -3,13 +3,17 @@ import { addMember } from '@/server/features/teams/members';
 import { signUp } from '../../../server/testing/people';
 import { adjust } from '../../../server/testing/shop';
 import { ACTIONS } from './actions';
-import { auditCopies, auditFaults, auditProgress, auditTaps } from './audit';
+import { auditCopies, auditFaults, auditProgress } from './auditDevices';
+import { auditRecords } from './auditRecords';
+import { auditTaps } from './auditTaps';
+import { backUp } from './backups';
 import { Device } from './device';
+import { Ledger } from './ledger';
 import { htmlPage, type Fate } from './network';
 import { seededRandom } from './random';
 import { World } from './world';
 
-const ACTIONS_PER_RUN = 40;
+const ACTIONS_PER_RUN = 48;
 const DAY_MS = 24 * 60 * 60_000;
 /** A request's deadline, then the longest backoff, then a moment to catch up. */
 const RECOVERY_MS = 37_000;
@@ -30,6 +34,7 @@ export async function openSimulation(server, deviceOptions = {}) {
       await run.play();
       await run.recover();
       await auditTaps(run);
+      await auditRecords(run);
       auditFaults(run);
       await auditCopies(run, 'on screen');
       await run.reopenOffline();
@@ -37,7 +42,10 @@ export async function openSimulation(server, deviceOptions = {}) {
     } catch (error) {
       run.problems.push(error.stack);
     }
+    run.ledger.close();
     world.clear();
+    // An account can be on only so many teams.
+    await server.context.db.deleteFrom('memberships').execute();
     return { problems: run.problems, totals: run.totals };
   };
 }
@@ -49,6 +57,9 @@ class Run {
   readonly taps = new Map();
   readonly dismissed = new Set();
   readonly parts = [];
+  readonly backups = [];
+  readonly ledger;
+  restored = false;
   devices;
   team;
   item;
@@ -58,7 +69,9 @@ class Run {
     readonly world,
     readonly people,
     readonly random,
-  ) {}
+  ) {
+    this.ledger = new Ledger(world.server.context.features);
+  }
 
   count(name) {
     this.totals[name] = (this.totals[name] ?? 0) + 1;
@@ -167,16 +180,20 @@ class Run {
     });
     const robot = await this.asAdmin('POST', `${teamPath}/robots`, { name: 'Robot', season: 2027 });
     for (const [index, { id: assigneeId }] of [member, teammate].entries()) {
-      const fields = { name: 'Plate', partNumber: `P-${index}`, quantity: 1, classification: 'custom' };
+      const quantity = [1, 5][index];
+      const fields = { name: 'Plate', partNumber: `P-${index}`, quantity, classification: 'custom' };
       const { id } = await this.asAdmin('POST', `/robots/${robot.id}/parts`, {
         ...fields,
         subsystem: 'Intake',
       });
       const steps = [{ name: 'Cut' }, { name: 'Drill', assigneeId }, { name: 'Deburr' }];
       this.parts.push(await this.asAdmin('PATCH', `/parts/${id}`, { steps }));
+      this.ledger.events.push({ type: 'quantity', partId: id, quantity });
     }
     this.item = await this.asAdmin('POST', `${teamPath}/inventory`, { name: 'Bearing' });
     const stocking = adjust(this.item, this.startingStock, { reason: 'Starting stock' });
     await this.asAdmin('POST', `${teamPath}/writes`, { sentAt: stocking.tappedAt, writes: [stocking] });
+    this.ledger.events.pop();
+    await backUp(this);
   }
 }

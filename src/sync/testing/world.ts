@@ -1,10 +1,12 @@
 import { RELEASE_HEADER } from '@/domain/api/errors';
 import { Clock } from './clock';
+import { htmlPage } from './network';
 
 /** The real server on the test clock, called in process. */
 export class World {
   readonly clock = new Clock();
   server;
+  isDown = false;
   private readonly heldPolls = new Set<() => void>();
   /** Cursors handed out since the last commit. A poll from one of them has nothing to hear yet. */
   private readonly latestCursors = new Set<string>();
@@ -17,6 +19,7 @@ export class World {
     this.server = server;
     server.context.now = () => new Date(this.clock.now);
     server.context.commits.onCommit(() => this.releasePolls());
+    server.context.commits.onGap(() => this.releasePolls());
     this.releasePolls();
   }
 
@@ -41,6 +44,7 @@ export class World {
   }
 
   async answer({ method, url, params = undefined, body, authorization }) {
+    if (this.isDown) return htmlPage(502);
     const reply = await this.server.app.inject({
       method,
       url: params?.since ? `${url}?since=${params.since}` : url,

@@ -24,7 +24,7 @@ async function loadNotes(
   return row ? { subject: { ...row, notes: JSON.parse(row.notes) as Note[] } } : partGone();
 }
 
-async function saveNotes({ db, now }: TeamTransaction, partId: string, notes: Note[]): Promise<void> {
+export async function saveNotes({ db, now }: TeamTransaction, partId: string, notes: Note[]): Promise<void> {
   await db
     .updateTable('parts')
     .set(toColumns({ notes, updatedAt: now }))

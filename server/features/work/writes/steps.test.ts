@@ -1,4 +1,4 @@
-import { addPerson } from '@/server/testing/people';
+import { addPerson, PASSWORD } from '@/server/testing/people';
 import { startServer } from '@/server/testing/server';
 import { mark, openShop, undo } from '@/server/testing/shop';
 
@@ -52,6 +52,8 @@ test('a resent refusal follows the person that it named, and not their namesake'
   await twins[0].patch('/account', { displayName: 'Alexis' });
   expect(await shop.send(shop.member, ...writes)).toEqual(firstAs('Alexis'));
   await shop.admin.delete(`/teams/${shop.team.id}/members/${twins[0].id}`);
+  expect(await shop.send(shop.member, ...writes)).toEqual(firstAs('Alexis'));
+  await twins[0].delete('/account', { currentPassword: PASSWORD });
   expect(await shop.send(shop.member, ...writes)).toEqual(firstAs('Former member'));
 });
 
@@ -85,7 +87,8 @@ test('mark, undo and mark again from one offline device all land', async () => {
 test('a device’s own queued undo doesn’t stand in for a send-back that it never saw', async () => {
   const part = await shop.addPart();
   const elsewhere = mark(part.steps[0]);
-  await shop.send(shop.mentor, elsewhere, undo(elsewhere));
+  await shop.send(shop.teammate, elsewhere);
+  await shop.send(shop.mentor, undo(elsewhere));
 
   const first = mark(part.steps[0], { undoCount: 0 });
   const back = undo(first);

@@ -1,6 +1,6 @@
 import { ALREADY_SO } from '@/domain/writes/kind';
 import { countUndone, undoStep } from '@/domain/writes/undoStep';
-import { loadOutcomes } from '@/server/core/changes/outcomes';
+import { loadOutcomes, type Outcome } from '@/server/core/changes/outcomes';
 import { handleWrite } from '@/server/core/changes/writeHandler';
 import { saveStep } from '../saveStep';
 import { namePart, notifyMembers } from '../tellPeople';
@@ -9,13 +9,16 @@ import { loadPastMarks, loadStep } from './steps';
 
 export const undoStepHandler = handleWrite(undoStep, {
   async load(tx, { stepId, completionId }, { author }) {
-    const ownMark = (await loadOutcomes(tx.db, author.userId, [completionId])).get(completionId);
+    const markBy = async (userId: string | null): Promise<Outcome | undefined> =>
+      userId ? (await loadOutcomes(tx.db, userId, [completionId])).get(completionId) : undefined;
+    const ownMark = await markBy(author.userId);
     // The mark's own refusal has told them already.
     if (ownMark?.refusal) return ALREADY_SO;
 
     const found = await loadStep(tx, stepId);
     if ('code' in found) return found;
-    const markId = ownMark?.completionId ?? completionId;
+    // One person's marks from two devices stand under the first to arrive, which a restore can change.
+    const markId = (ownMark ?? (await markBy(found.step.doneBy)))?.completionId ?? completionId;
     const undone = (await loadPastMarks(tx, found.step)).find(({ id, undoId }) => id === markId && undoId);
     return { subject: { ...found, history: { markId, undone } } };
   },
