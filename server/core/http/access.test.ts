@@ -36,6 +36,7 @@ const OPEN_TO = {
     'GET /parts/:id',
     'GET /robots/:id/cad-links',
     'GET /robots/:id/parts',
+    'GET /robots/:id/parts.csv',
     'GET /teams/:id/changes',
     'POST /parts/:id/cad-media/:kind',
     'POST /teams/:id/writes',

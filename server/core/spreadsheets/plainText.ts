@@ -2,10 +2,11 @@
 const NOT_LEFT_AS_TEXT = new RegExp(
   `^'*(?:${[
     /[=+\-@＝＋－＠]/,
-    // 0012, 12E3, and more digits than a number holds
-    /(?:0\d+|\d+e\+?\d+|\d{12,})$/,
-    // 10-32, 1/2
-    /\d{1,2}[-/]\d{1,2}(?:[-/]\d{2,4})?$/,
+    // 0012, 1.10, 12E3, and more digits than a number holds
+    /(?:0\d+|\d*\.\d*0|\d+e\+?\d+|\d{12,})$/,
+    // 10-32, 1/2, 3:1, 2027-01
+    /(?:\d{1,2}|\d{4})[-/:]\d{1,2}(?:[-/:]\d{1,4})?$/,
+    /(?:true|false)$/,
   ]
     .map(({ source }) => source)
     .join('|')})`,

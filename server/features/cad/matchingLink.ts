@@ -2,6 +2,7 @@ import { hasDefaultName, isFromTable, type Bom, type BomPart } from './bom/bom';
 import type { BomFile } from './bom/readBomFile';
 import { hashOf } from './hash';
 import type { LinkRow } from './load';
+import { shownParts } from './reconcile/candidates';
 import { matchParts } from './reconcile/matchParts';
 import type { RobotState } from './reconcile/robotState';
 
@@ -20,13 +21,17 @@ export function findSameLink({ links }: RobotState, { fileName, bom }: BomFile):
 export interface LinkMatch {
   link: LinkRow;
   matched: number;
+  /** Whether keeping both would count the matched parts twice. */
+  wouldDouble: boolean;
 }
 
 /** Fewer parts than this in common with a larger BOM are just shared hardware. */
 const FEWEST_CONTAINED = 5;
 
 /** The robot's link that has most of this BOM's parts, or whose parts are mostly in this BOM. */
-export function findMatchingLink({ links, shares }: RobotState, { parts }: Bom): LinkMatch | undefined {
+export function findMatchingLink(state: RobotState, { parts }: Bom): LinkMatch | undefined {
+  const { links, shares } = state;
+  const allShown = shownParts(state, parts);
   const cadIds = new Set(parts.filter((part) => !isFromTable(part)).map(({ cadPartId }) => cadPartId));
   const matches = links.flatMap((link) => {
     const own = shares.filter(({ linkId, present }) => present && linkId === link.id);
@@ -35,12 +40,19 @@ export function findMatchingLink({ links, shares }: RobotState, { parts }: Bom):
     const isEvidence = (part: BomPart): boolean => !hasDefaultName(part) || commonIds.has(part.cadPartId);
     const incoming = parts.filter(isEvidence);
     const listed = own.filter(({ listing }) => isEvidence(listing));
-    const matched = matchParts(incoming, { listed, former: [], elsewhere: [], byHand: [] }).size;
+    const ownIds = new Set(own.map(({ partId }) => partId));
+    const shown = allShown.filter(({ partId }) => ownIds.has(partId));
+    const matched = matchParts(incoming, { listed, shown, former: [], elsewhere: [], byHand: [] }).size;
     const isContained = matched >= FEWEST_CONTAINED && matched > Math.min(incoming.length, listed.length) / 2;
-    return isContained || matched > parts.length / 2 ? { link, matched } : [];
+    return isContained || matched > parts.length / 2
+      ? { link, matched, wouldDouble: !parts[0]?.exported }
+      : [];
   });
   return matches.sort((a, b) => b.matched - a.matched)[0];
 }
 
-export const describeMatch = ({ link, matched }: LinkMatch): string =>
-  `“${link.name}” already has ${matched.toLocaleString('en-US')} of these parts. Replacing it keeps their progress; adding both counts them twice.`;
+export const describeMatch = ({ link, matched, wouldDouble }: LinkMatch): string =>
+  `“${link.name}” already has ${matched.toLocaleString('en-US')} of these parts. ` +
+  (wouldDouble
+    ? 'Replacing it keeps their progress; adding both counts them twice.'
+    : 'Added beside it, this export brings its steps and counts nothing twice.');

@@ -11,6 +11,7 @@ import { loadAccount, saveKey } from './cloud/account';
 import { fetchThumbnailsWhenAssigned } from './cloud/assignedThumbnails';
 import { CloudMedia } from './cloud/cloudMedia';
 import { CloudSyncs } from './cloud/cloudSyncs';
+import { exportRoute } from './export/exportRoute';
 import { setDrawingUrl } from './fetchedMedia';
 import { importRoutes } from './importRoutes';
 import { unlink } from './links';
@@ -25,6 +26,7 @@ export function cadRoutes(routes: Routes, context: Context): void {
   const syncs = new CloudSyncs(context, background);
 
   importRoutes(routes, context, background, syncs);
+  exportRoute(routes, context);
   linkRoutes(routes, syncs);
   keyRoutes(routes, context);
   partFileRoutes(routes, context, media);

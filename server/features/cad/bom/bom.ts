@@ -39,6 +39,8 @@ export interface BomPart extends PartDetails {
   lengthInches?: number | null;
   /** The vendor's own number, where a table gives one beside the team's part number. */
   vendorNumber?: string | null;
+  /** From the app's own export: named and numbered as the app shows it, with the whole robot's quantity. */
+  exported?: boolean;
 }
 
 /** What every source is read into. */
@@ -59,9 +61,11 @@ export const keyOf = (...values: (string | number | null)[]): string => values.j
 
 const DEFAULT_NAME = /^(composite )?(part|body|component|assembly|surface) ?\d*( ?[<(]\d+[>)])?$/i;
 
+export const isDefaultName = (name: string): boolean => DEFAULT_NAME.test(name);
+
 /** A name that CAD made up ("Part 1"), with no real number beside it, says nothing about which part this is. */
 export const hasDefaultName = ({ name, partNumber }: PartDetails): boolean =>
-  DEFAULT_NAME.test(name) && (!partNumber || DEFAULT_NAME.test(partNumber));
+  isDefaultName(name) && (!partNumber || isDefaultName(partNumber));
 
 /**
  * Equal for rows under different parents that are one part. With no part number to go by, everything

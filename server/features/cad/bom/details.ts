@@ -18,11 +18,18 @@ export const clipped = (text: string, length: number = LIMITS.textLength): strin
     .replace(/[\uD800-\uDBFF]$/, '')
     .trimEnd();
 
+const looksLikeNothing = (text: string): boolean => PLACEHOLDER.test(text.replace(/^'+/, ''));
+
 /** Null for CAD's ways of saying "nothing". */
 export function meaningful(text: string, length?: number): string | null {
   const kept = clipped(text, length);
-  return PLACEHOLDER.test(kept) ? null : kept;
+  if (!looksLikeNothing(kept)) return kept;
+  return (kept.startsWith("'") && kept.slice(1)) || null;
 }
+
+/** Puts an apostrophe before a "None" that someone typed, so that `meaningful` gives it back. */
+export const asMeant = (text: string | null): string | null =>
+  text && looksLikeNothing(text) ? `'${text}` : text;
 
 export function readDetails(
   cells: Cells,

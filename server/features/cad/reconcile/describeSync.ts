@@ -42,7 +42,9 @@ function changesOf(
       from: word(row, subsystemNames),
       to: word(after, subsystemNames),
     })),
-    ...OVERRULED.filter(([, field]) => !isTakenOver && !(field in changes)).map(([label, field]) => ({
+    ...OVERRULED.filter(
+      ([, field]) => !isTakenOver && !(field in changes) && after[CAD_COLUMNS[field]] !== after[field],
+    ).map(([label, field]) => ({
       field: `${label} in CAD`,
       from: row[CAD_COLUMNS[field]]?.toString() ?? null,
       to: after[CAD_COLUMNS[field]]?.toString() ?? null,

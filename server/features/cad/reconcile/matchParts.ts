@@ -1,5 +1,5 @@
 import { groupBy } from '@/domain/common/collections';
-import { hasDefaultName, isFromTable, keyOf, samePartKey, type BomPart } from '../bom/bom';
+import { hasDefaultName, isDefaultName, isFromTable, keyOf, samePartKey, type BomPart } from '../bom/bom';
 import { idAtAnyLength, statedIdOf } from '../bom/configurations';
 
 /** A part that the robot already has, as some link last listed it. */
@@ -17,6 +17,8 @@ export interface Candidates {
   elsewhere: Known[];
   /** Parts added in the app, which CAD takes over by their number. */
   byHand: Known[];
+  /** Live parts as the app shows them, which is how its export lists them. */
+  shown: Known[];
 }
 
 type Clue = (part: BomPart) => string | null;
@@ -36,6 +38,8 @@ const traits = (part: BomPart): (string | number | null)[] => [
 ];
 const everything = label((part) => [...traits(part), part.quantity]);
 const number: Clue = (part) => part.partNumber && keyOf(part.partNumber);
+/** Every robot has a "Part 1" numbered PART-1. */
+const asShown = label((part) => (isDefaultName(part.name) ? [place(part)] : []));
 
 /** Ways to tell apart parts with one name and number, surest first. */
 const LABELS = [
@@ -58,7 +62,7 @@ const LABELS = [
 /** The id of the existing part that each incoming one is. Ids change as models are edited, so they are only the first clue. */
 export function matchParts(
   incoming: BomPart[],
-  { listed, former, elsewhere, byHand }: Candidates,
+  { listed, former, elsewhere, byHand, shown }: Candidates,
 ): Map<BomPart, string> {
   const matches = new Map<BomPart, string>();
   const claimed = new Set<string>();
@@ -108,6 +112,7 @@ export function matchParts(
   const formerId: Clue = (part) =>
     isFromTable(part) && hasDefaultName(part) ? keyOf(part.cadPartId, place(part)) : part.cadPartId;
 
+  pair(shown, asShown, always);
   pair(listed, (part) => part.cadPartId, always);
   // Where a part turns out to be several lengths, one of them carries its progress on.
   const unconfigured = listed.filter(({ listing }) => statedIdOf(listing) === listing.cadPartId);

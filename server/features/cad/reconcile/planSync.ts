@@ -3,11 +3,11 @@ import type { Pairs } from '@/domain/cad/bomPreview';
 import { groupBy } from '@/domain/common/collections';
 import { LIMITS } from '@/domain/common/limits';
 import { conflict, invalid } from '@/server/core/http/refusal';
-import type { PartRow } from '@/server/features/parts/load';
 import type { BomPart } from '../bom/bom';
 import { overQuantityLimit } from '../bom/tree';
 import type { LinkRow } from '../load';
-import { matchParts, type Candidates, type Known } from './matchParts';
+import { candidatesFor } from './candidates';
+import { matchParts, type Known } from './matchParts';
 import { planParts, type PartsPlan } from './planParts';
 import type { RobotState } from './robotState';
 import { changedShares, fileStepsAmong, modelAmong, type Share, type ShareChanges } from './shares';
@@ -34,7 +34,7 @@ export function planSync(
   const before = state.shares.filter((share) => share.linkId === linkId);
   const elsewhere = state.shares.filter((share) => share.linkId !== linkId);
 
-  const candidates = candidatesFor(state, before, elsewhere);
+  const candidates = candidatesFor(state, before, elsewhere, incoming);
   const matches = matchParts(incoming, candidates);
   addPairs(matches, incoming, candidates.listed, pairs);
   const listed = incoming.map((listing): Share => ({
@@ -81,48 +81,22 @@ function addPairs(matches: Map<BomPart, string>, incoming: BomPart[], listed: Kn
   }
 }
 
-function candidatesFor(state: RobotState, own: Share[], elsewhere: Share[]): Candidates {
-  const shared = new Set(state.shares.map(({ partId }) => partId));
-  const unshared = state.rows.filter((row) => !shared.has(row.id));
-  const known = (row: PartRow): Known => ({ partId: row.id, listing: listingOf(state, row) });
-  return {
-    listed: own.filter(({ present }) => present),
-    former: [...own.filter(({ present }) => !present), ...unshared.filter((row) => row.cadPartId).map(known)],
-    elsewhere,
-    byHand: unshared.filter((row) => !row.cadPartId).map(known),
-  };
-}
-
-/** A part that no link lists: from the CAD values that it kept, or as it was added by hand. */
-function listingOf({ subsystemNames }: RobotState, row: PartRow): BomPart {
-  return {
-    cadPartId: row.cadPartId ?? '',
-    name: row.cadName ?? row.name,
-    partNumber: row.cadPartId ? row.cadPartNumber : row.partNumber,
-    description: row.description,
-    vendor: row.vendor,
-    material: row.cadMaterial,
-    classification: row.cadClassification ?? row.classification,
-    quantity: row.cadQuantity ?? row.quantity,
-    lengthInches: row.lengthInches,
-    subsystems: (JSON.parse(row.subsystemIds) as string[]).map((id) => ({
-      name: subsystemNames.get(id) ?? null,
-      cadElementId: null,
-    })),
-    model: null,
-  };
-}
-
 /** One part as all its links together list it, or null when none does. */
 function combine(shares: Share[] = []): BomPart | null {
   const [leading] = shares;
   if (!leading) return null;
   if (shares.length === 1) return leading.listing;
-  const quantity = shares.reduce((sum, { listing }) => sum + listing.quantity, 0);
+  const quantity = totalOf(shares.map(({ listing }) => listing));
   if (quantity > LIMITS.partQuantity) {
     throw invalid(`With the robot’s other links, ${overQuantityLimit(leading.listing.name)}`);
   }
   const subsystems = shares.flatMap(({ listing }) => listing.subsystems);
   const steps = fileStepsAmong(shares);
   return { ...leading.listing, quantity, subsystems, steps, model: modelAmong(shares) };
+}
+
+/** Links' quantities add up, but an export's already includes the others'. */
+function totalOf(listings: BomPart[]): number {
+  const added = listings.reduce((sum, { exported, quantity }) => sum + (exported ? 0 : quantity), 0);
+  return Math.max(added, ...listings.map(({ quantity }) => quantity));
 }

@@ -25,6 +25,7 @@ export function robotOf({ admin, team, robot }) {
     );
 
   return {
+    id: robot.id,
     linksPath,
     links,
     parts,
@@ -34,6 +35,7 @@ export function robotOf({ admin, team, robot }) {
     upload: (contents, name = 'bom.csv', query = '') => admin.post(linksPath + query, asForm(contents, name)),
     replace: (link, contents, name = 'bom.csv', query = '') =>
       admin.post(`/cad-links/${link.id}/sync${query}`, asForm(contents, name)),
+    exported: async () => String(await admin.get(`/robots/${robot.id}/parts.csv`)),
     saveKey: (key = KEY) => admin.put(`/teams/${team.id}/cad-key`, key),
     linkTab: async (tab) => settled(await admin.post(linksPath, { url: tabUrl(tab) })),
     sync: async (link, body = {}, query = '') =>

@@ -130,7 +130,7 @@ export class RowReader {
     const cells = {
       name: cell('name'),
       quantity: cell('quantity'),
-      partNumber: meaningful(cell('partNumber')) ?? vendorNumber ?? '',
+      partNumber: cell(meaningful(cell('partNumber')) ? 'partNumber' : 'vendorNumber'),
       description: cell('description'),
       vendor: asVendor(cell('vendor')),
       material: cell('material'),

@@ -3,6 +3,7 @@ import { Refusal } from '@/server/core/http/refusal';
 import type { BomPart } from '../bom';
 import { meaningful } from '../details';
 import { chosenPosition, findColumns, quoted, type Columns } from './columns';
+import { EXPORT_COLUMNS, isExport } from './exportColumns';
 import { findTables, type SheetTable } from './findTables';
 import { partsOf } from './identify';
 import { readLayout } from './layout';
@@ -20,8 +21,7 @@ export async function readTableBom(
   bytes: Uint8Array,
   { columns: chosen = {}, remembered }: Choices,
 ): Promise<{ parts: BomPart[]; reading: BomReading }> {
-  const choices = { ...remembered, ...chosen };
-  const { tables, skipped: skippedSheets } = await findTables(bytes, choices);
+  const { tables, skipped: skippedSheets } = await findTables(bytes, { ...remembered, ...chosen });
   const headings = [...new Set(tables.flatMap((table) => table.headings))].filter(Boolean);
   for (const heading of Object.values(chosen)) {
     if (heading && tables.every((table) => chosenPosition(table, heading) < 0)) {
@@ -30,6 +30,8 @@ export async function readTableBom(
     }
   }
 
+  const exported = isExport(headings);
+  const choices = { ...(exported ? EXPORT_COLUMNS : remembered), ...chosen };
   const found = tables.map((table) => ({ table, columns: findColumns(table, choices) }));
   const question = found.find(({ columns }) => columns.question)?.columns.question ?? null;
   const sheets = (question ? [] : found).map(({ table, columns }) => {
@@ -41,8 +43,9 @@ export async function readTableBom(
   });
 
   const used = new Set(found.flatMap(usedHeadings));
+  const parts = partsOf(sheets.flatMap(({ leaves }) => leaves));
   return {
-    parts: partsOf(sheets.flatMap(({ leaves }) => leaves)),
+    parts: exported ? parts.map((part) => ({ ...part, exported })) : parts,
     reading: {
       columns: Object.fromEntries(found.toReversed().flatMap(headingsByField)),
       headings,
