@@ -27,7 +27,11 @@ test.each(releases)('the database and the device queue that %s saved open whole'
     const device = { url: server.url, token: session.token, userId: session.user.id, teamId };
     expect((await runDevice(device, { queue }, (sync) => sync.refresh())).queue).toEqual([]);
     const { steps, drawingKey } = await mentor.get(`/parts/${partId}`);
-    expect(steps).toMatchObject([{ status: 'done' }, { status: 'done' }, { status: 'todo', undoCount: 1 }]);
+    expect(steps).toMatchObject([
+      { status: 'done', made: 1 },
+      { status: 'done', made: 1 },
+      { status: 'todo', undoCount: 1 },
+    ]);
     expect(String(await mentor.get(`/media/${drawingKey}`))).toBe('%PDF-1.4 plate');
     const { items } = await mentor.get(`/teams/${teamId}/inventory`);
     expect(items.find(({ id }) => id === itemId)).toMatchObject({ onHand: 8, reserved: 3 });

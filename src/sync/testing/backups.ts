@@ -15,26 +15,22 @@ const TABLES = [
 /** Long enough for every request on its way to have failed. */
 const DOWNTIME_MS = 36_000;
 
-/** Copies only this run's team, since a whole database for each would make the simulation far slower. */
-export async function backUp({ world, team, ledger, backups }) {
+/** Copies only one team, since a whole database for each run would make the simulation far slower. */
+export async function copyTeam({ server }, team) {
   const rows = {};
   for (const table of TABLES)
-    rows[table] = await world.server.context.db
+    rows[table] = await server.context.db
       .selectFrom(table)
       .selectAll()
       .where('teamId', '=', team.id)
       .execute();
-  backups.push({ rows, events: [...ledger.events], found: new Map(ledger.found) });
+  return rows;
 }
 
-/** Goes back to any earlier backup. No device is told. */
-export async function restore(run) {
-  const { world, team, ledger, backups, random } = run;
-  backups.length = 1 + random.below(backups.length);
-  const { rows, events, found } = backups.at(-1);
+/** No device is told. */
+export async function putTeamBack(world, team, rows) {
   world.isDown = true;
   await world.clock.run(DOWNTIME_MS);
-
   const { db, commits } = world.server.context;
   await db.transaction().execute(async (tx) => {
     for (const table of [...TABLES].reverse())
@@ -42,9 +38,25 @@ export async function restore(run) {
     for (const table of TABLES)
       if (rows[table].length > 0) await tx.insertInto(table).values(rows[table]).execute();
   });
+  world.isDown = false;
+  commits.announceGap();
+}
+
+export async function backUp({ world, team, ledger, backups }) {
+  backups.push({
+    rows: await copyTeam(world, team),
+    events: [...ledger.events],
+    found: new Map(ledger.found),
+  });
+}
+
+/** Takes a run back to any of its earlier backups. */
+export async function restore(run) {
+  const { world, team, ledger, backups, random } = run;
+  backups.length = 1 + random.below(backups.length);
+  const { rows, events, found } = backups.at(-1);
+  await putTeamBack(world, team, rows);
   Object.assign(ledger, { events: [...events], found: new Map(found) });
   run.restored = true;
   run.count('restores');
-  world.isDown = false;
-  commits.announceGap();
 }

@@ -1,6 +1,7 @@
 import { addPerson, PASSWORD } from '@/server/testing/people';
 import { startServer } from '@/server/testing/server';
 import { mark, openShop, undo } from '@/server/testing/shop';
+import { told } from '../testing/told';
 
 let server, shop;
 beforeAll(async () => {
@@ -95,6 +96,30 @@ test('a device’s own queued undo doesn’t stand in for a send-back that it ne
   const again = mark(part.steps[0], { undoCount: 0, queuedUndoIds: [back.clientId] });
   expect(statuses(await shop.send(shop.member, first, back, again))).toEqual([409, 200, 409]);
   expect((await stepOf(part)).status).toBe('todo');
+});
+
+test('undoing someone else’s mark tells them why, and shows on the step until it is done again', async () => {
+  const part = await shop.addPart();
+  const first = mark(part.steps[0]);
+  await shop.send(shop.member, first);
+  await shop.send(shop.mentor, undo(first, { reason: 'Still sharp' }));
+  expect((await stepOf(part)).sentBack).toMatchObject({ by: shop.mentor.id, reason: 'Still sharp' });
+  expect(await told(shop.member, part, 'sentBack')).toEqual([
+    `Cut on ${part.name} (${part.partNumber}) was sent back: Still sharp`,
+  ]);
+  await shop.send(shop.member, mark(part.steps[0]));
+  expect((await stepOf(part)).sentBack).toBeNull();
+});
+
+test('whoever has the next step is told once for a burst', async () => {
+  const next = await addPerson(server, shop.team, 'Nia Next');
+  const readyNotices = async () =>
+    (await next.get('/notifications')).notifications.filter(({ kind }) => kind === 'stepReady');
+  for (const message of [/^Deburr on .* is ready for you/, /^2 steps are ready for you/]) {
+    const part = await shop.addPart(['Cut', { name: 'Deburr', assigneeId: next.id }]);
+    await shop.send(shop.member, mark(part.steps[0]));
+    expect(await readyNotices()).toMatchObject([{ message: expect.stringMatching(message) }]);
+  }
 });
 
 test('a malformed write is refused on its own', async () => {
