@@ -8,6 +8,7 @@ import { RELEASE } from '@/domain/common/release';
 import { syncRoutes } from '@/server/core/changes/routes';
 import type { Context } from '@/server/core/context';
 import { Features } from '@/server/core/features';
+import { lookAfterHost } from '@/server/core/host/health';
 import { guardRoutes } from '@/server/core/http/access';
 import { JSON_BODY_BYTES, refuseConnection, sendError } from '@/server/core/http/errors';
 import { describeApi } from '@/server/core/http/openApi';
@@ -89,7 +90,7 @@ export async function buildApp(context: Context): Promise<App> {
   guardRoutes(app, context);
   await describeApi(app);
 
-  app.get('/health', { config: { access: 'anyone' } }, () => ({ status: 'ok' }));
+  lookAfterHost(app, context);
   const routes = new Routes(app, context);
   syncRoutes(routes, context);
   for (const feature of context.features.all) feature.routes(routes, context);

@@ -14,6 +14,9 @@ export type ErrorBody = z.infer<typeof errorBodySchema>;
 export const SIGNED_OUT = 'signed_out';
 export const TEAM_NOT_FOUND = 'team_not_found';
 
+/** Nothing is wrong with the request: it can be sent again once the server has room. */
+export const DISK_FULL = 'disk_full';
+
 /** The message of the 404 for an address that the server has no route for, as when it is older than the app. */
 export const NO_SUCH_CALL = 'There is nothing at this address.';
 

@@ -1,10 +1,19 @@
 import { randomBytes } from 'node:crypto';
-import { accessSync, constants, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import {
+  accessSync,
+  chownSync,
+  constants,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { dirname, join, resolve } from 'node:path';
 import { openContext, type Context } from '@/server/core/context';
-import { readSettings, secretKeySchema } from '@/server/core/settings';
+import { failure } from '@/server/core/host/failure';
+import { readSettings, secretKeySchema, type Environment } from '@/server/core/settings';
 import { allFeatures } from '../app';
-import { failure } from './failure';
 
 export const DEFAULT_DATA_FOLDER = 'data';
 
@@ -12,7 +21,7 @@ export const databaseFileIn = (folder: string): string => resolve(folder, 'robot
 
 export async function openDataFolder(
   folder: string,
-  environment: NodeJS.ProcessEnv = process.env,
+  environment: Environment = process.env,
 ): Promise<Context> {
   const settings = readSettings(environment, () => keyIn(folder));
   const file = databaseFileIn(folder);
@@ -24,13 +33,19 @@ export async function openDataFolder(
   }
 }
 
-function prepareFolder(folder: string): void {
+export function prepareFolder(folder: string): void {
   try {
     mkdirSync(folder, { recursive: true, mode: 0o700 });
     accessSync(folder, constants.W_OK);
   } catch (error) {
     throw failure(`write to the data folder ${resolve(folder)}`, error);
   }
+}
+
+/** A file that a command makes under `sudo` must still open for the server's own user. */
+export function giveToFolderOwner(file: string): void {
+  const { uid, gid } = statSync(dirname(file));
+  if (process.getuid?.() === 0 && uid !== 0) chownSync(file, uid, gid);
 }
 
 /** Made on the first start, and kept apart from the database so that a backup alone gives no CAD keys away. */

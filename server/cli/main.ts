@@ -4,6 +4,7 @@ import { description } from '../../package.json';
 import { addBackupCommand } from './backup';
 import { addCheckBomCommand } from './checkBom';
 import { addDemoCommand } from './demo';
+import { addRestoreCommand } from './restore';
 import { addServeCommand } from './serve';
 import { addSignInLinkCommand } from './signInLink';
 
@@ -13,6 +14,7 @@ addDemoCommand(program);
 addCheckBomCommand(program);
 addSignInLinkCommand(program);
 addBackupCommand(program);
+addRestoreCommand(program);
 
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);

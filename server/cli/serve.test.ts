@@ -4,6 +4,7 @@ import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { version } from '../../package.json';
+import { signUp } from '../testing/people';
 import { holdPoll } from '../testing/polls';
 import { runCli, startProcess, withDatabase } from '../testing/process';
 import { openShop } from '../testing/shop';
@@ -54,6 +55,7 @@ onPosix('only the owner can read the data folder and its files', async () => {
     'robot-parts.sqlite-shm': '600',
     'robot-parts.sqlite-wal': '600',
     'secret.key': '600',
+    'server.lock': '600',
   });
 });
 
@@ -63,17 +65,39 @@ test('a database from a newer version is refused untouched', async () => {
     sql`insert into kysely_migration values ('999-future', '2099-01-01T00:00:00Z')`.execute(db),
   );
   const files = () =>
-    readdirSync(storage.data).map((name) => [name, readFileSync(join(storage.data, name), 'hex')]);
+    readdirSync(storage.data)
+      .filter((name) => name !== 'server.lock')
+      .map((name) => [name, readFileSync(join(storage.data, name), 'hex')]);
   const before = files();
   expect(await refusal()).toContain('newer Robot Parts');
   expect(files()).toEqual(before);
 });
 
+test('a second server on one data folder is refused, and a crashed one leaves no lock', async () => {
+  const { data } = storage;
+  server = await startProcess({ data });
+  expect(await refusal([], { DATABASE_URL: '' })).toContain(`already running on ${data}.`);
+  const { email } = await signUp(server, 'Ada Admin');
+
+  await server.kill();
+  server = await startProcess({ data });
+  expect(await runCli(['sign-in-link', email, '--data', data])).toMatchObject({ status: 0 });
+});
+
+test('of three servers started together on a new folder, one runs', async () => {
+  const starts = await Promise.allSettled([1, 2, 3].map(() => startProcess({ data: storage.data })));
+  const running = starts.flatMap((start) => (start.status === 'fulfilled' ? [start.value] : []));
+  await Promise.all(running.map(({ kill }) => kill()));
+  expect(running).toHaveLength(1);
+});
+
 test('a taken port is named', async () => {
   server = await startProcess(storage);
-  expect(await refusal(['--port', String(server.port)])).toContain(
-    `port ${server.port} of 127.0.0.1. Another program has that port`,
-  );
+  expect(
+    await refusal(['--port', String(server.port), '--data', join(storage.data, 'other')], {
+      DATABASE_URL: '',
+    }),
+  ).toContain(`port ${server.port} of 127.0.0.1. Another program has that port`);
 });
 
 test.each(['http', '70000', '-1', '80.5'])('%s is no port', async (port) => {

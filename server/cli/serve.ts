@@ -1,10 +1,13 @@
 import { networkInterfaces } from 'node:os';
+import { resolve } from 'node:path';
 import { InvalidArgumentError, type Command } from 'commander';
 import type { Context } from '@/server/core/context';
+import { failure } from '@/server/core/host/failure';
 import type { App } from '@/server/core/http/types';
 import { buildApp } from '../app';
-import { DEFAULT_DATA_FOLDER, openDataFolder } from './dataFolder';
-import { failure } from './failure';
+import { databaseFileIn, DEFAULT_DATA_FOLDER, openDataFolder } from './dataFolder';
+import { lockFolder } from './folderLock';
+import { setStrayLogAside } from './replacedDatabase';
 
 /** How long requests under way may take to finish once the server is told to stop. */
 const GRACE_MS = 5000;
@@ -62,11 +65,29 @@ export function networkAddresses(address: string, host: string, interfaces = net
     .map((own) => Object.assign(new URL(address), { hostname: own.address }).origin);
 }
 
+async function openToServe(folder: string): Promise<Context> {
+  // Processes on PostgreSQL may share a folder, which then holds only the key.
+  if (!process.env.DATABASE_URL) {
+    if (!lockFolder(folder))
+      throw new Error(
+        `Another Robot Parts is already running on ${resolve(folder)}. Stop it, or choose another folder with --data.`,
+      );
+    setStrayLogAside(databaseFileIn(folder));
+  }
+  const context = await openDataFolder(folder);
+  const { lastMarkAt } = await context.db
+    .selectFrom('completions')
+    .select(({ fn }) => fn.max<string | null>('doneAt').as('lastMarkAt'))
+    .executeTakeFirstOrThrow();
+  if (lastMarkAt) context.clock.resumeFrom(new Date(lastMarkAt));
+  return context;
+}
+
 export function addServeCommand(program: Command): void {
   withListenOptions(program.command('serve').description('run the server'))
     .option('--data <folder>', 'where the database is kept', DEFAULT_DATA_FOLDER)
     .action(async (options: ListenOptions & { data: string }) => {
-      const address = await listen(await openDataFolder(options.data), options);
+      const address = await listen(await openToServe(options.data), options);
       console.log(`Robot Parts is running at ${address}`);
       for (const url of networkAddresses(address, options.host)) console.log(`On your network: ${url}`);
     });

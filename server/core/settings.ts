@@ -31,12 +31,28 @@ const environmentSchema = z
         'must list the proxy’s addresses, such as 127.0.0.1,10.0.0.0/8',
       ),
     LOG_REQUESTS: z.stringbool({ error: 'must be true or false' }),
+    BACKUP_DIR: z.string(),
+    BACKUPS_KEPT: z
+      .string()
+      .regex(/^\d+$/, 'must be a number of daily backups, or 0 for none')
+      .transform(Number),
     ONSHAPE_STAND_IN_URL: webAddress,
   })
   .partial();
 
+export type Environment = Record<string, string | undefined>;
+
+export interface BackupSettings {
+  /** By default `backups`, beside the database. */
+  folder?: string;
+  /** How many daily ones. */
+  kept: number;
+}
+
 export interface Settings {
   databaseUrl?: string;
+  /** Left out where the server takes none of its own. */
+  backups?: BackupSettings;
   /** Where users reach this server. Sign-in links are built from it. */
   publicUrl?: string;
   smtpUrl?: string;
@@ -57,14 +73,16 @@ export interface Settings {
 }
 
 /** `savedKey` is asked for only when SECRET_KEY isn't set. Errors never repeat a value: it may hold a password. */
-export function readSettings(environment: NodeJS.ProcessEnv, savedKey: () => Buffer): Settings {
+export function readSettings(environment: Environment, savedKey: () => Buffer): Settings {
   // Service managers and containers pass an unset variable as an empty one.
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const { data: values, error } = environmentSchema.safeParse(given);
   if (!values)
     throw new Error(error.issues.map(({ path, message }) => `${path.join('.')} ${message}.`).join('\n'));
+  const { BACKUP_DIR: folder, BACKUPS_KEPT: kept = 7 } = values;
   return {
     databaseUrl: values.DATABASE_URL,
+    backups: kept > 0 ? { folder, kept } : undefined,
     publicUrl: values.PUBLIC_URL,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,

@@ -28,9 +28,10 @@ function bundledCli() {
   return cliFile;
 }
 
-/** The command sees only the settings given here, never the developer's own. */
-export function spawnCli(args, env) {
-  const child = spawn(process.execPath, [bundledCli(), ...args], {
+/** The command sees only the settings given here, never the developer's own. `through` is a command that runs it. */
+export function spawnCli(args, env, through = []) {
+  const [command, ...rest] = [...through, process.execPath, bundledCli(), ...args];
+  const child = spawn(command, rest, {
     env: { PATH: process.env.PATH, SystemRoot: process.env.SystemRoot, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
@@ -49,11 +50,15 @@ export const runCli = (args, env = {}) => spawnCli(args, env).ended;
  * A real `robot-parts serve` on loopback, on what `createStorage` gave or any `{data, databaseUrl}`.
  * Pass an earlier process's `port` to restart it at the same address.
  */
-export async function startProcess({ data, databaseUrl = undefined, port = 0, env = {} }) {
-  const { child, output, ended } = spawnCli(['serve', '--port', String(port), '--data', data], {
-    DATABASE_URL: databaseUrl,
-    ...env,
-  });
+export async function startProcess({ data, databaseUrl = undefined, port = 0, env = {}, through = [] }) {
+  const { child, output, ended } = spawnCli(
+    ['serve', '--port', String(port), '--data', data],
+    {
+      DATABASE_URL: databaseUrl,
+      ...env,
+    },
+    through,
+  );
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {
       const address = /running at (\S+)\n/.exec(output.stdout)?.[1];

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client } from 'pg';
@@ -33,7 +34,8 @@ export async function createStorage({ postgres = Boolean(TEST_DATABASE_URL) } = 
     data,
     databaseUrl,
     async remove() {
-      rmSync(data, { recursive: true, force: true });
+      // A killed server's backup may still be writing there.
+      await rm(data, { recursive: true, force: true, maxRetries: 3 });
       if (postgres) await queryPostgres(`drop database ${name} with (force)`);
     },
   };

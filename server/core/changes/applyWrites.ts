@@ -36,6 +36,7 @@ export async function applyWrites(context: Context, asking: Actor, batch: WriteB
   };
   if (batch.writes.length === 0)
     return forgottenIn(await loadOutcomes(context.db, asking.userId, answered)) ?? { results: [] };
+  context.clock.compareWithDevice(asking.userId, batch.sentAt);
   // Read before waiting for the lock, which is no part of the time since the tap.
   const receivedAt = context.now().getTime();
   const sent = batch.writes.map((unchecked) => ({ ...envelopeSchema.parse(unchecked), unchecked }));

@@ -4,13 +4,14 @@ import type { Context } from '../context';
 import { isPostgres } from '../db/postgres';
 import { precompiled } from '../db/precompiled';
 import type { Db, Tables } from '../db/tables';
-import { Features, type TeamEvents } from '../features';
+import type { TeamEvents } from '../features';
 import { refreshActor, type Actor } from '../http/access';
 import { teamNotFound } from '../http/refusal';
 import { commitOnce, type KeyedWrite } from '../http/repeats';
 import { Turns } from '../turns';
 import { ChangeTracker } from './changeTracker';
 import { NOTIFY_PEERS } from './peers';
+import { GrowthTracker } from './teamLimits';
 
 /** A device further behind than this takes a fresh copy, which is cheaper by then. */
 export const KEPT_COMMITS = 5000;
@@ -33,17 +34,18 @@ export interface Touched {
 export class TeamTransaction {
   readonly db: Db;
   private readonly tracker: ChangeTracker;
+  private readonly growth = new GrowthTracker();
   private readonly answeredWrites: Touched['writes'] = {};
 
   constructor(
     db: Db,
-    private readonly features: Features,
+    private readonly context: Pick<Context, 'features' | 'disk'>,
     readonly teamId: string,
     readonly version: number,
     readonly now: string,
   ) {
-    this.tracker = new ChangeTracker(features.sourcesByTable);
-    this.db = db.withPlugin(this.tracker);
+    this.tracker = new ChangeTracker(context.features.sourcesByTable);
+    this.db = db.withPlugin(this.tracker).withPlugin(this.growth);
   }
 
   get touched(): Touched {
@@ -52,7 +54,16 @@ export class TeamTransaction {
 
   /** Lets the other features react, within this transaction. */
   emit<Name extends keyof TeamEvents>(name: Name, details: TeamEvents[Name]): Promise<void> {
-    return this.features.emit(this, name, details);
+    return this.context.features.emit(this, name, details);
+  }
+
+  /** Refuses a file that would take the room kept for marks. */
+  requireRoomFor(fileBytes: number): Promise<void> {
+    return this.context.disk.requireRoomFor(this.db, fileBytes);
+  }
+
+  requireWithinLimits(): Promise<void> {
+    return this.growth.requireWithinLimits(this.db, this.teamId);
   }
 
   answered(userId: string, clientId: string): void {
@@ -109,6 +120,7 @@ export async function writeTeamIn<Result>(
 ): Promise<Result> {
   const tx = await lockTeam(context, teamId);
   const result = await work(tx);
+  await tx.requireWithinLimits();
   await logCommit(tx);
   return result;
 }
@@ -127,11 +139,11 @@ export async function writeEachTeamIn(
   }
 }
 
-async function lockTeam({ db, features, now }: Context, teamId: string): Promise<TeamTransaction> {
+async function lockTeam({ db, features, disk, now }: Context, teamId: string): Promise<TeamTransaction> {
   const at = now().toISOString();
   const [team] = await raiseVersion(db, { teamId });
   if (!team) throw teamNotFound();
-  return new TeamTransaction(db, features, teamId, team.version, at);
+  return new TeamTransaction(db, { features, disk }, teamId, team.version, at);
 }
 
 const insertCommit = precompiled((db, { teamId, version, tag, touched }: Tables['commits']) =>

@@ -31,9 +31,18 @@ const MIGRATIONS: Record<string, Migration> = {
   '013-restores': { up: migrateRestores },
 };
 
+export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
+
+const migratorOf = (db: Db): Migrator =>
+  new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+
+/** How many of this release's migrations the database has had. */
+export const countMigrations = async (db: Db): Promise<number> =>
+  (await migratorOf(db).getMigrations()).filter(({ executedAt }) => executedAt).length;
+
 /** All or nothing, and once however many processes start together. Stops after `upTo` where it is given. */
 export async function migrate(db: Db, upTo?: string): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const migrator = migratorOf(db);
   const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
     throw new Error('It was last used by a newer Robot Parts. Nothing was changed: install that version.');

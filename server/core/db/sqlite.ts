@@ -4,6 +4,7 @@ import { Kysely, sql, SqliteAdapter, SqliteDialect, type SqliteDatabase } from '
 import type { Db, Tables } from './tables';
 
 const BUSY_TIMEOUT_MS = 5000;
+const KEPT_LOG_BYTES = 64 * 1024 * 1024;
 const CACHED_STATEMENTS = 500;
 const LONGEST_CACHED_SQL = 2000;
 
@@ -21,6 +22,8 @@ export function openSqlite(file: string): Db {
   sqlite.pragma('journal_mode = WAL');
   // An acknowledged mark must survive a power cut.
   sqlite.pragma('synchronous = FULL');
+  // The log grows for as long as a backup runs, and would keep that room for good.
+  sqlite.pragma(`journal_size_limit = ${KEPT_LOG_BYTES}`);
   sqlite.pragma('foreign_keys = ON');
   // Otherwise a deleted account stays readable in the file's free space.
   sqlite.pragma('secure_delete = ON');
@@ -45,12 +48,25 @@ export const emptySqliteLog = (db: Db): Promise<boolean> =>
     }
   });
 
+/** The file never shrinks: `spareBytes` is what deleted rows left, which new ones fill first. */
+export async function sqliteSizes(db: Db): Promise<{ usedBytes: number; spareBytes: number }> {
+  const { rows } = await sql<{ usedBytes: number; spareBytes: number }>`
+    select (page_count - freelist_count) * page_size as "usedBytes", freelist_count * page_size as "spareBytes"
+    from pragma_page_count, pragma_freelist_count, pragma_page_size`.execute(db);
+  return rows[0] ?? { usedBytes: 0, spareBytes: 0 };
+}
+
+export const isSqliteBusy = (error: unknown): boolean =>
+  error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+
 /** Kysely prepares every query anew, which costs more than running most of them. */
 function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, Sqlite.Statement>();
   return {
     close: () => void sqlite.close(),
     prepare(text) {
+      // On a full disk SQLite rolls back by itself. A second rollback would fail, and its error hide the cause.
+      if (text === 'rollback' && !sqlite.inTransaction) sqlite.exec('begin');
       const statement = statements.get(text) ?? sqlite.prepare(text);
       if (statements.size >= CACHED_STATEMENTS) statements.clear();
       // Some pragmas take effect as they are prepared.

@@ -1,9 +1,10 @@
 import type { Socket } from 'node:net';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import type { ErrorBody } from '@/domain/api/errors';
+import { DISK_FULL, type ErrorBody } from '@/domain/api/errors';
 import { describeIssue } from '@/domain/common/fields';
 import { inMegabytes } from '@/domain/common/limits';
+import { diskFull, isFullDiskError } from '../host/disk';
 import { invalid, Refusal, tooLarge } from './refusal';
 
 export const JSON_BODY_BYTES = 1024 * 1024;
@@ -13,6 +14,7 @@ const NUL_IN_POSTGRES_TEXT = '22021';
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, field, details } = asRefusal(error);
   if (status === 500) request.log.error(error);
+  if (code === DISK_FULL) request.log.error({ cause: error.code }, message);
   void reply.code(status).send({ code, message, field, details } satisfies ErrorBody);
 }
 
@@ -29,6 +31,7 @@ export function refuseConnection(_error: Error, socket: Socket): void {
 
 function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
+  if (isFullDiskError(error)) return diskFull();
   const [issue] = hasZodFastifySchemaValidationErrors(error) ? error.validation : [];
   if (issue) {
     const field = issue.instancePath.slice(1).replaceAll('/', '.') || undefined;

@@ -56,6 +56,10 @@ export class Routes {
       handler: async (request, reply) => {
         void reply.code(status);
         const route = async (): Promise<unknown> => {
+          if (call.uploadBytes) {
+            const statedBytes = Number(request.headers['content-length'] ?? 0);
+            await this.context.disk.requireRoomFor(this.context.db, Math.min(statedBytes, call.uploadBytes));
+          }
           const answered = await answer(request as RequestOf<C>, reply);
           return call.reply === NOTHING ? {} : answered;
         };

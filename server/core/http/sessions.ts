@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Context } from '../context';
 import { precompiled } from '../db/precompiled';
+import { isFullDiskError } from '../host/disk';
 
 const SESSION_MS = 90 * 24 * 60 * 60_000;
 
@@ -39,7 +40,11 @@ export async function findSessionUser({ db, now }: Context, token: string): Prom
       .updateTable('sessions')
       .set({ expiresAt: expiryFrom(now()) })
       .where('tokenHash', '=', tokenHash)
-      .execute();
+      .execute()
+      .catch((error: unknown) => {
+        // Reading needs no room, and the renewal can wait.
+        if (!isFullDiskError(error)) throw error;
+      });
   }
   return session?.userId;
 }

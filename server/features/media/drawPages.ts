@@ -18,7 +18,7 @@ const drawPdf = workerTask<typeof drawPdfTask>({
 
 /**
  * Makes pictures of the newest drawing that lacks them, so that an upload never waits behind an upgrade's
- * backlog. False once there is none. Each is tried once: one that fails is left as a PDF to download.
+ * backlog. False once there is none, or no room. Each is tried once: one that fails is left as a PDF to download.
  */
 export async function drawNext(context: Context, stopping: AbortSignal): Promise<boolean> {
   const { db } = context;
@@ -29,7 +29,7 @@ export async function drawNext(context: Context, stopping: AbortSignal): Promise
     .orderBy('undrawnSince', 'desc')
     .limit(1)
     .executeTakeFirst();
-  if (!drawing) return false;
+  if (!drawing || !(await context.disk.hasRoomFor(db, drawing.size))) return false;
 
   try {
     const pages = await drawPdf(await readWhole(db, drawing), stopping);

@@ -11,13 +11,11 @@ import { identify } from './formats';
 type NewFile = Pick<Tables['media'], 'partId' | 'contentType' | 'uploadedBy' | 'undrawnSince'>;
 
 /** Returns the key, which is new so that no cache can be stale. */
-export async function addMedia(
-  { db, teamId }: TeamTransaction,
-  file: NewFile,
-  bytes: Buffer,
-): Promise<string> {
+export async function addMedia(tx: TeamTransaction, file: NewFile, bytes: Buffer): Promise<string> {
+  const { db, teamId } = tx;
   const media = { ...file, id: randomUUID(), teamId, size: bytes.length };
   await requireAllowance(db, media, media.size);
+  await tx.requireRoomFor(media.size);
   await db.insertInto('media').values(media).execute();
   await saveContents(db, media.id, bytes);
   return media.id;

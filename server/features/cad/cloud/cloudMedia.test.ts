@@ -1,9 +1,9 @@
 import { CALL_BUDGET } from '@/domain/cad/cadLinks';
 import { LIMITS } from '@/domain/common/limits';
+import { eventually } from '@/server/testing/eventually';
 import { fileForm } from '@/server/testing/people';
 import { assembly, AT_HOME, DOCUMENT, lengthOf, part, shaft, tabId, tabUrl } from '../testing/assemblies';
 import { openCloudShop } from '../testing/cloudShop';
-import { eventually } from '../testing/robot';
 import { KEY, PNG } from '../testing/standIn';
 
 let standIn, server, shop, robot, close, link, plate;

@@ -1,10 +1,11 @@
+import { eventually } from '@/server/testing/eventually';
 import { clientFor } from '@/server/testing/people';
 import { startProcess, withDatabase } from '@/server/testing/process';
 import { mark, openShop } from '@/server/testing/shop';
 import { createStorage } from '@/server/testing/storage';
 import { bomOf, DOCUMENT, item, part, tabId, tabUrl, twelveParts, WORKSPACE } from '../testing/assemblies';
 import { openCloudShop } from '../testing/cloudShop';
-import { eventually, robotOf } from '../testing/robot';
+import { robotOf } from '../testing/robot';
 import { KEY, startStandIn } from '../testing/standIn';
 import { LEASE_MS } from './cloudSyncs';
 
@@ -235,16 +236,19 @@ test.each(['stop', 'kill'])(
   'a sync cut off by a %s ends as an error in the next process, and can be rerun',
   async (end) => {
     const storage = { ...(await createStorage()), env: { ONSHAPE_STAND_IN_URL: standIn.url } };
-    const [first, second] = [await startProcess(storage), await startProcess(storage)];
+    const first = await startProcess(storage);
+    // On SQLite, the next process can start only once this one has ended.
+    let second = storage.databaseUrl ? await startProcess(storage) : first;
     try {
       const team = await withDatabase(storage, first, openShop);
-      const survivor = robotOf({ ...team, admin: clientFor(second.url, team.admin.token) });
-      await survivor.saveKey();
+      await robotOf(team).saveKey();
       const { arrived } = standIn.holdNext();
-      const link = await team.admin.post(survivor.linksPath, { url: tabUrl(1) });
+      const link = await team.admin.post(robotOf(team).linksPath, { url: tabUrl(1) });
       await arrived;
       await clientFor(second.url, team.admin.token).post(`/cad-links/${link.id}/sync`);
       expect((await first[end]()).stderr).toBe('');
+      if (second === first) second = await startProcess(storage);
+      const survivor = robotOf({ ...team, admin: clientFor(second.url, team.admin.token) });
 
       // Stands for the lease running out.
       const leaseUntil = new Date(Date.now() - LEASE_MS).toISOString();

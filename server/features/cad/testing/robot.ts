@@ -1,16 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { eventually } from '@/server/testing/eventually';
 import { fileForm } from '@/server/testing/people';
 import { tabUrl } from './assemblies';
 import { KEY } from './standIn';
-
-/** Asks until the answer is truthy, and returns it. The test's own timeout ends the wait. */
-export async function eventually(ask) {
-  for (;;) {
-    const answer = await ask();
-    if (answer) return answer;
-    await sleep(25);
-  }
-}
 
 /** The shop's robot, as its admin works on its CAD links. */
 export function robotOf({ admin, team, robot }) {

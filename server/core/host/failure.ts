@@ -11,6 +11,9 @@ const CAUSES: Record<string, string> = {
   EADDRNOTAVAIL: 'That is not one of this computer’s addresses.',
   ECONNREFUSED: 'Nothing answers at that address. Is it running?',
   ENOTFOUND: 'That host name wasn’t found.',
+  SQLITE_FULL: 'The disk is full.',
+  SQLITE_IOERR_SHMSIZE: 'The disk is full.',
+  SQLITE_CORRUPT: 'That file is damaged.',
   SQLITE_NOTADB: 'That file is not a database.',
 };
 
