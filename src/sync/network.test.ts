@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { teamCalls } from '@/domain/api/teams';
+import { setDatabaseFull } from '../../server/testing/fullDatabase';
 import { adjust } from '../../server/testing/shop';
 import { createApi } from '../lib/api/client';
 import { markTap } from './testing/device';
@@ -210,6 +211,26 @@ describe('the network fails', () => {
     expect(statuses(await savedSteps())).toEqual(['done', 'todo', 'done']);
     expect(device.step(part, 1).status).toBe('todo');
     expect(device.state.stuck).toBeNull();
+  });
+
+  test('the server’s full disk is blamed on no write, and they all land once there is room', async () => {
+    const device = await openDevice();
+    device.online = false;
+    for (let count = 0; count < 20; count++)
+      await clock.finish(
+        device.team.enqueue({ type: 'addNote', partId: part.id, text: 'é'.repeat(500), problem: false }),
+      );
+    await device.mark(part);
+    server.app.log.level = 'silent';
+    await setDatabaseFull(server, true);
+    device.online = true;
+    await clock.run(120_000).finally(() => setDatabaseFull(server, false));
+    expect(device.state).toMatchObject({ stuck: null, notices: [] });
+    expect(device.step(part)).toMatchObject({ status: 'done', queued: true });
+
+    await emptied(device);
+    expect((await savedSteps())[0].status).toBe('done');
+    expect((await shop.member.get(`/parts/${part.id}`)).notes).toHaveLength(20);
   });
 
   test('a long queue goes in as few requests as the limit allows', async () => {

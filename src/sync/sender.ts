@@ -1,3 +1,4 @@
+import { DISK_FULL } from '@/domain/api/errors';
 import { sendWrites } from '@/domain/api/sync';
 import { LIMITS } from '@/domain/common/limits';
 import { kindOf } from '@/domain/writes';
@@ -157,6 +158,11 @@ export class Sender {
       this.stuck = null;
       return reply;
     } catch (error) {
+      // No write is to blame for a full disk: they all wait, and are tried again.
+      if (isProblem(error, 'serverFault') && error.code === DISK_FULL) {
+        this.stuck = null;
+        throw error;
+      }
       // One write may be the cause: send singly to find it, and grow the batch again as they land.
       if (isProblem(error, 'serverFault', 'refused', 'garbled')) this.batchSize = 1;
       const [only, ...others] = batch;

@@ -31,7 +31,7 @@ const rowCount = async (table) =>
   (await server.context.db.selectFrom(table).select('teamId').where('teamId', '=', shop.team.id).execute())
     .length;
 
-test('a team at its 200 robots still works, and holds no other back', async () => {
+test('a team at its 200 robots still works, holds no other back, and makes room by deleting one', async () => {
   await Promise.all(Array.from({ length: 205 }, addRobot));
   expect(await rowCount('robots')).toBe(200);
   expect((await addRobot()).body.message).toBe(
@@ -39,6 +39,9 @@ test('a team at its 200 robots still works, and holds no other back', async () =
   );
   expect(await shop.send(shop.member, mark(part.steps[0]))).toMatchObject([{ status: 200 }]);
   await openShop(server);
+
+  await shop.admin.delete(`/robots/${shop.robot.id}`);
+  expect((await addRobot()).status).toBeLessThan(300);
 });
 
 test.each<[string, string, () => Promise<any>]>([

@@ -1,8 +1,8 @@
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, readdirSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { sql } from 'kysely';
 import { eventually } from '@/server/testing/eventually';
+import { setDatabaseFull } from '@/server/testing/fullDatabase';
 import { clientFor, fileForm } from '@/server/testing/people';
 import { startProcess, withDatabase } from '@/server/testing/process';
 import { startServer } from '@/server/testing/server';
@@ -131,23 +131,14 @@ describe('when the database says that it is full', () => {
   afterAll(() => server.stop());
   const log = [];
 
-  function setFull(isFull) {
-    const onSqlite = `pragma max_page_count = ${isFull ? 1 : 2 ** 30}`;
-    const onPostgres = isFull
-      ? `create function no_room() returns trigger language plpgsql as 'begin raise disk_full; end';
-         create trigger no_room before insert on commits execute function no_room()`
-      : 'drop function no_room cascade';
-    return sql.raw(server.storage.databaseUrl ? onPostgres : onSqlite).execute(server.context.db);
-  }
-
   test('the reply, the log and /health say so, and the same writes land later, once', async () => {
     const writes = Array.from({ length: 50 }, () => note(part, 'x'.repeat(500)));
-    await setFull(true);
+    await setDatabaseFull(server, true);
     expect(await send(...writes)).toMatchObject(FULL);
     expect(log.join()).toContain('disk is full');
     expect(await health()).toMatchObject({ status: 503, body: { status: 'disk_full' } });
 
-    await setFull(false);
+    await setDatabaseFull(server, false);
     await send(...writes);
     expect((await shop.member.get(`/parts/${part.id}`)).notes).toHaveLength(50);
     expect((await health()).body).toEqual({ status: 'ok' });
