@@ -80,7 +80,7 @@ test('a double tap finishes one step, and nothing moves under the finger', async
   const page = await open({ person: shop.member, team: shop.team });
   const place = await rowOf(page, triple).boundingBox();
 
-  // At the left, where Undo appears, and slowly enough for the row to have changed in between.
+  // Slowly enough for the row to have changed in between.
   await doneButton(rowOf(page, single)).click({ clickCount: 2, delay: 80, position: { x: 30, y: 28 } });
   await expect(rowOf(page, single)).toContainText('Finished');
   const urgent = await ownPart(shop, ['Cut'], { priority: 1 });
@@ -140,6 +140,7 @@ test('undo reverses a mark, counts down, and goes at 10:00', async ({ shop, open
   await expect(undoButton).toContainText(/(1:00|0:\d\d) left/);
   await page.clock.fastForward('01:00');
   await expect(undoButton).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Ask a mentor to undo: Cut' })).toBeVisible();
 });
 
 test('a mark that lost the race leaves a notice, which survives a restart until dismissed', async ({

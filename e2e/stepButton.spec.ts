@@ -1,10 +1,7 @@
 import { expect, test } from './support/fixtures';
-import { doneButton, expectRowToSay, ownPart, rowOf, stepStatuses } from './support/myParts';
+import { doneButton, expectRowToSay, ownPart, QUIET_MS, rowOf, stepStatuses } from './support/myParts';
 import { watchRenders } from './support/renders';
 import { touch, TOUCH_SCREEN, touchWithTwo } from './support/touch';
-
-/** Longer than a button rests, and than a tap takes to reach the server. */
-const QUIET_MS = 1000;
 
 async function openList(shop, open, options: object = TOUCH_SCREEN) {
   const parts = [];
@@ -82,6 +79,7 @@ test('a row changes only once its tap is saved', async ({ shop, open }) => {
   await expect(page.getByText(/^That wasn’t saved/)).toBeAttached();
   await expectRowToSay(row, '0 of 3 done');
 
+  await expect(doneButton(row)).toBeEnabled();
   await touch(page, [centre], 100);
   await expectRowToSay(row, 'Next: Deburr.*1 of 3 done');
 });
@@ -105,7 +103,7 @@ test('a mark renders neither the other rows nor the tab bar', async ({ shop, ope
 
 test('two fingers at once mark nothing, and the row still opens afterwards', async ({ shop, open }) => {
   const { page, row, marks, centre } = await openList(shop, open);
-  const onRow = { x: centre.x, y: centre.y - 120 };
+  const onRow = { x: centre.x, y: centre.y - 80 };
   await touchWithTwo(page, centre, onRow);
   expect(await marks()).toBe(0);
   await expect(doneButton(row)).toHaveCSS('opacity', '1');

@@ -13,22 +13,31 @@ const buttonStyle = tva({
     variant: {
       primary: 'bg-primary',
       outline: 'border border-outline',
+      hairline: 'border border-hairline',
       quiet: 'bg-sunken',
       plain: '',
+      link: '',
       danger: 'bg-danger-soft',
       done: 'bg-done',
       /** Can't do its job, but answers a press by saying why. */
       locked: 'border border-dashed border-outline',
     },
-    size: { small: 'min-h-11 px-3', regular: 'min-h-12 px-4', step: 'min-h-14 px-3' },
+    size: {
+      small: 'min-h-11 px-3',
+      regular: 'min-h-12 px-4',
+      step: 'min-h-14 px-2',
+      tile: 'min-h-14 flex-col gap-0 px-1 py-0',
+    },
     dimmed: { true: 'opacity-40' },
   },
+  compoundVariants: [{ variant: 'link', class: 'px-0' }],
 });
 type ButtonStyle = VariantProps<typeof buttonStyle>;
 
 const LABEL_TONES: Partial<Record<NonNullable<ButtonStyle['variant']>, Tone>> = {
   primary: 'on-primary',
   done: 'on-primary',
+  link: 'progress',
   danger: 'danger',
   locked: 'muted',
 };
@@ -71,8 +80,10 @@ interface ButtonProps extends PressProps {
   label: string;
   icon?: Glyph;
   variant?: ButtonStyle['variant'];
-  /** `step` is the shop-floor size, for a gloved thumb. */
+  /** `step` is the shop-floor size, for a gloved thumb. A `tile` is as tall, and narrow, to stand beside it. */
   size?: ButtonStyle['size'];
+  /** One or two small lines under a tile's label. */
+  details?: string[];
   busy?: boolean;
   /** Read out instead of `label`, where that alone is ambiguous. */
   spokenLabel?: string;
@@ -93,9 +104,24 @@ export function Button(props: ButtonProps): ReactElement {
       className={buttonStyle({ variant, size, dimmed: disabled })}
     >
       {busy ? <Spinner tone={tone} /> : icon && <Icon as={icon} tone={tone} />}
-      <Text variant={size === 'small' ? 'smallStrong' : 'strong'} tone={tone} className="shrink text-center">
+      <Text
+        variant={size === 'small' || size === 'tile' ? 'smallStrong' : 'strong'}
+        tone={tone}
+        className="shrink text-center"
+      >
         {label}
       </Text>
+      {props.details?.map((detail, index, all) => (
+        <Text
+          key={index}
+          variant="fine"
+          tone="muted"
+          numberOfLines={2 / all.length}
+          className="max-w-full text-center"
+        >
+          {detail}
+        </Text>
+      ))}
     </Frame>
   );
 }

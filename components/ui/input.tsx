@@ -18,15 +18,25 @@ export const fieldStyle = tva({
   variants: { focused: { true: 'border-progress' }, invalid: { true: 'border-danger' } },
 });
 
+const textStyle = tva({
+  base: 'min-h-11 min-w-0 flex-1 pr-3 text-[16px] text-ink web:outline-none',
+  variants: {
+    large: { true: 'min-h-16 text-center text-[30px] font-bold' },
+    multiline: { true: 'min-h-28 py-3' },
+  },
+});
+
 export interface InputProps extends Omit<TextInputProps, 'className'> {
   /** What a screen reader calls the input. */
   label: string;
   icon?: Glyph;
   invalid?: boolean;
+  /** For a figure that is read at arm's length. */
+  large?: boolean;
   trailing?: ReactNode;
 }
 
-export function Input({ label, icon, invalid = false, trailing, ...props }: InputProps): ReactElement {
+export function Input({ label, icon, invalid = false, large, trailing, ...props }: InputProps): ReactElement {
   const [focused, setFocused] = useState(false);
 
   return (
@@ -35,7 +45,8 @@ export function Input({ label, icon, invalid = false, trailing, ...props }: Inpu
       <Base.Input
         aria-label={label}
         placeholderTextColor={usePalette().muted}
-        className="min-h-11 min-w-0 flex-1 pr-3 text-[16px] text-ink web:outline-none"
+        className={textStyle({ large, multiline: props.multiline })}
+        textAlignVertical={props.multiline ? 'top' : undefined}
         {...props}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {

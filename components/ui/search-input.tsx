@@ -6,15 +6,17 @@ import { Input } from './input';
 
 interface Props {
   label: string;
+  /** Where the label is too long to fit. */
+  placeholder?: string;
   value: string;
   onChange: (value: string) => void;
 }
 
-export function SearchInput({ label, value, onChange }: Props): ReactElement {
+export function SearchInput({ label, placeholder = label, value, onChange }: Props): ReactElement {
   return (
     <Input
       label={label}
-      placeholder={label}
+      placeholder={placeholder}
       icon={Search}
       value={value}
       onChangeText={onChange}

@@ -13,6 +13,8 @@ import { Text } from './text';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** Shown beside the label in the list of choices. */
+  detail?: string;
 }
 
 export const optionsFrom = <Value extends string>(labels: Record<Value, string>): Option<Value>[] =>
@@ -105,6 +107,11 @@ function OptionList<Value>({ label, options, value, onChange }: SelectProps<Valu
               {option.label}
             </Text>
             {option.value === value && <Icon as={Check} />}
+            {option.detail && (
+              <Text variant="small" tone="muted">
+                {option.detail}
+              </Text>
+            )}
           </Pressable>
         ))}
       </View>

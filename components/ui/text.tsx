@@ -14,6 +14,7 @@ const textStyle = tva({
       smallStrong: 'text-sm font-semibold',
       small: 'text-sm',
       caption: 'text-xs font-semibold',
+      fine: 'text-xs',
       label: 'text-xs font-semibold uppercase tracking-wider',
     },
     tone: {

@@ -1,71 +1,108 @@
-import { byPartNumber, type Part, type Step } from './parts';
-import { denyMark } from './rights';
+import { byPartNumber, RECEIVED_STEP, type Part, type Step } from './parts';
 import { isAssignedTo, nextStep } from './status';
-
-export interface MyPartsFilter {
-  robotId: string | null;
-  machineId: string | null;
-}
 
 /** Where a part stands for one person. */
 export type Standing =
-  | { kind: 'ready'; step: Step }
-  | { kind: 'waitingOnOther'; step: Step }
-  | { kind: 'blocked' | 'noSteps' | 'finished' };
+  | { kind: 'ready' | 'open' | 'toReceive'; step: Step }
+  | { kind: 'waitingOnOther'; step: Step; personId: string }
+  | { kind: 'inactive' | 'blocked' | 'removed' | 'noSteps' | 'changed' | 'finished' };
 
-/** A mentor may mark any step, but only their own and unclaimed ones are theirs to do. */
-const isTheirsToDo = (userId: string, step: Step): boolean =>
-  denyMark({ userId, role: 'member' }, step) === null;
+/** A step that names nobody falls to the part's fabricator. */
+const makerOf = (part: Part, step: Step): string | null => step.assigneeId ?? part.fabricatorId;
 
-export function standingOf(part: Part, userId: string): Standing {
+export function standingOf(part: Part, userId: string, robot = { active: true }): Standing {
+  if (!robot.active) return { kind: 'inactive' };
   if (part.blocked) return { kind: 'blocked' };
   const step = nextStep(part.steps);
-  if (!step) return { kind: part.steps.length === 0 ? 'noSteps' : 'finished' };
-  return { kind: isTheirsToDo(userId, step) ? 'ready' : 'waitingOnOther', step };
+  // A finished part that has changed isn't folded away until a mentor has seen to it.
+  if (!step && part.steps.length > 0)
+    return { kind: part.changedSinceWork.length > 0 && !part.removedFromCad ? 'changed' : 'finished' };
+  if (part.removedFromCad) return { kind: 'removed' };
+  if (!step) return { kind: 'noSteps' };
+
+  const personId = makerOf(part, step);
+  if (personId === userId) return { kind: 'ready', step };
+  if (personId) return { kind: 'waitingOnOther', step, personId };
+  return {
+    kind: part.classification !== 'custom' && step.name === RECEIVED_STEP ? 'toReceive' : 'open',
+    step,
+  };
 }
 
-export interface MyParts {
-  ready: Part[];
-  waiting: Part[];
-  finished: Part[];
+export const GROUPS = ['ready', 'open', 'waiting', 'finished'] as const;
+export type Group = (typeof GROUPS)[number];
+export type MyParts = Record<Group, Part[]>;
+
+const byUrgency = (a: Part, b: Part): number => a.priority - b.priority || byPartNumber(a, b);
+
+/** This person's parts and the work that is open to anyone, most urgent first. */
+export function groupMyParts(parts: Iterable<Part>, userId: string): MyParts {
+  const groups: MyParts = { ready: [], open: [], waiting: [], finished: [] };
+  const openOnOthers: Part[] = [];
+  for (const part of parts) {
+    const { kind } = standingOf(part, userId);
+    if (isAssignedTo(part, userId))
+      groups[kind === 'ready' || kind === 'open' || kind === 'finished' ? kind : 'waiting'].push(part);
+    else if (kind === 'open') openOnOthers.push(part);
+  }
+  for (const group of GROUPS) groups[group].sort(byUrgency);
+  return { ...groups, open: groups.open.concat(openOnOthers.sort(byUrgency)) };
 }
 
 /** At a machine, what counts is the next step; a finished part counts if it passed that way. */
-function isAtMachine(part: Part, machineId: string): boolean {
+export function isAtMachine(part: Part, machineId: string): boolean {
   const step = nextStep(part.steps);
   return step ? step.machineId === machineId : part.steps.some((done) => done.machineId === machineId);
 }
 
-export function groupMyParts(
-  parts: Iterable<Part>,
-  userId: string,
-  { robotId, machineId }: MyPartsFilter,
-): MyParts {
-  const groups: MyParts = { ready: [], waiting: [], finished: [] };
-  for (const part of parts) {
-    if (!isAssignedTo(part, userId) || (robotId && part.robotId !== robotId)) continue;
-    if (machineId && !isAtMachine(part, machineId)) continue;
-    const { kind } = standingOf(part, userId);
-    groups[kind === 'ready' || kind === 'finished' ? kind : 'waiting'].push(part);
+/** How many parts this person could start on at each machine. Under null are those that need no machine. */
+export function readyByMachine({ ready, open }: MyParts): Map<string | null, number> {
+  const counts = new Map<string | null, number>();
+  for (const part of ready.concat(open)) {
+    const machineId = nextStep(part.steps)?.machineId ?? null;
+    counts.set(machineId, (counts.get(machineId) ?? 0) + 1);
   }
-  return groups;
+  return counts;
 }
 
-export const byUrgency = (a: Part, b: Part): number => a.priority - b.priority || byPartNumber(a, b);
+/** When this person last marked or counted pieces of the step, or 0. */
+export function lastWorkedAt({ counts, doneBy, doneAt }: Step, userId: string): number {
+  const own = counts.filter((count) => count.userId === userId && count.pieces > 0).at(-1);
+  const at = own?.at ?? (doneBy === userId ? doneAt : null);
+  return at ? Date.parse(at) : 0;
+}
 
-/** The steps that this person has finished, out of those plus the ones still theirs to do. */
-export function ownProgress(
+/** The parts that this person has worked on since then, whoever's they are, latest first. */
+export function workedOnSince(
   parts: Iterable<Part>,
   userId: string,
-  robotId: string | null,
-): { done: number; total: number } {
+  since: number,
+  machineId: string | null,
+): Part[] {
+  const worked: { part: Part; at: number }[] = [];
+  for (const part of parts) {
+    let at = 0;
+    for (const step of part.steps)
+      if (!machineId || step.machineId === machineId) at = Math.max(at, lastWorkedAt(step, userId));
+    if (at >= since) worked.push({ part, at });
+  }
+  return worked.sort((a, b) => b.at - a.at).map(({ part }) => part);
+}
+
+export interface OwnProgress {
+  done: number;
+  total: number;
+}
+
+/** The steps that this person has finished, out of those plus the ones still theirs to do. */
+export function ownProgress(parts: Iterable<Part>, userId: string): OwnProgress {
   let done = 0;
   let toDo = 0;
   for (const part of parts) {
-    if (part.removedFromCad || (robotId && part.robotId !== robotId) || !isAssignedTo(part, userId)) continue;
+    if (part.removedFromCad) continue;
     for (const step of part.steps) {
       if (step.doneBy === userId) done += 1;
-      else if (step.status === 'todo' && isTheirsToDo(userId, step)) toDo += 1;
+      else if (step.status === 'todo' && makerOf(part, step) === userId) toDo += 1;
     }
   }
   return { done, total: done + toDo };

@@ -16,3 +16,9 @@ export const stepStatuses = async (shop, part) =>
 
 export const ownPart = (shop, steps?, fields?) =>
   shop.addPart(steps, { fabricatorId: shop.member.id, ...fields });
+
+export const piecesMade = async (shop, part) =>
+  (await shop.admin.get(`/parts/${part.id}`)).steps.map(({ made }) => made);
+
+/** Longer than a button rests, and than a tap takes to reach the server. */
+export const QUIET_MS = 1000;

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, render } from '@testing-library/react-native';
 import App from '@/App';
+import { partSchema } from '@/domain/parts/parts';
 import { deriveStatus } from '@/domain/parts/status';
 import { keychain } from '../lib/keychain';
 import { copyStorage } from '../lib/storage';
@@ -53,7 +54,7 @@ export function part(partNumber, stepFields, fields: { id?: string; [field: stri
     ...{ blocked: false, inCloudCad: false, removedFromCad: false, stepsVersion: 0, steps, updatedAt: NOW },
     ...fields,
   };
-  return { ...record, status: deriveStatus(record) };
+  return partSchema.parse({ ...record, status: deriveStatus(record) });
 }
 
 /** Leaves on the phone what an earlier, online visit would have: a session and a copy of the team. */

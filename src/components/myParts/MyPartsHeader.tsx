@@ -1,65 +1,71 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { HeroCard } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { SearchInput } from '@/components/ui/search-input';
 import { choicesOf, Select } from '@/components/ui/select';
 import { Text } from '@/components/ui/text';
 import { counted } from '@/domain/common/wording';
-import { ownProgress } from '@/domain/parts/myParts';
-import { useMyPartsFilter } from '@/src/hooks/myParts/useMyParts';
-import { useAllParts } from '@/src/hooks/part/useAllParts';
+import type { OwnProgress } from '@/domain/parts/myParts';
+import type { MyPartsSummary } from '@/src/hooks/myParts/useMyParts';
+import { useMyPartsFilter } from '@/src/hooks/myParts/useMyPartsFilter';
 import { useMachines } from '@/src/hooks/part/useMachines';
 import { useRobots } from '@/src/hooks/part/useRobots';
-import { useTeamView } from '@/src/stores/team';
 
-export function MyPartsHeader(): ReactElement {
-  const { robotId, machineId, chooseRobot, chooseMachine } = useMyPartsFilter();
-  const robots = useRobots();
-  const machines = useMachines();
+interface Props extends MyPartsSummary {
+  search: string;
+  onSearch: (search: string) => void;
+}
 
+export function MyPartsHeader({ progress, readyAt, search, onSearch }: Props): ReactElement {
   return (
-    <View className="gap-3">
-      <OwnProgress robotId={robotId} />
-      <View className="flex-row flex-wrap gap-2">
-        <Filter label="Robot" anyLabel="All robots" choices={robots} value={robotId} onChange={chooseRobot} />
-        <Filter
-          label="Machine"
-          anyLabel="All machines"
-          choices={machines}
-          value={machineId}
-          onChange={chooseMachine}
-        />
+    <View className="gap-2">
+      <Hero {...progress} />
+      <View className="flex-row flex-wrap items-center gap-2">
+        <View className="min-w-0 grow basis-36">
+          <SearchInput label="Search my parts" placeholder="Search" value={search} onChange={onSearch} />
+        </View>
+        <MachineFilter readyAt={readyAt} />
       </View>
     </View>
   );
 }
 
-function OwnProgress({ robotId }: { robotId: string | null }): ReactElement {
-  const userId = useTeamView((view) => view.viewer.userId);
-  const parts = useAllParts();
-  const { done, total } = useMemo(
-    () => ownProgress(parts.values(), userId, robotId),
-    [parts, userId, robotId],
-  );
+const Hero = memo(function Hero({ done, total }: OwnProgress): ReactElement {
   return (
-    <HeroCard label="Your progress">
-      <Text tone="muted">
-        <Text variant="figure">{done}</Text> of {counted(total, 'step')} done
+    <HeroCard label="Your progress" beside={<RobotFilter />}>
+      <Text variant="small" tone="muted">
+        {total > 0 ? (
+          <>
+            <Text variant="strong">{done}</Text> of {counted(total, 'step')} done
+          </>
+        ) : (
+          'No steps yet'
+        )}
       </Text>
       <ProgressBar label="Your steps done" percent={total > 0 ? (100 * done) / total : 0} />
     </HeroCard>
   );
+});
+
+function RobotFilter(): ReactElement | null {
+  const { robotId, chooseRobot } = useMyPartsFilter();
+  const robots = useRobots().filter(({ active }) => active);
+  if (robots.length === 0) return null;
+  const options = choicesOf(robots, 'All robots');
+  return <Select appearance="chip" label="Robot" options={options} value={robotId} onChange={chooseRobot} />;
 }
 
-interface FilterProps {
-  label: string;
-  anyLabel: string;
-  choices: { id: string; name: string }[];
-  value: string | null;
-  onChange: (id: string | null) => void;
-}
-
-function Filter({ anyLabel, choices, ...select }: FilterProps): ReactElement | null {
-  if (choices.length === 0) return null;
-  return <Select appearance="chip" options={choicesOf(choices, anyLabel)} {...select} />;
-}
+const MachineFilter = memo(function MachineFilter({ readyAt }: Pick<Props, 'readyAt'>): ReactElement | null {
+  const { machineId, chooseMachine } = useMyPartsFilter();
+  const machines = useMachines();
+  if (machines.length === 0) return null;
+  const inAll = [...readyAt.values()].reduce((sum, count) => sum + count, 0);
+  const options = choicesOf(machines, 'All machines').map((option) => {
+    const count = option.value ? readyAt.get(option.value) : inAll;
+    return { ...option, detail: count ? `${count} ready` : 'None ready' };
+  });
+  return (
+    <Select appearance="chip" label="Machine" options={options} value={machineId} onChange={chooseMachine} />
+  );
+});

@@ -10,88 +10,80 @@ import { UNDO_WINDOW_MS } from '@/domain/parts/rights';
 import { useSettled } from '@/src/hooks/common/useSettled';
 import type { MyPart } from '@/src/hooks/myParts/useMyPart';
 import { currentView } from '@/src/stores/team';
-import { queueFromButton } from '@/src/stores/writes';
 import { markedAt } from '@/src/sync/stepControl';
-import type { PartView, TeamView } from '@/src/sync/teamView';
+import type { PartView, StepView, TeamView } from '@/src/sync/teamView';
+import { CountButton } from '../part/CountButton';
+import { markDone } from '../part/stepWrites';
 import { UndoButton } from '../part/UndoButton';
+import { toneOf } from './rowLines';
 
-const WIDE = 'min-w-0 shrink grow basis-36';
-const WIDE_STEP = { icon: Check, size: 'step', className: WIDE } as const;
+const WIDE = 'min-w-0 shrink grow basis-32';
 
-/** "Done next step", with Undo beside it for ten minutes after the viewer's last mark on the part. */
-export function NextStepActions({ part, standing, waitingOn }: MyPart): ReactElement {
+/** "Done next step". Undo has a place of its own beside it, so that it never appears or goes under a finger. */
+export function NextStepActions({ part, standing, holdUp }: MyPart): ReactElement {
   const lastMark = lastOwnMark(currentView(), part);
-  const nextStepId = standing.kind === 'ready' ? standing.step.id : undefined;
-  const settledStepId = useSettled(nextStepId, SETTLE_MS);
+  const step = standing.kind === 'ready' || standing.kind === 'open' ? standing.step : undefined;
+  const settledStepId = useSettled(step?.id, SETTLE_MS);
   const justMarked =
-    settledStepId !== nextStepId && lastMark !== undefined && lastMark.stepId === settledStepId;
+    settledStepId !== step?.id && lastMark !== undefined && lastMark.step.id === settledStepId;
+  const meter = <StepMeter steps={part.steps} />;
 
   return (
-    // With large text, Undo drops below and the step button keeps its place.
-    <View className="flex-row flex-wrap-reverse gap-2 px-4 pb-4">
-      {lastMark && (
-        <UndoButton
-          compact
-          stepName={describeStep(lastMark.name, part.partNumber)}
-          expiresAt={lastMark.expiresAt}
-          guarded={lastMark.completionId}
-          onPress={() =>
-            queueFromButton(
-              { type: 'undoStep', stepId: lastMark.stepId, completionId: lastMark.completionId },
-              'Undone',
-            )
+    // With large text, the step button drops to a line of its own.
+    <View className="flex-row flex-wrap gap-2 px-3 pb-3">
+      <View className="min-h-14 w-20 justify-center">
+        {lastMark ? <UndoButton {...lastMark} partNumber={part.partNumber} expired={meter} /> : meter}
+      </View>
+      {step && part.quantity > 1 && <CountButton part={part} step={step} />}
+      {step || justMarked ? (
+        <Button
+          label={justMarked ? 'Marked' : 'Done next step'}
+          spokenLabel={
+            step && !justMarked ? `Done next step: ${describeStep(step.name, part.partNumber)}` : undefined
           }
-        />
-      )}
-      {justMarked ? (
-        // Not disabled, which would dim it.
-        <Button
-          label="Marked"
-          variant="done"
-          guarded={nextStepId ?? true}
-          onPress={() => {}}
-          {...WIDE_STEP}
-        />
-      ) : standing.kind === 'ready' ? (
-        <Button
-          label="Done next step"
-          spokenLabel={`Done next step: ${describeStep(standing.step.name, part.partNumber)}`}
-          guarded={standing.step.id}
-          {...WIDE_STEP}
-          onPress={() => queueFromButton({ type: 'completeStep', stepId: standing.step.id }, 'Marked done')}
+          icon={Check}
+          variant={justMarked ? 'done' : 'primary'}
+          size="step"
+          className={WIDE}
+          guarded={[step?.id, step?.name, part.quantity].join()}
+          onPress={() => step && !justMarked && markDone(part, step)}
         />
       ) : (
-        <Outcome finished={standing.kind === 'finished'} waitingOn={waitingOn} />
+        <View className={`${WIDE} min-h-14 justify-center rounded-xl px-3 ${SOFT_FILLS[toneOf(standing)]}`}>
+          <Text variant="smallStrong" tone={toneOf(standing)} numberOfLines={2} className="text-center">
+            {holdUp ?? 'Finished'}
+          </Text>
+        </View>
       )}
     </View>
   );
 }
 
-function Outcome({ finished, waitingOn }: { finished: boolean; waitingOn: string | null }): ReactElement {
-  const tone = finished ? 'done' : 'waiting';
+/** A segment per step. The row says the same in words. */
+function StepMeter({ steps }: Pick<PartView, 'steps'>): ReactElement {
   return (
-    <View className={`${WIDE} min-h-14 items-center justify-center rounded-xl px-3 ${SOFT_FILLS[tone]}`}>
-      <Text variant="smallStrong" tone={tone} numberOfLines={2} className="text-center">
-        {finished ? 'Finished' : waitingOn ? `Waiting on ${waitingOn}` : 'Waiting'}
-      </Text>
+    <View aria-hidden className="flex-row gap-0.5 pr-1">
+      {steps.map(({ id, status }) => (
+        <View
+          key={id}
+          className={`h-1.5 flex-1 rounded-full ${status === 'done' ? 'bg-done' : 'bg-hairline'}`}
+        />
+      ))}
     </View>
   );
 }
 
 interface OwnMark {
-  stepId: string;
-  name: string;
-  completionId: string;
+  step: StepView;
   expiresAt: number;
 }
 
 function lastOwnMark(view: TeamView, part: PartView): OwnMark | undefined {
   let last: OwnMark | undefined;
   for (const step of part.steps) {
-    if (step.doneBy !== view.viewer.userId || !step.completionId) continue;
+    if (step.doneBy !== view.viewer.userId) continue;
     const expiresAt = markedAt(view, step) + UNDO_WINDOW_MS;
-    if (last && expiresAt < last.expiresAt) continue;
-    last = { stepId: step.id, name: step.name, completionId: step.completionId, expiresAt };
+    if (!last || expiresAt >= last.expiresAt) last = { step, expiresAt };
   }
   return last;
 }

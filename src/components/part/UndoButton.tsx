@@ -1,34 +1,39 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
+import { joinDetails } from '@/domain/common/wording';
+import { describeStep, type Step } from '@/domain/parts/parts';
 import { UNDO_WINDOW_MS } from '@/domain/parts/rights';
 import { useNow } from '@/src/hooks/common/useNow';
 import { formatCountdown } from '@/src/lib/time';
+import { undoMark } from './stepWrites';
 
 interface Props {
-  stepName: string;
+  step: Step;
+  /** Given in a list of parts, where there is no room for the countdown. */
+  partNumber?: string;
   /** By this device's clock. Null when there is no limit. */
   expiresAt: number | null;
-  /** Leaves the countdown out, to fit beside another button. */
-  compact?: boolean;
-  guarded: string;
-  onPress: () => void;
+  /** What stands in its place once the time has run out. */
+  expired: ReactElement;
 }
 
-/** Shows the time left, and goes when it runs out. */
-export function UndoButton({ stepName, expiresAt, compact, ...button }: Props): ReactElement | null {
-  const now = useNow(expiresAt ?? 0, compact ? 2 * UNDO_WINDOW_MS : 1000);
-  if (expiresAt !== null && now >= expiresAt) return null;
-  const timeLeft = expiresAt === null || compact ? '' : ` · ${formatCountdown(expiresAt - now)} left`;
+/** Undoes the viewer's own mark. */
+export function UndoButton({ step, partNumber, expiresAt, expired }: Props): ReactElement {
+  const now = useNow(expiresAt ?? 0, partNumber ? 2 * UNDO_WINDOW_MS : 1000);
+  if (expiresAt !== null && now >= expiresAt) return expired;
+  const timeLeft = expiresAt === null || partNumber ? undefined : `${formatCountdown(expiresAt - now)} left`;
   return (
     <Button
-      label={`Undo${timeLeft}`}
-      spokenLabel={`Undo${timeLeft}: ${stepName}`}
-      icon={compact ? undefined : Undo2}
+      label="Undo"
+      details={timeLeft ? [step.name, timeLeft] : [step.name]}
+      spokenLabel={joinDetails(
+        `Undo: ${partNumber ? describeStep(step.name, partNumber) : step.name}`,
+        timeLeft,
+      )}
       variant="quiet"
-      size={compact ? 'step' : 'small'}
-      className={compact ? '' : 'self-start'}
-      {...button}
+      size="tile"
+      guarded={step.completionId ?? true}
+      onPress={() => undoMark(step)}
     />
   );
 }

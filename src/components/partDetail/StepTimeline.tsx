@@ -1,10 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Callout } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { joinDetails } from '@/domain/common/wording';
+import { countsOf, makersOf } from '@/domain/parts/pieces';
 import { nextStep } from '@/domain/parts/status';
 import { isManager } from '@/domain/teams/roles';
 import { nameOf } from '@/domain/teams/teams';
@@ -18,7 +21,7 @@ export function StepTimeline({ part }: { part: PartView }): ReactElement {
   const canEdit = useTeamView(({ viewer }) => isManager(viewer.role));
   const next = nextStep(part.steps);
   return (
-    <Card>
+    <Card className="p-4">
       {part.steps.length === 0 ? (
         <Text tone="muted">
           No steps yet. {canEdit ? 'Add its processes under Edit.' : 'A mentor can add them.'}
@@ -28,7 +31,7 @@ export function StepTimeline({ part }: { part: PartView }): ReactElement {
           {part.steps.map((step, index) => (
             <TimelineStep
               key={step.id}
-
+              part={part}
               step={step}
               isNext={step === next}
               isLast={index === part.steps.length - 1}
@@ -41,19 +44,20 @@ export function StepTimeline({ part }: { part: PartView }): ReactElement {
 }
 
 interface StepProps {
+  part: PartView;
   step: StepView;
   isNext: boolean;
   isLast: boolean;
 }
 
-function TimelineStep({ step, isNext, isLast }: StepProps): ReactElement {
+function TimelineStep({ part, step, isNext, isLast }: StepProps): ReactElement {
   const members = useTeamView((view) => view.members);
   const userId = useTeamView((view) => view.viewer.userId);
   const machine = useTeamView((view) => view.machines.get(step.machineId ?? ''));
   const person = (id: string | null): string => (id === userId ? 'you' : nameOf(members, id));
   const plan = [
     machine?.name,
-    step.assigneeId ? `Assigned to ${person(step.assigneeId)}` : 'Open to anyone',
+    describeMaker(part, step, person),
     step.designerId && `Designed by ${person(step.designerId)}`,
   ];
 
@@ -74,10 +78,19 @@ function TimelineStep({ step, isNext, isLast }: StepProps): ReactElement {
           <Text variant="small" tone="muted">
             {joinDetails(...plan)}
           </Text>
+          {part.quantity > 1 && step.made > 0 && (
+            <Text variant="small">{describePieces(part, step, person)}</Text>
+          )}
         </View>
-        <StepAction step={step} isNext={isNext}>
+        {step.sentBack && (
+          <Callout tone="waiting" icon={Undo2}>
+            Sent back by {person(step.sentBack.by)}, {formatMoment(step.sentBack.at)}
+            {step.sentBack.reason && `: ${step.sentBack.reason}`}
+          </Callout>
+        )}
+        <StepAction part={part} step={step} isNext={isNext}>
           {step.doneAt && (
-            <Text variant="smallStrong" tone="done" className="min-w-24 flex-1">
+            <Text variant="smallStrong" tone="done">
               Done by {person(step.doneBy)}, {formatMoment(step.doneAt)}
             </Text>
           )}
@@ -85,6 +98,22 @@ function TimelineStep({ step, isNext, isLast }: StepProps): ReactElement {
       </View>
     </View>
   );
+}
+
+type NameOf = (userId: string | null) => string;
+
+function describeMaker({ fabricatorId }: PartView, { assigneeId }: StepView, person: NameOf): string {
+  if (assigneeId) return `Assigned to ${person(assigneeId)}`;
+  return fabricatorId ? `For ${person(fabricatorId)}, or anyone` : 'Open to anyone';
+}
+
+/** "7 of 12 made: 4 by you, 3 by Tia" */
+function describePieces({ quantity }: PartView, step: StepView, person: NameOf): string {
+  const makers = makersOf({ counts: countsOf(step, quantity) });
+  const total = `${step.made} of ${quantity} made`;
+  const [only] = makers;
+  if (only && makers.length === 1) return `${total} by ${person(only.userId)}`;
+  return `${total}: ${makers.map(({ userId, count }) => `${count} by ${person(userId)}`).join(', ')}`;
 }
 
 function Marker({ step, isNext }: Pick<StepProps, 'step' | 'isNext'>): ReactElement {

@@ -2,32 +2,50 @@ import { useShallow } from 'zustand/react/shallow';
 import { standingOf, type Standing } from '@/domain/parts/myParts';
 import { nameOf } from '@/domain/teams/teams';
 import { useTeamView } from '@/src/stores/team';
-import type { PartView } from '@/src/sync/teamView';
+import type { PartView, TeamView } from '@/src/sync/teamView';
 
 export interface MyPart {
   part: PartView;
   standing: Standing;
-  /** Whoever has the next step, when that isn't the viewer. */
-  waitingOn: string | null;
+  /** Why the viewer can't do its next step. Null when they can, or there is none left. */
+  holdUp: string | null;
   machineName: string | undefined;
 }
 
 /** One row's part and where it stands. It renders again only for a change to that part, or to the names around it. */
 export function useMyPart(partId: string): MyPart | undefined {
-  const { part, viewer, members, machines } = useTeamView(
-    useShallow(({ parts, viewer, members, machines }) => ({
+  const { part, viewer, members, machines, robots } = useTeamView(
+    useShallow(({ parts, viewer, members, machines, robots }) => ({
       part: parts.get(partId),
       viewer,
       members,
       machines,
+      robots,
     })),
   );
   if (!part) return undefined;
-  const standing = standingOf(part, viewer.userId);
+  const standing = standingOf(part, viewer.userId, robots.get(part.robotId));
   return {
     part,
     standing,
-    waitingOn: standing.kind === 'waitingOnOther' ? nameOf(members, standing.step.assigneeId) : null,
+    holdUp: describeHoldUp(part, standing, members),
     machineName: 'step' in standing ? machines.get(standing.step.machineId ?? '')?.name : undefined,
   };
+}
+
+const HOLD_UPS = {
+  ready: null,
+  open: null,
+  finished: null,
+  toReceive: 'Waiting for it to arrive',
+  inactive: 'Its robot is no longer active',
+  removed: 'Removed from CAD',
+  noSteps: 'No steps yet',
+  changed: 'Waiting on a mentor to keep or remake it',
+};
+
+function describeHoldUp(part: PartView, standing: Standing, members: TeamView['members']): string | null {
+  if (standing.kind === 'waitingOnOther') return `Waiting on ${nameOf(members, standing.personId)}`;
+  if (standing.kind === 'blocked') return `Blocked: ${part.blockedReason || 'check with a mentor'}`;
+  return HOLD_UPS[standing.kind];
 }

@@ -1,53 +1,69 @@
 import { useMemo, useState } from 'react';
-import { byUrgency, groupMyParts, type MyPartsFilter } from '@/domain/parts/myParts';
+import {
+  groupMyParts,
+  isAtMachine,
+  ownProgress,
+  readyByMachine,
+  workedOnSince,
+  type OwnProgress,
+} from '@/domain/parts/myParts';
 import type { Part } from '@/domain/parts/parts';
+import { isAssignedTo } from '@/domain/parts/status';
 import { useTeamView } from '@/src/stores/team';
-import type { TeamView } from '@/src/sync/teamView';
-import { useRemembered } from '../common/useRemembered';
+import { useAllParts } from '../part/useAllParts';
+import { holdPlaces, NO_ROWS, type RowIds } from './holdPlaces';
+import { useMyPartsFilter } from './useMyPartsFilter';
 
-type Choose = (id: string | null) => void;
-
-/** A remembered robot or machine that has since been deleted filters nothing. */
-export function useMyPartsFilter(): MyPartsFilter & { chooseRobot: Choose; chooseMachine: Choose } {
-  const [robotId, chooseRobot] = useRemembered('myPartsRobot');
-  const [machineId, chooseMachine] = useRemembered('myPartsMachine');
-  return {
-    robotId: useTeamView((view) => view.robots.get(robotId ?? '')?.id ?? null),
-    machineId: useTeamView((view) => view.machines.get(machineId ?? '')?.id ?? null),
-    chooseRobot,
-    chooseMachine,
-  };
+export interface MyPartsSummary {
+  progress: OwnProgress;
+  readyAt: ReadonlyMap<string | null, number>;
 }
 
-export type MyPartIds = Record<'ready' | 'waiting' | 'finished', readonly string[]>;
+interface MyPartsView {
+  ids: RowIds;
+  summary: MyPartsSummary;
+  /** Whether any active robot has a part of the viewer's, whatever the filters. */
+  hasParts: boolean;
+}
 
-const NO_PARTS: MyPartIds = { ready: [], waiting: [], finished: [] };
+export const startOfToday = (): number => new Date().setHours(0, 0, 0, 0);
 
-/**
- * The viewer's parts, grouped. Rows must not move under a finger, so within one `visit` the ready group
- * only grows, at its end: a part that is finished or passed on keeps its place until the next visit.
- */
-export function useMyPartIds(parts: TeamView['parts'], visit: number): MyPartIds {
-  const { robotId, machineId } = useMyPartsFilter();
+const idsOf = (parts: Part[]): string[] => parts.map(({ id }) => id);
+
+/** What My Parts lists under the present filters. Its rows keep their places until the next `visit`. */
+export function useMyParts(visit: number): MyPartsView {
+  const parts = useAllParts();
+  const robots = useTeamView((view) => view.robots);
   const userId = useTeamView((view) => view.viewer.userId);
-  const groups = useMemo(() => {
-    const { ready, waiting, finished } = groupMyParts(parts.values(), userId, { robotId, machineId });
-    const inOrder = (group: Part[]): string[] => group.sort(byUrgency).map(({ id }) => id);
-    return { ready: inOrder(ready), waiting: inOrder(waiting), finished: inOrder(finished) };
-  }, [parts, userId, robotId, machineId]);
+  const { robotId, machineId } = useMyPartsFilter();
+  const midnight = startOfToday();
 
-  const layoutKey = [visit, robotId, machineId].join();
-  const [shown, setShown] = useState({ layoutKey, ids: NO_PARTS });
-  const held = shown.layoutKey === layoutKey ? shown.ids.ready : [];
-  const heldIds = new Set(held);
-  const idsOf = (group: string[]): string[] => group.filter((id) => !heldIds.has(id));
+  const { ids, ...totals } = useMemo((): MyPartsView => {
+    const active = [...parts.values()].filter((part) => robots.get(part.robotId)?.active);
+    const chosen = robotId ? active.filter((part) => part.robotId === robotId) : active;
+    const groups = groupMyParts(chosen, userId);
+    const atMachine = (group: Part[]): string[] =>
+      idsOf(machineId ? group.filter((part) => isAtMachine(part, machineId)) : group);
+    return {
+      ids: {
+        ready: atMachine(groups.ready),
+        open: atMachine(groups.open),
+        waiting: atMachine(groups.waiting),
+        finished: atMachine(groups.finished),
+        today: idsOf(workedOnSince(chosen, userId, midnight, machineId)),
+      },
+      summary: { progress: ownProgress(chosen, userId), readyAt: readyByMachine(groups) },
+      hasParts: active.some((part) => isAssignedTo(part, userId)),
+    };
+  }, [parts, robots, userId, robotId, machineId, midnight]);
 
-  const ids = {
-    ready: [...held, ...idsOf(groups.ready)],
-    waiting: idsOf(groups.waiting),
-    finished: idsOf(groups.finished),
-  };
-  if (shown.layoutKey === layoutKey && JSON.stringify(ids) === JSON.stringify(shown.ids)) return shown.ids;
-  setShown({ layoutKey, ids });
+  return { ids: useHeldPlaces(ids, [visit, robotId, machineId].join()), ...totals };
+}
+
+function useHeldPlaces(latest: RowIds, layoutKey: string): RowIds {
+  const [held, setHeld] = useState({ layoutKey, from: latest, ids: latest });
+  if (held.from === latest && held.layoutKey === layoutKey) return held.ids;
+  const ids = holdPlaces(held.layoutKey === layoutKey ? held.ids : NO_ROWS, latest);
+  setHeld({ layoutKey, from: latest, ids });
   return ids;
 }

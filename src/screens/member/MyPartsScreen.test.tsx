@@ -68,3 +68,32 @@ test('with storage full, a tap says so and shows nothing as done', async () => {
   expect(row('A').getByText('0 of 1 done')).toBeOnTheScreen();
   await waitFor(() => expect(screen.getByRole('button', { name: /^Done next step/ })).toBeEnabled());
 });
+
+test('offers open work to someone with no parts, and nothing that is removed or to be bought', async () => {
+  const nobodys = { fabricatorId: null };
+  await launchOffline([
+    part('open', ['Cut'], nobodys),
+    part('removed', ['Cut'], { ...nobodys, removedFromCad: true }),
+    part('bought', ['Received'], { ...nobodys, classification: 'cots' }),
+  ]);
+  await screen.findByText('Open to anyone');
+  expect(screen.getByText('No parts assigned to you.')).toBeOnTheScreen();
+  expect(shownParts()).toEqual(['open']);
+});
+
+test('a count queues the change, and a mark what the row showed', async () => {
+  await launchOffline([part('A', ['Cut', 'Tap'], { quantity: 11 }), part('single', ['Cut'])]);
+  fireEvent.press(await screen.findByRole('button', { name: '0 of 11, count pieces: Cut on A' }));
+  fireEvent.changeText(await screen.findByLabelText('Pieces finished, of 11'), '6');
+  fireEvent.press(screen.getByRole('button', { name: 'One more' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Add 7 pieces' }));
+  await screen.findByText('7 of 11');
+  await press(await screen.findByRole('button', { name: 'Done next step: Cut on A' }));
+  await screen.findByText('1 of 2 done');
+
+  expect(await queuedWrites()).toMatchObject([
+    { type: 'countPieces', delta: 7, stepName: 'Cut' },
+    { type: 'completeStep', stepName: 'Cut', quantity: 11 },
+  ]);
+  expect(row('single').getAllByRole('button')).toHaveLength(1);
+});

@@ -17,7 +17,7 @@ afterEach(resetDevice);
 
 async function openPart(record, role?) {
   await launchOffline([record], role);
-  fireEvent.press(await screen.findByText(record.name));
+  fireEvent.press(await screen.findByText(record.name, { exact: false }));
   await screen.findByTestId('step-1');
 }
 const step = (order) => within(screen.getByTestId(`step-${order}`));
@@ -53,16 +53,16 @@ test('a member can undo only their own mark of the last 10 minutes', async () =>
       'Tap',
     ]),
   );
-  expect(step(1).queryByRole('button')).toBeNull();
+  expect(step(1).getByRole('button')).toHaveAccessibleName('Ask a mentor to undo: Cut');
   expect(step(2).queryByRole('button')).toBeNull();
   expect(step(2).getByText(/^Done by Tia Teammate/)).toBeOnTheScreen();
-  await settled(step(3).getByRole('button', { name: /^Undo · 5:\d\d left: Deburr$/ }));
+  await settled(step(3).getByRole('button', { name: /^Undo: Deburr · 5:\d\d left$/ }));
 });
 
 test('warns of a blocked part that left CAD, shows where CAD differs, and still lets its steps be marked', async () => {
   await openPart(part('A', ['Cut'], { blocked: true, removedFromCad: true, quantity: 6, cadQuantity: 4 }));
   expect(screen.getByText(/^This part is blocked/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Removed from CAD\. /)).toBeOnTheScreen();
+  expect(screen.getByText('Removed from CAD')).toBeOnTheScreen();
   expect(screen.getByText('CAD says 4')).toBeOnTheScreen();
   await settled(step(1).getByRole('button', { name: 'Mark done: Cut' }));
 });

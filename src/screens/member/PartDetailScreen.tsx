@@ -4,12 +4,15 @@ import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { Page } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/states';
-import { countDone } from '@/domain/parts/status';
+import { countDone, hasWork } from '@/domain/parts/status';
 import { isManager } from '@/domain/teams/roles';
 import { DrawingPreview } from '@/src/components/partDetail/DrawingPreview';
 import { PartFacts } from '@/src/components/partDetail/PartFacts';
 import { PartFiles } from '@/src/components/partDetail/PartFiles';
+import { OpenProblems, PartNotes } from '@/src/components/partDetail/PartNotes';
 import { PartSummary } from '@/src/components/partDetail/PartSummary';
+import { PartWarnings } from '@/src/components/partDetail/PartWarnings';
+import { RemakeButton } from '@/src/components/partDetail/RemakeButton';
 import { StepTimeline } from '@/src/components/partDetail/StepTimeline';
 import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { useCadThumbnail } from '@/src/hooks/media/useCadMedia';
@@ -37,13 +40,19 @@ export default function PartDetailScreen({ navigation, route }: ScreenProps<'Par
   return (
     <Page onRefresh={pullToRefresh}>
       <PartSummary part={part} />
+      <PartWarnings part={part} />
       <DrawingPreview part={part} />
       <Section
         label={
           part.steps.length > 0 ? `Steps · ${countDone(part.steps)} of ${part.steps.length} done` : 'Steps'
         }
       >
+        <OpenProblems part={part} />
         <StepTimeline part={part} />
+        <PartNotes part={part} />
+        {canEdit && hasWork(part) && part.changedSinceWork.length === 0 && (
+          <RemakeButton part={part} label="Remake for scrap" variant="hairline" />
+        )}
       </Section>
       <Section label="Files">
         <PartFiles part={part} />
