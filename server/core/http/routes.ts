@@ -82,14 +82,9 @@ export class Routes {
     call: C,
     access: TeamAccess,
     write: (tx: TeamTransaction, request: Given<C> & { actor: Actor }) => Promise<Answer<C>>,
-    options?: RouteShorthandOptions,
   ): void {
-    this.add(
-      call,
-      access,
-      ({ actor: asking, params, query, body }) =>
-        writeTeamAs(this.context, asking, (tx, actor) => write(tx, { actor, params, query, body })),
-      options,
+    this.add(call, access, ({ actor: asking, params, query, body }) =>
+      writeTeamAs(this.context, asking, (tx, actor) => write(tx, { actor, params, query, body })),
     );
   }
 }

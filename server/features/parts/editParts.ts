@@ -1,7 +1,8 @@
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { updateAll } from '@/server/core/db/bulk';
+import type { Db } from '@/server/core/db/tables';
 import { draftEdit, type Draft, type Edit, type StepsMode } from './draftEdit';
-import { loadPartRows } from './load';
+import { loadPartRows, type PartRow } from './load';
 import { notifyAssignments } from './notifyAssignments';
 import { freePartNumber } from './partNumbers';
 import { checkReferences } from './references';
@@ -24,11 +25,21 @@ export async function editParts(
     tx,
     rows.map(({ id, classification }) => ({ id, from: classification, to: edits.get(id)?.classification })),
   );
-  const steps = await loadPlannedSteps(
-    tx,
-    [...edits.keys()].filter((id) => edits.get(id)?.steps),
-  );
-  const drafts = rows.map((row) => draftEdit(row, steps.get(row.id) ?? [], edits.get(row.id) ?? {}, mode));
+  await saveDrafts(tx, editorId, await draftEdits(tx, rows, edits, mode));
+}
+
+export async function draftEdits(
+  team: { db: Db; teamId: string },
+  rows: PartRow[],
+  edits: ReadonlyMap<string, Edit>,
+  mode: StepsMode,
+): Promise<Draft[]> {
+  const replanned = rows.map(({ id }) => id).filter((id) => edits.get(id)?.steps);
+  const steps = await loadPlannedSteps(team, replanned);
+  return rows.map((row) => draftEdit(row, steps.get(row.id) ?? [], edits.get(row.id) ?? {}, mode));
+}
+
+export async function saveDrafts(tx: TeamTransaction, editorId: string, drafts: Draft[]): Promise<void> {
   await refuseConflicts(
     tx,
     drafts.flatMap(({ conflicts }) => conflicts),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { startServer } from '@/server/testing/server';
 import { mark, openShop } from '@/server/testing/shop';
+import { planParts } from './planParts';
 import { addManyParts } from './testing/manyParts';
 
 let server, shop;
@@ -200,4 +201,17 @@ test('someone given one step is told which', async () => {
   expect((await shop.member.get('/notifications')).notifications).toMatchObject([
     { message: 'You were assigned Deburr on Plate 1 (27-INT-001).', partId: part.id },
   ]);
+});
+
+test('a plan that was worked out while another write held the team is worked out again', async () => {
+  const part = await shop.addPart(['Cut']);
+  const actor = { userId: shop.mentor.id, teamId: shop.team.id, role: 'mentor', needs: 'mentor' } as const;
+  const append = (name) =>
+    planParts(server.context, actor, shop.robot.id, {
+      partIds: [part.id],
+      edit: { steps: named(name) },
+      append: true,
+    });
+  await Promise.all([append('Tap'), append('Paint')]);
+  expect((await allParts())[0].steps.map(({ order }) => order)).toEqual([1, 2, 3]);
 });

@@ -1,5 +1,6 @@
 import { partCalls } from '@/domain/api/parts';
 import { byPartNumber } from '@/domain/parts/parts';
+import type { Context } from '@/server/core/context';
 import type { Routes } from '@/server/core/http/routes';
 import { findRobot } from '../robots/load';
 import { ensureSubsystem } from '../robots/subsystems';
@@ -13,7 +14,7 @@ import { planParts } from './planParts';
 /** Room for what the author saw of each of the most parts that a plan can cover. */
 const PLAN_BODY_BYTES = 3 * 2 ** 20;
 
-export function partRoutes(routes: Routes): void {
+export function partRoutes(routes: Routes, context: Context): void {
   routes.read(partCalls.list, { role: 'member', of: 'robots' }, async (db, { actor: { teamId }, params }) => {
     const parts = await loadParts(db, { teamId });
     return { parts: parts.filter((part) => part.robotId === params.id).sort(byPartNumber) };
@@ -30,10 +31,10 @@ export function partRoutes(routes: Routes): void {
     },
   );
 
-  routes.write(
+  routes.add(
     partCalls.plan,
     { role: 'mentor', of: 'robots' },
-    async (tx, { actor, params, body }) => ({ edited: await planParts(tx, actor.userId, params.id, body) }),
+    ({ actor, params, body }) => planParts(context, actor, params.id, body),
     { bodyLimit: PLAN_BODY_BYTES },
   );
 

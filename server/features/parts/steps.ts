@@ -6,7 +6,7 @@ import { RECEIVED_STEP, type Classification, type Step } from '@/domain/parts/pa
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { inChunks, insertAll, updateAll } from '@/server/core/db/bulk';
 import { inScope } from '@/server/core/db/scope';
-import type { Tables } from '@/server/core/db/tables';
+import type { Db, Tables } from '@/server/core/db/tables';
 import { conflict, invalid } from '@/server/core/http/refusal';
 import { differences } from './differences';
 
@@ -36,7 +36,7 @@ export function receivedStepRow(
 
 /** By part id, in order. */
 export async function loadPlannedSteps(
-  { db, teamId }: TeamTransaction,
+  { db, teamId }: { db: Db; teamId: string },
   partIds: readonly string[],
 ): Promise<Map<string, PlannedStep[]>> {
   const steps = await inChunks(partIds, (ids) =>
