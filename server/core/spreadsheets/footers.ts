@@ -15,6 +15,7 @@ const FOOTER = new RegExp(
   [
     // "Grand total", "Intake subtotal", "Total pieces", "Total for the intake"
     `^(?:.+ )?(?:totals?|sub-?totals?)$`,
+    `^(?:grand total|sub-?total) `,
     `^(?:(?:grand|sub|estimated|overall) )?${SUM}(?: ${SUMMED})*(?: for .+)?$`,
     // "Sales tax", "Shipping & handling"
     `^(?:${OF_A_CHARGE} )*${CHARGE}(?: (?:${CHARGE}|${OF_A_CHARGE}))*$`,

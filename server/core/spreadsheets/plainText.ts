@@ -18,3 +18,9 @@ export const guarded = (text: string): string => (NOT_LEFT_AS_TEXT.test(text) ? 
 
 export const unguarded = (text: string): string =>
   text.startsWith("'") && NOT_LEFT_AS_TEXT.test(text) ? text.slice(1) : text;
+
+/** Undoes a spreadsheet's scientific format (1.1E+00) and a keyboard's full-width digits. */
+export function plainDigits(text: string): string {
+  const narrow = text.normalize('NFKC');
+  return /^\d(\.\d+)?e[+-]\d+$/i.test(narrow) ? String(Number(narrow)) : narrow;
+}

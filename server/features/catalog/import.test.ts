@@ -60,13 +60,13 @@ test.each([
   expect(await room.search('acme')).toEqual([]);
 });
 
-test('a total is no item, and a pack of “1,000” is a thousand', async () => {
+test('a total is no item, and numbers are read as a spreadsheet shows them', async () => {
   await importLines(
     'vendor,sku,name,price,pack size',
-    'Acme,AC-1,Rivet,30.00,"1,000"',
+    'Acme,AC-1,Rivet,3.00E+01,"1,000"',
     'Acme total,,,30.00,',
   );
-  expect(await room.search('acme')).toMatchObject([{ sku: 'AC-1', packSize: 1000 }]);
+  expect(await room.search('acme')).toMatchObject([{ sku: 'AC-1', packSize: 1000, priceCents: 3000 }]);
 });
 
 test('a pack size that could be one or a thousand is refused', async () => {

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { typedEntrySchema, type CatalogEntry } from '@/domain/inventory/catalog';
 import { isFooterLabel } from '@/server/core/spreadsheets/footers';
+import { plainDigits } from '@/server/core/spreadsheets/plainText';
 import { readTable, type Table, type TableRow } from '@/server/core/spreadsheets/readTable';
 import { badFile } from '@/server/core/spreadsheets/rows';
 import { catalogItemId } from './identity';
@@ -43,8 +44,8 @@ export async function parseCatalog(bytes: Uint8Array): Promise<Map<string, Catal
 function listsItem({ values: { vendor, sku, name, priceCents } }: TableRow<Column>): boolean {
   if (vendor && sku && name) return true;
   if (!sku && !name && !priceCents) return false;
-  const label = name || sku || vendor;
-  return label !== '' && !isFooterLabel(label);
+  const labels = name ? [name] : [sku, vendor].filter(Boolean);
+  return labels.length > 0 && !labels.some(isFooterLabel);
 }
 
 /** "1,000" is how a spreadsheet shows a thousand. "1.000" could be one, so it is left to be refused. */
@@ -54,7 +55,8 @@ const withoutThousandsMarks = (text: string): string =>
 function readEntry(table: Table<Column>, { number, values }: TableRow<Column>): CatalogEntry {
   const { data: entry, error } = typedEntrySchema.safeParse({
     ...values,
-    packSize: withoutThousandsMarks(values.packSize),
+    priceCents: plainDigits(values.priceCents),
+    packSize: withoutThousandsMarks(plainDigits(values.packSize)),
   });
   if (entry) return entry;
   const [issue] = error.issues;

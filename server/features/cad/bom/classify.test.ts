@@ -5,6 +5,8 @@ const NAMES = {
     'Socket head cap screw #10-32 x 0.5',
     'Nylon insert lock nut M4',
     'Flat washers',
+    'hex nut_ai',
+    'Washer type B',
     '3/16" Aluminum Rivet (0.25" grip)',
     'DIN 912 M3 x 8',
     '1/4-20 x 1.5 SHCS',

@@ -38,7 +38,11 @@ const FASTENER_STANDARD = /^(iso|din|asme|ansi)[ _-]?b?\d.*?(?<![a-z])(m\d|#\d|\
 /** Where a name stops naming and starts describing: "Plate for motor", "Screw, socket head". */
 const DESCRIBING = /[(,[]| [-–] | (?:with|without|for|w\/|to) /i;
 
-const wordsOf = (text: string): string[] => text.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
+const wordsOf = (text: string): string[] =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .match(/[\p{L}\d]+/gu) ?? [];
 
 /** Whether a cell is a way of making something, rather than a shop that has such a word in its name. */
 export function namesProcess(cell: string): boolean {
@@ -65,7 +69,7 @@ function classifyByName(name: string): Classification | null {
     .replace(/^\(.*?\)/, '')
     .replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')
     .split(DESCRIBING);
-  const last = wordsOf(naming).findLast((word) => !/\d/.test(word) && !QUALIFIERS.includes(word));
+  const last = wordsOf(naming).findLast((word) => !/\d|^.$/.test(word) && !QUALIFIERS.includes(word));
   const thing = last?.replace(/(?<!hc)s$/, '') ?? '';
   if (FASTENERS.includes(thing)) return 'hardware';
   if (STOCK_PARTS.includes(thing)) return 'cots';

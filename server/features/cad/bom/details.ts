@@ -1,5 +1,6 @@
 import { LIMITS } from '@/domain/common/limits';
 import type { Refusal } from '@/server/core/http/refusal';
+import { plainDigits } from '@/server/core/spreadsheets/plainText';
 import type { PartDetails } from './bom';
 import { classify, isVendor, type Clues } from './classify';
 
@@ -9,7 +10,7 @@ export type Cells = Record<keyof PartDetails | 'quantity', string>;
 export type Fault = (column: 'name' | 'quantity', problem: string) => Refusal;
 
 const DESCRIPTION_LENGTH = 1000;
-const PLACEHOLDER = /^[-–— ]*(n\/a|none|no material|material <not specified>)?[-–— ]*$/i;
+const PLACEHOLDER = /^[-–— ]*(n\/a|none|tbd|\?+|no material|material <not specified>)?[-–— ]*$/i;
 
 /** Cuts between characters, never inside one. */
 export const clipped = (text: string, length: number = LIMITS.textLength): string =>
@@ -52,12 +53,6 @@ export function readDetails(
     material,
     classification: classify({ name, partNumber, vendor, material, stated: cells.classification, ...clues }),
   };
-}
-
-/** Undoes a spreadsheet's scientific format (1.1E+00) and a keyboard's full-width digits. */
-export function plainDigits(text: string): string {
-  const narrow = text.normalize('NFKC');
-  return /^\d(\.\d+)?e[+-]\d+$/i.test(narrow) ? String(Number(narrow)) : narrow;
 }
 
 const PIECES = /^[x×] ?| ?([x×]|pcs?\.?|pieces?|ea\.?|each|units?)$/i;

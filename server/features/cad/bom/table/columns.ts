@@ -5,7 +5,7 @@ import { wholeNumber } from '../details';
 import { isMOrB, readLength, readYesOrNo } from './cells';
 import { isNumeric, type SheetTable } from './findTables';
 import * as known from './headings';
-import { treeKindOf } from './itemTree';
+import { isAllAssemblies, treeKindOf } from './itemTree';
 
 /** Where each field is in a table, by position. */
 export interface Columns {
@@ -63,7 +63,7 @@ export function findColumns(table: SheetTable, choices: ColumnChoices): Columns 
     open.delete(field);
   }
 
-  take('multiplier', matching(known.MULTIPLIER));
+  take('multiplier', matching(known.MULTIPLIER), (values) => values.some(wholeNumber));
   const quantities = open.has('quantity') ? possibleQuantities(table, matching(/./).filter(isFree)) : [];
   if (quantities.length === 1) take('quantity', quantities);
   // A total has been multiplied already.
@@ -96,17 +96,15 @@ export function findColumns(table: SheetTable, choices: ColumnChoices): Columns 
     (values) => values.some(readMakeOrBuy) || mostly(values, isMOrB),
   );
   take('classification', matching(/./), (values) =>
-    mostly(values, (value) => /^(make|buy|cots|custom)$/i.test(value)),
+    mostly(values, (value) => /^(make|made|buy|bought|purchased?|cots|custom)$/i.test(value)),
   );
 
   const named = at.name ?? at.partNumber ?? at.description;
   take('item', matching(/./), (values, heading, position) => {
     const kind = known.NEVER_A_TREE.test(heading) ? null : treeKindOf(values, heading);
-    // Small whole numbers could be anything, unless they lead the row as an outline's do.
-    return (
-      kind === 'dotted' ||
-      (kind === 'levels' && (position < (named ?? 0) || headed(known.LEVEL).includes(position)))
-    );
+    if (kind !== 'levels') return kind === 'dotted';
+    // Small whole numbers could be anything, so they need one more sign.
+    return position < (named ?? 0) || headed(known.LEVEL).includes(position) || isAllAssemblies(values);
   });
   take('item', headed(known.ITEM_NUMBER));
 
@@ -139,10 +137,12 @@ function possibleQuantities({ headings, body }: SheetTable, free: number[]): num
   return [...distinct.values()].sort((a, b) => a - b);
 }
 
-const stemOf = (heading: string): string => headingKey(heading).replace(/#?\d+$/, '');
+const ORDINAL =
+  /^(\d(st|nd|rd|th)|first|second|third|fourth|final|primary|secondary|tertiary) | [a-f]$| \(Column \w+\)$/i;
+const stemOf = (heading: string): string => headingKey(heading.replace(ORDINAL, '')).replace(/#?\d+$/, '');
 const numberOf = (heading = ''): number => Number(/\d+$/.exec(headingKey(heading))?.[0] ?? 0);
 
-/** "Process", "Process 1", "Process #2" and so on, in order. */
+/** "Process", "Process 1", "Process #2", "3rd process" and so on, in order. */
 const numbered = (headings: string[], like: string): number[] =>
   headings
     .flatMap((heading, position) => (heading && stemOf(heading) === stemOf(like) ? position : []))

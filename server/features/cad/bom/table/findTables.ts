@@ -39,7 +39,8 @@ const isQuantityHeading = (cell: string): boolean => QUANTITY.test(cell) || LAST
 export const isNumeric = (cell: string): boolean => /^[^\p{L}\d]*\d[^\p{L}]*$/u.test(cell);
 
 /** A sheet that repeats the others' parts. */
-const OVERVIEW = /^(master|all|summary|overview|totals?|full|whole|combined|complete|overall)\b/i;
+const OVERVIEW =
+  /^(master|all|summary|overview|totals?|full|whole|combined|complete|overall)( (bom|parts?|list|robot|sheet|assembly))*$/i;
 
 /** The tables that hold the BOM, and a line for each sheet that was left out. */
 export async function findTables(

@@ -17,9 +17,11 @@ export const HEADINGS = {
   // A second part number column is the vendor's.
   vendorNumber: [
     ...['Vendor', 'Supplier', 'Manufacturer', 'Mfr', 'Mfg', 'McMaster'].flatMap((whose) =>
-      [...PART_NUMBER, 'number', 'no', '#'].map((what) => `${whose} ${what}`),
+      [...PART_NUMBER, 'number', 'no', '#', 'code'].map((what) => `${whose} ${what}`),
     ),
-    ...list('Vendor’s number, MPN, Catalog number, Catalog #, Product number, Model number, Order code'),
+    ...list(
+      'Vendor’s number, MPN, Catalog number, Catalog #, Product number, Model number, Order code, Stock number, Article number',
+    ),
     ...PART_NUMBER,
   ],
   description: list('Description, Desc, Part description, Item description'),
@@ -28,7 +30,8 @@ export const HEADINGS = {
   ),
   vendor: list(`
     Vendor, Supplier, Vendor name, Supplier name, Source, Vendor/Source, Source/Vendor, Store, Seller,
-    Distributor, Where to buy, Purchased from, Manufacturer, Brand
+    Vendor/Supplier, Supplier/Vendor, Retailer, Distributor, Where to buy, Purchased from, Bought from, Buy from,
+    Manufacturer, Brand
   `),
   subsystem: list(`
     Subsystem, System, Subsystem name, Major system, Major system names here, Mechanism, Subassembly, Assembly,
@@ -37,7 +40,7 @@ export const HEADINGS = {
   classification: list(`
     Classification, Make/Buy, Make or buy, Buy/Make, Buy or make, COTS/Custom, Custom/COTS, COTS or custom,
     Manufacture type, Manufacturing type, Procurement, Procurement type, Sourcing, BOM structure, Part type,
-    Type, Category
+    M/B, Type, Category
   `),
   length: list('Length, Cut length, Length in, Length inches, Length mm'),
 } satisfies Partial<Record<BomField, string[]>>;
@@ -51,14 +54,14 @@ export const YES_MEANS = {
 };
 
 export const ITEM_NUMBER = list('Item, Item no, Item number, Item #');
-export const LEVEL = list('Level, BOM level, Lvl, Indent, Indent level, Depth');
+export const LEVEL = list('Level, BOM level, Lvl, Indent, Indent level, Depth, Hierarchy');
 
 /** A column of these may look like a tree by chance: priorities of 1, 2, 2, 1, or prices of 1 and 1.1. */
 export const NEVER_A_TREE =
   /prio|rank|rev|version|price|cost|\$|total|weight|mass|length|width|height|thick|size|qty|quantity|count|pack|stock|spare|week|day|hour|time|phase|stage|step|batch|box|bin|page|sheet|status|team/i;
 
 export const QUANTITY =
-  /(?<![a-z])(qty|qnty|qtty|quant|quantity|quantities)(?![a-z])|^(count|part count|instances|pcs|pieces|(#|no\.?|number|amount|total)? ?(needed|required|req'?d|used)|(#|no\.?|number) of (parts|pieces))\W*(\(.*\))?$/i;
+  /(?<![a-z])(qty|qnty|qtty|quant|quantity|quantities)(?![a-z])|^(count|part count|instances|pcs|pieces|(#|no\.?|number|amount|total)? ?(need(ed)?|required|req'?d|used|per robot)|(#|no\.?|number) of (parts|pieces))\W*(\(.*\))?$/i;
 /** Counts of something else. */
 export const NOT_THE_QUANTITY =
   /pack|pkg|bag|box|^unit|^base|stock|hand|have|inventory|avail|ordered|received|made|done|complete|finish|remain|left|spare|extra|\bmin|price|cost/i;
@@ -69,7 +72,7 @@ export const LAST_RESORT_QUANTITY =
 export const WHOLE_ROBOT_QUANTITY = /total|extended|overall|robot/i;
 
 export const MULTIPLIER =
-  /^(?!.*(price|cost)).*multiplier|^(# of|number of) (sub-?)?assemblies|^(sub-?)?assembl(y|ies) (qty|quantity|count|per robot)/i;
+  /^(?!.*(price|cost)).*\bmult(iplier|iply)?\b|^times\b|^((#|no\.?|number) of )?((sub-?)?assemblies|modules|sets|copies)( per robot)?$|^((sub-?)?assembly|assy|module) (qty|quantity|count|per robot)/i;
 
 /** Each is also known with a number after it, and then brings the other numbers with it. */
 export const STEPS = list(`
@@ -91,3 +94,5 @@ export const isCommonHeading = anyHeadingOf([
     What, Where, Who, Date, Status, Tool, Tools, Size, Weight, Revision, Rev, Author
   `),
 ]);
+
+export const REMARKS = list('Notes, Note, Remarks, Remark, Comments, Comment');

@@ -164,7 +164,14 @@ export class RowReader {
   private parentOf(line: Line, odd: Odd): TableRow | undefined {
     const above = this.parents.get(line);
     if (above === undefined) return undefined;
-    if (above === null) throw odd('item', `the assembly of item ${line.item} isn’t in the file.`);
+    if (above === null) {
+      throw odd(
+        'item',
+        line.item.includes('.')
+          ? `the assembly of item ${line.item} isn’t in the file.`
+          : 'the level must be a whole number.',
+      );
+    }
     const parent = this.rowOf(above);
     if (!parent) throw odd('item', `its assembly, in row ${above.row.number}, can’t be read.`);
     return above === this.robot && parent.quantity === 1 ? undefined : parent;

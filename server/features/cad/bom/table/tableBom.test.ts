@@ -25,7 +25,7 @@ describe('columns', () => {
     ['Manufacture type', '3D print', 'Purchased'],
     ['Custom?', 'yes', 'no'],
     ['COTS', 'FALSE', 'TRUE'],
-    ['How we get it', 'Custom', 'COTS'],
+    ['How we get it', 'Made', 'Bought'],
   ])('“%s” decides with %s and %s, whatever the name and vendor suggest', async (heading, make, buy) => {
     const file = [`Name,Qty,Vendor,${heading}`, `Slew bearing,1,Model shop,${make}`, `Turntable,2,,${buy}`];
     expect(await valuesOf('classification', file)).toEqual(['custom', 'cots']);
@@ -55,6 +55,8 @@ describe('columns', () => {
 
   test.each([
     ['Process 1,Process 2', 'Saw,Tap'],
+    ['1st operation,2nd operation', 'Saw,Tap'],
+    ['Process,Process', 'Saw,Tap'],
     ['Op #2,Op #1', 'Tap,Saw'],
     ['Pre-process,Process 1,Process 2', 'Saw,N/A,Tap'],
     ['Operations', '"Saw, Tap"'],
@@ -113,13 +115,20 @@ describe('a tree', () => {
     ['Pos', ['1', '1.1', '1.2', '2', '2.1']],
     ['', ['1', '1.1', '1.2', '2', '2.1']],
     ['Level', [1, 2, 2, 1, 2]],
+    ['Level', ['L1', 'L2', 'L2', 'L1', 'L2']],
     ['Tier', [0, 1, 1, 0, 1]],
   ])('is known under “%s” by %j', async (heading, items) => {
     expect(await listed(under(heading, items))).toEqual(['6 Finger / Claw', '6 Pin / Claw / Lift']);
   });
 
+  test('is known by levels after the names, too', async () => {
+    const file = ['Name,Qty,Niveau', ...rows.map((row, index) => `${row},${[1, 2, 2, 1, 2][index]}`)];
+    expect(await listed(file)).toHaveLength(2);
+  });
+
   test.each([
     ['No.', [1, 2, 3, 4, 5]],
+    ['No.', [1, 2, 1, 2, 1]],
     ['Priority', [1, 2, 2, 1, 2]],
     ['Diameter', [1, 0.5, 1.25, 2, 0.75]],
   ])('is not seen under “%s” in %j', async (heading, items) => {
@@ -130,6 +139,8 @@ describe('a tree', () => {
 describe('layout', () => {
   test.each([
     ['plain', ['Name,Qty', 'Claw,', 'Finger,3', 'Pin,1', 'Lift,', 'Rail,2']],
+    ['with remarks', ['Notes,Name,Qty', 'Kim,Claw,', ',Finger,3', ',Pin,1', 'Lee,Lift,', ',Rail,2']],
+    ['under units', ['Name,Qty', ',(pcs)', 'Claw,', 'Finger,3', 'Pin,1', 'Lift,', 'Rail,2']],
     ['set apart', ['Name,Qty', '', '-- Claw --,', 'Finger,3', 'Pin,1', '', 'Lift:,', 'Rail,2']],
     ['each over a header', ['Claw', 'Name,Qty', 'Finger,3', 'Pin,1', '', 'Lift', 'Name,Qty', 'Rail,2']],
     ['with subtotals', ['Name,Qty', 'Claw,', 'Finger,3', 'Pin,1', 'Claw total,4', 'Lift,', 'Rail,2']],
@@ -151,6 +162,8 @@ describe('layout', () => {
 
   test.each([
     'Total parts,3,',
+    'Number of printed parts,3,',
+    ',3,9.00',
     'TOTAL:,,9.00',
     ',Total,9.00',
     'Sub-total,,9.00',
@@ -162,17 +175,22 @@ describe('layout', () => {
     expect(await skippedRows(file)).toEqual([4]);
   });
 
-  test('a second table below is reported, and gives no parts', async () => {
-    const file = [
-      'No,Name,Material,Qty',
-      '1,Deck,Ply,2',
-      ',,,',
-      'To buy,,,',
-      'What,Shop,Size,Price',
-      'Ply,Yard,8 ft,30',
-    ];
-    expect(await listed(file)).toEqual(['2 Deck']);
-    expect(await skippedRows(file)).toEqual([4, 5, 6]);
+  test.each(['What,Shop,Price', 'Timber,Yard,Boards', 'Name,Vendor,Qty'])(
+    'a second table headed %s is reported, and gives no parts',
+    async (header) => {
+      const file = ['Name,Material,Qty', 'Deck,Ply,2', ',,', 'To buy,,', header, 'Ply,Local,30'];
+      expect(await listed(file)).toEqual(['2 Deck']);
+      expect(await skippedRows(file)).toEqual([4, 5, 6]);
+    },
+  );
+
+  test.each([
+    ['a vague amount after a gap', ['Name,Qty', 'Deck,2', '', 'Glue,Some', 'Leg,4'], 4],
+    ['no quantity, under a heading', ['Name,Qty', 'Claw,', 'Finger,', 'Pin,1', 'Lift,', 'Rail,2'], 3],
+    ['no level, above a deeper one', ['Level,Name,Qty', ',Claw,2', '2,Pin,1', '1,Lift,1', '2,Rail,2'], 2],
+  ])('a row with %s is odd, and takes no other with it', async (_, file, row) => {
+    const { parts, reading } = await read(file);
+    expect([parts.length, reading.skipped.filter(({ odd }) => odd)]).toMatchObject([2, [{ row }]]);
   });
 
   test('rows that might be parts are all marked odd, and the rest are read', async () => {
