@@ -50,18 +50,15 @@ export async function openWorkshop(send: Send, clock: ServerClock, password: str
   const season = new Date().getFullYear();
   const { id: robotId } = await admin.call(robotCalls.add, { params, body: { name: ROBOT_NAME, season } });
 
-  // Without a cursor, each reply would carry the whole team.
-  const cursors = new Map<Person, string>();
   const sendWrite: Workshop['sendWrite'] = async (person, write) => {
     const [clientId, now] = [randomUUID(), clock.now().toISOString()];
     const batch = {
       sentAt: now,
-      since: cursors.get(person),
+      brief: true,
       writes: [{ ...write, clientId, tappedAt: now }],
     };
-    const { results, changes } = await people[person].client.call(sendWrites, { params, body: batch });
+    const { results } = await people[person].client.call(sendWrites, { params, body: batch });
     if (results[0]?.status !== 200) throw new Error(`A sample write was refused: ${results[0]?.message}`);
-    cursors.set(person, changes.cursor);
     return clientId;
   };
   return { teamId, robotId, season, admin, people, machineIds, sendWrite };

@@ -22,10 +22,11 @@ test.each(releases)('the database and the device queue that %s saved open whole'
     const mentor = clientFor(server.url, session.token);
     expect(await mentor.get(`/teams/${teamId}/changes`)).toMatchObject(records);
 
-    // The queue is sent before anything else that a device asks for.
     expect(queue).toHaveLength(4);
     const device = { url: server.url, token: session.token, userId: session.user.id, teamId };
-    expect((await runDevice(device, { queue }, (sync) => sync.refresh())).queue).toEqual([]);
+    // The first fetches the copy that settles the queue, which then goes before the second.
+    const refreshTwice = (sync) => sync.refresh().then(() => sync.refresh());
+    expect((await runDevice(device, { queue }, refreshTwice)).queue).toEqual([]);
     const { steps, drawingKey } = await mentor.get(`/parts/${partId}`);
     expect(steps).toMatchObject([
       { status: 'done', made: 1 },

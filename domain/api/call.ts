@@ -59,6 +59,8 @@ export interface CallInput {
   body?: unknown;
   form?: FormData;
   repeatKey?: string;
+  /** Called as more of a `slow` or `large` call's reply arrives. */
+  onProgress?: () => void;
 }
 
 export const pathOf = ({ path }: Call, params: CallInput['params'] = {}): string =>

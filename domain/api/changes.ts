@@ -45,6 +45,8 @@ export const changesSchema = collectionsSchema.partial().extend({
   serverTime: z.string(),
   /** Ids, by collection. */
   removed: z.record(z.string(), z.array(z.string())).optional(),
+  /** On a whole copy: the robots whose records were left for later, in the order to fetch them. */
+  pendingRobots: z.array(z.string()).optional(),
   /** The caller's writes whose outcome these changes already include. */
   includedWrites: z.array(z.string()),
 });

@@ -7,6 +7,7 @@ export const LIMITS = {
   mediaBytes: 25 * MEGABYTE,
   stepsPerPart: 30,
   writesPerRequest: 200,
+  recordsInBriefReply: 250,
   textLength: 200,
   partNumberLength: 40,
   partQuantity: 999,

@@ -14,6 +14,8 @@ export const RESEND_WINDOW_MS = 14 * 24 * 60 * 60_000;
 export const writeBatchSchema = z.object({
   sentAt: timeField,
   since: z.string().nullish(),
+  /** Asks for a reply without `changes` where they would be long, as a whole copy is. */
+  brief: z.boolean().optional(),
   /** An IANA name, for the times in messages. */
   timeZone: z.string().max(100).optional(),
   /** Writes that this server has accepted before. If it has forgotten any, nothing is applied. */
@@ -38,7 +40,7 @@ export const writeReplySchema = z.object({
   results: z.array(writeResultSchema),
   /** Those of `answered` that a restore took away. They must be sent again first. */
   forgotten: z.array(z.string()).optional(),
-  changes: changesSchema,
+  changes: changesSchema.optional(),
   /** The kinds of write that this server knows. */
   writeTypes: z.array(z.string()).default(FIRST_WRITE_TYPES),
 });

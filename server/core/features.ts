@@ -1,3 +1,4 @@
+import type { Expression } from 'kysely';
 import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '@/domain/api/changes';
 import { groupBy } from '@/domain/common/collections';
 import type { RecordSource, SourcesByTable } from './changes/changeTracker';
@@ -20,8 +21,12 @@ type Listener<Name extends keyof TeamEvents> = (
 interface SyncedCollection<Name extends CollectionName> {
   /** What it returns goes to devices as it is, so it selects only its schema's fields. */
   load: (db: Db, scope: Scope) => Promise<RecordOf<Name>[]>;
-  /** The tables that its records are made from. A write to any of them sends the record again. */
-  madeFrom: RecordSource[];
+  /** The tables that its records are made from, the first with a row for each. A write to any sends the record again. */
+  madeFrom: [RecordSource & { recordId: string }, ...RecordSource[]];
+  /** Finds the robot of a row of the first table, for records that a new device can do without at first. */
+  robotId?: Expression<string>;
+  /** A column of the first table, where the order of a whole copy matters. */
+  orderBy?: string;
 }
 type SyncedCollections = { [Name in CollectionName]: SyncedCollection<Name> };
 

@@ -26,13 +26,31 @@ async function seedPerson({ url, context }, displayName) {
 export async function seedTeam(server, { parts: partCount, members: memberCount = 10 }) {
   const admin = await seedPerson(server, 'Ada Admin');
   const team = await admin.post('/teams', { name: 'Bench Team', number: 9999 });
-  const robot = await admin.post(`/teams/${team.id}/robots`, { name: 'Bench Robot', season: 2027 });
   const members = [];
   while (members.length < memberCount)
     members.push(await seedPerson(server, `Student ${members.length + 1}`));
 
-  return writeTeam(server.context, team.id, async (tx) => {
+  await writeTeam(server.context, team.id, async (tx) => {
     for (const member of members) await addMember(tx, member.id, 'member');
+  });
+  return {
+    team,
+    admin,
+    members,
+    ...(await seedRobot(server, { team, admin, members }, { parts: partCount })),
+  };
+}
+
+/** One more robot for a team, with parts like those of `seedTeam`. */
+export async function seedRobot(
+  server,
+  { team, admin, members = [admin] },
+  { parts: partCount, season = 2027, active = true },
+) {
+  const added = await admin.post(`/teams/${team.id}/robots`, { name: 'Bench Robot', season });
+  const robot = active ? added : await admin.patch(`/robots/${added.id}`, { active });
+
+  return writeTeam(server.context, team.id, async (tx) => {
     const subsystemIds = [];
     for (const name of SUBSYSTEMS) subsystemIds.push(await ensureSubsystem(tx, robot.id, name));
 
@@ -63,11 +81,11 @@ export async function seedTeam(server, { parts: partCount, members: memberCount 
         partId: part.id,
         order: position + 1,
         name,
-        assigneeId: members[index % memberCount].id,
+        assigneeId: members[index % members.length].id,
       })),
     );
     await insertAll(tx.db, 'parts', parts);
     await insertAll(tx.db, 'steps', steps);
-    return { team, robot, admin, members, parts, steps };
+    return { robot, parts, steps };
   });
 }

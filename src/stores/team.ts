@@ -22,6 +22,7 @@ const EMPTY_VIEW = {
   viewer: { userId: '', role: 'member' },
   clockOffsetMs: 0,
   ownMarks: {},
+  pendingRobots: [] as TeamView['pendingRobots'],
 } as TeamView;
 
 export const currentView = (): TeamView => useTeam.getState().view ?? EMPTY_VIEW;

@@ -5,6 +5,7 @@ import { kindOf } from '@/domain/writes';
 import { dateWrite, FIRST_WRITE_TYPES, type WriteBatch, type WriteReply } from '@/domain/writes/batch';
 import { garbled, isProblem } from '../lib/api/problem';
 import { DEVICE_TIME_ZONE } from '../lib/time';
+import type { LiveRequest } from './liveRequest';
 import type { SyncPorts } from './ports';
 import type { Replica } from './replica';
 import type { SentLog } from './sentLog';
@@ -28,6 +29,8 @@ export class Sender {
   holdsBack = false;
   /** Whether to ask the server if it still has the accepted writes, even with nothing to send. */
   suspectsRestore = true;
+  /** Whether the copy is too far behind for a reply to bring it up to date. Until it is, nothing is settled. */
+  awaitsCopy = false;
   /** The kinds that the server knows, once it has said. */
   private serverTypes: readonly string[] | null = null;
   private batchSize: number = LIMITS.writesPerRequest;
@@ -41,24 +44,25 @@ export class Sender {
   ) {}
 
   /** Returns whether there may be more to send. Call it within `replica.exclusively`. */
-  async sendBatch(signal: AbortSignal): Promise<boolean> {
+  async sendBatch(request: LiveRequest): Promise<boolean> {
     const suspected = this.suspectsRestore;
     this.suspectsRestore = false;
     try {
-      return await this.exchange(suspected, signal);
+      return await this.exchange(suspected, request);
     } catch (error) {
       this.suspectsRestore ||= suspected;
       throw error;
     }
   }
 
-  private async exchange(suspectsRestore: boolean, signal: AbortSignal): Promise<boolean> {
+  private async exchange(suspectsRestore: boolean, request: LiveRequest): Promise<boolean> {
     // The log before the queue, so that a write which another tab is moving back is seen in one of them.
     const logged = (await this.log.keys()).slice(suspectsRestore ? -BATCHES_CHECKED : -1);
     const { stored, gone } = await this.queue.read();
     if (stored.length + gone.length === 0 && !(suspectsRestore && logged.length > 0)) {
       this.batchSize = LIMITS.writesPerRequest;
       this.holdsBack = false;
+      this.awaitsCopy = false;
       return false;
     }
 
@@ -68,7 +72,7 @@ export class Sender {
     const reply = await this.post(
       sent,
       { sentAt, answered: logged.map((key) => readKey(key).clientId) },
-      signal,
+      request,
     );
     const { changes, writeTypes, forgotten } = reply;
     this.serverTypes = writeTypes;
@@ -80,6 +84,10 @@ export class Sender {
     }
 
     this.holdsBack = stored.some(({ write }) => !writeTypes.includes(write.type));
+    this.awaitsCopy = !changes;
+    // The server has these writes now, and will repeat its answers when they are sent again.
+    if (!changes) return false;
+
     const batch = sent.filter(({ write }) => writeTypes.includes(write.type));
     const results = reply.results.filter((_, index) => writeTypes.includes(sent[index]?.write.type ?? ''));
     const answered = [...gone, ...batch].map(({ write }) => write);
@@ -139,16 +147,18 @@ export class Sender {
   private async post(
     batch: WaitingWrite[],
     stamp: Pick<WriteBatch, 'sentAt' | 'answered'>,
-    signal: AbortSignal,
+    { signal, onProgress }: LiveRequest,
   ): Promise<WriteReply> {
     const body: WriteBatch = {
       ...stamp,
       since: this.replica.copy?.cursor,
+      brief: true,
       timeZone: DEVICE_TIME_ZONE,
       writes: batch.map(({ write }) => write),
     };
     try {
-      const reply = await this.ports.api(sendWrites, { params: { id: this.teamId }, body }, signal);
+      const input = { params: { id: this.teamId }, body, onProgress };
+      const reply = await this.ports.api(sendWrites, input, signal);
       if (
         !reply.forgotten &&
         batch.some(({ write }, index) => reply.results[index]?.clientId !== write.clientId)

@@ -17,6 +17,8 @@ export interface TeamCopy {
   asOf: number;
   role: Role;
   includedWrites: readonly string[];
+  /** The robots whose parts and links have yet to be fetched. */
+  pendingRobots: readonly string[];
   /** The server's clock minus this device's. */
   clockOffsetMs: number;
   /** When this device made its recent marks, by its own clock, for timing an undo. */
@@ -40,6 +42,7 @@ export function applyChanges(copy: TeamCopy | null, changes: Changes, deviceNow:
     includedWrites: [...new Set([...(base?.includedWrites ?? []), ...changes.includedWrites])].slice(
       -REMEMBERED_WRITES,
     ),
+    pendingRobots: changes.pendingRobots ?? base?.pendingRobots ?? [],
     clockOffsetMs: steadyOffset(copy, Date.parse(changes.serverTime) - deviceNow),
     ownMarks: copy?.ownMarks ?? {},
   };
@@ -64,6 +67,22 @@ function merge(
   return merged;
 }
 
+/** Adds the records that the copy lacks, other than those removed from it, and changes nothing that it holds. */
+export function withMissing(copy: TeamCopy, changes: Changes, removedKeys: ReadonlySet<string>): TeamCopy {
+  const records = Object.fromEntries(
+    COLLECTION_NAMES.map((name) => {
+      const held = copy.records[name];
+      const missing = changes[name]?.filter(
+        ({ id }) => !held.has(id) && !removedKeys.has(recordKey(name, id)),
+      );
+      return [name, merge(held, missing)];
+    }),
+  ) as Records;
+  return { ...copy, records };
+}
+
+export const recordKey = (collection: string, id: string): string => `${collection} ${id}`;
+
 /** The changes that turn `base` into `copy`, and how many records they hold. */
 export function changesBetween(base: TeamCopy | null, copy: TeamCopy): { changes: Changes; size: number } {
   const removed: Changes['removed'] = {};
@@ -73,6 +92,7 @@ export function changesBetween(base: TeamCopy | null, copy: TeamCopy): { changes
     role: copy.role,
     serverTime: new Date(copy.asOf).toISOString(),
     includedWrites: [...copy.includedWrites],
+    pendingRobots: [...copy.pendingRobots],
     removed,
   };
   let size = 0;

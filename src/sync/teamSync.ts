@@ -4,9 +4,10 @@ import { LIMITS } from '@/domain/common/limits';
 import { kindOf, type Write, type WriteRequest } from '@/domain/writes';
 import { isOffline, isProblem, type Outdated } from '../lib/api/problem';
 import { composeWrite, WriteRefused, type Composed } from './composeWrite';
+import { LiveRequest } from './liveRequest';
 import { presentNotice, requestAgain } from './notices';
 import type { SyncPorts } from './ports';
-import { Replica } from './replica';
+import { Replica, type Question } from './replica';
 import { RetryLoop } from './retryLoop';
 import { Sender, type StuckWrite } from './sender';
 import { SentLog } from './sentLog';
@@ -32,8 +33,6 @@ export interface TeamEvents {
   onRemoved: () => void;
 }
 
-/** A request unanswered for this long when the network changes is taken to be on a dead connection. */
-const HUNG_MS = 3000;
 /** Just over a frame, so that showing a write comes before sending it. */
 const SHOWING_MS = 20;
 
@@ -50,8 +49,9 @@ export class TeamSync {
   private readonly polling: RetryLoop;
   private readonly lifetime = new AbortController();
   private readonly loading: Promise<void>;
-  private currentPoll?: AbortController;
-  private currentRequest?: { controller: AbortController; startedAt: number };
+  private currentPoll?: LiveRequest;
+  private latestPoll?: Promise<unknown>;
+  private currentRequest?: LiveRequest;
   private view: TeamView | null = null;
   private watching = false;
   private offline = false;
@@ -75,7 +75,7 @@ export class TeamSync {
       new SentLog(ports.queueStorage, prefix),
     );
     this.sending = new RetryLoop(ports, 'Sending', () => this.send());
-    this.polling = new RetryLoop(ports, 'Fetching changes', () => this.poll());
+    this.polling = new RetryLoop(ports, 'Fetching changes', () => (this.latestPoll = this.poll()));
     // The queue first, so that the copy never shows without the taps made on it. Sending retries a failed read.
     this.replica.exclusively(() => this.queue.read()).catch(() => {});
     this.loading = this.replica.loadIfNewer();
@@ -115,17 +115,20 @@ export class TeamSync {
   /** Something suggests that now is a good time: a reconnect, a return to the app, a pull to refresh. */
   nudge(): void {
     // The poll under way may be on a connection that has died.
-    this.currentPoll?.abort();
-    const request = this.currentRequest;
-    if (request && this.ports.now() - request.startedAt > HUNG_MS) request.controller.abort();
+    if (!this.currentPoll?.isArriving) this.currentPoll?.abort();
+    if (this.currentRequest?.isHung) this.currentRequest.abort();
     this.sending.prompt();
     this.polling.prompt();
   }
 
   /** Takes in the latest changes now. Throws when the server can't be reached. */
   async refresh(): Promise<void> {
-    await this.requestExclusively(async (signal) => {
-      const changes = await this.fetchChanges({ since: this.replica.copy?.cursor }, signal);
+    // Or a long answer would be fetched twice over.
+    if (this.currentPoll?.isArriving) await this.latestPoll?.catch(() => {});
+    await this.requestExclusively(async (request) => {
+      const { since, later } = this.replica.nextQuestion().query;
+      const changes = await this.fetchChanges({ since, later }, request);
+      if (changes.reset) this.suspectRestore();
       await this.replica.advance(changes, this.ports.now());
     });
   }
@@ -134,7 +137,7 @@ export class TeamSync {
   async stop(): Promise<void> {
     this.lifetime.abort();
     this.currentPoll?.abort();
-    this.currentRequest?.controller.abort();
+    this.currentRequest?.abort();
     this.sending.stop();
     this.polling.stop();
     await this.replica.exclusively(async () => {});
@@ -155,27 +158,31 @@ export class TeamSync {
     });
   }
 
-  private fetchChanges(query: { since?: string; wait?: number }, signal: AbortSignal): Promise<Changes> {
-    return this.ports.api(readChanges, { params: { id: this.identity.teamId }, query }, signal);
+  private fetchChanges(
+    query: Question['query'] & { wait?: number },
+    { signal, onProgress }: LiveRequest,
+  ): Promise<Changes> {
+    const input = { params: { id: this.identity.teamId }, query, onProgress };
+    return this.ports.api(readChanges, input, signal);
   }
 
   /** Everything else waits for such a request, so `nudge` and `stop` can cut it short. */
-  private requestExclusively<Result>(request: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+  private requestExclusively<Result>(send: (request: LiveRequest) => Promise<Result>): Promise<Result> {
     return this.replica.exclusively(() => {
-      const controller = new AbortController();
-      if (this.lifetime.signal.aborted) controller.abort();
-      this.currentRequest = { controller, startedAt: this.ports.now() };
-      return request(controller.signal);
+      this.currentRequest = new LiveRequest(this.ports.now);
+      if (this.lifetime.signal.aborted) this.currentRequest.abort();
+      return send(this.currentRequest);
     });
   }
 
   private async send(): Promise<'again' | 'done'> {
     try {
-      const hasMore = await this.requestExclusively((signal) => this.sender.sendBatch(signal));
+      const hasMore = await this.requestExclusively((request) => this.sender.sendBatch(request));
       this.clashes.delete(this.sending);
-      if (!hasMore && !this.sender.holdsBack) return 'done';
+      const { holdsBack, awaitsCopy } = this.sender;
+      if (!hasMore && !holdsBack && !awaitsCopy) return 'done';
       this.setOffline(false);
-      if (this.polling.isFailing) this.polling.prompt();
+      if (this.polling.isFailing || awaitsCopy) this.polling.prompt();
       return hasMore ? 'again' : 'done';
     } catch (error) {
       return this.handleFailure(this.sending, error, isOffline(error) || this.offline);
@@ -184,25 +191,26 @@ export class TeamSync {
 
   private async poll(): Promise<'again' | 'done'> {
     await this.loading;
-    if (!this.watching || this.lifetime.signal.aborted) return 'done';
-    const { signal } = (this.currentPoll = new AbortController());
-    const since = this.replica.copy?.cursor;
+    if (!(this.watching || this.sender.awaitsCopy) || this.lifetime.signal.aborted) return 'done';
+    const request = (this.currentPoll = new LiveRequest(this.ports.now));
+    const { signal } = request;
+    const question = this.replica.nextQuestion();
     // Until a poll gets through, ask for an answer at once: it is how we learn that we are back.
-    const query = { since, wait: this.lastPollAnswered ? LIMITS.pollSeconds : 0 };
+    const canWait = this.lastPollAnswered && !this.sender.awaitsCopy && !question.query.robotId;
     this.lastPollAnswered = false;
     try {
-      const changes = await this.fetchChanges(query, signal);
+      const wait = canWait ? LIMITS.pollSeconds : 0;
+      const changes = await this.fetchChanges({ ...question.query, wait }, request);
       const receivedAt = this.ports.now();
+      const wasOffline = this.offline;
       this.lastPollAnswered = true;
       this.clashes.delete(this.polling);
-      // A server that starts the copy over may have been restored, or updated to know a write that was kept back.
-      if (changes.reset) this.sender.suspectsRestore = true;
-      if (this.offline || changes.includedWrites.length > 0 || changes.reset) this.sending.prompt();
       this.setOffline(false);
       await this.replica.exclusively(async () => {
-        // A send may have moved the copy meanwhile. This reply could then be older, so ask again.
-        if (!signal.aborted && this.replica.copy?.cursor === since)
-          await this.replica.advance(changes, receivedAt);
+        if (changes.reset) this.suspectRestore();
+        if (wasOffline || changes.includedWrites.length > 0 || this.sender.awaitsCopy) this.sending.prompt();
+        this.sender.awaitsCopy = false;
+        if (!signal.aborted) await this.replica.takeAnswer(question, changes, receivedAt);
       });
       return 'again';
     } catch (error) {
@@ -211,6 +219,12 @@ export class TeamSync {
       if (isOffline(error)) void this.replica.loadIfNewer();
       return this.handleFailure(this.polling, error, isOffline(error) || isProblem(error, 'serverFault'));
     }
+  }
+
+  /** A server that starts the copy over may have been restored, or updated to know a write that was kept back. */
+  private suspectRestore(): void {
+    this.sender.suspectsRestore = true;
+    this.sending.prompt();
   }
 
   /** Two failures are final. The rest are thrown on, to be retried. */
@@ -241,6 +255,7 @@ export class TeamSync {
     }
     await this.queue.remove(cancelled);
     this.watching = false;
+    this.sender.awaitsCopy = false;
     this.events.onRemoved();
   }
 

@@ -20,6 +20,7 @@ export interface TeamView extends Omit<Records, 'parts' | 'inventoryItems'> {
   viewer: Viewer;
   clockOffsetMs: number;
   ownMarks: TeamCopy['ownMarks'];
+  pendingRobots: TeamCopy['pendingRobots'];
 }
 
 type Standpoint = Pick<TeamView, 'viewer' | 'clockOffsetMs'>;
@@ -63,6 +64,7 @@ export class ViewBuilder {
       ...Object.fromEntries(overlays),
       ...standpoint,
       ownMarks: { ...copy.ownMarks, ...markTimes(queued) },
+      pendingRobots: copy.pendingRobots,
     };
   }
 

@@ -3,14 +3,14 @@ import {
   collectionsVisibleTo,
   REMEMBERED_WRITES,
   type Changes,
-  type Collections,
+  type CollectionName,
 } from '@/domain/api/changes';
+import { LIMITS } from '@/domain/common/limits';
 import type { Role } from '@/domain/teams/roles';
 import type { Context } from '../context';
-import { inChunks } from '../db/bulk';
 import { precompiled } from '../db/precompiled';
 import type { Db } from '../db/tables';
-import { refreshActor, type Actor } from '../http/access';
+import type { Actor } from '../http/access';
 import { teamNotFound } from '../http/refusal';
 import { formatCursor, type Position } from './cursor';
 import type { Touched } from './teamTransaction';
@@ -20,6 +20,14 @@ export interface Delta {
   changes: Changes;
   commits: Touched[];
 }
+
+/** The cursor is of no use here, or too much has changed since it to read in one go. */
+export type NoDelta = 'startOver' | 'tooLong';
+
+/** The fields of an answer besides its records. */
+export type Envelope = Omit<Changes, CollectionName | 'removed'>;
+
+export type IdsByCollection = Map<CollectionName, string[]>;
 
 const selectHead = precompiled((db, { teamId }: { teamId: string }) =>
   db
@@ -37,7 +45,7 @@ export async function readHead(db: Db, teamId: string): Promise<Position> {
   return head;
 }
 
-export const nothingNew = (position: Position, role: Role, now: Date): Changes => ({
+export const nothingNew = (position: Position, role: Role, now: Date): Envelope => ({
   cursor: formatCursor(position, role),
   reset: false,
   role,
@@ -54,45 +62,64 @@ const selectCommits = precompiled((db, { teamId, version }: { teamId: string; ve
     .orderBy('version'),
 );
 
-/** What changed after `since`, or null when this database never was at that position. */
-export async function readDelta(
-  { db, features, now }: Context,
-  { teamId, role }: Actor,
+/** Which records of these collections changed after `since`. Null when this database never was at that position. */
+export async function readTouchedSince(
+  db: Db,
+  teamId: string,
   since: Position,
-): Promise<Delta | null> {
+  names: readonly CollectionName[],
+): Promise<{ position: Position; commits: Touched[]; ids: IdsByCollection; isShort: boolean } | null> {
   const [first, ...later] = await selectCommits(db, { teamId, version: since.version });
   if (first?.version !== since.version || first.tag !== since.tag) return null;
 
   const commits = later.map((commit) => JSON.parse(commit.touched) as Touched);
-  const changes = nothingNew(later.at(-1) ?? first, role, now());
-  for (const name of collectionsVisibleTo(role)) {
-    const missing = new Set(commits.flatMap((commit) => commit.records[name] ?? []));
-    const records = await inChunks<{ id: string }>([...missing], (ids) =>
-      features.collections[name].load(db, { teamId, ids }),
-    );
+  const ids: IdsByCollection = new Map();
+  let count = 0;
+  for (const name of names) {
+    const changed = new Set(commits.flatMap((commit) => commit.records[name] ?? []));
+    if (changed.size > 0) ids.set(name, [...changed]);
+    count += changed.size;
+  }
+  const { version, tag } = later.at(-1) ?? first;
+  return { position: { version, tag }, commits, ids, isShort: count <= LIMITS.recordsInBriefReply };
+}
+
+export async function readDelta(
+  { db, features, now }: Context,
+  { teamId, role }: Actor,
+  since: Position,
+): Promise<Delta | NoDelta> {
+  const touched = await readTouchedSince(db, teamId, since, collectionsVisibleTo(role));
+  if (!touched) return 'startOver';
+  if (!touched.isShort) return 'tooLong';
+
+  const changes: Changes = nothingNew(touched.position, role, now());
+  for (const [name, ids] of touched.ids) {
+    const missing = new Set(ids);
+    const records = await features.collections[name].load(db, { teamId, ids });
     for (const { id } of records) missing.delete(id);
     if (records.length > 0) Object.assign(changes, { [name]: records });
     if (missing.size > 0) (changes.removed ??= {})[name] = [...missing];
   }
-  return { changes, commits };
+  return { changes, commits: touched.commits };
 }
 
-export async function readEverything({ db, features, now }: Context, asking: Actor): Promise<Changes> {
-  const { teamId, userId, role } = await refreshActor(db, asking);
-  const head = await readHead(db, teamId);
+/** The latest of someone's writes that were answered after one version and up to another, oldest first. */
+export async function readAnsweredWrites(
+  db: Db,
+  { teamId, userId }: Actor,
+  after: number,
+  upTo: number,
+): Promise<string[]> {
   const outcomes = await db
     .selectFrom('writeOutcomes')
     .select('clientId')
     .where('teamId', '=', teamId)
     .where('userId', '=', userId)
+    .where('version', '>', after)
+    .where('version', '<=', upTo)
     .orderBy('version', 'desc')
     .limit(REMEMBERED_WRITES)
     .execute();
-
-  const collections: Partial<Collections> = {};
-  for (const name of collectionsVisibleTo(role)) {
-    Object.assign(collections, { [name]: await features.collections[name].load(db, { teamId }) });
-  }
-  const includedWrites = outcomes.map(({ clientId }) => clientId).reverse();
-  return { ...nothingNew(head, role, now()), reset: true, includedWrites, ...collections };
+  return outcomes.map(({ clientId }) => clientId).reverse();
 }

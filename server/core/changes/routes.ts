@@ -36,7 +36,7 @@ export function syncRoutes(routes: Routes, context: Context): void {
     ON_TEAM,
     async (request, reply) => {
       const { actor, query } = request;
-      if (query.wait === 0) return sendChanges(reply, await feed.read(actor, query.since));
+      if (query.wait === 0 || query.robotId) return sendChanges(reply, await feed.read(actor, query));
 
       const changes = await polls.during(
         actor.teamId,
@@ -44,7 +44,7 @@ export function syncRoutes(routes: Routes, context: Context): void {
         (wait) => {
           // A phone that hangs up frees its place.
           reply.raw.once('close', () => wait.end());
-          return feed.poll(actor, query.since, wait);
+          return feed.poll(actor, query, wait);
         },
       );
       // The session may have been ended during the wait.
@@ -59,9 +59,18 @@ export function syncRoutes(routes: Routes, context: Context): void {
     ON_TEAM,
     async ({ actor, body }) => ({
       ...(await applyWrites(context, actor, body)),
-      changes: await feed.read(actor, body.since),
+      changes:
+        actor.keyedWrite && !body.brief
+          ? await feed.readToKeep(actor, body.since)
+          : await feed.readIfShort(actor, body.since),
       writeTypes: [...context.features.writeHandlers.keys()],
     }),
-    LEAN_REPLY,
+    {
+      ...LEAN_REPLY,
+      async finish(answered, { actor, body }, reply) {
+        if (answered.changes || body.brief) return answered;
+        return sendChanges(reply, { ...answered, changes: await feed.read(actor, { since: body.since }) });
+      },
+    },
   );
 }

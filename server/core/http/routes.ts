@@ -26,6 +26,15 @@ type Answer<C extends Call> = C['reply'] extends typeof NOTHING
     : ReplyOf<C>
   : ReplyOf<C>;
 
+interface RouteOptions<C extends Call> extends RouteShorthandOptions {
+  /** Adds what is too large to keep for a repeat of the request. It runs for the repeat too. */
+  finish?: (
+    answered: ReplyOf<C>,
+    request: RequestOf<C>,
+    reply: FastifyReply,
+  ) => Promise<ReplyOf<C> | FastifyReply>;
+}
+
 /** Makes the server's routes from the calls declared in `domain/api`. */
 export class Routes {
   constructor(
@@ -37,7 +46,7 @@ export class Routes {
     call: C,
     access: Access,
     answer: (request: RequestOf<C>, reply: FastifyReply) => Promise<Answer<C> | FastifyReply> | Answer<C>,
-    options: RouteShorthandOptions = {},
+    { finish, ...options }: RouteOptions<C> = {},
   ): void {
     const { method, path, query, body, status = 200 } = call;
     const params = call.params ?? (path.includes(':id') ? idParams : undefined);
@@ -63,7 +72,8 @@ export class Routes {
           const answered = await answer(request as RequestOf<C>, reply);
           return call.reply === NOTHING ? {} : answered;
         };
-        return request.keyedWrite ? request.keyedWrite.once(route) : route();
+        const answered = await (request.keyedWrite ? request.keyedWrite.once(route) : route());
+        return finish ? finish(answered as ReplyOf<C>, request as RequestOf<C>, reply) : answered;
       },
     });
   }

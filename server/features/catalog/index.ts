@@ -16,11 +16,15 @@ export const catalogFeature: Feature = {
     catalogItems: {
       load: loadStockedCatalogItems,
       madeFrom: [
-        { table: 'catalogItems', recordId: ID_IF_STOCKED },
         { table: 'inventoryItems', recordId: 'catalogItemId', onlySetting: 'catalogItemId' },
+        { table: 'catalogItems', recordId: ID_IF_STOCKED },
       ],
     },
-    catalogLinks: { load: loadCatalogLinks, madeFrom: [{ table: 'partCatalogLinks', recordId: 'partId' }] },
+    catalogLinks: {
+      load: loadCatalogLinks,
+      madeFrom: [{ table: 'partCatalogLinks', recordId: 'partId' }],
+      robotId: sql<string>`(select "robotId" from "parts" where "parts"."id" = "partId")`,
+    },
   },
   on: { partsRelabelled: autoLinkParts },
 };

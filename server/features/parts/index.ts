@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Feature } from '@/server/core/features';
 import { clearAssignments } from './clearAssignments';
 import { deleteParts } from './deleteParts';
@@ -24,6 +25,7 @@ export const partsFeature: Feature = {
         { table: 'parts', recordId: 'id' },
         { table: 'steps', recordId: 'partId' },
       ],
+      robotId: sql.ref('robotId'),
     },
   },
   on: {

@@ -36,16 +36,18 @@ export function createApi(
   });
 
   return async <C extends Call>(call: C, input: InputOf<C>, signal?: AbortSignal) => {
-    const { params, query, body, form, repeatKey } = input as CallInput;
+    const { params, query, body, form, repeatKey, onProgress } = input as CallInput;
     // axios's own timeout doesn't fire when a reply stalls mid-body.
     const controller = new AbortController();
     const abort = (): void => controller.abort();
     let isOver = false;
     let cancelDeadline = schedule(abort, form || call.slow ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS);
-    // A file that is still arriving is never cut off, however slow the link.
+    // A reply that is still arriving is never cut off, however slow the link.
     const extendDeadline = (): void => {
       cancelDeadline();
-      if (!isOver) cancelDeadline = schedule(abort, TIMEOUT_MS);
+      if (isOver) return;
+      cancelDeadline = schedule(abort, TIMEOUT_MS);
+      onProgress?.();
     };
     signal?.addEventListener('abort', abort);
     if (signal?.aborted) abort();

@@ -2,6 +2,8 @@
 export interface Fate {
   outMs?: number;
   backMs?: number;
+  /** The reply trickles in, some of it every second. */
+  arrivingSeconds?: number;
   lose?: 'request' | 'reply';
   /** The loss raises no error: the caller is left waiting. */
   silently?: boolean;
@@ -27,7 +29,7 @@ export function onWrites(fate: Fate, count = Infinity) {
 /** An axios adapter that carries a device's calls to the server, as `device.network` decides. */
 export function faultyAdapter(device, life) {
   const { world } = device;
-  return ({ method, url, params, data, headers, signal }) =>
+  return ({ method, url, params, data, headers, signal, onDownloadProgress = () => {} }) =>
     new Promise((resolve, reject) => {
       const request = {
         method: method.toUpperCase(),
@@ -46,8 +48,14 @@ export function faultyAdapter(device, life) {
         if (reply && device.online) resolve(reply);
         else reject(new Error('Network Error'));
       };
-      const comeBack = (reply?) =>
-        void (reply || !fate.silently ? life.pause(backMs).then(() => end(reply)) : null);
+      const arrive = async (reply) => {
+        for (let left = fate.arrivingSeconds ?? 0; left > 0; left -= 1) {
+          onDownloadProgress();
+          await life.pause(1000);
+        }
+        if (reply || !fate.silently) await life.pause(backMs).then(() => end(reply));
+      };
+      const comeBack = (reply?) => void arrive(reply);
       signal.addEventListener('abort', () => end());
 
       if (!device.online || fate.lose === 'request') return comeBack();

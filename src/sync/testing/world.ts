@@ -47,7 +47,10 @@ export class World {
     if (this.isDown) return htmlPage(502);
     const reply = await this.server.app.inject({
       method,
-      url: params?.since ? `${url}?since=${params.since}` : url,
+      url,
+      query: Object.fromEntries(
+        Object.entries(params ?? {}).filter(([name, value]) => value && name !== 'wait'),
+      ),
       payload: body,
       headers: { authorization },
     });
