@@ -29,8 +29,8 @@ function bundledCli() {
 }
 
 /** The command sees only the settings given here, never the developer's own. `through` is a command that runs it. */
-export function spawnCli(args, env, through = []) {
-  const [command, ...rest] = [...through, process.execPath, bundledCli(), ...args];
+export function spawnCli(args, env, through = [], cli = bundledCli()) {
+  const [command, ...rest] = [...through, process.execPath, cli, ...args];
   const child = spawn(command, rest, {
     env: { PATH: process.env.PATH, SystemRoot: process.env.SystemRoot, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -48,9 +48,16 @@ export const runCli = (args, env = {}) => spawnCli(args, env).ended;
 
 /**
  * A real `robot-parts serve` on loopback, on what `createStorage` gave or any `{data, databaseUrl}`.
- * Pass an earlier process's `port` to restart it at the same address.
+ * Pass an earlier process's `port` to restart it at the same address, or another build's `cli` file to run that.
  */
-export async function startProcess({ data, databaseUrl = undefined, port = 0, env = {}, through = [] }) {
+export async function startProcess({
+  data,
+  databaseUrl = undefined,
+  port = 0,
+  env = {},
+  through = [],
+  cli = undefined,
+}) {
   const { child, output, ended } = spawnCli(
     ['serve', '--port', String(port), '--data', data],
     {
@@ -58,6 +65,7 @@ export async function startProcess({ data, databaseUrl = undefined, port = 0, en
       ...env,
     },
     through,
+    cli,
   );
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {
