@@ -1,12 +1,14 @@
 import { z } from 'zod';
-import { optionalTextField } from '../common/fields';
+import { idField, idParams, optionalTextField } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import {
+  catalogEditSchema,
   catalogEntrySchema,
   catalogImportSchema,
   catalogItemSchema,
   catalogLinkSchema,
   catalogSearchSchema,
+  itemChoiceSchema,
   linkChoiceSchema,
 } from '../inventory/catalog';
 import { NOTHING, type Call } from './call';
@@ -15,8 +17,19 @@ import { readChanges } from './sync';
 const search = {
   method: 'GET',
   path: '/teams/:id/catalog',
-  query: z.object({ search: optionalTextField('The search').default('') }),
+  query: z.object({
+    search: optionalTextField('The search').default(''),
+    /** Puts this part's listing first, then the likeliest for it. */
+    partId: idField.optional(),
+  }),
   reply: catalogSearchSchema,
+} as const;
+
+/** A listing's id is unique only within its team. */
+const oneListing = {
+  path: '/teams/:id/catalog/:listingId',
+  params: idParams.extend({ listingId: idField }),
+  refreshes: [readChanges, search],
 } as const;
 
 export const catalogCalls = {
@@ -24,10 +37,12 @@ export const catalogCalls = {
   save: {
     method: 'POST',
     path: '/teams/:id/catalog',
-    body: catalogEntrySchema,
+    body: catalogEntrySchema.extend({ onlyIfNew: z.boolean().optional() }),
     reply: catalogItemSchema,
     refreshes: [readChanges, search],
   },
+  edit: { ...oneListing, method: 'PATCH', body: catalogEditSchema, reply: catalogItemSchema },
+  remove: { ...oneListing, method: 'DELETE', reply: NOTHING },
   importFile: {
     method: 'POST',
     path: '/teams/:id/catalog/import',
@@ -42,5 +57,18 @@ export const catalogCalls = {
     reply: catalogLinkSchema,
     refreshes: [readChanges],
   },
-  unlinkPart: { method: 'DELETE', path: '/parts/:id/catalog-link', reply: NOTHING, refreshes: [readChanges] },
+  matchToItem: {
+    method: 'PUT',
+    path: '/parts/:id/inventory-item',
+    body: itemChoiceSchema,
+    reply: NOTHING,
+    refreshes: [readChanges],
+  },
+  unlinkPart: {
+    method: 'DELETE',
+    path: '/parts/:id/catalog-link',
+    query: z.object({ leaveStock: z.stringbool().optional() }),
+    reply: NOTHING,
+    refreshes: [readChanges],
+  },
 } as const satisfies Record<string, Call>;

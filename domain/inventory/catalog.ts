@@ -44,6 +44,16 @@ export const catalogEntrySchema = z.object({
 });
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
 
+/** The code of the 409 that `onlyIfNew` gives. Its message says what saving would replace. */
+export const ALREADY_LISTED = 'already_listed';
+
+/** What is left out stays, and null clears a price or link. `expected` is what the author saw. */
+export const catalogEditSchema = catalogEntrySchema
+  .extend({ sku: catalogEntrySchema.shape.sku.unwrap() })
+  .partial()
+  .extend({ expected: catalogItemSchema.omit({ id: true, builtIn: true }).partial().optional() });
+export type CatalogEdit = z.infer<typeof catalogEditSchema>;
+
 const isBlank = (text: string): boolean => /^(n\/a|none|null|[-–—]*)$/i.test(text);
 const typedText = z
   .string()
@@ -98,5 +108,10 @@ export const catalogLinkSchema = z.object({
 });
 export type CatalogLink = z.infer<typeof catalogLinkSchema>;
 
+/** The part is a different thing from what it was matched to, so the stock of that stays where it is. */
+const leaveStock = z.boolean().optional();
+
 /** Naming the item that a part is already linked to confirms the match. */
-export const linkChoiceSchema = z.object({ catalogItemId: idField });
+export const linkChoiceSchema = z.object({ catalogItemId: idField, leaveStock });
+
+export const itemChoiceSchema = z.object({ inventoryItemId: idField, leaveStock });

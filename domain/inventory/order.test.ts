@@ -1,8 +1,8 @@
 import fc from 'fast-check';
+import { partsToSource } from './demand';
 import { formatCents, readPrice } from './money';
 import { orderOf, orderText } from './order';
 import { pieceName, statedPackSize } from './packs';
-import { partsToSource } from './toBuy';
 
 const listing = (id, vendor, fields) => [
   id,
@@ -22,9 +22,7 @@ test('the export goes by vendor in whole packs, and leaves nothing out', () => {
     { name: 'In stock', catalogItemId: 'W-3', toBuy: 0 },
     { name: 'Collar', catalogItemId: 'A-1', toBuy: 4 },
   ];
-  const unlinked = [
-    { name: 'Swerve module', partNumber: 'DRV-4', cadPartNumber: null, vendor: 'SDS', quantity: 4 },
-  ];
+  const unlinked = [{ name: 'Swerve module', partNumber: 'DRV-4', vendor: 'SDS', toBuy: 4 }];
 
   expect(orderText(orderOf(items, catalog, unlinked)).split('\n')).toEqual([
     'To buy',
@@ -39,7 +37,7 @@ test('the export goes by vendor in whole packs, and leaves nothing out', () => {
     '2 × Motor [W-2]: price unknown',
     'Subtotal: $150.00, plus 1 item of unknown price',
     '',
-    'Not linked to the catalog (price unknown, stock not counted)',
+    'Not linked to the catalog (price unknown)',
     '4 × Swerve module [DRV-4], SDS',
     '',
     'Total: $150.00, plus 3 items of unknown price',

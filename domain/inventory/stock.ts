@@ -10,10 +10,24 @@ export const totalReserved = (item: InventoryItem): number =>
 export const quantityInBin = (item: InventoryItem, binId: string): number =>
   item.stock.find((held) => held.binId === binId)?.qty ?? 0;
 
-export const reservedFor = (item: InventoryItem, robotId: string): number =>
-  item.reservations.find((held) => held.robotId === robotId)?.qty ?? 0;
+type ByRobot = InventoryItem['reservations'];
 
-type Adjustment = Pick<StockChange, 'delta' | 'binId' | 'robotId'>;
+const countFor = (counts: ByRobot, robotId: string): number =>
+  counts.find((count) => count.robotId === robotId)?.qty ?? 0;
+
+export const reservedFor = (item: InventoryItem, robotId: string): number =>
+  countFor(item.reservations, robotId);
+
+export const takenFor = (item: InventoryItem, robotId: string): number => countFor(item.taken, robotId);
+
+/** Changes one robot's count, which stops at 0. */
+export function addFor(counts: ByRobot, robotId: string, delta: number): ByRobot {
+  const qty = countFor(counts, robotId) + delta;
+  const others = counts.filter((count) => count.robotId !== robotId);
+  return qty > 0 ? [...others, { robotId, qty }] : others;
+}
+
+type Adjustment = Pick<StockChange, 'delta' | 'binId' | 'robotId' | 'putBack'>;
 type Take = { item: string; qty: number };
 
 const binGone = defineRefusal('binGone', 404, () => 'That bin no longer exists.');
@@ -35,9 +49,19 @@ const takesReserved = defineRefusal<Take & { left: number; reserved: number }>(
     `Can’t take ${qty} of ${item}: that leaves ${left}, and ${reserved} are reserved.`,
 );
 
-/** The bins that an adjustment draws on, in order. */
-const binsFor = ({ binId }: Adjustment, teamBins: readonly Bin[]): Bin[] =>
-  teamBins.filter((bin) => !binId || bin.id === binId).sort((a, b) => a.position - b.position);
+const inOthersBins = defineRefusal<Take & { available: number }>(
+  'inOthersBins',
+  422,
+  ({ item, qty, available }) =>
+    `Can’t take ${qty} of ${item}: only ${available} outside other robots’ bins. To take from one of those, choose it.`,
+);
+
+/** The bins that an adjustment draws on, in order. A take for a robot leaves other robots' bins alone. */
+function binsFor({ binId, robotId, delta }: Adjustment, teamBins: readonly Bin[]): Bin[] {
+  const bins = teamBins.filter((bin) => !binId || bin.id === binId).sort((a, b) => a.position - b.position);
+  if (binId || !robotId || delta > 0) return bins;
+  return [robotId, null].flatMap((owner) => bins.filter((bin) => bin.robotId === owner));
+}
 
 /** Why an adjustment can't be made, or null when it can. */
 export function refuseAdjustment(
@@ -51,8 +75,12 @@ export function refuseAdjustment(
 
   const take = { item: item.name, qty: -change.delta };
   const available = bins.reduce((sum, bin) => sum + quantityInBin(item, bin.id), 0);
-  if (available < take.qty)
-    return tooFewToTake({ ...take, available, bin: change.binId ? firstBin.label : null });
+  if (available < take.qty) {
+    if (change.binId) return tooFewToTake({ ...take, available, bin: firstBin.label });
+    return item.onHand < take.qty
+      ? tooFewToTake({ ...take, available: item.onHand, bin: null })
+      : inOthersBins({ ...take, available });
+  }
 
   const adjusted = adjustItem(item, change, teamBins);
   if (adjusted.onHand > LIMITS.stockQuantity) return overStockLimit();
@@ -60,25 +88,49 @@ export function refuseAdjustment(
   return reserved > adjusted.onHand ? takesReserved({ ...take, left: adjusted.onHand, reserved }) : null;
 }
 
-/** A take for a robot uses up that robot's reservation. */
+/** A take for a robot uses up that robot's reservation, and counts towards what it requires. */
 export function adjustItem(item: InventoryItem, change: Adjustment, teamBins: readonly Bin[]): InventoryItem {
-  const { delta, robotId } = change;
-  const reservations = item.reservations
-    .map((held) => (delta < 0 && held.robotId === robotId ? { ...held, qty: held.qty + delta } : held))
-    .filter(({ qty }) => qty > 0);
+  const { delta, robotId, putBack } = change;
   const stock = spreadOverBins(item, delta, binsFor(change, teamBins));
-  return { ...item, onHand: item.onHand + delta, reservations, stock };
+  const adjusted = { ...item, onHand: item.onHand + delta, stock };
+  if (robotId && delta < 0) adjusted.reservations = addFor(item.reservations, robotId, delta);
+  if (robotId && (delta < 0 || putBack)) adjusted.taken = addFor(item.taken, robotId, -delta);
+  return adjusted;
 }
 
-/** Sets one robot's whole reservation. */
-export function reserveItem(item: InventoryItem, robotId: string, qty: number): StockOutcome {
-  const others = item.reservations.filter((held) => held.robotId !== robotId);
-  const reservations = qty > 0 ? [...others, { robotId, qty }] : others;
-  if (totalReserved({ ...item, reservations }) <= item.onHand) return { item: { ...item, reservations } };
+/** How many went into or came out of each bin. */
+export function binsChanged(before: InventoryItem, after: InventoryItem): InventoryItem['stock'] {
+  const binIds = new Set([...before.stock, ...after.stock].map(({ binId }) => binId));
+  return [...binIds]
+    .map((binId) => ({ binId, qty: Math.abs(quantityInBin(after, binId) - quantityInBin(before, binId)) }))
+    .filter(({ qty }) => qty > 0);
+}
 
-  const extra = qty - reservedFor(item, robotId);
+/** Raises or lowers one robot's reservation. */
+export function reserveItem(item: InventoryItem, robotId: string, delta: number): StockOutcome {
+  const held = reservedFor(item, robotId);
+  if (held + delta < 0) return { refusal: `Can’t release ${-delta}: only ${held} reserved for this robot.` };
+  const reserved = totalReserved(item);
+  if (reserved + delta <= item.onHand)
+    return { item: { ...item, reservations: addFor(item.reservations, robotId, delta) } };
   return {
-    refusal: `Can’t reserve ${extra} more of ${item.name}: ${item.onHand} on hand, ${totalReserved(item)} already reserved.`,
+    refusal: `Can’t reserve ${delta} more of ${item.name}: ${item.onHand} on hand, ${reserved} already reserved.`,
+  };
+}
+
+/** One item with the counts of both. */
+export function mergeItems(item: InventoryItem, other: InventoryItem): InventoryItem {
+  const addAll = (counts: ByRobot, more: ByRobot): ByRobot =>
+    more.reduce((sums, { robotId, qty }) => addFor(sums, robotId, qty), counts);
+  return {
+    ...item,
+    onHand: item.onHand + other.onHand,
+    stock: other.stock.reduce(
+      (stock, { binId, qty }) => spreadOverBins({ stock }, qty, [{ id: binId }]),
+      item.stock,
+    ),
+    reservations: addAll(item.reservations, other.reservations),
+    taken: addAll(item.taken, other.taken),
   };
 }
 
@@ -95,7 +147,11 @@ export function moveItem(item: InventoryItem, move: BinMove, teamBins: readonly 
 }
 
 /** An addition all goes to the first bin; a take empties each bin in turn. */
-function spreadOverBins(item: InventoryItem, delta: number, bins: readonly Bin[]): InventoryItem['stock'] {
+function spreadOverBins(
+  item: Pick<InventoryItem, 'stock'>,
+  delta: number,
+  bins: readonly Pick<Bin, 'id'>[],
+): InventoryItem['stock'] {
   const quantities = new Map(item.stock.map(({ binId, qty }) => [binId, qty]));
   let remaining = delta;
   for (const bin of bins) {

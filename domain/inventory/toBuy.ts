@@ -1,48 +1,68 @@
-import type { Part } from '../parts/parts';
-import type { Robot } from '../parts/robots';
-import type { CatalogLink } from './catalog';
-import type { InventoryItem, ItemFigures } from './inventory';
-import { totalReserved } from './stock';
+import { groupBy } from '../common/collections';
+import { counted } from '../common/wording';
+import type { Demand, ItemDemand, Use } from './demand';
+import type { CutList, InventoryItem, ItemFigures, RobotFigures } from './inventory';
+import { barsFor, describeInches } from './lengths';
+import { reservedFor, takenFor, totalReserved } from './stock';
 
-type NeededPart = Pick<Part, 'id' | 'robotId' | 'quantity' | 'classification' | 'removedFromCad'>;
+const NO_DEMAND: ItemDemand = { uses: [], barInches: null };
 
-/** The pieces required of each catalog item, by robot. */
-export type Requirements = ReadonlyMap<string, ReadonlyMap<string, number>>;
+const total = <Each>(all: readonly Each[], valueOf: (each: Each) => number): number =>
+  all.reduce((sum, each) => sum + valueOf(each), 0);
 
-export const isBought = (part: Pick<Part, 'classification'>): boolean => part.classification !== 'custom';
+const everyPiece = ({ required }: Use): number => required;
+const notReceived = ({ required, received }: Use): number => required - received;
 
-/** The COTS and hardware parts that are still in CAD on active robots. */
-export function partsToSource<Needed extends NeededPart>(
-  parts: Iterable<Needed>,
-  robots: Iterable<Pick<Robot, 'id' | 'active'>>,
-): Needed[] {
-  const activeIds = new Set([...robots].filter(({ active }) => active).map(({ id }) => id));
-  return [...parts].filter((part) => isBought(part) && !part.removedFromCad && activeIds.has(part.robotId));
+/** How many of the item these pieces take: one each, or the bars that they are cut from. */
+function unitsFor({ uses, barInches }: ItemDemand, piecesOf: (use: Use) => number): number {
+  if (!barInches) return total(uses, piecesOf);
+  const cuts = uses.map((use) => ({ inches: use.cutInches ?? barInches, pieces: piecesOf(use) }));
+  return barsFor(cuts, barInches);
 }
 
-/** `sourced` comes from `partsToSource`; `links` is keyed by part. */
-export function requirementsOf(
-  sourced: readonly NeededPart[],
-  links: ReadonlyMap<string, CatalogLink>,
-): Requirements {
-  const requirements = new Map<string, Map<string, number>>();
-  for (const { id, robotId, quantity } of sourced) {
-    const link = links.get(id);
-    if (!link) continue;
-    const byRobot = requirements.get(link.catalogItemId) ?? new Map<string, number>();
-    requirements.set(link.catalogItemId, byRobot.set(robotId, (byRobot.get(robotId) ?? 0) + quantity));
-  }
-  return requirements;
+function robotFiguresOf(item: InventoryItem, robotId: string, demand: ItemDemand): RobotFigures {
+  const required = unitsFor(demand, everyPiece);
+  const received = Math.max(0, required - unitsFor(demand, notReceived));
+  const taken = takenFor(item, robotId);
+  const reserved = reservedFor(item, robotId);
+  // Pieces that arrive are often both marked Received and taken from stock, so neither pair is a sum.
+  const needed = Math.max(0, required - Math.max(received, taken));
+  const held = Math.max(0, received - taken, reserved - needed);
+  return { robotId, required, received, taken, reserved, needed, held };
 }
 
-export function figuresOf(item: InventoryItem, requirements: Requirements): ItemFigures {
-  const byRobot = requirements.get(item.catalogItemId ?? '');
-  const required = [...(byRobot?.values() ?? [])].reduce((sum, qty) => sum + qty, 0);
-  // Only what a robot holds beyond its own need: the rest is already counted in `required`.
-  const otherReservations = item.reservations.reduce(
-    (sum, { robotId, qty }) => sum + Math.max(0, qty - (byRobot?.get(robotId) ?? 0)),
-    0,
+function cutListOf({ uses, barInches }: ItemDemand): CutList | null {
+  const cutUses = uses.filter((use) => use.cutInches && notReceived(use) > 0);
+  if (!barInches || cutUses.length === 0) return null;
+  const inches = total(cutUses, (use) => (use.cutInches ?? 0) * notReceived(use));
+  return { pieces: total(cutUses, notReceived), inches, barInches };
+}
+
+/** The one rule for what is left to buy, with each step of its working. */
+export function figuresOf(item: InventoryItem, { byItem }: Demand): ItemFigures {
+  const demand = byItem.get(item.id) ?? NO_DEMAND;
+  const usesByRobot = groupBy(demand.uses, ({ robotId }) => robotId);
+  const robotIds = new Set([...usesByRobot.keys(), ...item.reservations.map(({ robotId }) => robotId)]);
+  const robots = [...robotIds].map((robotId) =>
+    robotFiguresOf(item, robotId, { ...demand, uses: usesByRobot.get(robotId) ?? [] }),
   );
-  const toBuy = Math.max(0, required - (item.onHand - otherReservations));
-  return { required, reserved: totalReserved(item), toBuy };
+
+  // Two robots' short pieces can come out of one bar.
+  const barsShared =
+    total(robots, ({ required, received }) => required - received) - unitsFor(demand, notReceived);
+  const needed = Math.max(0, total(robots, (robot) => robot.needed) - Math.max(0, barsShared));
+  const held = total(robots, (robot) => robot.held);
+  return {
+    required: unitsFor(demand, everyPiece),
+    reserved: totalReserved(item),
+    needed,
+    held,
+    toBuy: Math.max(0, needed - Math.max(0, item.onHand - held)),
+    robots,
+    cutList: cutListOf(demand),
+  };
 }
+
+/** "6 pieces, 10.25 in altogether, cut from 36 in lengths with 1/8 in for each cut" */
+export const describeCuts = ({ pieces, inches, barInches }: CutList): string =>
+  `${counted(pieces, 'piece')}, ${describeInches(inches)} altogether, cut from ${describeInches(barInches)} lengths with 1/8 in for each cut`;

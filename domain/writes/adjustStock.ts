@@ -17,7 +17,11 @@ interface Subject {
 
 export const itemGone = defineRefusal('itemGone', 404, () => 'That item no longer exists.');
 const robotGone = defineRefusal('robotGone', 404, () => 'That robot no longer exists.');
-const stockDenied = defineRefusal('stockDenied', 403, () => 'Only mentors and admins can adjust stock.');
+export const stockDenied = defineRefusal(
+  'stockDenied',
+  403,
+  () => 'Only mentors and admins can adjust stock.',
+);
 
 export const adjustStock: WriteKind<AdjustStock, Subject, InventoryItem> = {
   type: 'adjustStock',
@@ -44,5 +48,14 @@ export const adjustStock: WriteKind<AdjustStock, Subject, InventoryItem> = {
 
   apply: ({ item, bins }, change) => adjustItem(item, change, bins),
 
+  askAgain: ({ inventoryItemId, delta, reason, binId, robotId, putBack }) => ({
+    inventoryItemId,
+    delta,
+    reason,
+    binId,
+    robotId,
+    putBack,
+  }),
+  typed: ({ reason }) => reason,
   label: ({ item }, { delta }) => `${delta > 0 ? 'Add' : 'Take'} ${Math.abs(delta)} of ${item.name}`,
 };

@@ -3,7 +3,7 @@ import { chunked, groupBy } from '@/domain/common/collections';
 import { LIMITS } from '@/domain/common/limits';
 import { writeTeam } from '@/server/core/changes/teamTransaction';
 import { catalogItemId } from '@/server/features/catalog/identity';
-import { replaceLinks } from '@/server/features/catalog/links';
+import { byHand, NO_MATCH, replaceLinks } from '@/server/features/catalog/links';
 import { fileForm } from '@/server/testing/people';
 import { adjust, mark } from '@/server/testing/shop';
 
@@ -54,12 +54,8 @@ export async function playSeason({ context }, { team, admin, parts, steps }) {
     }
     const boughtIds = bought.map(({ id }) => id);
     await tx.db.updateTable('parts').set({ classification: 'cots' }).where('id', 'in', boughtIds).execute();
-    const linkTo = (index) => ({
-      catalogItemId: catalogItemId(listingAt(index)),
-      linkType: 'manual',
-      confirmed: 1,
-    });
-    await replaceLinks(tx, new Map(boughtIds.map((id, index) => [id, linkTo(index)])));
+    const linkTo = (index) => byHand({ ...NO_MATCH, catalogItemId: catalogItemId(listingAt(index)) });
+    await replaceLinks(tx, new Map(boughtIds.map((id, index) => [id, linkTo(index)])), 'matcher');
   });
 
   const marks = [...groupBy(steps, ({ partId }: any) => partId).values()].flatMap((onPart, index) =>

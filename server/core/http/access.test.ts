@@ -191,6 +191,9 @@ test.each(
       call('POST', `/teams/${ours.team.id}/bins`, { label: 'Tote', robotId: robot.id }),
     'a reservation’s robot': ({ robot }) =>
       call('PUT', `/inventory/${ours.item.id}/reservations/${robot.id}`, { qty: 1 }),
+    'the robot of a change to a reservation': ({ robot }) =>
+      call('POST', `/inventory/${ours.item.id}/reservations`, { robotId: robot.id, delta: 1 }),
+    'an edited bin’s robot': ({ robot }) => call('PATCH', `/bins/${ours.bin.id}`, { robotId: robot.id }),
     'a bin to move from': async ({ bin }) =>
       call('POST', `/inventory/${ours.item.id}/moves`, {
         fromBinId: bin.id,
@@ -205,6 +208,12 @@ test.each(
       }),
     'a catalog item': ({ catalogItem }) =>
       call('PUT', `/parts/${ours.boughtPart.id}/catalog-link`, { catalogItemId: catalogItem.id }),
+    'an item to match': ({ item }) =>
+      call('PUT', `/parts/${ours.boughtPart.id}/inventory-item`, { inventoryItemId: item.id }),
+    'a catalog item to edit': ({ catalogItem }) =>
+      call('PATCH', `/teams/${ours.team.id}/catalog/${catalogItem.id}`, { priceCents: 100 }),
+    'a catalog item to remove': ({ catalogItem }) =>
+      call('DELETE', `/teams/${ours.team.id}/catalog/${catalogItem.id}`),
     'a member to promote': ({ teammate }) =>
       call('PATCH', `/teams/${ours.team.id}/members/${teammate.id}`, { role: 'mentor' }),
     'a member to remove': ({ teammate }) => call('DELETE', `/teams/${ours.team.id}/members/${teammate.id}`),

@@ -20,7 +20,7 @@ beforeEach(async () => {
 
 const choose = (part, listing) =>
   shop.admin.call('PUT', `/parts/${part.id}/catalog-link`, { catalogItemId: listing.id });
-const relink = () => writeTeam(server.context, shop.team.id, autoLinkParts);
+const relink = () => writeTeam(server.context, shop.team.id, (tx) => autoLinkParts(tx));
 const itemNames = async () => (await room.inventory()).items.map(({ name }) => name);
 const changesSince = ({ cursor }) =>
   shop.admin.get(`${room.team}/changes?since=${encodeURIComponent(cursor)}`);
@@ -104,13 +104,24 @@ test('an unlinked part stays unlinked until someone links it', async () => {
   expect((await choose(part, bearing)).body.linkType).toBe('manual');
 });
 
-test('a corrected match leaves its old item only if that was ever stocked', async () => {
+test('a corrected match leaves no item behind', async () => {
   const part = await room.addBoughtPart({ partNumber: 'AC-100' });
   await choose(part, collar);
   expect(await itemNames()).toEqual(['Collar']);
   await shop.send(shop.admin, adjust(await room.itemNamed('Collar'), 2));
   await choose(part, bearing);
-  expect(await itemNames()).toEqual(['Bearing', 'Collar']);
+  expect(await itemNames()).toEqual(['Bearing']);
+});
+
+test('a search for a part starts with its listing, then the likeliest', async () => {
+  const part = await room.addBoughtPart({ name: 'Kraken X44 motor, brushless' });
+  const found = async () => (await shop.admin.get(`${room.team}/catalog?partId=${part.id}`)).items;
+  expect((await found())[0].name).toContain('Kraken X44');
+  await choose(part, collar);
+  expect((await found()).slice(0, 2)).toMatchObject([
+    collar,
+    { name: expect.stringContaining('Kraken X44') },
+  ]);
 });
 
 test('stock that was added by hand under the same name counts once a part is linked', async () => {

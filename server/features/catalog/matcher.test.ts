@@ -1,10 +1,10 @@
 import { catalogEntrySchema } from '@/domain/inventory/catalog';
 import { catalogItemId } from './identity';
-import { createMatcher } from './matcher';
+import { Matcher } from './matcher';
 import { STARTER_ITEMS } from './starter';
 import starterList from './starterList.json';
 
-const match = createMatcher(
+const matcher = new Matcher().add(
   [
     ['bearing', 'VEXpro', '217-2731', 'Hex Bearing'],
     ['blue', 'Acme', 'ac-3480_blue', 'Soft Wheel'],
@@ -13,9 +13,12 @@ const match = createMatcher(
     ['short', 'Acme', '25', 'Chain'],
     ['maker', 'WCP', 'XY-900', 'Encoder'],
     ['reseller', 'Acme', 'XY-900', 'Encoder, resold'],
+    ['flanged', 'Acme', 'AC-2986', 'Flanged Bearing (FR8ZZ-HexHD)'],
+    ['screw', 'Acme', 'AC-0265', '#10-32 x .375" L SHCS'],
     ['module', 'SDS', '', 'Swerve Module'],
   ].map(([id, vendor, sku, name]) => ({ id, vendor, sku, name })),
 );
+const match = (part) => matcher.find(part);
 
 test.each([
   ['a SKU in any case', 'Wheel', 'AC-3480_BLUE', 'blue'],
@@ -26,6 +29,9 @@ test.each([
   ['a SKU before a name', 'Hex Bearing', 'ac-3480_green', 'green'],
   ['a name, whatever its case, punctuation and pack', '1/2  BUSHING', 'P-1', 'half'],
   ['a name where there is no SKU', 'swerve-module', '', 'module'],
+  ['a number inside a listing’s name', 'Hex bore bearing', 'FR8ZZ-HexHD', 'flanged'],
+  ['no shorter number inside one', 'Round bore bearing', 'FR8ZZ', undefined],
+  ['no size inside one', 'Nut', '10-32', undefined],
   ['no other measure', '1.2 Bushing', '', undefined],
   ['no longer SKU', 'Thing', '217-27310', undefined],
   ['no short SKU inside a name', '#25 Sprocket', '', undefined],

@@ -1,39 +1,90 @@
+import { setImmediate as otherRequests } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import type { CatalogEntry, CatalogImport, CatalogItem } from '@/domain/inventory/catalog';
+import { chunked } from '@/domain/common/collections';
+import {
+  ALREADY_LISTED,
+  type CatalogEntry,
+  type CatalogImport,
+  type CatalogItem,
+} from '@/domain/inventory/catalog';
+import { describePrice } from '@/domain/inventory/order';
 import { statedPackSize } from '@/domain/inventory/packs';
-import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
-import { inChunks, insertAll } from '@/server/core/db/bulk';
+import { writeTeam, writeTeamAs, type TeamTransaction } from '@/server/core/changes/teamTransaction';
+import type { Context } from '@/server/core/context';
+import { insertAll, ROWS_PER_STATEMENT } from '@/server/core/db/bulk';
+import type { Actor } from '@/server/core/http/access';
+import { Refusal } from '@/server/core/http/refusal';
 import { autoLinkParts } from './autoLink';
-import { loadCatalog } from './load';
-import { refreshShelf } from './shelf';
+import { catalogItemId } from './identity';
+import { loadCatalog, loadMatcher } from './load';
 
-/** Adds or updates the team's own rows, keyed by `catalogItemId`, then matches parts again. */
-export async function saveCatalogEntries(
+/** Adds or updates one of the team's own rows, then matches parts again. */
+export async function saveListing(
   tx: TeamTransaction,
+  { onlyIfNew, ...entry }: CatalogEntry & { onlyIfNew?: boolean },
+): Promise<CatalogItem> {
+  const id = catalogItemId(entry);
+  const known = await loadCatalog(tx.db, { teamId: tx.teamId, ids: [id] });
+  const before = known.get(id);
+  const listing = withEntry(id, entry, before);
+  if (before && isDeepStrictEqual(before, listing)) return before;
+  if (before && onlyIfNew) {
+    const [was, willBe] = [before, listing].map((each) => `“${each.name}”, ${describePrice(each)}`);
+    const message = `${before.vendor} ${before.sku || before.name} is already in the catalog as ${was}. It would become ${willBe}, for every part that is linked to it.`;
+    throw new Refusal(409, ALREADY_LISTED, message);
+  }
+  await storeListings(tx, [listing], known);
+  await autoLinkParts(tx);
+  return { ...listing, builtIn: false };
+}
+
+/**
+ * Saves a file's rows, keyed by `catalogItemId`, a slice at a time so that other requests get their turn.
+ * An import that is cut short keeps the rows that it had saved, and importing again finishes it.
+ */
+export async function importListings(
+  context: Context,
+  actor: Actor,
   entries: ReadonlyMap<string, CatalogEntry>,
 ): Promise<CatalogImport> {
-  const { db, teamId } = tx;
-  const known = await loadCatalog(db, { teamId, ids: [...entries.keys()] });
-  const changed = [...entries]
-    .map(([id, entry]) => withEntry(id, entry, known.get(id)))
-    .filter((item) => !isDeepStrictEqual(item, known.get(item.id)));
-  const updatedIds = changed.map(({ id }) => id).filter((id) => known.has(id));
+  const counts = { added: 0, updated: 0, unchanged: 0 };
+  for (const slice of chunked([...entries], ROWS_PER_STATEMENT)) {
+    await writeTeam(context, actor.teamId, async (tx) => {
+      const known = await loadCatalog(tx.db, { teamId: tx.teamId, ids: slice.map(([id]) => id) });
+      const changed = slice
+        .map(([id, entry]) => withEntry(id, entry, known.get(id)))
+        .filter((listing) => !isDeepStrictEqual(listing, known.get(listing.id)));
+      await storeListings(tx, changed, known);
+      for (const { id } of changed) counts[known.has(id) ? 'updated' : 'added'] += 1;
+      counts.unchanged += slice.length - changed.length;
+    });
+    await otherRequests();
+  }
+  const matcher = await loadMatcher(context.db, actor.teamId);
+  return writeTeamAs(context, actor, async (tx) => {
+    await autoLinkParts(tx, matcher);
+    return counts;
+  });
+}
 
-  await inChunks(updatedIds, (ids) =>
-    db.deleteFrom('catalogItems').where('teamId', '=', teamId).where('id', 'in', ids).execute(),
-  );
-  await insertAll(
-    db,
-    'catalogItems',
-    changed.map(({ builtIn: _builtIn, ...facts }) => ({ ...facts, teamId })),
-  );
-  await refreshShelf(tx, new Map(changed.map((item) => [item.id, item])));
-  await autoLinkParts(tx);
-  return {
-    added: changed.length - updatedIds.length,
-    updated: updatedIds.length,
-    unchanged: entries.size - changed.length,
-  };
+/** Writes up to a statement's worth of the team's own rows. `known` has what they replace. */
+export async function storeListings(
+  tx: TeamTransaction,
+  listings: readonly CatalogItem[],
+  known: ReadonlyMap<string, CatalogItem>,
+): Promise<void> {
+  const { db, teamId } = tx;
+  const updates = listings.flatMap((after) => {
+    const before = known.get(after.id);
+    return before ? { before, after } : [];
+  });
+  if (updates.length > 0) {
+    const ids = updates.map(({ after }) => after.id);
+    await db.deleteFrom('catalogItems').where('teamId', '=', teamId).where('id', 'in', ids).execute();
+  }
+  const rows = listings.map(({ builtIn: _builtIn, ...facts }) => ({ ...facts, teamId }));
+  await insertAll(db, 'catalogItems', rows);
+  if (updates.length > 0) await tx.emit('listingsChanged', { updates });
 }
 
 /** What an entry leaves out is kept, so that a list without prices wipes none. */

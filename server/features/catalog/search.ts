@@ -2,23 +2,59 @@ import { firstInOrder } from '@/domain/common/firstInOrder';
 import { searchFor } from '@/domain/common/search';
 import { CATALOG_PAGE, type CatalogSearch } from '@/domain/inventory/catalog';
 import { byName } from '@/domain/inventory/inventory';
+import { likenessTo } from '@/domain/inventory/names';
+import { ownRow } from '@/server/core/db/scope';
 import type { Db } from '@/server/core/db/tables';
-import { loadCatalog } from './load';
-import { STARTER_ITEMS } from './starter';
+import { numbersOf } from './autoLink';
+import { skuKey } from './identity';
+import { loadCatalog, loadListingsInSlices } from './load';
+import type { Listing } from './matcher';
+
+/** A part's number in a listing says more than any words that they share. */
+const SAME_NUMBER = 1000;
 
 /** Reads only the searched columns of the whole catalog, and the rest for the one page that is returned. */
-export async function searchCatalog(db: Db, teamId: string, search: string): Promise<CatalogSearch> {
-  const own = await db
-    .selectFrom('catalogItems')
-    .select(['id', 'vendor', 'sku', 'name'])
-    .where('teamId', '=', teamId)
-    .execute();
-  const replaced = new Set(own.filter(({ id }) => STARTER_ITEMS.has(id)).map(({ id }) => id));
-  const starters = [...STARTER_ITEMS.values()].filter(({ id }) => !replaced.has(id));
-
+export async function searchCatalog(
+  db: Db,
+  teamId: string,
+  { search, partId }: { search: string; partId?: string },
+): Promise<CatalogSearch> {
   const matches = searchFor(search);
-  const found = [...starters, ...own].filter(({ name, sku, vendor }) => matches(name, sku, vendor));
-  const ids = firstInOrder(found, CATALOG_PAGE, byName).map(({ id }) => id);
+  const found: Listing[] = [];
+  for await (const slice of loadListingsInSlices(db, teamId))
+    found.push(...slice.filter(({ name, sku, vendor }) => matches(name, sku, vendor)));
+
+  const scores = partId ? await scoresFor(db, teamId, partId, found) : undefined;
+  const likeliestFirst = (a: Listing, b: Listing): number =>
+    (scores?.get(b) ?? 0) - (scores?.get(a) ?? 0) || byName(a, b);
+  const ids = firstInOrder(found, CATALOG_PAGE, likeliestFirst).map(({ id }) => id);
   const page = await loadCatalog(db, { teamId, ids });
   return { items: ids.flatMap((id) => page.get(id) ?? []), total: found.length };
+}
+
+async function scoresFor(
+  db: Db,
+  teamId: string,
+  partId: string,
+  listings: readonly Listing[],
+): Promise<Map<Listing, number> | undefined> {
+  const part = await db
+    .selectFrom('parts')
+    .leftJoin('partCatalogLinks', 'partId', 'id')
+    .select(['name', 'vendor', 'catalogItemId'])
+    .select(['partNumber', 'cadPartId', 'cadPartNumber', 'vendorNumber', 'editedFields'])
+    .where(ownRow({ teamId }, partId, 'parts.id'))
+    .executeTakeFirst();
+  if (!part) return undefined;
+
+  const textOf = ({ name, sku, vendor }: Listing): string => `${name} ${sku} ${vendor}`;
+  const numbers = numbersOf(part).map(skuKey);
+  const scores = likenessTo([part.name, part.vendor, ...numbers].join(' '), listings, textOf);
+  for (const [listing, score] of scores) {
+    const text = textOf(listing).toLowerCase();
+    if (listing.id === part.catalogItemId) scores.set(listing, Number.MAX_VALUE);
+    else if (numbers.some((number) => number.length >= 5 && text.includes(number)))
+      scores.set(listing, score + SAME_NUMBER);
+  }
+  return scores;
 }

@@ -8,8 +8,11 @@ declare module '@/server/core/db/tables' {
     partCatalogLinks: {
       partId: string;
       teamId: string;
-      /** Null once a person has unlinked the part, which keeps auto-linking away from it. */
       catalogItemId: string | null;
+      /** An item with no listing. With neither id, a person has unlinked the part, and auto-linking keeps away. */
+      inventoryItemId: string | null;
+      /** The part's name and numbers when it was auto-linked. */
+      matchedAs: string | null;
       linkType: 'auto' | 'manual';
       confirmed: Flag;
     };

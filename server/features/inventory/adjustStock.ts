@@ -1,12 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import { adjustStock, itemGone } from '@/domain/writes/adjustStock';
+import { binsChanged } from '@/domain/inventory/stock';
+import { isManager } from '@/domain/teams/roles';
+import { adjustStock, itemGone, stockDenied } from '@/domain/writes/adjustStock';
 import { handleWrite } from '@/server/core/changes/writeHandler';
 import { loadRobots } from '../robots/load';
+import { addToHistory } from './history';
 import { findItem, saveItem } from './items';
 import { loadBins } from './load';
 
 export const adjustStockHandler = handleWrite(adjustStock, {
-  async load(tx, { inventoryItemId }) {
+  async load(tx, { inventoryItemId }, { author }) {
+    if (!isManager(author.role)) return stockDenied();
     const { db, teamId } = tx;
     const item = await findItem(tx, inventoryItemId);
     if (!item) return itemGone();
@@ -15,12 +18,15 @@ export const adjustStockHandler = handleWrite(adjustStock, {
     };
   },
 
-  async save(tx, item, { write: { delta, reason, binId, robotId }, author: { userId }, at }) {
+  async save(tx, item, { write: { delta, reason, robotId }, subject, author: { userId }, at }) {
     await saveItem(tx, item);
-    const owner = { id: randomUUID(), teamId: tx.teamId, inventoryItemId: item.id };
-    await tx.db
-      .insertInto('stockAdjustments')
-      .values({ ...owner, delta, reason, binId, robotId, userId, at })
-      .execute();
+    await addToHistory(tx, item.id, {
+      delta,
+      reason,
+      bins: binsChanged(subject.item, item),
+      robotId,
+      userId,
+      at,
+    });
   },
 });

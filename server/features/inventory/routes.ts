@@ -1,49 +1,60 @@
+import { catalogCalls } from '@/domain/api/catalog';
 import { inventoryCalls } from '@/domain/api/inventory';
-import { byName, type CountedItem, type InventoryItem } from '@/domain/inventory/inventory';
-import { moveItem, reserveItem } from '@/domain/inventory/stock';
+import { byName } from '@/domain/inventory/inventory';
+import { reservedFor } from '@/domain/inventory/stock';
 import { figuresOf } from '@/domain/inventory/toBuy';
-import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
-import { belongsToTeam } from '@/server/core/db/scope';
-import { notFound } from '@/server/core/http/refusal';
 import type { Routes } from '@/server/core/http/routes';
-import { addBin } from './bins';
-import { loadItemCounter } from './figures';
-import { addItem, changeItem } from './items';
-import { loadBins, loadHistory, loadInventoryItems } from './load';
+import { addBin, editBin, removeBin } from './bins';
+import { changeReservation, moveStock } from './counts';
+import { addItem, matchToItem, removeItem, renameItem } from './editItems';
+import { loadDemand, withFigures } from './figures';
+import { loadHistory } from './history';
+import { itemOrGone } from './items';
+import { loadBins, loadInventoryItems } from './load';
 
 const OF_TEAM = { role: 'mentor', of: 'teams' } as const;
 const OF_ITEM = { role: 'mentor', of: 'inventoryItems' } as const;
-
-const withFigures = async ({ db, teamId }: TeamTransaction, item: InventoryItem): Promise<CountedItem> =>
-  (await loadItemCounter(db, teamId))(item);
+const OF_BIN = { role: 'mentor', of: 'bins' } as const;
+const OF_PART = { role: 'mentor', of: 'parts' } as const;
 
 export function inventoryRoutes(routes: Routes): void {
   routes.read(inventoryCalls.list, OF_TEAM, async (db, { actor: { teamId } }) => {
     const items = await loadInventoryItems(db, { teamId });
     const bins = await loadBins(db, { teamId });
+    const demand = await loadDemand(db, teamId, items);
     return {
-      items: items.map(await loadItemCounter(db, teamId)).sort(byName),
+      items: items.map((item) => ({ ...item, ...figuresOf(item, demand) })).sort(byName),
       bins: bins.sort((a, b) => a.position - b.position),
+      unmatched: demand.unmatched.sort(byName),
     };
   });
 
-  routes.write(inventoryCalls.addItem, OF_TEAM, async (tx, { body }) => {
-    const item = await addItem(tx, body.name);
-    // No part is linked to a new item, so nothing requires it.
-    return { ...item, ...figuresOf(item, new Map()) };
-  });
+  routes.write(inventoryCalls.addItem, OF_TEAM, async (tx, { body }) =>
+    withFigures(tx, await addItem(tx, body.name)),
+  );
+  routes.write(inventoryCalls.editItem, OF_ITEM, async (tx, { params, body }) =>
+    withFigures(tx, await renameItem(tx, params.id, body)),
+  );
+  routes.write(inventoryCalls.removeItem, OF_ITEM, (tx, { params }) => removeItem(tx, params.id));
+  routes.write(catalogCalls.matchToItem, OF_PART, (tx, { params, body }) => matchToItem(tx, params.id, body));
 
   routes.write(inventoryCalls.addBin, OF_TEAM, (tx, { body }) => addBin(tx, body));
+  routes.write(inventoryCalls.editBin, OF_BIN, (tx, { params, body }) => editBin(tx, params.id, body));
+  routes.write(inventoryCalls.removeBin, OF_BIN, (tx, { params, actor }) =>
+    removeBin(tx, params.id, actor.userId),
+  );
 
-  routes.write(inventoryCalls.reserve, OF_ITEM, async (tx, { params: { id, robotId }, body }) => {
-    if (!(await belongsToTeam(tx, 'robots', robotId))) throw notFound('That robot no longer exists.');
-    return withFigures(tx, await changeItem(tx, id, (item) => reserveItem(item, robotId, body.qty)));
+  routes.write(inventoryCalls.changeReservation, OF_ITEM, async (tx, { params, body, actor }) =>
+    withFigures(tx, await changeReservation(tx, await itemOrGone(tx, params.id), body, actor.userId)),
+  );
+  routes.write(inventoryCalls.reserve, OF_ITEM, async (tx, { params: { id, robotId }, body, actor }) => {
+    const item = await itemOrGone(tx, id);
+    const delta = body.qty - reservedFor(item, robotId);
+    return withFigures(tx, await changeReservation(tx, item, { robotId, delta }, actor.userId));
   });
-
-  routes.write(inventoryCalls.move, OF_ITEM, async (tx, { params, body }) => {
-    const bins = await loadBins(tx.db, { teamId: tx.teamId });
-    return withFigures(tx, await changeItem(tx, params.id, (item) => moveItem(item, body, bins)));
-  });
+  routes.write(inventoryCalls.move, OF_ITEM, async (tx, { params, body, actor }) =>
+    withFigures(tx, await moveStock(tx, await itemOrGone(tx, params.id), body, actor.userId)),
+  );
 
   routes.read(inventoryCalls.history, OF_ITEM, (db, { actor, params, query }) =>
     loadHistory(db, actor.teamId, params.id, query.page),

@@ -56,6 +56,45 @@ describe('adjustments', () => {
     });
   });
 
+  test('a take for a robot draws on its bins, then the team’s, and on another robot’s only by name', async () => {
+    const item = await room.addItem('Encoder', 1);
+    const crate = await room.addBin('Crate', practice);
+    await shop.send(shop.mentor, adjust(item, 2, { binId: tote.id }), adjust(item, 3, { binId: crate.id }));
+    const forPractice = (delta, fields = {}) =>
+      send(adjust(item, delta, { robotId: practice.id, ...fields }));
+
+    await forPractice(-2);
+    expect(await binCounts(item)).toEqual([1, 0, 2]);
+    expect((await room.history(item))[0]).toMatchObject({
+      binId: crate.id,
+      bins: [{ binId: crate.id, qty: 2 }],
+    });
+    expect((await forPractice(-3)).message).toContain('only 2 outside other robots’ bins');
+    await forPractice(-2);
+    expect((await room.history(item))[0].bins.map(({ binId }) => binId).sort()).toEqual(
+      [crate.id, unsorted.id].sort(),
+    );
+    await forPractice(-2, { binId: tote.id });
+    expect(await room.reread(item)).toMatchObject({ onHand: 0, taken: [{ robotId: practice.id, qty: 6 }] });
+  });
+
+  test('history has moves and reservations too', async () => {
+    const item = await room.addItem('Hub', 5);
+    await room.move(item, unsorted, tote, 2);
+    await room.reserve(item, practice, 3);
+    await room.reserve(item, practice, 1);
+    expect(await room.history(item)).toMatchObject([
+      { delta: 0, reason: 'Released 2', robotId: practice.id },
+      { delta: 0, reason: 'Reserved 3', robotId: practice.id },
+      { delta: 0, reason: 'Moved 2 from Unsorted to Tote · Test Robot', userId: shop.admin.id },
+      { delta: 5, binId: unsorted.id },
+    ]);
+  });
+
+  test('a member is refused whatever item they name', async () => {
+    expect(await shop.send(shop.member, adjust(shelf, 1))).toMatchObject([{ status: 403 }]);
+  });
+
   test('with 10 in stock, takes of 3 and 4 from two devices leave 3', async () => {
     const item = await room.addItem('Collar', 10);
     await Promise.all([shop.send(shop.admin, adjust(item, -3)), shop.send(shop.mentor, adjust(item, -4))]);
@@ -99,6 +138,18 @@ describe('reservations', () => {
     expect((await room.reread(item)).reserved).toBe(3);
     expect((await room.reserve(item, shop.robot, 1)).body.reserved).toBe(1);
     expect((await room.reserve(item, shop.robot, 0)).body.reservations).toEqual([]);
+  });
+
+  test('with 5 reserved, two mentors who add 1 and 3 at once make it 9', async () => {
+    const item = await room.addItem('Sprocket', 10);
+    await room.reserve(item, shop.robot, 5);
+    const change = (person, delta) =>
+      person.call('POST', `/inventory/${item.id}/reservations`, { robotId: shop.robot.id, delta });
+    await Promise.all([change(shop.admin, 1), change(shop.mentor, 3)]);
+    expect((await room.reread(item)).reserved).toBe(9);
+    expect((await change(shop.admin, -10)).body.message).toBe(
+      'Can’t release 10: only 9 reserved for this robot.',
+    );
   });
 
   test('with 4 in stock, of two simultaneous reservations of 3 exactly one succeeds', async () => {
@@ -172,11 +223,12 @@ test('concurrent adjustments, moves, reservations and resends keep the counts co
     return answers[0].status === 200 ? step.delta : 0;
   }
 
+  let run = 0;
   await fc.assert(
     fc.asyncProperty(
       fc.array(fc.array(action, { minLength: 2, maxLength: 6 }), { minLength: 1, maxLength: 3 }),
       async (rounds) => {
-        const item = await room.addItem('Spacer', 10);
+        const item = await room.addItem(`Spacer ${(run += 1)}`, 10);
         let accepted = 10;
         for (const round of rounds) {
           accepted += sum(await Promise.all(round.map((step) => perform(item, step))));

@@ -15,4 +15,15 @@ export async function stockStory({ call, admin, team, robot, bought, round }) {
   const listing = await call('POST /teams/:id/catalog', [team], listingAt(50_000 + round));
   await call('DELETE /parts/:id/catalog-link', [bought[round]]);
   await call('PUT /parts/:id/catalog-link', [bought[round]], { catalogItemId: listing.id });
+  await call('POST /inventory/:id/reservations', [item], { robotId: robot.id, delta: 1 });
+  await call('PATCH /inventory/:id', [item], { name: `Blind rivet ${round}` });
+  await call('PATCH /bins/:id', [to], { label: `Crate ${round}`, robotId: robot.id });
+  await call('DELETE /bins/:id', [to]);
+
+  const corrected = await call('PATCH /teams/:id/catalog/:listingId', [team, listing], {
+    sku: `AX-${round}`,
+  });
+  await call('DELETE /teams/:id/catalog/:listingId', [team, corrected]);
+  await call('PUT /parts/:id/inventory-item', [bought[round]], { inventoryItemId: item.id });
+  await call('DELETE /inventory/:id', [item]);
 }

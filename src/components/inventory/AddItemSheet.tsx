@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { catalogCalls } from '@/domain/api/catalog';
 import { inventoryCalls } from '@/domain/api/inventory';
-import { newInventoryItemSchema } from '@/domain/inventory/inventory';
+import { newInventoryItemSchema, type UnmatchedNeed } from '@/domain/inventory/inventory';
 import { saveOnline } from '@/src/hooks/api/useAction';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { useTeamId } from '@/src/stores/team';
@@ -8,15 +9,22 @@ import { TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 
 interface Props {
+  /** Fills in the name. Its parts are matched to the item, whatever that is called. */
+  forNeed?: UnmatchedNeed;
   onAdded: (itemId: string) => void;
   onClose: () => void;
 }
 
-export function AddItemSheet({ onAdded, onClose }: Props): ReactElement {
+export function AddItemSheet({ forNeed, onAdded, onClose }: Props): ReactElement {
   const teamId = useTeamId();
-  const form = useSchemaForm(newInventoryItemSchema, { name: '' });
+  const form = useSchemaForm(newInventoryItemSchema, { name: forNeed?.name ?? '' });
   const submission = useSubmit(form, async (body) => {
     const item = await saveOnline(inventoryCalls.addItem, { params: { id: teamId }, body });
+    for (const id of forNeed?.partIds.filter((partId) => !item.matchedPartIds.includes(partId)) ?? [])
+      await saveOnline(catalogCalls.matchToItem, {
+        params: { id },
+        body: { inventoryItemId: item.id, leaveStock: true },
+      });
     onClose();
     onAdded(item.id);
   });
@@ -26,8 +34,8 @@ export function AddItemSheet({ onAdded, onClose }: Props): ReactElement {
         control={form.control}
         name="name"
         label="Item name"
-        hint="Parts that are linked to the catalog show up here by themselves."
-        autoFocus
+        hint="Its stock counts for any part of this name. If the item exists, it opens."
+        autoFocus={!forNeed}
         onSubmitEditing={submission.submit}
       />
     </FormSheet>

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { choicesOf } from '@/components/ui/select';
-import { stockChangeSchema, stockQuantityField, UNSORTED_BIN } from '@/domain/inventory/inventory';
+import {
+  stockChangeSchema,
+  stockQuantityField,
+  UNSORTED_BIN,
+  type CountedItem,
+} from '@/domain/inventory/inventory';
+import { takenFor } from '@/domain/inventory/stock';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { useBins } from '@/src/hooks/inventory/useStock';
 import { useRobots } from '@/src/hooks/part/useRobots';
@@ -12,24 +18,32 @@ import { FormSheet } from '../form/FormSheet';
 const formSchema = stockChangeSchema.omit({ delta: true }).extend({ qty: stockQuantityField });
 
 interface Props {
-  itemId: string;
+  item: CountedItem;
   direction: 'Add' | 'Take';
   onClose: () => void;
 }
 
-export function AdjustSheet({ itemId, direction, onClose }: Props): ReactElement {
+export function AdjustSheet({ item, direction, onClose }: Props): ReactElement {
   const isTake = direction === 'Take';
   const bins = useBins();
   const robots = useRobots();
+  const [onlyNeedy, ...otherNeedy] = item.robots.filter(({ required, taken }) => required > taken);
+  const takers = robots.filter(({ id }) => takenFor(item, id) > 0);
   const form = useSchemaForm(formSchema, {
-    inventoryItemId: itemId,
+    inventoryItemId: item.id,
     qty: NaN,
     reason: '',
     binId: null,
-    robotId: null,
+    // A take that names no robot leaves its need standing, and the pieces would be ordered again.
+    robotId: isTake && onlyNeedy && otherNeedy.length === 0 ? onlyNeedy.robotId : null,
   });
   const submission = useSubmit(form, ({ qty, ...change }) =>
-    queueWrite({ type: 'adjustStock', ...change, delta: isTake ? -qty : qty }).then(onClose),
+    queueWrite({
+      type: 'adjustStock',
+      ...change,
+      delta: isTake ? -qty : qty,
+      putBack: !isTake && Boolean(change.robotId),
+    }).then(onClose),
   );
   const { control } = form;
   const binChoices = isTake ? choicesOf(bins, 'Any bin') : choicesOf(bins.slice(1), UNSORTED_BIN);
@@ -50,8 +64,20 @@ export function AdjustSheet({ itemId, direction, onClose }: Props): ReactElement
           control={control}
           name="robotId"
           label="For robot"
-          hint="Uses up what is reserved for that robot."
+          hint="Counts towards what that robot needs, and uses up its reservation."
           options={choicesOf(robots, 'No robot')}
+        />
+      )}
+      {!isTake && takers.length > 0 && (
+        <SelectField
+          control={control}
+          name="robotId"
+          label="Comes from"
+          hint="A robot needs again what is put back from it."
+          options={choicesOf(
+            takers.map(({ id, name }) => ({ id, name: `Put back from ${name}` })),
+            'New stock',
+          )}
         />
       )}
     </FormSheet>

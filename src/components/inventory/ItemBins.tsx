@@ -5,7 +5,7 @@ import { ListRow, RowGroup } from '@/components/ui/list-row';
 import type { InventoryItem } from '@/domain/inventory/inventory';
 import { quantityInBin } from '@/domain/inventory/stock';
 import { useBins, type NamedBin } from '@/src/hooks/inventory/useStock';
-import { AddBinSheet } from './AddBinSheet';
+import { BinSheet } from './BinSheet';
 import { MoveSheet } from './MoveSheet';
 
 export function ItemBins({ item }: { item: InventoryItem }): ReactElement | null {
@@ -41,7 +41,7 @@ export function ItemBins({ item }: { item: InventoryItem }): ReactElement | null
         <Button label="Add a bin to move stock into" variant="quiet" onPress={() => setAddingBin(true)} />
       )}
       {movingFrom && <MoveSheet item={item} from={movingFrom} onClose={() => setMovingFrom(null)} />}
-      {addingBin && <AddBinSheet onClose={() => setAddingBin(false)} />}
+      {addingBin && <BinSheet onClose={() => setAddingBin(false)} />}
     </Section>
   );
 }

@@ -33,7 +33,7 @@ export function ItemHistory({ item }: { item: ItemView }): ReactElement {
           {({ adjustments, more }) => (
             <>
               {adjustments.length === 0 ? (
-                <Text tone="muted">No adjustments yet.</Text>
+                <Text tone="muted">Nothing yet.</Text>
               ) : (
                 <RowGroup>
                   {adjustments.map((adjustment) => (
@@ -67,13 +67,20 @@ export function ItemHistory({ item }: { item: ItemView }): ReactElement {
   );
 }
 
-function AdjustmentRow({ delta, reason, userId, binId, robotId, at }: StockAdjustment): ReactElement {
+function AdjustmentRow({ delta, reason, userId, bins: drawn, robotId, at }: StockAdjustment): ReactElement {
   const detail = useTeamView(({ members, bins, robots }) =>
     joinDetails(
-      nameOf(members, userId),
+      (userId || delta !== 0) && nameOf(members, userId),
       formatMoment(at),
-      bins.get(binId ?? '')?.label,
-      robots.get(robotId ?? '')?.name,
+      ...drawn.map(({ binId, qty }) => {
+        const bin = bins.get(binId);
+        const owner = robots.get(bin?.robotId ?? '');
+        return (
+          bin &&
+          `${drawn.length > 1 ? `${qty} ` : ''}${delta > 0 ? 'into' : 'from'} ${owner ? `${owner.name}’s ` : ''}${bin.label}`
+        );
+      }),
+      robotId && robots.has(robotId) && `${delta > 0 ? 'back from' : 'for'} ${robots.get(robotId)?.name}`,
     ),
   );
   const change = (
@@ -81,5 +88,5 @@ function AdjustmentRow({ delta, reason, userId, binId, robotId, at }: StockAdjus
       {delta > 0 ? `+${delta}` : `−${-delta}`}
     </Text>
   );
-  return <ListRow title={reason} detail={detail} trailing={change} />;
+  return <ListRow title={reason} detail={detail} trailing={delta !== 0 && change} />;
 }

@@ -1,21 +1,28 @@
 import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { joinDetails } from '@/domain/common/wording';
-import { describePrice } from '@/domain/inventory/order';
+import { describeListing } from '@/domain/inventory/order';
 import type { CountedItemView } from '@/src/hooks/inventory/useStock';
 import { useTeamView } from '@/src/stores/team';
 import { QueuedClock } from '../part/badges';
 import { AdjustSheet } from './AdjustSheet';
+import { EditItemSheet } from './EditItemSheet';
 import { StockFigures } from './StockFigures';
 
-export function ItemSummary({ item }: { item: CountedItemView }): ReactElement {
+interface Props {
+  item: CountedItemView;
+  onRemoved: () => void;
+}
+
+export function ItemSummary({ item, onRemoved }: Props): ReactElement {
   const listing = useTeamView((view) => view.catalogItems.get(item.catalogItemId ?? ''));
   const [direction, setDirection] = useState<'Add' | 'Take' | null>(null);
+  const [editing, setEditing] = useState(false);
   return (
     <>
       <View className="gap-1">
@@ -24,12 +31,9 @@ export function ItemSummary({ item }: { item: CountedItemView }): ReactElement {
             {item.name}
           </Text>
           {item.queued && <QueuedClock />}
+          <IconButton icon={Pencil} label="Edit item" tone="muted" onPress={() => setEditing(true)} />
         </View>
-        <Text tone="muted">
-          {listing
-            ? joinDetails(listing.vendor, listing.sku, describePrice(listing))
-            : 'Not linked to the catalog'}
-        </Text>
+        <Text tone="muted">{listing ? describeListing(listing) : 'Not linked to the catalog'}</Text>
       </View>
       <HeroCard
         label={item.required > 0 ? `Stock · ${item.required.toLocaleString('en-US')} required` : 'Stock'}
@@ -47,7 +51,8 @@ export function ItemSummary({ item }: { item: CountedItemView }): ReactElement {
         />
         <Button label="Add stock" icon={Plus} className="flex-1" onPress={() => setDirection('Add')} />
       </View>
-      {direction && <AdjustSheet itemId={item.id} direction={direction} onClose={() => setDirection(null)} />}
+      {direction && <AdjustSheet item={item} direction={direction} onClose={() => setDirection(null)} />}
+      {editing && <EditItemSheet item={item} onRemoved={onRemoved} onClose={() => setEditing(false)} />}
     </>
   );
 }

@@ -27,11 +27,8 @@ export function ReservationSheet({ item, releaseFrom, onClose }: Props): ReactEl
     qty: releaseFrom ? reservedFor(item, releaseFrom) : NaN,
   });
   const submission = useSubmit(form, async ({ robotId, qty }) => {
-    const held = reservedFor(item, robotId);
-    if (releaseFrom && qty > held)
-      throw new Error(`Can’t release ${qty}: only ${held} reserved for this robot.`);
-    const body = { qty: releaseFrom ? held - qty : held + qty };
-    await saveOnline(inventoryCalls.reserve, { params: { id: item.id, robotId }, body });
+    const body = { robotId, delta: releaseFrom ? -qty : qty };
+    await saveOnline(inventoryCalls.changeReservation, { params: { id: item.id }, body });
     onClose();
   });
   const verb = releaseFrom ? 'Release' : 'Reserve';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Plus from 'lucide-react-native/icons/plus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,11 +14,11 @@ import { saveOnline, toastFailure } from '@/src/hooks/api/useAction';
 import { messageOf } from '@/src/lib/api/problem';
 import { pickFile, type PickedFile } from '@/src/lib/pickFile';
 import { useTeamId } from '@/src/stores/team';
-import { ListingSheet } from './ListingSheet';
+import { CatalogSheet } from './CatalogSheet';
 
 export function CatalogActions(): ReactElement {
   const teamId = useTeamId();
-  const [adding, setAdding] = useState(false);
+  const [editing, setEditing] = useState(false);
   // Not a toast: a row and column must stay on screen while the file is being fixed.
   const {
     mutate,
@@ -36,12 +36,12 @@ export function CatalogActions(): ReactElement {
     <Section label="Catalog">
       <View className="flex-row gap-3">
         <Button
-          label="Add item"
-          spokenLabel="Add item to the catalog"
-          icon={Plus}
+          label="Add or edit"
+          spokenLabel="Add or edit catalog items"
+          icon={Pencil}
           variant="quiet"
           className="flex-1"
-          onPress={() => setAdding(true)}
+          onPress={() => setEditing(true)}
         />
         <Button
           label="Import CSV"
@@ -62,7 +62,7 @@ export function CatalogActions(): ReactElement {
           {counted(counts.added, 'item')} added, {counts.updated} updated, {counts.unchanged} unchanged.
         </Callout>
       )}
-      {adding && <ListingSheet onClose={() => setAdding(false)} />}
+      {editing && <CatalogSheet onClose={() => setEditing(false)} />}
     </Section>
   );
 }

@@ -1,18 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { ListRow, RowGroup } from '@/components/ui/list-row';
 import { SearchInput } from '@/components/ui/search-input';
 import { Sheet } from '@/components/ui/sheet';
 import { Spinner } from '@/components/ui/spinner';
-import { Text } from '@/components/ui/text';
-import { counted, joinDetails } from '@/domain/common/wording';
-import { describePrice } from '@/domain/inventory/order';
+import { SectionLabel, Text } from '@/components/ui/text';
+import { joinDetails } from '@/domain/common/wording';
+import type { InventoryItem } from '@/domain/inventory/inventory';
 import type { Part } from '@/domain/parts/parts';
-import { useCatalogLink } from '@/src/hooks/ordering/useCatalogLink';
-import { useCatalogSearch } from '@/src/hooks/ordering/useCatalogSearch';
-import { useTeamView } from '@/src/stores/team';
-import { Loaded } from '../Loaded';
+import { useItemsByPart } from '@/src/hooks/inventory/useStock';
+import { useLikelyItems } from '@/src/hooks/ordering/useLikelyItems';
+import { useMatch, useStockLeftBehind, type MatchChoice } from '@/src/hooks/ordering/useMatch';
+import { ListingResults } from './ListingResults';
 import { ListingSheet } from './ListingSheet';
 
 interface Props {
@@ -23,29 +24,59 @@ interface Props {
 export function MatchSheet({ part, onClose }: Props): ReactElement {
   const [search, setSearch] = useState('');
   const [adding, setAdding] = useState(false);
-  const results = useCatalogSearch(search);
-  const isLinked = useTeamView((view) => view.catalogLinks.has(part.id));
-  const linking = useCatalogLink(part.id);
-  const choose = (catalogItemId: string | null): void => {
-    if (!linking.isPending) linking.mutate(catalogItemId, { onSuccess: onClose });
-  };
-  const isSaving = (catalogItemId: string | null): boolean =>
-    linking.isPending && linking.variables === catalogItemId;
+  const [asking, setAsking] = useState<MatchChoice | null>(null);
+  const current = useItemsByPart().get(part.id);
+  const leftBehind = useStockLeftBehind(part.id);
+  const ownItems = useLikelyItems(part, search);
+  const matching = useMatch(part.id);
 
-  if (adding) return <ListingSheet forPart={part} onClose={onClose} />;
+  const isCurrent = ({ to, id }: MatchChoice): boolean =>
+    id === (to === 'listing' ? current?.catalogItemId : current?.id);
+  const save = (choice: MatchChoice): void => {
+    if (!matching.isPending) matching.mutate(choice, { onSuccess: onClose });
+  };
+  const choose = (choice: MatchChoice): void => {
+    setAdding(false);
+    if (leftBehind && !isCurrent(choice) && !choice.leaveStock) setAsking(choice);
+    else save(choice);
+  };
+  const trailingOf = (choice: MatchChoice): ReactElement | false =>
+    matching.isPending && matching.variables.id === choice.id ? (
+      <Spinner />
+    ) : (
+      isCurrent(choice) && <Badge label="Current" tone="done" />
+    );
+
+  if (adding)
+    return (
+      <ListingSheet forPart={part} onAdded={({ id }) => choose({ to: 'listing', id })} onClose={onClose} />
+    );
+  if (asking && leftBehind) {
+    const answer = (leaveStock: boolean): void => save({ ...asking, leaveStock });
+    return (
+      <StockQuestion
+        item={leftBehind}
+        part={part}
+        busy={matching.isPending}
+        onAnswer={answer}
+        onClose={() => setAsking(null)}
+      />
+    );
+  }
   return (
     <Sheet
-      title="Match to the catalog"
+      title="Match this part"
       onClose={onClose}
       footer={
         <View className="flex-row gap-3 pt-3">
-          {isLinked && (
+          {current && (
             <Button
               label="Unlink"
               variant="danger"
               className="flex-1"
-              busy={isSaving(null)}
-              onPress={() => choose(null)}
+              guarded
+              busy={matching.isPending && matching.variables.to === 'nothing'}
+              onPress={() => choose({ to: 'nothing', leaveStock: !current.catalogItemId })}
             />
           )}
           <Button label="Add new item" variant="quiet" className="flex-1" onPress={() => setAdding(true)} />
@@ -54,32 +85,64 @@ export function MatchSheet({ part, onClose }: Props): ReactElement {
     >
       <Text tone="muted">{joinDetails(part.name, part.cadPartNumber ?? part.partNumber, part.vendor)}</Text>
       <SearchInput label="Search the catalog" value={search} onChange={setSearch} />
-      <Loaded query={results}>
-        {({ items, total }) => (
-          // Tall whatever it holds, so that the search field stays put while typing.
-          <View className="min-h-[520px] gap-4">
-            {items.length > 0 && (
-              <RowGroup>
-                {items.map((item) => (
-                  <ListRow
-                    key={item.id}
-                    title={item.name}
-                    detail={joinDetails(item.vendor, item.sku, describePrice(item))}
-                    trailing={isSaving(item.id) && <Spinner />}
-                    onPress={() => choose(item.id)}
-                  />
-                ))}
-              </RowGroup>
-            )}
-            {total === 0 && (
-              <Text tone="muted">Nothing matches. Try fewer words, or add it as a new item.</Text>
-            )}
-            {total > items.length && (
-              <Text tone="muted">Search to narrow down the {counted(total - items.length, 'other')}.</Text>
-            )}
-          </View>
+      {/* Tall whatever it holds, so that the search field stays put while typing. */}
+      <View className="min-h-[520px] gap-3">
+        {ownItems.length > 0 && (
+          <>
+            <SectionLabel>In your inventory</SectionLabel>
+            <RowGroup>
+              {ownItems.map(({ id, name, onHand }) => (
+                <ListRow
+                  key={id}
+                  title={name}
+                  detail={`${onHand} on hand`}
+                  trailing={trailingOf({ to: 'item', id })}
+                  onPress={() => choose({ to: 'item', id })}
+                />
+              ))}
+            </RowGroup>
+            <SectionLabel className="pt-2">In the catalog</SectionLabel>
+          </>
         )}
-      </Loaded>
+        <ListingResults
+          search={search}
+          partId={part.id}
+          trailingOf={({ id }) => trailingOf({ to: 'listing', id })}
+          onChoose={({ id }) => choose({ to: 'listing', id })}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+interface QuestionProps extends Props {
+  item: InventoryItem;
+  busy: boolean;
+  onAnswer: (leaveStock: boolean) => void;
+}
+
+function StockQuestion({ item, part, busy, onAnswer, onClose }: QuestionProps): ReactElement {
+  return (
+    <Sheet
+      title="Does the stock go with it?"
+      onClose={onClose}
+      footer={
+        <>
+          <Button label="Yes, it is the same thing" guarded disabled={busy} onPress={() => onAnswer(false)} />
+          <Button
+            label="No, leave it as it is"
+            variant="quiet"
+            guarded
+            disabled={busy}
+            onPress={() => onAnswer(true)}
+          />
+        </>
+      }
+    >
+      <Text tone="muted">
+        {item.name} has {item.onHand} on hand, and no other part needs it. If that stock is what you use for{' '}
+        {part.name}, it follows the part, with its reservations and history.
+      </Text>
     </Sheet>
   );
 }

@@ -5,10 +5,11 @@ export const LINK_STATUS_LABELS = {
   auto: 'Auto',
   confirmed: 'Auto, confirmed',
   manual: 'Manual',
+  item: 'Inventory item',
 };
 export type LinkStatus = keyof typeof LINK_STATUS_LABELS;
 
-export function linkStatus(link: CatalogLink | undefined): LinkStatus {
-  if (!link) return 'unmatched';
+export function linkStatus(link: CatalogLink | undefined, hasItem: boolean): LinkStatus {
+  if (!link) return hasItem ? 'item' : 'unmatched';
   return link.linkType === 'auto' && link.confirmed ? 'confirmed' : link.linkType;
 }

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { joinDetails } from '@/domain/common/wording';
-import { byName, type Bin, type ItemFigures } from '@/domain/inventory/inventory';
-import { figuresOf, partsToSource, requirementsOf, type Requirements } from '@/domain/inventory/toBuy';
+import { demandOf, itemsByPart, partsToSource, type Demand } from '@/domain/inventory/demand';
+import { byName, type Bin, type ItemFigures, type UnmatchedNeed } from '@/domain/inventory/inventory';
+import { figuresOf } from '@/domain/inventory/toBuy';
 import type { Part } from '@/domain/parts/parts';
 import { useTeamView } from '@/src/stores/team';
 import type { ItemView } from '@/src/sync/teamView';
@@ -15,20 +16,33 @@ export function usePartsToSource(): Part[] {
   return useMemo(() => partsToSource(parts.values(), robots.values()), [parts, robots]);
 }
 
-export function useRequirements(): Requirements {
-  const parts = usePartsToSource();
+export function useItemsByPart(): ReadonlyMap<string, ItemView> {
+  const items = useTeamView((view) => view.inventoryItems);
   const links = useTeamView((view) => view.catalogLinks);
-  return useMemo(() => requirementsOf(parts, links), [parts, links]);
+  return useMemo(() => itemsByPart(items.values(), links.values()), [items, links]);
 }
 
-/** The inventory by name, with queued adjustments counted. */
-export function useCountedItems(): CountedItemView[] {
+export function useDemand(): Demand {
+  const parts = usePartsToSource();
   const items = useTeamView((view) => view.inventoryItems);
-  const requirements = useRequirements();
-  const sorted = useMemo(() => [...items.values()].sort(byName), [items]);
+  const links = useTeamView((view) => view.catalogLinks);
+  const listings = useTeamView((view) => view.catalogItems);
   return useMemo(
-    () => sorted.map((item) => ({ ...item, ...figuresOf(item, requirements) })),
-    [sorted, requirements],
+    () => demandOf(parts, { items: items.values(), links: links.values(), listings }),
+    [parts, items, links, listings],
+  );
+}
+
+/** The inventory, with queued changes counted, and what is to buy that has no item. Both go by name. */
+export function useCountedStock(): { items: CountedItemView[]; unmatched: UnmatchedNeed[] } {
+  const items = useTeamView((view) => view.inventoryItems);
+  const demand = useDemand();
+  return useMemo(
+    () => ({
+      items: [...items.values()].sort(byName).map((item) => ({ ...item, ...figuresOf(item, demand) })),
+      unmatched: [...demand.unmatched].sort(byName),
+    }),
+    [items, demand],
   );
 }
 

@@ -1,9 +1,11 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Package from 'lucide-react-native/icons/package';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { ListPage } from '@/components/ui/page';
 import { SearchInput } from '@/components/ui/search-input';
 import { EmptyState } from '@/components/ui/states';
@@ -11,38 +13,61 @@ import { SectionLabel } from '@/components/ui/text';
 import { Toggle } from '@/components/ui/toggle';
 import { searchFor } from '@/domain/common/search';
 import { joinDetails } from '@/domain/common/wording';
-import { AddBinSheet } from '@/src/components/inventory/AddBinSheet';
+import { isUnsorted, type Bin, type UnmatchedNeed } from '@/domain/inventory/inventory';
 import { AddItemSheet } from '@/src/components/inventory/AddItemSheet';
-import { itemRows, rowsByBin, type InventoryRow } from '@/src/components/inventory/inventoryRows';
+import { BinSheet } from '@/src/components/inventory/BinSheet';
+import {
+  itemRows,
+  rowsByBin,
+  unmatchedRows,
+  type InventoryRow,
+} from '@/src/components/inventory/inventoryRows';
 import { ItemRow } from '@/src/components/inventory/ItemRow';
+import { UnmatchedRow } from '@/src/components/inventory/UnmatchedRow';
 import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { positionKey, useGrowingList } from '@/src/hooks/common/useGrowingList';
 import { useRemembered } from '@/src/hooks/common/useRemembered';
-import { useBins, useCountedItems } from '@/src/hooks/inventory/useStock';
+import { useBins, useCountedStock } from '@/src/hooks/inventory/useStock';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
 
 const SCREENFUL = 6;
 
+type OpenSheet = { form: 'item'; need?: UnmatchedNeed } | { form: 'bin'; bin?: Bin };
+
 export default function InventoryScreen({ navigation }: ScreenProps<'Inventory'>): ReactElement {
   const [search, setSearch] = useState('');
-  const [sheet, setSheet] = useState<'item' | 'bin' | null>(null);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [onlyToBuy, setOnlyToBuy] = useState(false);
   const [boxChoice, chooseBoxMode] = useRemembered('boxMode');
   const boxMode = boxChoice !== null;
-  const rows = useInventoryRows(search, boxMode);
-  const list = useGrowingList(rows, JSON.stringify([search, boxMode]), SCREENFUL);
+  const rows = useInventoryRows(search, boxMode, onlyToBuy);
+  const list = useGrowingList(rows, JSON.stringify([search, boxMode, onlyToBuy]), SCREENFUL);
   const open = useCallback(
     (itemId: string) => navigation.navigate('InventoryItem', { itemId }),
     [navigation],
   );
   const close = (): void => setSheet(null);
 
-  const renderRow = ({ item: row }: { item: InventoryRow }): ReactElement =>
-    'heading' in row ? (
-      <SectionLabel className="pt-2">{joinDetails(row.heading, row.empty && 'Empty')}</SectionLabel>
-    ) : (
-      <ItemRow item={row.item} inBin={row.inBin} onOpen={open} />
+  const renderRow = ({ item: row }: { item: InventoryRow }): ReactElement => {
+    if ('item' in row) return <ItemRow item={row.item} inBin={row.inBin} onOpen={open} />;
+    if ('need' in row)
+      return <UnmatchedRow need={row.need} onAdd={(need) => setSheet({ form: 'item', need })} />;
+    const { heading, empty, bin } = row;
+    return (
+      <View className="-mb-2 min-h-11 flex-row items-center gap-2">
+        <SectionLabel className="flex-1">{joinDetails(heading, empty && 'Empty')}</SectionLabel>
+        {bin && !isUnsorted(bin) && (
+          <IconButton
+            icon={Pencil}
+            label={`Edit ${heading}`}
+            tone="muted"
+            onPress={() => setSheet({ form: 'bin', bin })}
+          />
+        )}
+      </View>
     );
+  };
 
   return (
     <>
@@ -54,6 +79,7 @@ export default function InventoryScreen({ navigation }: ScreenProps<'Inventory'>
         ListHeaderComponent={
           <View className="gap-2">
             <SearchInput label="Search by name or SKU" value={search} onChange={setSearch} />
+            <Toggle label="Only what is to buy" value={onlyToBuy} onChange={setOnlyToBuy} />
             <Toggle label="Box mode" value={boxMode} onChange={(on) => chooseBoxMode(on ? 'on' : null)} />
           </View>
         }
@@ -63,6 +89,12 @@ export default function InventoryScreen({ navigation }: ScreenProps<'Inventory'>
               icon={SearchX}
               title="No items match"
               message="Try fewer words, or add it as a new item."
+            />
+          ) : onlyToBuy ? (
+            <EmptyState
+              icon={CircleCheck}
+              title="Nothing to buy"
+              message="Every bought part on an active robot is Received or in stock."
             />
           ) : (
             <EmptyState
@@ -80,29 +112,39 @@ export default function InventoryScreen({ navigation }: ScreenProps<'Inventory'>
                 icon={Plus}
                 variant="outline"
                 className="flex-1"
-                onPress={() => setSheet('bin')}
+                onPress={() => setSheet({ form: 'bin' })}
               />
             )}
-            <Button label="Add item" icon={Plus} className="flex-1" onPress={() => setSheet('item')} />
+            <Button
+              label="Add item"
+              icon={Plus}
+              className="flex-1"
+              onPress={() => setSheet({ form: 'item' })}
+            />
           </View>
         }
       />
-      {sheet === 'item' && <AddItemSheet onAdded={open} onClose={close} />}
-      {sheet === 'bin' && <AddBinSheet onClose={close} />}
+      {sheet?.form === 'item' && <AddItemSheet forNeed={sheet.need} onAdded={open} onClose={close} />}
+      {sheet?.form === 'bin' && <BinSheet bin={sheet.bin} onClose={close} />}
     </>
   );
 }
 
-function useInventoryRows(search: string, boxMode: boolean): InventoryRow[] {
-  const items = useCountedItems();
+function useInventoryRows(search: string, boxMode: boolean, onlyToBuy: boolean): InventoryRow[] {
+  const { items, unmatched } = useCountedStock();
   const bins = useBins();
   const catalog = useTeamView((view) => view.catalogItems);
   return useMemo(() => {
     const matches = searchFor(search);
-    const found = items.filter(({ name, catalogItemId }) => {
+    const found = items.filter(({ name, catalogItemId, toBuy }) => {
       const listing = catalog.get(catalogItemId ?? '');
-      return matches(name, listing?.sku, listing?.vendor);
+      return (toBuy > 0 || !onlyToBuy) && matches(name, listing?.sku, listing?.vendor);
     });
-    return boxMode ? rowsByBin(found, bins, search === '') : itemRows(found);
-  }, [items, bins, catalog, search, boxMode]);
+    const rows = boxMode ? rowsByBin(found, bins, search === '' && !onlyToBuy) : itemRows(found);
+    if (!onlyToBuy) return rows;
+    return [
+      ...rows,
+      ...unmatchedRows(unmatched.filter((need) => matches(need.name, need.partNumber, need.vendor))),
+    ];
+  }, [items, unmatched, bins, catalog, search, boxMode, onlyToBuy]);
 }

@@ -17,7 +17,7 @@ import { MatchSheet } from '@/src/components/ordering/MatchSheet';
 import { OrderSummary } from '@/src/components/ordering/OrderSummary';
 import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { useGrowingList } from '@/src/hooks/common/useGrowingList';
-import { usePartsToSource } from '@/src/hooks/inventory/useStock';
+import { useItemsByPart, usePartsToSource } from '@/src/hooks/inventory/useStock';
 import { useTeamView } from '@/src/stores/team';
 
 const SCREENFUL = 5;
@@ -29,21 +29,25 @@ export default function OrderingScreen(): ReactElement {
   const [matching, setMatching] = useState<Part | null>(null);
   const parts = usePartsToSource();
   const links = useTeamView((view) => view.catalogLinks);
+  const itemOf = useItemsByPart();
   const sorted = useMemo(() => [...parts].sort(byName), [parts]);
   const shown = useMemo(() => {
     const matches = searchFor(search);
     return sorted.filter(
       ({ id, name, partNumber, cadPartNumber, vendor }) =>
-        (!status || linkStatus(links.get(id)) === status) && matches(name, partNumber, cadPartNumber, vendor),
+        (!status || linkStatus(links.get(id), itemOf.has(id)) === status) &&
+        matches(name, partNumber, cadPartNumber, vendor),
     );
-  }, [sorted, links, search, status]);
+  }, [sorted, links, itemOf, search, status]);
   const list = useGrowingList(shown, JSON.stringify([search, status]), SCREENFUL);
 
   return (
     <>
       <ListPage
         {...list}
-        renderItem={({ item }) => <BoughtPartRow part={item} onMatch={setMatching} />}
+        renderItem={({ item }) => (
+          <BoughtPartRow part={item} item={itemOf.get(item.id)} onMatch={setMatching} />
+        )}
         onRefresh={pullToRefresh}
         ListHeaderComponent={
           <View className="gap-3">

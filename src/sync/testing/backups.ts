@@ -9,6 +9,7 @@ const TABLES = [
   'completions',
   'inventoryItems',
   'binStock',
+  'takenStock',
   'stockAdjustments',
 ];
 

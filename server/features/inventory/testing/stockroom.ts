@@ -1,5 +1,8 @@
+import { demandOf, partsToSource } from '@/domain/inventory/demand';
+import { orderOf, orderText } from '@/domain/inventory/order';
+import { figuresOf } from '@/domain/inventory/toBuy';
 import { fileForm } from '@/server/testing/people';
-import { adjust } from '@/server/testing/shop';
+import { adjust, mark } from '@/server/testing/shop';
 
 /** A shop's inventory and catalog, as its admin works them. */
 export function stockroomOf(shop) {
@@ -26,6 +29,21 @@ export function stockroomOf(shop) {
     move: (item, from, to, qty) =>
       admin.call('POST', `/inventory/${item.id}/moves`, { fromBinId: from.id, toBinId: to.id, qty }),
     linkOf: async (part) => (await copy()).catalogLinks.find(({ id }) => id === part.id),
+
+    match: (part, listing, fields = {}) =>
+      admin.put(`/parts/${part.id}/catalog-link`, { catalogItemId: listing.id, ...fields }),
+    unlink: (part, query = '') => admin.delete(`/parts/${part.id}/catalog-link${query}`),
+    receive: (part) => shop.send(admin, mark(part.steps[0])),
+    history: async (item) => (await admin.get(`/inventory/${item.id}/adjustments`)).adjustments,
+
+    /** The export, as a device works it out from its copy. */
+    async exported() {
+      const { parts, robots, inventoryItems: items, catalogLinks: links, catalogItems } = await copy();
+      const listings = new Map<string, any>(catalogItems.map((listing) => [listing.id, listing]));
+      const demand = demandOf(partsToSource<any>(parts, robots), { items, links, listings });
+      const counted = items.map((item) => ({ ...item, ...figuresOf(item, demand) }));
+      return orderText(orderOf(counted, listings, demand.unmatched));
+    },
 
     async addItem(name, onHand = 0) {
       const item = await admin.post(`${team}/inventory`, { name });

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { confirm } from '@/components/ui/confirm';
+import { useAction } from '@/src/hooks/api/useAction';
+
+interface Props {
+  label: string;
+  name: string;
+  /** What goes with it, and what stays. */
+  consequences: string;
+  remove: () => Promise<unknown>;
+}
+
+export function RemoveButton({ label, name, consequences, remove }: Props): ReactElement {
+  const removal = useAction(remove);
+  const ask = async (): Promise<void> => {
+    const question = { title: `Remove ${name}?`, message: consequences, action: 'Remove', destructive: true };
+    if (await confirm(question)) removal.mutate();
+  };
+  return <Button label={label} variant="danger" busy={removal.isPending} onPress={() => void ask()} />;
+}
