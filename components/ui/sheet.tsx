@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { useCoversButtons } from './press/area';
+import { OpeningShield } from './press/opening-shield';
 import { Text } from './text';
 
 const Box = (props: ViewProps): ReactElement => <View {...props} />;
@@ -68,10 +69,13 @@ function Panel({ title, onClose, footer, children }: PropsWithChildren<Props>): 
           </Text>
           <IconButton icon={X} label="Close" tone="muted" onPress={onClose} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-5 pb-5 pt-1">
-          {children}
-        </ScrollView>
-        {footer && <View className="gap-3 px-5 pb-5">{footer}</View>}
+        <View className="shrink">
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-5 pb-5 pt-1">
+            {children}
+          </ScrollView>
+          {footer && <View className="gap-3 px-5 pb-5">{footer}</View>}
+          <OpeningShield />
+        </View>
       </Base.Content>
     </KeyboardAvoidingView>
   );

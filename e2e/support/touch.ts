@@ -23,3 +23,27 @@ export async function touchWithTwo(page, ...points) {
   await send(page, 'touchEnd', [second]);
   await send(page, 'touchEnd', []);
 }
+
+export async function centreOf(target) {
+  await target.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await target.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Two taps on one spot. The second comes the moment that the first has made `selector` appear or go. */
+export async function doubleTap(page, point, selector) {
+  const change = await page.evaluateHandle((selector) => {
+    const isThere = () => document.querySelector(selector) !== null;
+    const wasThere = isThere();
+    const seen = new Promise((resolve) =>
+      new MutationObserver(() => isThere() !== wasThere && resolve(null)).observe(document, {
+        subtree: true,
+        childList: true,
+      }),
+    );
+    return { seen };
+  }, selector);
+  await touch(page, [point]);
+  await change.evaluate(({ seen }) => seen);
+  await touch(page, [point]);
+}

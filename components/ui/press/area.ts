@@ -1,6 +1,7 @@
 import { createContext, useEffect } from 'react';
 import type { View } from 'react-native';
 import type { Box, PressGuard } from './guard';
+import { measure } from './measure';
 
 /** Less than this is rounding, and moves nothing from under a finger. */
 const SHIFT = 4;
@@ -52,22 +53,21 @@ export class PressArea {
   readonly checkPlaces = (): void => {
     if (this.checkIsDue) return;
     this.checkIsDue = true;
-    queueMicrotask(() => {
+    setTimeout(() => {
       this.checkIsDue = false;
-      this.buttons.forEach((placed, guard) => this.checkPlace(placed, guard));
+      for (const guard of this.buttons.keys()) this.checkPlace(guard);
     });
   };
 
-  private checkPlace(placed: Placed, guard: PressGuard): void {
-    const compare = (x: number, y: number, width: number, height: number): void => {
+  checkPlace(guard: PressGuard): void {
+    const placed = this.buttons.get(guard);
+    if (!placed) return;
+    measure(placed.view, this.contents, (box) => {
       // A covered screen has no size.
-      if (width === 0 || !this.buttons.has(guard)) return;
-      const box = { x, y, width, height };
+      if (box.width === 0 || !this.buttons.has(guard)) return;
       if (placed.box && hasShifted(placed.box, box)) guard.restart();
       placed.box = box;
-    };
-    if (this.contents) placed.view.measureLayout(this.contents, compare);
-    else placed.view.measureInWindow(compare);
+    });
   }
 }
 

@@ -125,6 +125,13 @@ test.each([
   expect(acted).toHaveLength(1);
 });
 
+test('a tap that comes before a shift has been reported doesn’t count either', async () => {
+  await showSettled();
+  box.y = 110;
+  await touch();
+  expect(acted).toEqual([]);
+});
+
 test('a page that renders again with nothing moved keeps its buttons live', async () => {
   await showSettled();
   screen.rerender(<Screen />);

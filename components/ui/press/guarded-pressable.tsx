@@ -32,6 +32,8 @@ export function GuardedPressable({ meaning, onPress, frameClassName, ...pressabl
 
   const begin = (event: GestureResponderEvent): void => {
     pressable.onPressIn?.(event);
+    // The press may have come before the news that the button has moved.
+    area.checkPlace(guard);
     guard.begin(event.nativeEvent, onPress);
     frame.current?.measure((_left, _top, width, height, x, y) => guard.locate({ x, y, width, height }));
   };

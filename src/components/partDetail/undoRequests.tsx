@@ -63,6 +63,7 @@ export function AskToUndoButton({ part, step }: { part: Part; step: Step }): Rea
         spokenLabel={`Ask a mentor to undo: ${step.name}`}
         variant="hairline"
         size="tile"
+        guarded
         onPress={() => setAsking(true)}
       />
       {asking && (
