@@ -39,7 +39,7 @@ export function HeroCard({ label, beside, children }: PropsWithChildren<HeroProp
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      <View className={beside === undefined ? 'gap-2' : 'min-w-0 grow basis-36'}>
+      <View className={beside === undefined ? 'gap-2' : 'min-w-0 grow basis-36 gap-0.5'}>
         <SectionLabel>{label}</SectionLabel>
         {children}
       </View>

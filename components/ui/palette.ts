@@ -16,6 +16,8 @@ const light = {
   'done-soft': '#D1FAE5',
   waiting: '#92400E',
   'waiting-soft': '#FEF3C7',
+  caution: '#FBBF24',
+  'on-caution': '#171717',
   danger: '#B91C1C',
   'danger-soft': '#FEE2E2',
   'hero-from': '#F0F9FF',
@@ -41,6 +43,8 @@ const dark: Palette = {
   'done-soft': '#0B3325',
   waiting: '#FBBF24',
   'waiting-soft': '#38290A',
+  caution: '#FBBF24',
+  'on-caution': '#171717',
   danger: '#F98585',
   'danger-soft': '#401616',
   'hero-from': '#1E293B',
@@ -51,6 +55,6 @@ export const PALETTES = { light, dark };
 export type Scheme = keyof typeof PALETTES;
 
 /** The colours that text and icons may take. */
-export type Tone = 'ink' | 'muted' | 'on-primary' | 'progress' | 'done' | 'waiting' | 'danger';
+export type Tone = 'ink' | 'muted' | 'on-primary' | 'on-caution' | 'progress' | 'done' | 'waiting' | 'danger';
 
 export const cssVariable = (name: string): `--${string}` => `--color-${name}`;

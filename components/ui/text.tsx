@@ -21,6 +21,7 @@ const textStyle = tva({
       ink: 'text-ink',
       muted: 'text-muted',
       'on-primary': 'text-on-primary',
+      'on-caution': 'text-on-caution',
       progress: 'text-progress',
       done: 'text-done',
       waiting: 'text-waiting',

@@ -38,7 +38,7 @@ export function ListHeading({ listing, count, fold, children }: PropsWithChildre
           <Icon as={fold.open ? ChevronUp : ChevronDown} tone="muted" />
         </Pressable>
       ) : (
-        <SectionLabel>{TITLES[listing]}</SectionLabel>
+        <SectionLabel className="py-2">{TITLES[listing]}</SectionLabel>
       )}
       {children}
     </View>

@@ -28,7 +28,7 @@ export const MyPartRow = memo(function MyPartRow({ partId, listing, onOpen }: Pr
   const withActions = listing !== 'waiting' && listing !== 'finished';
 
   return (
-    <Card flush testID={`part-${part.partNumber}`} className="mb-3">
+    <Card flush testID={`part-${part.partNumber}`} className="mb-2.5">
       <Pressable
         role="link"
         onPress={open}
@@ -61,22 +61,20 @@ type IdentityProps = Pick<Part, 'name' | 'quantity' | 'priority' | 'thumbnailKey
 const Identity = memo(function Identity(props: IdentityProps): ReactElement {
   return (
     <View className="flex-row items-center gap-2.5">
-      <Thumbnail mediaKey={props.thumbnailKey} size={44} />
+      <Thumbnail mediaKey={props.thumbnailKey} size={40} />
       <View className="flex-1">
+        <Text variant="strong" className="leading-5">
+          {props.name}
+          {props.quantity > 1 && <Text tone="muted" className="leading-5">{` ×${props.quantity}`}</Text>}
+        </Text>
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="strong" className="shrink grow">
-            {props.name}
-            {props.quantity > 1 && <Text tone="muted">{` ×${props.quantity}`}</Text>}
-          </Text>
-          <View>
-            <PriorityBadge priority={props.priority} />
-          </View>
+          {props.details ? (
+            <Text variant="small" tone="muted" className="shrink grow basis-32">
+              {props.details}
+            </Text>
+          ) : null}
+          <PriorityBadge priority={props.priority} />
         </View>
-        {props.details ? (
-          <Text variant="small" tone="muted">
-            {props.details}
-          </Text>
-        ) : null}
       </View>
     </View>
   );

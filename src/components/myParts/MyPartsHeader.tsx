@@ -25,7 +25,9 @@ export function MyPartsHeader({ progress, readyAt, search, onSearch }: Props): R
         <View className="min-w-0 grow basis-36">
           <SearchInput label="Search my parts" placeholder="Search" value={search} onChange={onSearch} />
         </View>
-        <MachineFilter readyAt={readyAt} />
+        <View className="max-w-full">
+          <MachineFilter readyAt={readyAt} />
+        </View>
       </View>
     </View>
   );
@@ -37,7 +39,10 @@ const Hero = memo(function Hero({ done, total }: OwnProgress): ReactElement {
       <Text variant="small" tone="muted">
         {total > 0 ? (
           <>
-            <Text variant="strong">{done}</Text> of {counted(total, 'step')} done
+            <Text variant="strong" className="leading-5">
+              {done}
+            </Text>{' '}
+            of {counted(total, 'step')} done
           </>
         ) : (
           'No steps yet'

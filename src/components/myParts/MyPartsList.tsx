@@ -20,7 +20,8 @@ const SCREENFUL = 5;
 /** Headings and rows bring their own space. */
 const NO_GAPS = { ItemSeparatorComponent: null, ListHeaderComponentStyle: { marginTop: -8 } };
 
-const keyOf = (line: Line): string => ('partId' in line ? line.partId : line.listing);
+const keyOf = (line: Line): string =>
+  'partId' in line ? line.partId : 'listing' in line ? line.listing : 'more';
 
 export function MyPartsList({ onOpen }: { onOpen: (partId: string) => void }): ReactElement {
   const [visit, regroup] = useVisit();
@@ -28,6 +29,7 @@ export function MyPartsList({ onOpen }: { onOpen: (partId: string) => void }): R
   const { robotId, machineId, chooseRobot, chooseMachine } = useMyPartsFilter();
   const [search, setSearch] = useState('');
   const [finished, showFinished] = useState(false);
+  const [allOpen, showAllOpen] = useState(false);
   // As they stood when asked for, so that an undo or another mark moves no row.
   const [today, showToday] = useState<readonly string[] | null>(null);
   const layoutKey = [visit, robotId, machineId].join();
@@ -37,7 +39,12 @@ export function MyPartsList({ onOpen }: { onOpen: (partId: string) => void }): R
     if (today) showToday(ids.today);
   }
 
-  const lines = useLines(ids, { search, today, finished });
+  const lines = useLines(ids, {
+    search,
+    today,
+    finished,
+    allOpen: allOpen || !hasParts || machineId !== null,
+  });
   const list = useGrowingList(lines, search, SCREENFUL);
   const refresh = (): Promise<void> => pullToRefresh().then(regroup);
   const isFiltered = Boolean(search || robotId || machineId);
@@ -64,6 +71,15 @@ export function MyPartsList({ onOpen }: { onOpen: (partId: string) => void }): R
   );
   const renderLine = ({ item: line, index }: { item: Line; index: number }): ReactElement => {
     if ('partId' in line) return <MyPartRow {...line} onOpen={onOpen} />;
+    if ('moreOpen' in line)
+      return (
+        <Button
+          label={`Show ${line.moreOpen} more`}
+          variant="quiet"
+          className="mb-2.5"
+          onPress={() => showAllOpen(true)}
+        />
+      );
     const folds = line.listing === 'finished' && !search;
     return (
       <ListHeading
@@ -89,7 +105,7 @@ export function MyPartsList({ onOpen }: { onOpen: (partId: string) => void }): R
       ListHeaderComponent={
         <>
           <MyPartsHeader {...summary} search={search} onSearch={setSearch} />
-          {!hasParts && (
+          {!hasParts && ids.ready.length === 0 && (
             <Text tone="muted" className="pt-3">
               {NOTHING_ASSIGNED}
             </Text>

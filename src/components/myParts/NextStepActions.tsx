@@ -30,8 +30,8 @@ export function NextStepActions({ part, standing, holdUp }: MyPart): ReactElemen
 
   return (
     // With large text, the step button drops to a line of its own.
-    <View className="flex-row flex-wrap gap-2 px-3 pb-3">
-      <View className="min-h-14 w-20 justify-center">
+    <View className="flex-row flex-wrap gap-2 px-3 pb-2.5">
+      <View className="min-h-14 w-16 justify-center">
         {lastMark ? <UndoButton {...lastMark} partNumber={part.partNumber} expired={meter} /> : meter}
       </View>
       {step && part.quantity > 1 && <CountButton part={part} step={step} />}
@@ -42,7 +42,7 @@ export function NextStepActions({ part, standing, holdUp }: MyPart): ReactElemen
             step && !justMarked ? `Done next step: ${describeStep(step.name, part.partNumber)}` : undefined
           }
           icon={Check}
-          variant={justMarked ? 'done' : 'primary'}
+          variant={justMarked ? 'done' : part.changedSinceWork.length > 0 ? 'outline' : 'primary'}
           size="step"
           className={WIDE}
           guarded={[step?.id, step?.name, part.quantity].join()}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { Text } from '@/components/ui/text';
 import { wholeNumberField } from '@/domain/common/fields';
 import { counted } from '@/domain/common/wording';
 import type { Part, Step } from '@/domain/parts/parts';
@@ -35,11 +36,14 @@ export function CountSheet({ part: { name, quantity }, step, onClose }: Props): 
 
   return (
     <FormSheet
-      title={`${step.name} · ${name}`}
+      title={step.name}
       submitLabel={describeSave(made, step, quantity)}
       submission={submission}
       onClose={onClose}
     >
+      <Text tone="muted" className="-mt-1">
+        {name}
+      </Text>
       <PiecesField
         control={form.control}
         name="made"

@@ -29,13 +29,19 @@ export function RemovedBadge({ part }: { part: Pick<Part, 'removedFromCad'> }): 
   return part.removedFromCad ? <Badge label="Removed from CAD" tone="waiting" icon={TriangleAlert} /> : null;
 }
 
-/** The newest open problem, in its own words. */
-export function ProblemBadge({ part }: { part: Pick<Part, 'notes'> }): ReactElement | null {
+/** The newest open problem, in its own words unless `brief`. */
+export function ProblemBadge({
+  part,
+  brief,
+}: {
+  part: Pick<Part, 'notes'>;
+  brief?: boolean;
+}): ReactElement | null {
   const problems = openProblems(part);
   const newest = problems.at(-1);
   if (!newest) return null;
   const lead = problems.length > 1 ? `${problems.length} problems` : 'Problem';
-  return <Badge label={`${lead}: ${newest.text}`} tone="danger" icon={CircleAlert} />;
+  return <Badge label={brief ? lead : `${lead}: ${newest.text}`} tone="danger" icon={CircleAlert} />;
 }
 
 /** For a wrapping row: what `needsAttention` found, with a change's old and new values. */

@@ -24,7 +24,7 @@ export function PartSummary({ part }: { part: Part }): ReactElement {
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-0.5">
             <StatusBadge status={part.status} />
             <PriorityBadge priority={part.priority} />
-            <ProblemBadge part={part} />
+            <ProblemBadge part={part} brief />
           </View>
         </View>
       </View>

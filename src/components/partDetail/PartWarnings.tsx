@@ -13,6 +13,9 @@ import { saveOnline, useAction } from '@/src/hooks/api/useAction';
 import { useTeamView } from '@/src/stores/team';
 import { RemakeButton } from './RemakeButton';
 
+const STOP = { fill: 'bg-danger', tone: 'on-primary', icon: Ban } as const;
+const CAUTION = { fill: 'bg-caution', tone: 'on-caution', icon: TriangleAlert } as const;
+
 export const hasWarning = (part: Part): boolean =>
   part.blocked || part.removedFromCad || part.changedSinceWork.length > 0;
 
@@ -22,18 +25,18 @@ export function PartWarnings({ part }: { part: Part }): ReactElement {
   return (
     <>
       {part.blocked && (
-        <Warning tone="danger" title="This part is blocked">
+        <Warning look={STOP} title="This part is blocked">
           {part.blockedReason || 'Check with a mentor before you work on it.'}
         </Warning>
       )}
       {part.removedFromCad && (
-        <Warning tone="waiting" title="Removed from CAD">
+        <Warning look={CAUTION} title="Removed from CAD">
           The robot may no longer need this part.
         </Warning>
       )}
       {part.changedSinceWork.length > 0 && (
         <Warning
-          tone="waiting"
+          look={CAUTION}
           title="Changed since work began"
           footer={canDecide && <Decision part={part} />}
         >
@@ -46,21 +49,21 @@ export function PartWarnings({ part }: { part: Part }): ReactElement {
 }
 
 interface WarningProps {
-  tone: 'danger' | 'waiting';
+  look: typeof STOP | typeof CAUTION;
   title: string;
   footer?: ReactNode;
 }
 
-function Warning({ tone, title, footer, children }: PropsWithChildren<WarningProps>): ReactElement {
+function Warning({ look, title, footer, children }: PropsWithChildren<WarningProps>): ReactElement {
   return (
-    <View className={`gap-3 rounded-2xl p-4 ${tone === 'danger' ? 'bg-danger' : 'bg-waiting'}`}>
+    <View className={`gap-3 rounded-2xl p-4 ${look.fill}`}>
       <View className="flex-row gap-3">
-        <Icon as={tone === 'danger' ? Ban : TriangleAlert} tone="on-primary" size={24} />
+        <Icon as={look.icon} tone={look.tone} size={24} />
         <View className="flex-1 gap-1">
-          <Text role="heading" aria-level={2} variant="heading" tone="on-primary">
+          <Text role="heading" aria-level={2} variant="heading" tone={look.tone}>
             {title}
           </Text>
-          <Text tone="on-primary">{children}</Text>
+          <Text tone={look.tone}>{children}</Text>
         </View>
       </View>
       {footer}

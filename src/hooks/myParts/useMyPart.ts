@@ -1,5 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 import { standingOf, type Standing } from '@/domain/parts/myParts';
+import { isAssignedTo, nextStep } from '@/domain/parts/status';
 import { nameOf } from '@/domain/teams/teams';
 import { useTeamView } from '@/src/stores/team';
 import type { PartView, TeamView } from '@/src/sync/teamView';
@@ -28,8 +29,8 @@ export function useMyPart(partId: string): MyPart | undefined {
   return {
     part,
     standing,
-    holdUp: describeHoldUp(part, standing, members),
-    machineName: 'step' in standing ? machines.get(standing.step.machineId ?? '')?.name : undefined,
+    holdUp: describeHoldUp(part, standing, { members, viewer }),
+    machineName: machines.get(nextStep(part.steps)?.machineId ?? '')?.name,
   };
 }
 
@@ -44,8 +45,13 @@ const HOLD_UPS = {
   changed: 'Waiting on a mentor to keep or remake it',
 };
 
-function describeHoldUp(part: PartView, standing: Standing, members: TeamView['members']): string | null {
-  if (standing.kind === 'waitingOnOther') return `Waiting on ${nameOf(members, standing.personId)}`;
+function describeHoldUp(
+  part: PartView,
+  standing: Standing,
+  { members, viewer }: Pick<TeamView, 'members' | 'viewer'>,
+): string | null {
+  if (standing.kind === 'waitingOnOther')
+    return `${isAssignedTo(part, viewer.userId) ? 'Waiting on' : 'Now with'} ${nameOf(members, standing.personId)}`;
   if (standing.kind === 'blocked') return `Blocked: ${part.blockedReason || 'check with a mentor'}`;
   return HOLD_UPS[standing.kind];
 }
