@@ -16,7 +16,7 @@ import type { Outdated } from '@/src/lib/api/problem';
 import { REOPENS_OFFLINE } from '@/src/lib/webInstall';
 import type { Navigation } from '@/src/navigation/routes';
 import { countNotices, countWaiting, useQueues } from '@/src/stores/queue';
-import { useTeam } from '@/src/stores/team';
+import { useTeam, useTeamView } from '@/src/stores/team';
 
 const LINGER_MS = 1500;
 const OUTDATED_LABELS = { appOutdated: 'Update this app', serverOutdated: 'The server needs updating' };
@@ -29,18 +29,38 @@ export function SyncStrip(): ReactElement | null {
   const notices = useQueues(countNotices);
   // On a good connection a write is gone in a blink, and the strip shouldn't flash for it.
   const lingering = useSettled(waiting > 0, LINGER_MS) && waiting > 0;
-  if (!offline && !outdated && !lingering && notices === 0) return null;
-  return <Strip offline={offline} outdated={outdated} waiting={waiting} notices={notices} />;
+  // My Parts and the order list are incomplete without it.
+  const lacksActiveRobot = useTeamView(({ pendingRobots, robots }) =>
+    pendingRobots.some((id) => robots.get(id)?.active),
+  );
+  const incomplete = useSettled(lacksActiveRobot, LINGER_MS) && lacksActiveRobot;
+  if (!offline && !outdated && !incomplete && !lingering && notices === 0) return null;
+  return (
+    <Strip
+      offline={offline}
+      outdated={outdated}
+      incomplete={incomplete}
+      waiting={waiting}
+      notices={notices}
+    />
+  );
 }
 
 interface StripProps {
   offline: boolean;
   outdated: Outdated | null;
+  incomplete: boolean;
   waiting: number;
   notices: number;
 }
 
-const Strip = memo(function Strip({ offline, outdated, waiting, notices }: StripProps): ReactElement {
+const Strip = memo(function Strip({
+  offline,
+  outdated,
+  incomplete,
+  waiting,
+  notices,
+}: StripProps): ReactElement {
   const navigation = useNavigation<Navigation>();
   useCoversButtons();
   const tone = notices > 0 ? 'danger' : 'waiting';
@@ -48,6 +68,7 @@ const Strip = memo(function Strip({ offline, outdated, waiting, notices }: Strip
     notices > 0 && `${counted(notices, 'change')} not saved`,
     offline && 'Offline',
     outdated && OUTDATED_LABELS[outdated],
+    incomplete && 'Older robots still to download',
     waiting > 0 && `${counted(waiting, 'change')} waiting`,
     offline && !REOPENS_OFFLINE && 'Keep this tab open',
   ];

@@ -14,3 +14,7 @@ export function useChosenRobot(): [Robot | undefined, (robotId: string) => void]
   const [chosenId, choose] = useRemembered('robot');
   return [robots.find(({ id }) => id === chosenId) ?? robots[0], choose];
 }
+
+/** Whether this robot's parts have yet to reach the device. */
+export const useIsPending = (robot: Robot | undefined): boolean =>
+  useTeamView(({ pendingRobots }) => pendingRobots.includes(robot?.id ?? ''));

@@ -1,11 +1,10 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Section } from '@/components/ui/card';
 import { Page } from '@/components/ui/page';
-import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import type { Part } from '@/domain/parts/parts';
+import { MissingPart } from '@/src/components/MissingPart';
 import { SubmitButton } from '@/src/components/form/SubmitButton';
 import { DetailFields } from '@/src/components/partEdit/DetailFields';
 import { PartUploads } from '@/src/components/partEdit/PartUploads';
@@ -21,9 +20,7 @@ type Props = ScreenProps<'PartEdit'>;
 export default function PartEditScreen({ navigation, route }: Props): ReactElement {
   const part = useTeamView((view) => view.parts.get(route.params.partId));
   if (part) return <PartEditor key={part.id} part={part} navigation={navigation} />;
-  return (
-    <EmptyState icon={SearchX} title="There is no such part to edit" message="Look for it in the BOM tab." />
-  );
+  return <MissingPart />;
 }
 
 function PartEditor({ part, navigation }: { part: Part } & Pick<Props, 'navigation'>): ReactElement {

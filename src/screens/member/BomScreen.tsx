@@ -2,19 +2,22 @@ import { useCallback, type ReactElement } from 'react';
 import { Page } from '@/components/ui/page';
 import { RobotBom } from '@/src/components/bom/RobotBom';
 import { NoRobotPrompt } from '@/src/components/NoRobotPrompt';
+import { PendingRobotPage } from '@/src/components/StillDownloading';
 import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { usePanelRobot } from '@/src/hooks/cad/usePanel';
-import { useChosenRobot } from '@/src/hooks/part/useRobots';
+import { useChosenRobot, useIsPending } from '@/src/hooks/part/useRobots';
 import type { ScreenProps } from '@/src/navigation/routes';
 
 export default function BomScreen({ navigation }: ScreenProps<'Bom'>): ReactElement {
   const [robot, chooseRobot] = useChosenRobot();
+  const isPending = useIsPending(robot);
   usePanelRobot(chooseRobot);
   const openPart = useCallback(
     (partId: string) => navigation.navigate('PartDetail', { partId }),
     [navigation],
   );
 
+  if (isPending) return <PendingRobotPage />;
   if (!robot) {
     return (
       <Page onRefresh={pullToRefresh}>

@@ -11,14 +11,16 @@ import { RecentCompletions } from '@/src/components/dashboard/RecentCompletions'
 import { StatusChart } from '@/src/components/dashboard/StatusChart';
 import { NoRobotPrompt } from '@/src/components/NoRobotPrompt';
 import { RobotSelect } from '@/src/components/RobotSelect';
+import { PendingRobotPage } from '@/src/components/StillDownloading';
 import { pullToRefresh } from '@/src/hooks/api/useAction';
 import { useAllParts } from '@/src/hooks/part/useAllParts';
-import { useChosenRobot } from '@/src/hooks/part/useRobots';
+import { useChosenRobot, useIsPending } from '@/src/hooks/part/useRobots';
 import type { Navigation } from '@/src/navigation/routes';
 import { useTeamView } from '@/src/stores/team';
 
 export default function DashboardScreen(): ReactElement {
   const [robot] = useChosenRobot();
+  if (useIsPending(robot)) return <PendingRobotPage />;
   return (
     <Page onRefresh={pullToRefresh}>{robot ? <RobotDashboard robotId={robot.id} /> : <NoRobotPrompt />}</Page>
   );

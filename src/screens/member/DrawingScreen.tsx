@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Spinner } from '@/components/ui/spinner';
 import { EmptyState } from '@/components/ui/states';
 import type { Part } from '@/domain/parts/parts';
+import { MissingPart } from '@/src/components/MissingPart';
 import { DrawingControls } from '@/src/components/partDetail/DrawingControls';
 import { DrawingOutdatedNote } from '@/src/components/partDetail/DrawingOutdatedNote';
 import { DrawingViewer } from '@/src/components/partDetail/DrawingViewer';
@@ -21,7 +21,7 @@ export default function DrawingScreen({ navigation, route }: ScreenProps<'Drawin
   const title = part?.partNumber ?? 'Drawing';
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  if (!part) return <EmptyState icon={SearchX} title="That part isn’t on this team" />;
+  if (!part) return <MissingPart />;
   return <Drawing key={part.drawingKey} part={part} />;
 }
 

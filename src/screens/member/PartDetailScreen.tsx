@@ -1,11 +1,10 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { Page } from '@/components/ui/page';
-import { EmptyState } from '@/components/ui/states';
 import { countDone, hasWork } from '@/domain/parts/status';
 import { isManager } from '@/domain/teams/roles';
+import { MissingPart } from '@/src/components/MissingPart';
 import { DrawingPreview } from '@/src/components/partDetail/DrawingPreview';
 import { PartFacts } from '@/src/components/partDetail/PartFacts';
 import { PartFiles } from '@/src/components/partDetail/PartFiles';
@@ -32,11 +31,7 @@ export default function PartDetailScreen({ navigation, route }: ScreenProps<'Par
     });
   }, [navigation, canEdit, partId]);
 
-  if (!part) {
-    return (
-      <EmptyState icon={SearchX} title="That part isn’t on this team" message="Look for it in the BOM tab." />
-    );
-  }
+  if (!part) return <MissingPart />;
   return (
     <Page onRefresh={pullToRefresh}>
       <PartSummary part={part} />
