@@ -29,6 +29,8 @@ export const withListenOptions = (command: Command): Command =>
 
 /** Serves until the process is told to stop, then closes the context. Returns the address. */
 export async function listen(context: Context, { port, host }: ListenOptions): Promise<string> {
+  // A line that can't be written is dropped. The logger's own stream would end the server on a full disk.
+  context.settings.logStream = process.stdout.on('error', () => {});
   let app: App | undefined;
   const stop = async (): Promise<void> => {
     if (app) await drain(app);

@@ -1,10 +1,10 @@
 import { spawnSync } from 'node:child_process';
-import { mkdirSync, readdirSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { eventually } from '@/server/testing/eventually';
 import { setDatabaseFull } from '@/server/testing/fullDatabase';
 import { clientFor, fileForm } from '@/server/testing/people';
-import { startProcess, withDatabase } from '@/server/testing/process';
+import { spawnCli, startProcess, withDatabase } from '@/server/testing/process';
 import { startServer } from '@/server/testing/server';
 import { mark, note, openShop } from '@/server/testing/shop';
 import { createStorage } from '@/server/testing/storage';
@@ -120,6 +120,26 @@ const canMount = spawnSync('unshare', ['--map-root-user', '--mount', 'true']).st
     await expect(upgrade).rejects.toThrow('The disk is too full.');
     expect(dailies()).toEqual([12, 13].map(named));
   });
+});
+
+(existsSync('/dev/full') ? test : test.skip)('a log that can’t be written stops nothing', async () => {
+  const storage = await createStorage({ postgres: false });
+  server = await startProcess(storage);
+  await server.stop();
+  const args = ['serve', '--port', String(server.port), '--data', storage.data];
+  const { child, ended } = spawnCli(args, { LOG_REQUESTS: 'true' }, [
+    'sh',
+    '-c',
+    'exec "$0" "$@" >/dev/full',
+  ]);
+  try {
+    await eventually(() => health().catch(() => child.exitCode !== null));
+    for (let count = 0; count < 20; count++) expect((await health()).status).toBe(200);
+  } finally {
+    child.kill('SIGKILL');
+    await ended;
+    await storage.remove();
+  }
 });
 
 describe('when the database says that it is full', () => {
