@@ -57,8 +57,8 @@ export async function applyWrites(context: Context, asking: Actor, batch: WriteB
       };
       const refusal = await refuseIfMaybePruned(tx, by.at);
       if (refusal) return { refusal, completionId: null };
-      const { awaits, ...outcome } = await runHandler(tx, handler, write, by);
-      if (awaits) await earlyWrites.hold({ write, by, awaits });
+      const { wait, ...outcome } = await runHandler(tx, handler, write, by);
+      if (wait) await earlyWrites.hold({ write, by, ...wait });
       else if (!outcome.refusal) await earlyWrites.releaseAfter({ write, by });
       return outcome;
     }

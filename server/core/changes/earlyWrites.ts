@@ -1,13 +1,21 @@
 import { ANY_EARLIER_WRITE, type AnyWrite, type Authorship } from '@/domain/writes/kind';
 import { precompiled } from '../db/precompiled';
+import { replaceOutcome } from './outcomes';
 import type { TeamTransaction } from './teamTransaction';
-import { runHandler, type AnyWriteHandler } from './writeHandler';
+import { runHandler, type AnyWriteHandler, type WriteWait } from './writeHandler';
+
+declare module '../features' {
+  interface TeamEvents {
+    /** A held write was refused when its turn came. Its device had been told that it was accepted. */
+    heldWriteRefused: { userId: string; label: string };
+  }
+}
 
 interface Made {
   write: AnyWrite;
   by: Authorship;
 }
-type Held = Made & { awaits: string };
+type Held = Made & WriteWait;
 
 const selectHeld = precompiled((db, { teamId }: { teamId: string }) =>
   db.selectFrom('earlyWrites').select('held').where('teamId', '=', teamId).orderBy('at'),
@@ -50,16 +58,13 @@ export class EarlyWrites {
   }
 
   private async retry(handler: AnyWriteHandler, early: Held): Promise<void> {
-    const { awaits, refusal, completionId } = await runHandler(this.tx, handler, early.write, early.by);
-    if (awaits) return;
+    const { wait, ...outcome } = await runHandler(this.tx, handler, early.write, early.by);
+    if (wait) return;
+    const { userId, clientId } = this.keyOf(early);
     await this.drop(early);
-    if (refusal) return;
-    await this.tx.db
-      .updateTable('writeOutcomes')
-      .set({ completionId })
-      .where((row) => row.and(this.keyOf(early)))
-      .execute();
-    await this.releaseAfter(early);
+    await replaceOutcome(this.tx.db, userId, clientId, outcome);
+    if (outcome.refusal) await this.tx.emit('heldWriteRefused', { userId, label: early.label });
+    else await this.releaseAfter(early);
   }
 
   private isWaitingFor(early: Held, landed: Made): boolean {

@@ -52,15 +52,35 @@ const insertOutcome = precompiled(
       .values({ userId, clientId, teamId, version, status, cause, completionId, answeredAt }),
 );
 
+const columnsOf = ({
+  refusal,
+  completionId,
+}: Outcome): Pick<Tables['writeOutcomes'], 'status' | 'cause' | 'completionId'> => ({
+  status: refusal?.status ?? 200,
+  cause: refusal && JSON.stringify({ code: refusal.code, params: refusal.params }),
+  completionId,
+});
+
 export async function storeOutcome(
   tx: TeamTransaction,
   userId: string,
   clientId: string,
-  { refusal, completionId }: Outcome,
+  outcome: Outcome,
 ): Promise<void> {
   const { teamId, version, now: answeredAt } = tx;
-  const status = refusal?.status ?? 200;
-  const cause = refusal && JSON.stringify({ code: refusal.code, params: refusal.params });
-  await insertOutcome(tx.db, { userId, clientId, teamId, version, status, cause, completionId, answeredAt });
+  await insertOutcome(tx.db, { userId, clientId, teamId, version, answeredAt, ...columnsOf(outcome) });
   tx.answered(userId, clientId);
+}
+
+export async function replaceOutcome(
+  db: Db,
+  userId: string,
+  clientId: string,
+  outcome: Outcome,
+): Promise<void> {
+  await db
+    .updateTable('writeOutcomes')
+    .set(columnsOf(outcome))
+    .where((row) => row.and({ userId, clientId }))
+    .execute();
 }

@@ -33,13 +33,19 @@ export const handleWrite = <Write extends AnyWrite, Subject, Changed, Loaded ext
   handler: Omit<WriteHandler<NoInfer<Write>, Loaded, NoInfer<Changed>>, 'kind'>,
 ): AnyWriteHandler => ({ kind, ...handler });
 
-/** `awaits` is set for a resent write that came too early, and has changed nothing yet. */
+/** What a resent write that came too early is waiting for, and what its author would call it. */
+export interface WriteWait {
+  awaits: string;
+  label: string;
+}
+
+/** A write with a `wait` has changed nothing yet. */
 export async function runHandler(
   tx: TeamTransaction,
   handler: AnyWriteHandler,
   write: AnyWrite,
   by: Authorship,
-): Promise<Outcome & { awaits?: string }> {
+): Promise<Outcome & { wait?: WriteWait }> {
   const loaded = await handler.load(tx, write, by);
   if (loaded === ALREADY_SO) return { refusal: null, completionId: null };
   if (!('subject' in loaded)) return { refusal: loaded, completionId: null };
@@ -54,6 +60,6 @@ export async function runHandler(
   return {
     refusal: null,
     completionId: handler.completionIdOf?.(subject, write) ?? null,
-    awaits: awaits || undefined,
+    wait: awaits ? { awaits, label: handler.kind.label(subject, write) } : undefined,
   };
 }

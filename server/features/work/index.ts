@@ -2,6 +2,7 @@ import type { Feature } from '@/server/core/features';
 import { forgetPerson } from './forgetPerson';
 import { flagReplacedDrawing, followRevisions } from './revisions';
 import { workRoutes } from './routes';
+import { tellOfLostWrite } from './tellPeople';
 import { completeStepHandler } from './writes/completeStep';
 import { countPiecesHandler } from './writes/countPieces';
 import { addNoteHandler, resolveNoteHandler } from './writes/notes';
@@ -18,5 +19,10 @@ declare module '@/server/core/features' {
 export const workFeature: Feature = {
   routes: workRoutes,
   writes: [completeStepHandler, undoStepHandler, countPiecesHandler, addNoteHandler, resolveNoteHandler],
-  on: { partsRevised: followRevisions, drawingReplaced: flagReplacedDrawing, accountDeleting: forgetPerson },
+  on: {
+    partsRevised: followRevisions,
+    drawingReplaced: flagReplacedDrawing,
+    accountDeleting: forgetPerson,
+    heldWriteRefused: tellOfLostWrite,
+  },
 };

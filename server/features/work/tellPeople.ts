@@ -3,6 +3,7 @@ import { counted } from '@/domain/common/wording';
 import type { Part } from '@/domain/parts/parts';
 import type { Member } from '@/domain/teams/teams';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import type { TeamEvents } from '@/server/core/features';
 import { notify, type NewNotification } from '../notifications/notify';
 import { loadMembers } from '../teams/load';
 
@@ -36,6 +37,14 @@ export async function tellPeopleOf(
       ? { kind, partId: first.part.id, message: `${namePart(first.part)}: ${wording.one(first.part)}.` }
       : { kind, partId: null, message: `${counted(others.length + 1, 'part')} of yours ${wording.several}.` };
   });
+}
+
+export function tellOfLostWrite(
+  tx: TeamTransaction,
+  { userId, label }: TeamEvents['heldWriteRefused'],
+): Promise<void> {
+  const message = `The server was restored from a backup, and this couldn’t be put back: ${label}.`;
+  return notifyMembers(tx, ({ id }) => (id === userId ? { kind: 'other', partId: null, message } : null));
 }
 
 /** Sends each member what `noticeFor` gives them. In id order, so that two teams can't lock people in opposite orders. */

@@ -13,13 +13,27 @@ export async function auditTaps(run) {
     for (const { write } of state.notices) noticed.add(write?.clientId);
   }
 
+  const notifications = await world.server.context.db
+    .selectFrom('notifications')
+    .select('userId')
+    .where('teamId', '=', team.id)
+    .where('message', 'like', '%couldn’t be put back%')
+    .execute();
+  /** A held write that is then refused has a notification for its notice. Each stands for one write. */
+  function claimNotification({ write, device }) {
+    const index = notifications.findIndex(({ userId }) => userId === device.person.id);
+    if (index < 0 || !outcomes.get(write.clientId)?.cause) return false;
+    notifications.splice(index, 1);
+    return 'notices';
+  }
+
   for (const tap of run.taps.values()) {
     const { write } = tap;
     const effects = ledger.effectsOf(write.clientId);
     const notices = Number(noticed.has(write.clientId));
     const verdict =
       effects.length + notices === 0
-        ? excuse(run, tap, outcomes.get(write.clientId))
+        ? excuse(run, tap, outcomes.get(write.clientId)) || claimNotification(tap)
         : effects.length + notices === 1 && (notices ? 'notices' : 'effects');
     run.count('taps');
     if (verdict) run.count(verdict);
