@@ -40,6 +40,8 @@ export const writeReplySchema = z.object({
   results: z.array(writeResultSchema),
   /** Those of `answered` that a restore took away. They must be sent again first. */
   forgotten: z.array(z.string()).optional(),
+  /** Comes with `forgotten`. Writes answered before this time are forgotten anyway, and need no resending. */
+  remembersFrom: z.string().optional(),
   changes: changesSchema.optional(),
   /** The kinds of write that this server knows. */
   writeTypes: z.array(z.string()).default(FIRST_WRITE_TYPES),

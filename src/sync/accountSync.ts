@@ -1,5 +1,6 @@
 import type { SyncPorts } from './ports';
 import { RetryLoop } from './retryLoop';
+import { sentPrefix } from './sentLog';
 import { namingFailures } from './storageFailure';
 import { TeamSync, type TeamState } from './teamSync';
 
@@ -72,10 +73,12 @@ export class AccountSync {
   }
 
   private async openTeamsWithWrites(): Promise<'done'> {
-    for (const key of await this.ports.queueStorage.keys(this.prefix)) {
-      const [teamId] = key.slice(this.prefix.length).split('/');
-      if (teamId && !this.stopped) this.team(teamId);
-    }
+    // Accepted writes too, which a restored server needs again.
+    for (const prefix of [this.prefix, sentPrefix(this.prefix)])
+      for (const key of await this.ports.queueStorage.keys(prefix)) {
+        const [teamId] = key.slice(prefix.length).split('/');
+        if (teamId && !this.stopped) this.team(teamId);
+      }
     return 'done';
   }
 

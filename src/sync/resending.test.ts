@@ -74,6 +74,27 @@ describe('after a restore', () => {
     ]);
   });
 
+  test('a write that was held for an earlier one, and then refused, is reported to its author', async () => {
+    const spacers = await shop.addPart(['Cut'], { quantity: 4 });
+    backup = await copyTeam(world, shop.team);
+    const [student, mentor] = [await openDevice(), await openDevice(shop.mentor)];
+    for (const [device, delta] of [
+      [student, 2],
+      [mentor, -2],
+    ]) {
+      await device.tap({ type: 'countPieces', stepId: spacers.steps[0].id, delta });
+      await device.drain();
+    }
+    await restoreWithout(student, mentor);
+
+    await comeBack(mentor);
+    await shop.admin.patch(`/parts/${spacers.id}`, { quantity: 2 });
+    await comeBack(student);
+    expect((await shop.mentor.get('/notifications')).notifications).toMatchObject([
+      { message: expect.stringContaining('couldn’t be put back: Take back 2 pieces of Cut') },
+    ]);
+  });
+
   test('more batches than one request asks after all come back, even across a sign-out', async () => {
     const device = await openDevice(shop.mentor);
     for (let batch = 0; batch < 45; batch += 1) {
@@ -85,6 +106,16 @@ describe('after a restore', () => {
     await device.open();
     await clock.run(5000);
     expect(await savedDeltas()).toHaveLength(45);
+  });
+
+  test('writes to a team that isn’t on screen come back too', async () => {
+    const other = await shop.member.post('/teams', { name: 'Second Team', number: 9998 });
+    const device = await openDevice();
+    await device.mark(part);
+    await restoreWithout(device);
+
+    await comeBack(Object.assign(device, { teamId: other.id }));
+    expect(statuses(await savedSteps())).toEqual(['done', 'todo', 'todo']);
   });
 
   test('a device has kept its writes for 14 days, and no longer', async () => {
@@ -103,11 +134,7 @@ describe('after a restore', () => {
   });
 });
 
-test('a write resent after its outcome was pruned is a notice, and doesn’t count twice', async () => {
-  const device = await openDevice(shop.mentor, { network: onWrites({ lose: 'reply' }) });
-  await device.adjust(item, -2);
-  await clock.run(500);
-  device.kill();
+async function outlastTheOutcomes() {
   // Used every month, so that the session lives on.
   for (let month = 0; month < 7; month += 1) {
     clock.sleep(28 * DAY_MS);
@@ -115,6 +142,26 @@ test('a write resent after its outcome was pruned is a notice, and doesn’t cou
   }
   await pruneOutcomes(server.context, new AbortController().signal);
   expect(await rows('writeOutcomes').execute()).toEqual([]);
+}
+
+test('a device first opened after the off-season doesn’t take pruned outcomes for a restore', async () => {
+  const device = await openDevice(shop.mentor);
+  await device.adjust(item, -2);
+  await device.drain();
+  device.kill();
+  await outlastTheOutcomes();
+
+  await comeBack(device);
+  expect(device.state.notices).toEqual([]);
+  expect(await savedDeltas()).toEqual([-2]);
+});
+
+test('a write resent after its outcome was pruned is a notice, and doesn’t count twice', async () => {
+  const device = await openDevice(shop.mentor, { network: onWrites({ lose: 'reply' }) });
+  await device.adjust(item, -2);
+  await clock.run(500);
+  device.kill();
+  await outlastTheOutcomes();
 
   await comeBack(device);
   await device.adjust(item, 1);

@@ -79,7 +79,10 @@ export class Sender {
     if (forgotten) {
       // The batches before these may be gone too.
       this.suspectsRestore = true;
-      await this.log.requeue(logged.filter((key) => forgotten.includes(readKey(key).clientId)));
+      await this.log.requeue(
+        logged.filter((key) => forgotten.includes(readKey(key).clientId)),
+        reply.remembersFrom,
+      );
       return true;
     }
 

@@ -46,9 +46,12 @@ export class SentLog {
   }
 
   /** Puts these batches' writes back in the queue, in their old places. Safe to repeat after a crash. */
-  async requeue(keys: string[]): Promise<void> {
+  async requeue(keys: string[], remembersFrom = ''): Promise<void> {
     for (const batchKey of keys) {
-      const { entries = [] } = parseJson(storedBatchSchema, await this.storage.get(batchKey)) ?? {};
+      // The server forgets a batch this old with no restore, and still has its effects.
+      const wasPruned = readKey(batchKey).order <= Date.parse(remembersFrom);
+      const stored = wasPruned ? null : await this.storage.get(batchKey);
+      const { entries = [] } = parseJson(storedBatchSchema, stored) ?? {};
       // Not under its old key, which another tab may be about to remove as sent.
       for (const entry of entries) await storeEntry(this.storage, { ...entry, key: `${entry.key}+` });
       await this.storage.remove([batchKey, ...entries.map(({ key }) => key)]);

@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import type { Actor } from '../http/access';
 import { EarlyWrites } from './earlyWrites';
 import { loadOutcomes, storeOutcome, type Outcome } from './outcomes';
-import { refuseIfMaybePruned } from './pruneOutcomes';
+import { outcomesKeptFrom, refuseIfMaybePruned } from './pruneOutcomes';
 import { TeamTransaction, writeTeamAs } from './teamTransaction';
 import { runHandler, type AnyWriteHandler } from './writeHandler';
 
@@ -23,7 +23,7 @@ const envelopeSchema = z
   .object({ clientId: z.string().catch(''), type: z.string().catch('') })
   .catch({ clientId: '', type: '' });
 
-type Answers = Pick<WriteReply, 'results' | 'forgotten'>;
+type Answers = Pick<WriteReply, 'results' | 'forgotten' | 'remembersFrom'>;
 
 const isId = (text: string): boolean => idField.safeParse(text).success;
 
@@ -32,7 +32,9 @@ export async function applyWrites(context: Context, asking: Actor, batch: WriteB
   const { answered = [] } = batch;
   const forgottenIn = (outcomes: Map<string, Outcome>): Answers | undefined => {
     const forgotten = answered.filter((clientId) => !outcomes.has(clientId));
-    return forgotten.length > 0 ? { results: [], forgotten } : undefined;
+    return forgotten.length > 0
+      ? { results: [], forgotten, remembersFrom: outcomesKeptFrom(context.now()) }
+      : undefined;
   };
   if (batch.writes.length === 0)
     return forgottenIn(await loadOutcomes(context.db, asking.userId, answered)) ?? { results: [] };

@@ -10,6 +10,9 @@ const ROWS_PER_SLICE = 500;
 const daysBefore = (time: string, days: number): string =>
   new Date(Date.parse(time) - days * DAY_MS).toISOString();
 
+/** Outcomes from before this may have been pruned. */
+export const outcomesKeptFrom = (now: Date): string => daysBefore(now.toISOString(), KEPT_DAYS);
+
 const tooOld = defineRefusal(
   'writeTooOld',
   409,
@@ -18,7 +21,7 @@ const tooOld = defineRefusal(
 
 /** Forgets old outcomes, in slices. Each team notes how far, so that a late resend can't count twice. */
 export async function pruneOutcomes({ db, now }: Context, stopping: AbortSignal): Promise<void> {
-  const cutoff = daysBefore(now().toISOString(), KEPT_DAYS);
+  const cutoff = outcomesKeptFrom(now());
   await db.deleteFrom('earlyWrites').where('at', '<', cutoff).execute();
   while (!stopping.aborted) {
     const oldest = await db
