@@ -1,6 +1,19 @@
-import type { DesignChange, Part } from './parts';
+import { z } from 'zod';
+import type { DesignChange } from './parts';
 
-type Design = Pick<Part, 'name' | 'material' | 'description' | 'lengthInches'>;
+// A device reports these, and PostgreSQL cannot store NUL.
+const valueField = z
+  .string()
+  .max(2000)
+  .refine((text) => !text.includes('\0'));
+
+export const designSchema = z.object({
+  name: valueField,
+  material: valueField.nullable(),
+  description: valueField.nullable(),
+  lengthInches: z.number().nullable(),
+});
+export type Design = z.infer<typeof designSchema>;
 
 export const DRAWING_REPLACED: DesignChange = { field: 'drawing', from: null, to: null };
 

@@ -57,7 +57,7 @@ export const stepSchema = z.object({
   doneAt: z.string().nullable(),
   /** The `clientId` of the mark that finished this step. */
   completionId: z.string().nullable(),
-  /** How many times the step has stopped being done. */
+  /** How many times the step has stopped being done, or been remade. */
   undoCount: z.number().default(0),
   /** Pieces finished, up to the part's quantity. The step is done when they reach it. */
   made: z.number().default(0),

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { idField, wholeNumberField } from '../common/fields';
+import { wholeNumberField } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { defineRefusal } from '../common/refusals';
 import { counted } from '../common/wording';
 import type { Step } from '../parts/parts';
 import { countTo } from '../parts/pieces';
-import { ALREADY_SO, ANY_EARLIER_WRITE, stampSchema, type WriteKind } from './kind';
+import { ALREADY_SO, ANY_EARLIER_WRITE, type WriteKind } from './kind';
+import { refuseIfSentBackUnseen, withStepAsSeen, workSchema, type WorkSubject } from './lateWork';
 import {
   namesOf,
   nameStep,
@@ -14,18 +15,15 @@ import {
   refuseIfNotTheirs,
   refuseIfRenamed,
   type StepNames,
-  type StepSubject,
 } from './steps';
 
-const schema = stampSchema.extend({
+const schema = workSchema.extend({
   type: z.literal('countPieces'),
-  stepId: idField,
   /** A change and not a total, so that two devices' counts add up. */
   delta: wholeNumberField('The count', -LIMITS.partQuantity, LIMITS.partQuantity).refine(
     (delta) => delta !== 0,
     'The count can’t be 0.',
   ),
-  stepName: z.string().max(LIMITS.textLength).optional(),
 });
 export type CountPieces = z.infer<typeof schema>;
 
@@ -35,20 +33,26 @@ const finished = defineRefusal<StepNames>(
   (names, reader) => `${nameStep(names, reader)} is done, so its count can’t go down. Undo it first.`,
 );
 
-export const countPieces: WriteKind<CountPieces, StepSubject, Step> = {
+export const countPieces: WriteKind<CountPieces, WorkSubject, Step> = {
   type: 'countPieces',
   schema,
   target: ON_STEP,
   undoable: true,
 
-  withWhatWasSeen: ({ step }, write) => ({ ...write, stepName: write.stepName ?? step.name }),
+  withWhatWasSeen: withStepAsSeen,
 
-  check(subject, { delta, stepName }, { author }) {
+  check(subject, write, { author }) {
+    const { delta, stepName } = write;
     const { status, made } = subject.step;
     const refusal = refuseIfRenamed(subject, stepName) ?? refuseIfDoneByAnother(subject, author);
     if (refusal) return refusal;
     if (status === 'done') return delta > 0 ? ALREADY_SO : finished(namesOf(subject));
-    return refuseIfNotTheirs(subject, author) ?? (delta < 0 && made === 0 ? ALREADY_SO : null);
+    const isMark = made + delta >= subject.part.quantity;
+    return (
+      (isMark ? refuseIfSentBackUnseen(subject, write, author) : null) ??
+      refuseIfNotTheirs(subject, author) ??
+      (delta < 0 && made === 0 ? ALREADY_SO : null)
+    );
   },
 
   apply: ({ part, step }, { clientId, delta }, { author, at }) =>
@@ -56,7 +60,7 @@ export const countPieces: WriteKind<CountPieces, StepSubject, Step> = {
 
   awaits: (_subject, _write, objection) => (objection === ALREADY_SO ? ANY_EARLIER_WRITE : undefined),
 
-  askAgain: ({ stepId, delta }) => ({ stepId, delta }),
+  askAgain: ({ stepId, delta, design }) => ({ stepId, delta, design }),
 
   label: (subject, { delta }) =>
     `${delta > 0 ? 'Count' : 'Take back'} ${counted(Math.abs(delta), 'piece')} of ${nameStep(namesOf(subject))}`,

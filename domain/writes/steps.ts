@@ -1,6 +1,6 @@
 import { defineRefusal, type Reader, type WriteRefusal } from '../common/refusals';
 import { describeMoment } from '../common/wording';
-import { isSameText } from '../parts/designChanges';
+import { isSameText, type Design } from '../parts/designChanges';
 import { describeStep, type Part, type Step } from '../parts/parts';
 import { denyMark, explainDenial, type Denial } from '../parts/rights';
 import { deriveStatus } from '../parts/status';
@@ -24,7 +24,7 @@ export interface PastMark {
 }
 
 export interface StepSubject {
-  part: Pick<Part, 'id' | 'partNumber' | 'quantity'>;
+  part: Pick<Part, 'id' | 'partNumber' | 'quantity'> & Design;
   step: Step;
 }
 

@@ -107,7 +107,10 @@ export const undoStep: WriteKind<UndoStep, Subject, Step> = {
       count?.userId === author.userId
         ? step.sentBack
         : { by: author.userId, at, reason: write.reason || null };
-    const others = countsOf(step, part.quantity).filter(({ id }) => id !== count?.id);
+    // Each person chooses their own ids, so another's count or a remake can have the same one.
+    const others = countsOf(step, part.quantity).filter(
+      ({ id, userId }) => id !== count?.id || userId !== count.userId,
+    );
     return withCounts({ ...step, sentBack }, others, part.quantity);
   },
 

@@ -52,3 +52,14 @@ test('a notice keeps what was typed, and offers nothing that would be refused ag
   await clock.until(() => device.state.notices.length > 0);
   expect(device.state.notices).toMatchObject([{ typed: 'The hole is off', canRedo: false }]);
 });
+
+test('a mark that is made again counts the pieces that it first showed', async () => {
+  await device.mark(part, 1);
+  await renameDeburr('Deburr edges');
+  await shop.mentor.patch(`/parts/${part.id}`, { quantity: 6 });
+  await device.drain();
+
+  await clock.finish(device.team.redo(device.state.notices[0].key));
+  await device.drain();
+  expect((await savedSteps())[1]).toMatchObject({ made: 1, status: 'todo' });
+});

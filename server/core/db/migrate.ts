@@ -12,6 +12,7 @@ import { migratePartRemoval } from './migrations/010-part-removal';
 import { migrateStockHistory } from './migrations/011-stock-history';
 import { migrateRepeatsAndRoster } from './migrations/012-repeats-and-roster';
 import { migrateRestores } from './migrations/013-restores';
+import { migrateRemakesAndQuotes } from './migrations/018-remakes-and-quotes';
 import type { Db } from './tables';
 
 /** A released migration never changes: add another. */
@@ -29,6 +30,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '011-stock-history': { up: migrateStockHistory },
   '012-repeats-and-roster': { up: migrateRepeatsAndRoster },
   '013-restores': { up: migrateRestores },
+  '018-remakes-and-quotes': { up: migrateRemakesAndQuotes },
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);

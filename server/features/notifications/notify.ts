@@ -2,7 +2,9 @@ import { KEPT_NOTIFICATIONS } from '@/domain/teams/notifications';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import type { Tables } from '@/server/core/db/tables';
 
-export type NewNotification = Pick<Tables['notifications'], 'kind' | 'message' | 'partId'>;
+export type NewNotification = Pick<Tables['notifications'], 'kind' | 'message' | 'partId'> & {
+  quotedUserId?: string;
+};
 
 /** Raising the user's own counter locks their row, so their notifications commit in order, with no gaps. */
 export async function notify(

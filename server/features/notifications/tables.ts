@@ -10,6 +10,8 @@ declare module '@/server/core/db/tables' {
       kind: Notification['kind'];
       message: string;
       partId: string | null;
+      /** Whose typed words the message holds. It goes when their account does. */
+      quotedUserId: string | null;
       /** How many events of a burst it stands for. */
       eventCount: Generated<number>;
       createdAt: string;

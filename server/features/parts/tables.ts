@@ -26,6 +26,10 @@ declare module '@/server/core/db/tables' {
       removedAt: string | null;
       /** Taken off by a change to or from COTS, and put back when that is reversed. */
       shelved: Generated<Flag>;
+      /** The latest remake, and the `undoCount` that it found. */
+      remadeInRound: number | null;
+      remadeAt: string | null;
+      remadeBy: string | null;
     };
   }
 }

@@ -22,6 +22,13 @@ export async function remake(tx: TeamTransaction, part: Part, pieces: number, us
       reopenedBy: userId,
     });
   }
+  // On open steps too: the mark that finished one may still be waiting on a device.
+  for (const { id, undoCount } of part.steps)
+    await tx.db
+      .updateTable('steps')
+      .set({ undoCount: undoCount + 1, remadeInRound: undoCount, remadeAt: at, remadeBy: userId })
+      .where('id', '=', id)
+      .execute();
   await saveDesignChanges(tx, part.id, []);
   if (hasWork(part))
     await tellPeopleOf(tx, [part], userId, 'reopened', {

@@ -1,5 +1,5 @@
 import { groupBy } from '@/domain/common/collections';
-import { changesAfter, describeChange, DRAWING_REPLACED } from '@/domain/parts/designChanges';
+import { changesAfter, describeChange, DRAWING_REPLACED, type Design } from '@/domain/parts/designChanges';
 import type { DesignChange, Part } from '@/domain/parts/parts';
 import { withCounts } from '@/domain/parts/pieces';
 import { hasWork } from '@/domain/parts/status';
@@ -76,8 +76,24 @@ export async function flagReplacedDrawing(
     ...part.changedSinceWork.filter(({ field }) => field !== DRAWING_REPLACED.field),
     DRAWING_REPLACED,
   ];
-  await saveDesignChanges(tx, partId, changedSinceWork);
-  await tellOfChanges(tx, [{ ...part, changedSinceWork }], undefined);
+  await flag(tx, { ...part, changedSinceWork });
+}
+
+/** For work that reaches the server after the design that its author saw has changed. */
+export async function flagOlderDesign(
+  tx: TeamTransaction,
+  present: Design & Pick<Part, 'id'>,
+  shown: Design,
+): Promise<void> {
+  if (changesAfter([], shown, present, { flagsNew: true }).length === 0) return;
+  const part = await loadPart(tx.db, tx.teamId, present.id);
+  const changedSinceWork = changesAfter(part.changedSinceWork, shown, part, { flagsNew: hasWork(part) });
+  if (changedSinceWork.length > part.changedSinceWork.length) await flag(tx, { ...part, changedSinceWork });
+}
+
+async function flag(tx: TeamTransaction, part: Part): Promise<void> {
+  await saveDesignChanges(tx, part.id, part.changedSinceWork);
+  await tellOfChanges(tx, [part], undefined);
 }
 
 export async function saveDesignChanges(

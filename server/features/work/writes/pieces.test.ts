@@ -39,6 +39,13 @@ describe('counts', () => {
     expect(await stepOf(part)).toMatchObject({ made: 2, status: 'todo' });
   });
 
+  test('a member can’t take back pieces on someone else’s step by calling the count a resend', async () => {
+    const part = await shop.addPart([{ name: 'Cut', assigneeId: shop.teammate.id }], { quantity: 6 });
+    await shop.send(shop.teammate, count(part.steps[0], 2));
+    const resent = count(part.steps[0], -2, { firstDatedAt: new Date().toISOString() });
+    expect(await shop.send(shop.member, resent)).toMatchObject([{ status: 403 }]);
+  });
+
   test('a count never goes below none, and leaves no debt', async () => {
     const part = await shop.addPart(['Cut'], { quantity: 6 });
     await shop.send(shop.member, ...[2, -5, 1].map((delta) => count(part.steps[0], delta)));
@@ -85,6 +92,15 @@ describe('a remake', () => {
     expect(await shop.send(shop.teammate, mark(part.steps[0], { undoCount: 0 }))).toMatchObject([
       { status: 409, message: expect.stringContaining('sent back by Mel Mentor') },
     ]);
+  });
+
+  test('isn’t taken back by a member’s undo of a count that reuses its id', async () => {
+    const part = await shop.addPart(['Cut'], { quantity: 3 });
+    await shop.send(shop.teammate, mark(part.steps[0]));
+    const { steps } = await shop.mentor.post(`/parts/${part.id}/remake`, { pieces: 3 });
+    const sameId = count(part.steps[0], 1, { clientId: steps[0].counts.at(-1).id });
+    await shop.send(shop.member, sameId, undo(sameId));
+    expect(await stepOf(part)).toMatchObject({ made: 0, status: 'todo' });
   });
 
   test('can’t take more pieces than the part has', async () => {

@@ -2,18 +2,20 @@ import type { WriteRefusal } from '@/domain/common/refusals';
 import type { Part, Step } from '@/domain/parts/parts';
 import { nextStep } from '@/domain/parts/status';
 import type { Viewer } from '@/domain/teams/roles';
+import type { Work, WorkSubject } from '@/domain/writes/lateWork';
 import { namesOf, stepGone, stepRemoved, type PastMark, type StepSubject } from '@/domain/writes/steps';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { precompiled } from '@/server/core/db/precompiled';
 import { ownRow } from '@/server/core/db/scope';
 import { notifyOnceForBurst } from '@/server/features/notifications/notify';
 import { toStep } from '@/server/features/parts/load';
+import { flagOlderDesign } from '../revisions';
 import { saveStep } from '../saveStep';
 import { namePart } from '../tellPeople';
 
 /** A step with as much of its part as marking needs. */
 export interface LoadedStep extends StepSubject {
-  part: StepSubject['part'] & Pick<Part, 'name' | 'fabricatorId' | 'blocked' | 'removedFromCad' | 'steps'>;
+  part: StepSubject['part'] & Pick<Part, 'fabricatorId' | 'blocked' | 'removedFromCad' | 'steps'>;
 }
 
 const selectStepsBeside = precompiled((db, { teamId, stepId }: { teamId: string; stepId: string }) =>
@@ -22,6 +24,7 @@ const selectStepsBeside = precompiled((db, { teamId, stepId }: { teamId: string;
     .innerJoin('parts', 'parts.id', 'steps.partId')
     .selectAll('steps')
     .select(['parts.name as partName', 'partNumber', 'quantity', 'fabricatorId', 'blocked', 'removedFromCad'])
+    .select(['material', 'description', 'lengthInches'])
     .where('steps.partId', '=', db.selectFrom('steps').select('partId').where(ownRow({ teamId }, stepId)))
     .orderBy('order'),
 );
@@ -34,7 +37,16 @@ export async function loadStep(
   const rows = await selectStepsBeside(db, { teamId, stepId });
   const row = rows.find(({ id }) => id === stepId);
   if (!row) return stepGone();
-  const { partId: id, partName: name, partNumber, quantity, fabricatorId } = row;
+  const {
+    partId: id,
+    partName: name,
+    partNumber,
+    quantity,
+    fabricatorId,
+    material,
+    description,
+    lengthInches,
+  } = row;
   const steps = rows.filter(({ removedAt }) => !removedAt).map(toStep);
   const part = {
     id,
@@ -42,6 +54,9 @@ export async function loadStep(
     partNumber,
     quantity,
     fabricatorId,
+    material,
+    description,
+    lengthInches,
     steps,
     blocked: row.blocked === 1,
     removedFromCad: row.removedFromCad === 1,
@@ -60,14 +75,32 @@ export function loadPastMarks({ db }: TeamTransaction, step: Step): Promise<Past
     .execute();
 }
 
+/** The step that a mark or a count names, with what has ended there that its device hadn't heard of. */
+export async function loadWork(
+  tx: TeamTransaction,
+  { stepId, undoCount = Infinity }: Work,
+): Promise<{ subject: LoadedStep & WorkSubject } | WriteRefusal> {
+  const found = await loadStep(tx, stepId);
+  if ('code' in found) return found;
+  if (undoCount >= found.step.undoCount) return { subject: found };
+  const remakes = await tx.db
+    .selectFrom('steps')
+    .select(['remadeAt as reopenedAt', 'remadeBy as reopenedBy'])
+    .where('id', '=', stepId)
+    .where('remadeInRound', '>=', undoCount)
+    .execute();
+  const marks = (await loadPastMarks(tx, found.step)).filter(({ round }) => round >= undoCount);
+  return { subject: { ...found, endedSince: [...remakes, ...marks] } };
+}
+
 /** Saves a mark or a count. Where that frees the part's next step for someone else, they are told. */
 export async function saveProgress(
   tx: TeamTransaction,
-  { part, step }: LoadedStep,
   after: Step,
-  author: Viewer,
+  { subject: { part, step }, write, author }: { subject: LoadedStep; write: Work; author: Viewer },
 ): Promise<void> {
   await saveStep(tx, step, after);
+  if (write.design) await flagOlderDesign(tx, part, write.design);
   if (after.status !== 'done' || part.blocked || part.removedFromCad || nextStep(part.steps)?.id !== step.id)
     return;
 

@@ -37,7 +37,9 @@ export const undoStepHandler = handleWrite(undoStep, {
 
     const message = `${step.name} on ${namePart(part)} was sent back${write.reason ? `: ${write.reason}` : '.'}`;
     await notifyMembers(tx, ({ id }) =>
-      id === count.userId ? { kind: 'sentBack', partId: part.id, message } : null,
+      id === count.userId
+        ? { kind: 'sentBack', partId: part.id, message, quotedUserId: author.userId }
+        : null,
     );
   },
 });
