@@ -3,6 +3,7 @@ import { CHOOSE_COLUMNS, ODD_ROWS } from '@/domain/cad/bomFile';
 import { pairsAsText } from '@/domain/cad/bomPreview';
 import { startServer } from '@/server/testing/server';
 import { mark, openShop } from '@/server/testing/shop';
+import { stockroomOf } from '../inventory/testing/stockroom';
 import { assembly, bomOf, item, lengthOf, part, shaft } from './testing/assemblies';
 import { robotOf } from './testing/robot';
 
@@ -320,6 +321,21 @@ describe('lengths', () => {
       changedSinceWork: expect.arrayContaining([{ field: 'length', from: '25 in', to: '26 in' }]),
     });
   });
+});
+
+test('belts, chain and rivets with nothing but a name are on the list to buy', async () => {
+  const bought = ['61T 5M 9mm Wide Belt', '80L #25 Chain', 'Blind rivet'];
+  await robot.upload(bomOf([...bought, 'Belt tensioner'].map((name) => part(name))));
+  const list = await stockroomOf(shop).exported();
+  for (const name of bought) expect(list).toContain(name);
+  expect(list).not.toContain('tensioner');
+});
+
+test('a vendor’s number beside the team’s own matches the catalog', async () => {
+  const room = stockroomOf(shop);
+  const { id } = await room.addListing({ sku: 'AC-4410', name: 'Butt hinge' });
+  await robot.upload('Name,Part number,Vendor SKU,Qty\nDoor hinge,27-1,AC-4410,2');
+  expect(await room.linkOf(await robot.part('Door hinge'))).toMatchObject({ catalogItemId: id });
 });
 
 test('an item with no model is something to buy, in whole units', async () => {
