@@ -1,3 +1,4 @@
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { sql, type Insertable, type RawBuilder, type Updateable } from 'kysely';
 import { chunked, groupBy } from '@/domain/common/collections';
 import { isPostgres } from './postgres';
@@ -13,7 +14,7 @@ export async function insertAll<Table extends keyof Tables>(
   table: Table,
   rows: readonly Insertable<Tables[Table]>[],
 ): Promise<void> {
-  for (const { columns, select } of asSelects(db, table, rows)) {
+  for await (const { columns, select } of asSelects(db, table, rows)) {
     await db
       .insertInto(table)
       .columns(columns as never[])
@@ -28,7 +29,7 @@ export async function updateAll<Table extends TeamOwnedTable>(
   table: Table,
   rows: readonly (Updateable<Tables[Table]> & { id: string })[],
 ): Promise<void> {
-  for (const { columns, select } of asSelects(db, table, rows)) {
+  for await (const { columns, select } of asSelects(db, table, rows)) {
     const given = (column: string): RawBuilder<never> => sql`${sql.id('given', aliasOf(column))}`;
     const values = columns.filter((column) => column !== 'id').map((column) => [column, given(column)]);
     if (values.length === 0) continue;
@@ -56,14 +57,25 @@ const aliasOf = (column: string): string => `new:${column}`;
 
 type Row = Record<string, unknown>;
 
+/** Lists the columns that a row gives. Most rows give the same as the last, and then share its list. */
+function columnLister(): (row: Row) => string {
+  let last = { columns: [] as string[], names: '' };
+  return (row) => {
+    const columns = Object.keys(row).filter((column) => row[column] !== undefined);
+    if (columns.length !== last.columns.length || columns.some((column, at) => column !== last.columns[at])) {
+      last = { columns, names: columns.join() };
+    }
+    return last.names;
+  };
+}
+
 /** Rows as queries that each take one JSON parameter, which costs far less than a parameter for each value. */
-function* asSelects(
+async function* asSelects(
   db: Db,
   table: string,
   rows: readonly object[],
-): Generator<{ columns: string[]; select: RawBuilder<never> }> {
-  const columnsOf = (row: Row): string[] => Object.keys(row).filter((column) => row[column] !== undefined);
-  for (const [names, alike] of groupBy(rows as Row[], (row) => columnsOf(row).join())) {
+): AsyncGenerator<{ columns: string[]; select: RawBuilder<never> }> {
+  for (const [names, alike] of groupBy(rows as Row[], columnLister())) {
     const columns = names.split(',');
     const selecting = (read: (column: string, index: number) => RawBuilder<unknown>): RawBuilder<unknown> =>
       sql.join(columns.map((column, index) => sql`${read(column, index)} as ${sql.id(aliasOf(column))}`));
@@ -74,6 +86,8 @@ function* asSelects(
         : sql<never>`select ${selecting((_, index) => sql`value->>${sql.lit(index)}`)}
             from jsonb_each(${toJson(chunk.map((row) => columns.map((column) => row[column])))})`;
       yield { columns, select };
+      // SQLite answers without ever leaving the event loop's turn.
+      if (chunk.length === ROWS_PER_STATEMENT) await letOthersIn();
     }
   }
 }

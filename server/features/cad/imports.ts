@@ -7,7 +7,7 @@ import type { DrawingRevisions } from './fetchedMedia';
 import { SETTLED, updateLink } from './links';
 import type { LinkRow } from './load';
 import { findMatchingLink, fingerprintOf, type LinkMatch } from './matchingLink';
-import { describeSync } from './reconcile/describeSync';
+import { describeSync, type DescribedSync } from './reconcile/describeSync';
 import { planSync, type SyncPlan } from './reconcile/planSync';
 import type { RobotRef, RobotState } from './reconcile/robotState';
 import { saveSync } from './reconcile/saveSync';
@@ -28,6 +28,7 @@ export interface PlannedImport {
   /** The link that a new BOM mostly matches. Only `ifMatching` says whether to replace it. */
   match: LinkMatch | undefined;
   sync: SyncPlan;
+  changes: DescribedSync;
   /** What the link records of it. */
   record: Partial<LinkRow>;
 }
@@ -56,19 +57,29 @@ export function planImport(
     })),
   }));
   const { documentId, workspaceId, elementId } = bom;
-  const record = { name, url, looseSubsystem, documentId, workspaceId, elementId, partCount: parts.length };
-  return { bom, replaces, match, sync: planSync(state, replaces, parts, pairs), record };
+  const record = {
+    name,
+    url,
+    looseSubsystem,
+    documentId,
+    workspaceId,
+    elementId,
+    partCount: parts.length,
+    fingerprint: fingerprintOf(bom),
+  };
+  const sync = planSync(state, replaces, parts, pairs);
+  return { bom, replaces, match, sync, changes: describeSync(sync), record };
 }
 
 /** Saves an import as this link's, and records the good sync. */
 export async function saveImport(
   tx: TeamTransaction,
   link: LinkRow,
-  { bom, sync, record }: PlannedImport,
+  { sync, changes, record }: PlannedImport,
   drawings?: DrawingRevisions,
 ): Promise<LinkRow> {
   await saveSync(tx, link.id, sync, drawings);
-  const { added, changed, removed } = describeSync(sync);
+  const { added, changed, removed } = changes;
   const firstOf = <Part extends { id: string }>(parts: Part[]): Omit<Part, 'id'>[] =>
     parts.slice(0, MOST_NAMED).map(({ id: _id, ...part }) => part);
   const result: SyncResult = { added: added.length, changed: changed.length, removed: removed.length };
@@ -76,7 +87,6 @@ export async function saveImport(
   return updateLink(tx, link, {
     ...record,
     ...SETTLED,
-    fingerprint: fingerprintOf(bom),
     lastSyncAt: tx.now,
     lastSyncStatus: 'ok',
     lastSyncResult: JSON.stringify(result),

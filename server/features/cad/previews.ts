@@ -3,7 +3,6 @@ import type { BomPreview } from '@/domain/cad/bomPreview';
 import { CLASSIFICATIONS } from '@/domain/parts/parts';
 import type { PlannedImport } from './imports';
 import { describeMatch } from './matchingLink';
-import { describeSync } from './reconcile/describeSync';
 import { hasWork } from './reconcile/fileSteps';
 import { likelyPairs } from './reconcile/likelyPairs';
 
@@ -23,10 +22,10 @@ export const emptyPreview = (reading: BomReading): BomPreview => ({
 const idsOf = (parts: { id: string }[]): Set<string> => new Set(parts.map(({ id }) => id));
 
 export function previewImport(
-  { bom, replaces, match, sync }: PlannedImport,
+  { bom, replaces, match, sync, changes }: PlannedImport,
   reading = NO_READING,
 ): BomPreview {
-  const { added, changed, removed } = describeSync(sync);
+  const { added, changed, removed } = changes;
   const [addedIds, removedIds] = [idsOf(added), idsOf(removed)];
   const indexes = new Map(sync.listed.map(({ partId }, index) => [partId, index]));
   const worked = new Set(

@@ -121,6 +121,7 @@ export function matchParts(
   pair(former, formerId, always);
   pair(listed, idAtAnyLength, oneEach);
   for (const known of [listed, former.filter(({ listing }) => !hasDefaultName(listing))]) {
+    if (known.length === 0) continue;
     for (const clue of LABELS) pair(known, clue, oneEach);
     // A table's identical rows are interchangeable, so any pairing is right.
     pair(known, everything, eitherIsTable);

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Pairs } from '@/domain/cad/bomPreview';
 import { groupBy } from '@/domain/common/collections';
 import { LIMITS } from '@/domain/common/limits';
@@ -6,6 +5,7 @@ import { conflict, invalid } from '@/server/core/http/refusal';
 import type { BomPart } from '../bom/bom';
 import { overQuantityLimit } from '../bom/tree';
 import type { LinkRow } from '../load';
+import { ascendingIds } from './ascendingIds';
 import { candidatesFor } from './candidates';
 import { matchParts, type Known } from './matchParts';
 import { planParts, type PartsPlan } from './planParts';
@@ -37,10 +37,11 @@ export function planSync(
   const candidates = candidatesFor(state, before, elsewhere, incoming);
   const matches = matchParts(incoming, candidates);
   addPairs(matches, incoming, candidates.listed, pairs);
+  const newId = ascendingIds();
   const listed = incoming.map((listing): Share => ({
     linkId,
     position,
-    partId: matches.get(listing) ?? randomUUID(),
+    partId: matches.get(listing) ?? newId(),
     present: true,
     listing,
   }));

@@ -7,6 +7,7 @@ import type { Tables } from '@/server/core/db/tables';
 import { reclassifySteps } from '@/server/features/parts/steps';
 import { dropEmptySubsystems } from '@/server/features/robots/subsystems';
 import { flagOutdatedFiles, type DrawingRevisions } from '../fetchedMedia';
+import { ascendingIds } from './ascendingIds';
 import type { NewPart, Update } from './planParts';
 import type { SyncPlan } from './planSync';
 import { saveShares } from './shares';
@@ -59,22 +60,17 @@ async function updateParts(tx: TeamTransaction, updates: Update[]): Promise<void
   await changeSteps(tx, updates);
 }
 
-const stepRow = (
-  tx: TeamTransaction,
-  partId: string,
-  name: string,
-  index: number,
-): Insertable<Tables['steps']> => ({
-  id: randomUUID(),
-  teamId: tx.teamId,
-  partId,
-  order: index + 1,
-  name,
-  createdAt: tx.now,
-});
+function stepMaker({
+  teamId,
+  now,
+}: TeamTransaction): (partId: string, name: string, index: number) => Insertable<Tables['steps']> {
+  const newId = ascendingIds();
+  return (partId, name, index) => ({ id: newId(), teamId, partId, order: index + 1, name, createdAt: now });
+}
 
 /** A step that stays keeps its id, since a mark for it may be waiting on a device. */
 async function changeSteps(tx: TeamTransaction, updates: Update[]): Promise<void> {
+  const stepRow = stepMaker(tx);
   const added: Insertable<Tables['steps']>[] = [];
   const changed: { id: string; order?: number; removedAt?: string }[] = [];
   for (const { row, steps } of updates) {
@@ -82,7 +78,7 @@ async function changeSteps(tx: TeamTransaction, updates: Update[]): Promise<void
     steps?.to.forEach((name, index) => {
       const staying = [...leftOut].find((step) => step.name === name);
       if (staying && leftOut.delete(staying)) changed.push({ id: staying.id, order: index + 1 });
-      else added.push(stepRow(tx, row.id, name, index));
+      else added.push(stepRow(row.id, name, index));
     });
     for (const { id } of leftOut) changed.push({ id, removedAt: tx.now });
   }
@@ -91,6 +87,7 @@ async function changeSteps(tx: TeamTransaction, updates: Update[]): Promise<void
 }
 
 async function insertParts(tx: TeamTransaction, robotId: string, parts: NewPart[]): Promise<void> {
+  const stepRow = stepMaker(tx);
   const common = {
     teamId: tx.teamId,
     robotId,
@@ -101,11 +98,11 @@ async function insertParts(tx: TeamTransaction, robotId: string, parts: NewPart[
   await insertAll(
     tx.db,
     'parts',
-    parts.map(({ id, values }) => ({ id, ...common, ...values })),
+    parts.map(({ id, values }) => Object.assign(values, common, { id })),
   );
   await insertAll(
     tx.db,
     'steps',
-    parts.flatMap(({ id, steps }) => steps.map((name, index) => stepRow(tx, id, name, index))),
+    parts.flatMap(({ id, steps }) => steps.map((name, index) => stepRow(id, name, index))),
   );
 }
