@@ -42,6 +42,15 @@ test('shows the case worked by hand, in the viewer’s own days', async ({ serve
   expect(await accessibilityViolations(page)).toEqual([]);
 });
 
+test('shows the wait for vendors apart from shop work', async ({ shop, open }) => {
+  const { id } = await shop.addPart([]);
+  const motor = await shop.admin.patch(`/parts/${id}`, { classification: 'cots' });
+  await shop.send(shop.mentor, mark(motor.steps[0]));
+  const page = await open({ person: shop.mentor, team: shop.team, path });
+  await expect(shownText(page, '1 part marked Received')).toBeVisible();
+  await expect(lines(page, 'Median cycle time')).toHaveCount(0);
+});
+
 test('refuses too long a range, and keeps what was typed', async ({ shop, open }) => {
   const page = await open({ person: shop.mentor, team: shop.team, path });
   await chooseDates(page, '2024-01-01', '2025-06-01');

@@ -52,38 +52,46 @@ it.each([
 
 it('agrees with counting each day on its own, across a clock change', () => {
   const time = fc.nat(14 * 24).map((hours) => Date.UTC(2027, 2, 8) + hours * HOUR);
-  const step = fc.record({
-    partId: fc.constantFrom('a', 'b', 'c'),
-    order: fc.nat(5),
-    inCad: fc.boolean(),
-    createdAt: time,
-    removedAt: fc.option(time, { freq: 2 }),
-    doneAt: fc.option(time),
+  const end = fc.option(time, { freq: 2, nil: Infinity });
+  const span = fc.tuple(time, end).map(([a, b]) => ({ from: Math.min(a, b), to: Math.max(a, b) }));
+  const mark = fc.record({
+    id: fc.uuid(),
     doneBy: fc.constantFrom('sam', 'gone', null),
     machineId: fc.constantFrom('mill', null),
   });
+  const completion = fc.tuple(span, mark).map(([stood, made]) => ({ ...stood, ...made, doneAt: stood.from }));
+  const step = fc.record({
+    partId: fc.constantFrom('a', 'b', 'c'),
+    order: fc.nat(5),
+    isReceived: fc.boolean(),
+    planned: span,
+    absences: fc.array(span, { maxLength: 2 }),
+    completions: fc.uniqueArray(completion, { maxLength: 2, selector: ({ id }) => id }),
+  });
   const zone = fc.constantFrom('America/Los_Angeles', 'America/Havana', 'Asia/Kolkata', 'Pacific/Auckland');
-  const members = [{ id: 'sam', name: 'Sam' }];
+  const people = [{ id: 'sam', name: 'Sam' }];
   const machines = [{ id: 'mill', teamId: 'team', name: 'Mill', type: 'mill' as const }];
 
   const property = fc.property(fc.array(step, { size: 'medium' }), zone, (steps, timeZone) => {
     const query = { from: '2027-03-11', to: '2027-03-17', timeZone };
-    const figures = analyse({ steps, members, machines }, query, Date.UTC(2028, 0));
+    const figures = analyse({ steps, people, machines }, query, Date.UTC(2028, 0));
 
     const dayOf = dayReader(timeZone);
     const expected = Array.from({ length: 7 }, (_, index) => {
       const day = addDays(query.from, index);
-      const byThen = (at) => at !== null && dayOf(at) <= day;
+      const byThen = (at) => at !== Infinity && dayOf(at) <= day;
+      const lasts = ({ from, to }) => byThen(from) && !byThen(to);
       const left = steps.filter(
-        (s) => s.inCad && byThen(s.createdAt) && !byThen(s.doneAt) && !byThen(s.removedAt),
+        (s) => lasts(s.planned) && !s.absences.some(lasts) && !s.completions.some(lasts),
       );
-      const done = steps.filter(({ doneAt }) => doneAt !== null && dayOf(doneAt) === day);
+      const done = steps.flatMap((s) => s.completions).filter(({ from }) => dayOf(from) === day);
       return { day, remaining: left.length, done: done.length };
     });
     expect(figures.burndown).toEqual(expected);
 
     const doneCount = expected.reduce((sum, { done }) => sum + done, 0);
-    for (const lines of [figures.cycleTimes, figures.byMember, figures.byMachine]) {
+    const times = [...figures.cycleTimes, figures.received ?? { steps: 0 }];
+    for (const lines of [times, figures.byMember, figures.byMachine]) {
       expect(lines.map(({ steps }) => steps).reduce((a, b) => a + b, 0)).toBe(doneCount);
     }
   });

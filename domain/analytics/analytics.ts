@@ -42,16 +42,19 @@ export const analyticsQuerySchema = dayRangeSchema.safeExtend({
 });
 export type AnalyticsQuery = z.infer<typeof analyticsQuerySchema>;
 
-/** `id` is null for former members, and for steps with no machine. */
+/** `id` is null for deleted accounts, and for steps with no machine. */
 const tallySchema = z.object({ id: z.string().nullable(), name: z.string(), steps: z.number() });
 export type Tally = z.infer<typeof tallySchema>;
+
+const medianTimeSchema = z.object({ medianMs: z.number(), steps: z.number() });
+export type MedianTime = z.infer<typeof medianTimeSchema>;
 
 export const analyticsSchema = z.object({
   /** At the end of each day, up to today. */
   burndown: z.array(z.object({ day: z.string(), remaining: z.number(), done: z.number() })),
-  cycleTimes: z.array(
-    z.object({ type: machineTypeSchema.nullable().catch('other'), medianMs: z.number(), steps: z.number() }),
-  ),
+  cycleTimes: z.array(medianTimeSchema.extend({ type: machineTypeSchema.nullable().catch('other') })),
+  /** The wait for vendors, which is in no cycle time. */
+  received: medianTimeSchema.nullable().default(null),
   byMember: z.array(tallySchema),
   byMachine: z.array(tallySchema),
 });

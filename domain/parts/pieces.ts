@@ -60,6 +60,10 @@ export function makersOf({ counts }: Pick<Step, 'counts'>): Maker[] {
   return [...made].filter(([, count]) => count > 0).map(([userId, count]) => ({ userId, count }));
 }
 
+/** Whether a count that a step once had was undone. In a long list it may only have been summed into another. */
+export const wasUndone = (counts: readonly PieceCount[], countId: string): boolean =>
+  counts.length < KEPT_COUNTS / 2 && !counts.some(({ id }) => id === countId);
+
 function shortened(counts: PieceCount[]): PieceCount[] {
   if (counts.length < KEPT_COUNTS) return counts;
   const older = counts.slice(0, KEPT_COUNTS / 2);

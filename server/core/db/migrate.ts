@@ -12,6 +12,7 @@ import { migratePartRemoval } from './migrations/010-part-removal';
 import { migrateStockHistory } from './migrations/011-stock-history';
 import { migrateRepeatsAndRoster } from './migrations/012-repeats-and-roster';
 import { migrateRestores } from './migrations/013-restores';
+import { migrateStepAbsences } from './migrations/016-step-absences';
 import { migrateRemakesAndQuotes } from './migrations/018-remakes-and-quotes';
 import type { Db } from './tables';
 
@@ -30,6 +31,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '011-stock-history': { up: migrateStockHistory },
   '012-repeats-and-roster': { up: migrateRepeatsAndRoster },
   '013-restores': { up: migrateRestores },
+  '016-step-absences': { up: migrateStepAbsences },
   '018-remakes-and-quotes': { up: migrateRemakesAndQuotes },
 };
 

@@ -1,4 +1,4 @@
-import { signUp } from '@/server/testing/people';
+import { PASSWORD, signUp } from '@/server/testing/people';
 import { startServer } from '@/server/testing/server';
 import { openShop } from '@/server/testing/shop';
 import { CHICAGO, playWorkedCase } from './testing/workedCase';
@@ -49,13 +49,23 @@ it('times a step from a completion that lies before the range', async () => {
   expect(column(cycleTimes, 'medianMs')).toEqual([48 * HOUR, 22 * HOUR]);
 });
 
-it('keeps a deleted machine’s name, and counts a removed person as a former member', async () => {
+it('keeps a deleted machine’s name, and a removed member’s', async () => {
   await shop.admin.delete(`/machines/${worked.lathe.id}`);
   await shop.admin.delete(`/teams/${shop.team.id}/members/${shop.teammate.id}`);
   const { byMember, byMachine, cycleTimes } = await read();
-  expect(lines(byMember)).toEqual(['Sam Student: 3', 'Former member: 2']);
+  expect(lines(byMember)).toEqual(['Sam Student: 3', 'Tia Teammate: 2']);
   expect(lines(byMachine)).toContain('Old lathe: 2');
   expect(column(cycleTimes, 'type')).toContain('lathe');
+});
+
+it('calls only a deleted account a former member', async () => {
+  const { admin, teammate, team } = shop;
+  await admin.delete(`/teams/${team.id}/members/${teammate.id}`);
+  await teammate.delete('/account', { currentPassword: PASSWORD });
+  expect((await read()).byMember).toEqual([
+    { id: shop.member.id, name: 'Sam Student', steps: 3 },
+    { id: null, name: 'Former member', steps: 2 },
+  ]);
 });
 
 it('keeps the past when steps are taken off a part, and stops the burndown at today', async () => {
@@ -73,7 +83,7 @@ it('counts only the chosen robot', async () => {
   const other = await shop.admin.post(`/teams/${shop.team.id}/robots`, { name: 'Practice', season: 2027 });
   const { burndown, ...rest } = await read({}, other);
   expect(column(burndown, 'remaining')).toEqual([0, 0, 0, 0, 0, 0]);
-  expect(rest).toEqual({ cycleTimes: [], byMember: [], byMachine: [] });
+  expect(rest).toEqual({ cycleTimes: [], received: null, byMember: [], byMachine: [] });
 });
 
 it('is closed to members, and doesn’t exist for outsiders', async () => {

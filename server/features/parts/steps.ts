@@ -62,6 +62,7 @@ export async function reclassifySteps(
   const { db, now } = tx;
   const swapping = parts.filter(({ from, to = from }) => swapsSteps(from, to));
   const partIds = swapping.map(({ id }) => id);
+  await recordAbsences(tx, partIds);
   const swapped = await inChunks(partIds, (ids) =>
     db
       .updateTable('steps')
@@ -87,6 +88,23 @@ export async function reclassifySteps(
     newlyBought.map(({ id }) => receivedStepRow(tx, id)),
   );
   await raiseStepsVersions(tx, partIds);
+}
+
+/** Shelved steps that are about to come back remember how long they were away. */
+async function recordAbsences({ db, now }: TeamTransaction, partIds: readonly string[]): Promise<void> {
+  const shelved = await inChunks(partIds, (ids) =>
+    db
+      .selectFrom('steps')
+      .select(['id', 'removedAt', 'absences'])
+      .where('partId', 'in', ids)
+      .where('shelved', '=', 1)
+      .execute(),
+  );
+  const returning = shelved.map(({ id, removedAt, absences }) => ({
+    id,
+    absences: JSON.stringify([...JSON.parse(absences), { from: removedAt, to: now }]),
+  }));
+  await updateAll(db, 'steps', returning);
 }
 
 /** Steps that stay keep their id, done state and history. */

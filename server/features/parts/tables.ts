@@ -26,6 +26,8 @@ declare module '@/server/core/db/tables' {
       removedAt: string | null;
       /** Taken off by a change to or from COTS, and put back when that is reversed. */
       shelved: Generated<Flag>;
+      /** The times that it was shelved and then put back, as `{from, to}`, for the burndown. */
+      absences: Generated<string>;
       /** The latest remake, and the `undoCount` that it found. */
       remadeInRound: number | null;
       remadeAt: string | null;

@@ -1,8 +1,17 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/states';
-import { describeDuration, processLabel, type Analytics, type Tally } from '@/domain/analytics/analytics';
+import { SectionLabel, Text } from '@/components/ui/text';
+import {
+  describeDuration,
+  processLabel,
+  type Analytics,
+  type MedianTime,
+  type Tally,
+} from '@/domain/analytics/analytics';
 import { counted } from '@/domain/common/wording';
+import { RECEIVED_STEP } from '@/domain/parts/parts';
 import { BarChart, type Bar } from '../charts/BarChart';
 
 const tallyBar = ({ id, name, steps }: Tally): Bar => ({
@@ -20,7 +29,12 @@ const cycleBar = ({ type, medianMs, steps }: Analytics['cycleTimes'][number]): B
   figure: describeDuration(medianMs),
 });
 
-export function Throughput({ cycleTimes, byMember, byMachine }: Omit<Analytics, 'burndown'>): ReactElement {
+export function Throughput({
+  cycleTimes,
+  received,
+  byMember,
+  byMachine,
+}: Omit<Analytics, 'burndown'>): ReactElement {
   if (byMember.length === 0) {
     return (
       <EmptyState
@@ -32,9 +46,22 @@ export function Throughput({ cycleTimes, byMember, byMachine }: Omit<Analytics, 
   }
   return (
     <>
-      <BarChart label="Median cycle time" bars={cycleTimes.map(cycleBar)} />
+      {cycleTimes.length > 0 && <BarChart label="Median cycle time" bars={cycleTimes.map(cycleBar)} />}
+      {received && <VendorWait {...received} />}
       <BarChart label="Steps per member" bars={byMember.map(tallyBar)} />
       <BarChart label="Steps per machine" bars={byMachine.map(tallyBar)} />
     </>
+  );
+}
+
+function VendorWait({ medianMs, steps }: MedianTime): ReactElement {
+  return (
+    <Card>
+      <SectionLabel>Median wait for vendors</SectionLabel>
+      <Text variant="figure">{describeDuration(medianMs)}</Text>
+      <Text variant="small" tone="muted">
+        {counted(steps, 'part')} marked {RECEIVED_STEP}
+      </Text>
+    </Card>
   );
 }

@@ -5,10 +5,8 @@ export const CHICAGO = 'America/Chicago';
 /** A time in January 2024 in Chicago, six hours behind UTC: `chicago('09 20:30')`. */
 const chicago = (dayAndTime) => new Date(`2024-01-${dayAndTime.replace(' ', 'T')}:00-06:00`).toISOString();
 
-/** Plays the example that docs/figures.md works by hand. */
-export async function playWorkedCase(server, shop) {
-  const { admin, member: sam, teammate: tia, team } = shop;
-  const realClock = server.context.now;
+/** Sets the server's clock to times in Chicago, and sends writes at them. */
+export function chicagoClock(server, { team }) {
   const setClock = (time) => (server.context.now = () => new Date(chicago(time)));
   const send = async (person, write, tapped, sent = tapped) => {
     setClock(sent);
@@ -16,6 +14,14 @@ export async function playWorkedCase(server, shop) {
     const { results } = await person.post(`/teams/${team.id}/writes`, batch);
     if (results[0].status !== 200) throw new Error(results[0].message);
   };
+  return { setClock, send };
+}
+
+/** Plays the example that docs/figures.md works by hand. */
+export async function playWorkedCase(server, shop) {
+  const { admin, member: sam, teammate: tia, team } = shop;
+  const realClock = server.context.now;
+  const { setClock, send } = chicagoClock(server, shop);
 
   setClock('08 15:00');
   const router = await admin.post(`/teams/${team.id}/machines`, { name: 'Big router', type: 'router' });
