@@ -2,13 +2,9 @@ import { writeTeam } from '@/server/core/changes/teamTransaction';
 import { addManyParts } from '@/server/features/parts/testing/manyParts';
 import { ensureSubsystem } from '@/server/features/robots/subsystems';
 import { mark } from '@/server/testing/shop';
+import { openBom, partsOf, rows, search } from './support/bom';
 import { accessibilityViolations, expect, shownText, test } from './support/fixtures';
 import { button, choose, input } from './support/forms';
-
-const rows = (page) => page.getByTestId(/^bom-/);
-const search = (page, text) => input(page, 'Search name or number').fill(text);
-const openBom = (open, shop, person) => open({ person, team: shop.team, path: '/app/bom' });
-const partsOf = async (shop) => (await shop.admin.get(`/robots/${shop.robot.id}/parts`)).parts;
 
 test('a member searches and filters offline, and sees a queued mark', async ({ shop, open }) => {
   await shop.addPart(['Cut', 'Tap'], { name: 'Side plate', priority: 1 });
@@ -28,6 +24,7 @@ test('a member searches and filters offline, and sees a queued mark', async ({ s
   await expect(shownText(page, 'No parts match')).toBeVisible();
   await search(page, '');
   await expect(rows(page)).toHaveText([/Roller shaft/]);
+  await button(page, 'More filters').click();
   await choose(page, 'Classification', 'COTS');
   await button(page, 'Show all parts').click();
   await choose(page, 'Priority', '1 · Urgent');
@@ -40,21 +37,17 @@ test('a member searches and filters offline, and sees a queued mark', async ({ s
   await expect(rows(page).getByRole('img', { name: 'Waiting to send' })).toBeVisible();
 });
 
-test('a shared part is under each subsystem, and a removed one says so', async ({ server, shop, open }) => {
+test('a shared part is under each subsystem, and counts once', async ({ server, shop, open }) => {
   const part = await shop.addPart([], { name: 'Bearing', quantity: 33 });
   await writeTeam(server.context, shop.team.id, async (tx) => {
     const subsystemIds = JSON.stringify([
       part.subsystemId,
       await ensureSubsystem(tx, shop.robot.id, 'Climber'),
     ]);
-    await tx.db
-      .updateTable('parts')
-      .set({ subsystemIds, removedFromCad: 1 })
-      .where('id', '=', part.id)
-      .execute();
+    await tx.db.updateTable('parts').set({ subsystemIds }).where('id', '=', part.id).execute();
   });
   const page = await openBom(open, shop, shop.member);
-  const row = /Bearing.*×33 on the whole robot.*Removed from CAD/;
+  const row = /Bearing.*×33 on the whole robot/;
   await expect(rows(page)).toHaveText([row, row]);
   await expect(shownText(page, /^1 part$/)).toBeVisible();
   await choose(page, 'Subsystem', 'Climber');

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { CLASSIFICATION_LABELS, PRIORITY_LABELS, type Classification } from './parts';
-import { fieldValueSchema, type EditedField, type FieldValues } from './partEdit';
+import {
+  fieldValueSchema,
+  type BulkEdit,
+  type EditedField,
+  type FieldValues,
+  type PartEdit,
+} from './partEdit';
 
 const shownValueSchema = z.union([fieldValueSchema, z.array(z.string())]);
 
@@ -65,4 +71,27 @@ export function describeValue(
   if (field === 'priority') return PRIORITY_LABELS[Number(value)] ?? String(value);
   if (field === 'classification') return CLASSIFICATION_LABELS[value as Classification] ?? String(value);
   return String(value ?? 'None');
+}
+
+export type Side = 'theirs' | 'yours';
+
+/** The edit to send once its author has chosen. */
+export function settleEdit(edit: PartEdit, { field, expected }: EditConflict, side: Side): PartEdit {
+  return {
+    ...edit,
+    ...(side === 'theirs' && { [field]: undefined }),
+    expected: { ...edit.expected, ...expected },
+  };
+}
+
+/** The plan to send once its author has chosen. A part that stays theirs is left out of it altogether. */
+export function settlePlan(plan: BulkEdit, conflicts: readonly EditConflict[], side: Side): BulkEdit {
+  if (side === 'theirs') {
+    const leftOut = new Set(conflicts.map(({ partId }) => partId));
+    return { ...plan, partIds: plan.partIds.filter((id) => !leftOut.has(id)) };
+  }
+  const expected = { ...plan.expected };
+  for (const conflict of conflicts)
+    expected[conflict.partId] = { ...expected[conflict.partId], ...conflict.expected };
+  return { ...plan, expected };
 }

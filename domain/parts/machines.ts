@@ -15,7 +15,12 @@ export const MACHINE_TYPE_LABELS: Record<MachineType, string> = {
 
 export const newMachineSchema = z.object({ name: textField('Machine name'), type: machineTypeSchema });
 
-export const machineEditSchema = newMachineSchema.partial().strict();
+/** `expected` is what the author saw. */
+export const machineEditSchema = newMachineSchema
+  .extend({ expected: newMachineSchema.partial() })
+  .partial()
+  .strict();
+export type MachineEdit = z.infer<typeof machineEditSchema>;
 
 export const machineSchema = z.object({
   id: z.string(),

@@ -1,14 +1,11 @@
 import { byPartNumber, RECEIVED_STEP, type Part, type Step } from './parts';
-import { isAssignedTo, nextStep } from './status';
+import { isAssignedTo, makerOf, nextStep } from './status';
 
 /** Where a part stands for one person. */
 export type Standing =
   | { kind: 'ready' | 'open' | 'toReceive'; step: Step }
   | { kind: 'waitingOnOther'; step: Step; personId: string }
   | { kind: 'inactive' | 'blocked' | 'removed' | 'noSteps' | 'changed' | 'finished' };
-
-/** A step that names nobody falls to the part's fabricator. */
-const makerOf = (part: Part, step: Step): string | null => step.assigneeId ?? part.fabricatorId;
 
 export function standingOf(part: Part, userId: string, robot = { active: true }): Standing {
   if (!robot.active) return { kind: 'inactive' };

@@ -1,4 +1,4 @@
-import { changesIn, finishedStepsPlannedAway, NOBODY, partFormOf, planOf } from './partForm';
+import { changesIn, NOBODY, partFormOf, planOf, seenByPlan, stepsPlannedAway } from './partForm';
 
 const step = (name, status = 'todo') => ({
   id: name,
@@ -46,8 +46,16 @@ test('a plan leaves out what was left blank, and can take a person off', () => {
   });
 });
 
-test('a plan loses a finished step only by leaving out its name', () => {
-  expect(finishedStepsPlannedAway(part, { priority: 1 })).toEqual([]);
-  expect(finishedStepsPlannedAway(part, { steps: [{ name: 'CUT' }] })).toEqual([]);
-  expect(finishedStepsPlannedAway(part, { steps: [{ name: 'Tap' }] })).toEqual([part.steps[0]]);
+test('a plan loses a step only by leaving out its name', () => {
+  expect(stepsPlannedAway(part, { priority: 1 })).toEqual([]);
+  expect(stepsPlannedAway(part, { steps: [{ name: 'tap' }, { name: 'CUT' }] })).toEqual([]);
+  expect(stepsPlannedAway(part, { steps: [{ name: 'Tap' }] })).toEqual([part.steps[0]]);
+});
+
+test('a plan says what was seen only of what it sets', () => {
+  const parts = [{ ...part, id: 'plate' }];
+  expect(seenByPlan(parts, { designerId: null, priority: undefined })).toEqual({
+    plate: { designerId: 'sam' },
+  });
+  expect(seenByPlan(parts, { steps: [{ name: 'Tap' }] })).toEqual({ plate: { stepsVersion: 7 } });
 });

@@ -3,6 +3,7 @@ import {
   matchStepsByName,
   stepEditSchema,
   swapsSteps,
+  type BulkEdit,
   type PartEdit,
   type partFieldsSchema,
   type Plan,
@@ -12,13 +13,14 @@ import { editableFieldsSchema, type Classification, type Part, type Step } from 
 
 export type PartForm = z.infer<typeof partFieldsSchema>;
 
+const FIELDS = editableFieldsSchema.keyof().options;
 const STEP_FIELDS = stepEditSchema.keyof().options;
 
 export const stepEditsOf = (steps: readonly Step[]): StepEdit[] =>
   steps.map((step) => Object.fromEntries(STEP_FIELDS.map((field) => [field, step[field]])) as StepEdit);
 
 export function partFormOf(part: Part): PartForm {
-  const values = editableFieldsSchema.keyof().options.map((field) => {
+  const values = FIELDS.map((field) => {
     // A text box can't hold null.
     const isText = editableFieldsSchema.shape[field].safeParse('').success;
     return [field, part[field] ?? (isText ? '' : null)];
@@ -41,6 +43,14 @@ export function changesIn({ steps, ...fields }: PartForm, opened: Part): PartEdi
   if (sameSteps || swapsSteps(opened.classification, fields.classification)) return edit;
   return { ...edit, steps, stepsVersion: opened.stepsVersion };
 }
+
+type Field = keyof typeof editableFieldsSchema.shape;
+
+/** For an edit's `expected`: the part's values of the fields that the edit sets. */
+export const seenOf = (part: Part, edit: PartEdit): Partial<Pick<Part, Field>> =>
+  Object.fromEntries(
+    FIELDS.filter((field) => edit[field] !== undefined).map((field) => [field, part[field]]),
+  );
 
 /** In a plan's form null means "keep what each part has", so taking a person off needs a value of its own. */
 export const NOBODY = 'nobody';
@@ -70,14 +80,18 @@ export function planOf({ classification, priority, designerId, fabricatorId, ste
   };
 }
 
-export const finishedStepsLeftOut = (current: readonly Step[], wanted: readonly StepEdit[]): Step[] =>
-  current.filter((step) => step.status === 'done' && !wanted.some(({ id }) => id === step.id));
+/** For a plan's `expected`: what each of these parts has of whatever the plan sets. */
+export function seenByPlan(parts: readonly Part[], { steps, ...fields }: Plan): BulkEdit['expected'] {
+  return Object.fromEntries(
+    parts.map((part) => [part.id, { ...seenOf(part, fields), stepsVersion: steps && part.stepsVersion }]),
+  );
+}
+
+export const stepsLeftOut = (current: readonly Step[], wanted: readonly StepEdit[]): Step[] =>
+  current.filter((step) => !wanted.some(({ id }) => id === step.id));
 
 /** A reclassified part's steps are put aside rather than removed, so they don't count. */
-export function finishedStepsPlannedAway(
-  part: Part,
-  { steps, classification = part.classification }: Plan,
-): Step[] {
+export function stepsPlannedAway(part: Part, { steps, classification = part.classification }: Plan): Step[] {
   if (!steps || classification === 'cots' || part.classification === 'cots') return [];
-  return finishedStepsLeftOut(part.steps, matchStepsByName(part.steps, steps));
+  return stepsLeftOut(part.steps, matchStepsByName(part.steps, steps));
 }

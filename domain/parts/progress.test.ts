@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { progressOf, recentCompletions } from './progress';
+import { progressOf, recentCompletions, stepsLeftByMachine } from './progress';
 import { deriveStatus } from './status';
 
 const minute = (count) => new Date(Date.UTC(2027, 0, 9, 0, count)).toISOString();
@@ -102,5 +102,19 @@ describe('recent completions', () => {
 
   it('lead with the later step of two marked in one instant', () => {
     expect(recentCompletions([part([7, 7])]).map(({ step }) => step.order)).toEqual([2, 1]);
+  });
+});
+
+test('a machine’s steps are ready only when they come next on a part that can be worked on', () => {
+  const at = (machineId, status = 'todo') => ({ machineId, status });
+  const parts: any = [
+    { steps: [at('saw', 'done'), at('router'), at('mill'), at('router')] },
+    { steps: [at(null), at('router')] },
+    { steps: [at('mill')], blocked: true },
+    { steps: [at('lathe')], removedFromCad: true },
+  ];
+  expect(Object.fromEntries(stepsLeftByMachine(parts))).toEqual({
+    router: { left: 3, ready: 1 },
+    mill: { left: 2, ready: 0 },
   });
 });

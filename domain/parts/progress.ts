@@ -1,6 +1,7 @@
 import { firstInOrder } from '../common/firstInOrder';
+import { needsAttention } from './notes';
 import { PART_STATUSES, type Part, type PartStatus } from './parts';
-import { countDone } from './status';
+import { countDone, needsSteps } from './status';
 
 export const RECENT_COMPLETIONS = 20;
 
@@ -32,8 +33,31 @@ export function progressOf(robotParts: readonly ProgressFacts[]): Progress {
     partsByStatus: Object.fromEntries(
       PART_STATUSES.map((status) => [status, count((part) => part.status === status)]),
     ) as Progress['partsByStatus'],
-    customWithoutSteps: count((part) => part.classification === 'custom' && part.steps.length === 0),
+    customWithoutSteps: count(needsSteps),
   };
+}
+
+export const countNeedingAttention = (robotParts: readonly Part[]): number =>
+  robotParts.filter((part) => !part.removedFromCad && needsAttention(part)).length;
+
+export interface MachineLoad {
+  left: number;
+  /** Those that are next on a part that isn't blocked. */
+  ready: number;
+}
+
+/** By machine id, for the machines that have any. */
+export function stepsLeftByMachine(robotParts: readonly Part[]): Map<string, MachineLoad> {
+  const loads = new Map<string, MachineLoad>();
+  for (const { steps, blocked, removedFromCad } of robotParts) {
+    if (removedFromCad) continue;
+    for (const [place, { machineId }] of steps.filter(({ status }) => status === 'todo').entries()) {
+      if (!machineId) continue;
+      const { left, ready } = loads.get(machineId) ?? { left: 0, ready: 0 };
+      loads.set(machineId, { left: left + 1, ready: ready + Number(place === 0 && !blocked) });
+    }
+  }
+  return loads;
 }
 
 export interface Completion<P extends Pick<Part, 'steps'>> {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { naturalOrder } from '../common/collections';
 import { textField, wholeNumberField } from '../common/fields';
 
 export const newRobotSchema = z.object({
@@ -6,7 +7,10 @@ export const newRobotSchema = z.object({
   season: wholeNumberField('Season', 1992, 2100),
 });
 
-export const robotEditSchema = newRobotSchema.extend({ active: z.boolean() }).partial();
+export const robotFieldsSchema = newRobotSchema.extend({ active: z.boolean() });
+
+/** `expected` is what the author saw. */
+export const robotEditSchema = robotFieldsSchema.extend({ expected: robotFieldsSchema.partial() }).partial();
 
 export const robotSchema = z.object({
   id: z.string(),
@@ -27,5 +31,5 @@ export type Subsystem = z.infer<typeof subsystemSchema>;
 
 /** The robot that a team most likely means comes first: active, then newest. */
 export function compareRobots(a: Robot, b: Robot): number {
-  return Number(b.active) - Number(a.active) || b.season - a.season || a.name.localeCompare(b.name);
+  return Number(b.active) - Number(a.active) || b.season - a.season || naturalOrder.compare(a.name, b.name);
 }

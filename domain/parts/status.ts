@@ -21,6 +21,19 @@ export function deriveStatus({ blocked, designerId, steps }: StatusFacts): PartS
 export const nextStep = <S extends Step>(steps: readonly S[]): S | undefined =>
   steps.find((step) => step.status === 'todo');
 
+export const needsSteps = ({ classification, steps }: Pick<Part, 'classification' | 'steps'>): boolean =>
+  classification === 'custom' && steps.length === 0;
+
+/** A step that names nobody falls to the part's fabricator. */
+export const makerOf = (part: Part, step: Step): string | null => step.assigneeId ?? part.fabricatorId;
+
+/** Who the part is waiting on: its next step's maker or, until it has steps, its designer. */
+export function holderOf(part: Part): string | null {
+  if (part.steps.length === 0) return part.designerId ?? part.fabricatorId;
+  const step = nextStep(part.steps);
+  return step ? makerOf(part, step) : null;
+}
+
 /** Whether the part is in this person's My Parts: they design or make it, or one of its steps. */
 export const isAssignedTo = (part: Part, userId: string): boolean =>
   part.designerId === userId ||

@@ -33,7 +33,7 @@ const APP_TABS: Tab[] = [
     name: 'DashboardTab',
     path: 'dashboard',
     icon: ChartColumn,
-    screens: ['Dashboard', ...PART_SCREENS, 'CadLink'],
+    screens: ['Dashboard', ...PART_SCREENS, 'CadLink', 'Machines', 'Members'],
   },
   { name: 'InventoryTab', path: 'inventory', icon: Package, screens: ['Inventory', 'InventoryItem'] },
   {

@@ -1,14 +1,24 @@
-import type { Machine } from '@/domain/parts/machines';
+import {
+  MACHINE_TYPE_LABELS,
+  type Machine,
+  type MachineEdit,
+  type MachineType,
+} from '@/domain/parts/machines';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { notFound } from '@/server/core/http/refusal';
+import { refuseUnseen } from '@/server/core/http/unseen';
 import { loadMachines } from './load';
 
 export async function editMachine(
   tx: TeamTransaction,
   id: string,
-  edit: Partial<Pick<Machine, 'name' | 'type'>>,
+  { expected, ...edit }: MachineEdit,
 ): Promise<Machine> {
-  const { name, type } = { ...(await findMachine(tx, id)), ...edit };
+  const saved = await findMachine(tx, id);
+  refuseUnseen(saved, edit, expected, { name: 'name', type: 'type' }, (field, value) =>
+    field === 'type' ? MACHINE_TYPE_LABELS[value as MachineType] : String(value),
+  );
+  const { name, type } = { ...saved, ...edit };
   await tx.db.updateTable('machines').set({ name, type }).where('id', '=', id).execute();
   return { id, teamId: tx.teamId, name, type };
 }

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { COLLECTION_NAMES } from '@/domain/api/changes';
 import { buildApp } from '@/server/app';
 import { writeTeam } from '@/server/core/changes/teamTransaction';
 import { everythingStored } from '@/server/testing/everythingStored';
@@ -7,6 +8,7 @@ import { playSeason } from '@/server/testing/season';
 import { seedTeam } from '@/server/testing/seed';
 import { startServer } from '@/server/testing/server';
 import { adjust, openShop } from '@/server/testing/shop';
+import { applyChanges } from '@/src/sync/teamCopy';
 import { closeRobot } from './deleteRobot';
 
 let server;
@@ -57,6 +59,19 @@ describe('deleting a robot', () => {
     expect(await stock()).toMatchObject({ onHand, reservations: [] });
   });
 
+  test('reaches a following device as a fresh copy would have it', async () => {
+    const { admin, team, robot } = await furnishRobot();
+    const path = `/teams/${team.id}/changes`;
+    const held = applyChanges(null, await admin.get(path), 0);
+    await admin.delete(`/robots/${robot.id}`);
+    const changes = await admin.get(`${path}?since=${held.cursor}`);
+    const records = (copy) => COLLECTION_NAMES.map((name) => [name, Object.fromEntries(copy.records[name])]);
+    expect(changes.reset).toBe(false);
+    expect(records(applyChanges(held, changes, 0))).toEqual(
+      records(applyChanges(null, await admin.get(path), 0)),
+    );
+  });
+
   test('that a stop cut short takes nothing new, and is finished at the next start', async () => {
     const { admin, team, robot, addPart } = await openShop(server);
     const part = await addPart();
@@ -78,3 +93,17 @@ describe('deleting a robot', () => {
     await expect(mentor.delete(`/robots/${robot.id}`)).rejects.toThrow('Only admins');
   });
 });
+
+test.each(['robots', 'machines'])(
+  'renaming one of the %s doesn’t overwrite what its author hadn’t seen',
+  async (kind) => {
+    const { admin, mentor, team } = await openShop(server);
+    const fields = kind === 'robots' ? { season: 2027 } : { type: 'mill' };
+    const { id } = await admin.post(`/teams/${team.id}/${kind}`, { name: 'Old', ...fields });
+    const rename = (person, name) =>
+      person.call('PATCH', `/${kind}/${id}`, { name, expected: { name: 'Old' } });
+    expect((await rename(admin, 'Squid')).status).toBe(200);
+    const { status, body } = await rename(mentor, 'Kraken');
+    expect([status, body.message]).toEqual([409, expect.stringMatching(/Squid.*Kraken/)]);
+  },
+);

@@ -4,6 +4,7 @@ import { writeTeamAs } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
 import { toColumns } from '@/server/core/db/records';
 import type { Routes } from '@/server/core/http/routes';
+import { refuseUnseen } from '@/server/core/http/unseen';
 import { startUpkeep } from '@/server/core/upkeep';
 import { clearClosedRobots, clearRobot, closeRobot } from './deleteRobot';
 import { findRobot } from './load';
@@ -23,9 +24,10 @@ export function robotRoutes(routes: Routes, context: Context): void {
   routes.write(
     robotCalls.edit,
     { role: 'mentor', of: 'robots' },
-    async ({ db, teamId }, { params: { id }, body }) => {
+    async ({ db, teamId }, { params: { id }, body: { expected, ...edit } }) => {
       const saved = await findRobot({ db, teamId }, id);
-      const { name, season, active } = { ...saved, ...body };
+      refuseUnseen(saved, edit, expected, { name: 'name', season: 'season' });
+      const { name, season, active } = { ...saved, ...edit };
       await db.updateTable('robots').set(toColumns({ name, season, active })).where('id', '=', id).execute();
       return { ...saved, name, season, active };
     },

@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { Labelled } from '@/components/ui/input';
-import { Select } from '@/components/ui/select';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { partCalls } from '@/domain/api/parts';
 import { newPartSchema } from '@/domain/parts/partEdit';
 import type { Subsystem } from '@/domain/parts/robots';
@@ -9,7 +8,8 @@ import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { NumberField, SelectField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 import { FieldPair } from '../partEdit/FieldPair';
-import { CLASSIFICATION_OPTIONS, withBlank } from '../partEdit/options';
+import { CLASSIFICATION_OPTIONS } from '../partEdit/options';
+import { SubsystemField } from './SubsystemField';
 
 interface Props {
   robotId: string;
@@ -19,13 +19,12 @@ interface Props {
 }
 
 export function AddPartSheet({ robotId, subsystems, onAdded, onClose }: Props): ReactElement {
-  const [existing, setExisting] = useState(subsystems[0]?.name ?? null);
   const form = useSchemaForm(newPartSchema, {
     name: '',
     partNumber: '',
     quantity: 1,
     classification: 'custom',
-    subsystem: existing ?? '',
+    subsystem: subsystems[0]?.name ?? '',
   });
   const { control } = form;
   const submission = useSubmit(form, async (body) => {
@@ -33,14 +32,6 @@ export function AddPartSheet({ robotId, subsystems, onAdded, onClose }: Props): 
     onClose();
     onAdded(id);
   });
-  const subsystemOptions = withBlank(
-    'A new subsystem',
-    subsystems.map(({ name }) => ({ value: name, label: name })),
-  );
-  const chooseSubsystem = (name: string | null): void => {
-    setExisting(name);
-    form.setValue('subsystem', name ?? '');
-  };
 
   return (
     <FormSheet title="Add a part" submitLabel="Add part" submission={submission} onClose={onClose}>
@@ -61,12 +52,9 @@ export function AddPartSheet({ robotId, subsystems, onAdded, onClose }: Props): 
           options={CLASSIFICATION_OPTIONS}
         />
       </FieldPair>
-      {subsystems.length > 0 && (
-        <Labelled label="Subsystem">
-          <Select label="Subsystem" options={subsystemOptions} value={existing} onChange={chooseSubsystem} />
-        </Labelled>
-      )}
-      {existing === null && <TextField control={control} name="subsystem" label="Subsystem name" />}
+      <FormProvider {...form}>
+        <SubsystemField robotId={robotId} />
+      </FormProvider>
     </FormSheet>
   );
 }

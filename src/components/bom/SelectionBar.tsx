@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { counted } from '@/domain/common/wording';
 import type { Selection } from '@/src/hooks/bom/useSelection';
+import { useTeamView } from '@/src/stores/team';
 import { PlanSheet } from './PlanSheet';
 
 interface Props {
@@ -13,7 +14,10 @@ interface Props {
 
 export function SelectionBar({ robotId, selection, shownIds }: Props): ReactElement {
   const [planning, setPlanning] = useState(false);
-  const partIds = [...(selection.ids ?? [])];
+  const parts = useTeamView((view) => view.parts);
+  const [seen] = useState(parts);
+  // A ticked part may since have been deleted, or removed from CAD.
+  const partIds = [...(selection.ids ?? [])].filter((id) => parts.get(id)?.removedFromCad === false);
   const hasAllShown = [...shownIds].every((id) => selection.ids?.has(id));
   return (
     <>
@@ -42,6 +46,7 @@ export function SelectionBar({ robotId, selection, shownIds }: Props): ReactElem
         <PlanSheet
           robotId={robotId}
           partIds={partIds}
+          seen={seen}
           onSaved={selection.end}
           onClose={() => setPlanning(false)}
         />

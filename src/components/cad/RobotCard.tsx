@@ -10,6 +10,7 @@ import type { Robot } from '@/domain/parts/robots';
 import { toRobot, useBomFile } from '@/src/hooks/cad/useBomUpload';
 import { useTeamView } from '@/src/stores/team';
 import { AssemblySheet } from './AssemblySheet';
+import { DeleteRobotSheet } from './DeleteRobotSheet';
 import { LinkRow } from './LinkRow';
 import { PreviewSheet } from './preview/PreviewSheet';
 import { RobotSheet } from './RobotSheet';
@@ -21,7 +22,8 @@ export function RobotCard({ robot }: { robot: Robot }): ReactElement {
     ({ robotId }) => robotId === robot.id,
   );
   const upload = useBomFile();
-  const [sheet, setSheet] = useState<'robot' | 'assembly'>();
+  const [sheet, setSheet] = useState<'robot' | 'delete' | 'assembly'>();
+  const isAdmin = useTeamView(({ viewer }) => viewer.role === 'admin');
   const close = (): void => setSheet(undefined);
   const isEmpty = links.length === 0;
 
@@ -74,7 +76,10 @@ export function RobotCard({ robot }: { robot: Robot }): ReactElement {
         </View>
       </View>
       {upload.file && <PreviewSheet destination={destination} file={upload.file} onClose={upload.drop} />}
-      {sheet === 'robot' && <RobotSheet robot={robot} onClose={close} />}
+      {sheet === 'robot' && (
+        <RobotSheet robot={robot} onDelete={isAdmin ? () => setSheet('delete') : undefined} onClose={close} />
+      )}
+      {sheet === 'delete' && <DeleteRobotSheet robot={robot} onClose={close} />}
       {sheet === 'assembly' && (
         <AssemblySheet
           destination={destination}

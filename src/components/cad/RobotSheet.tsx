@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { Toggle } from '@/components/ui/toggle';
 import { robotCalls } from '@/domain/api/robots';
-import { robotEditSchema, type Robot } from '@/domain/parts/robots';
+import { robotFieldsSchema, type Robot } from '@/domain/parts/robots';
 import { NumberField, TextField } from '@/src/components/form/fields';
 import { FormSheet } from '@/src/components/form/FormSheet';
 import { saveOnline } from '@/src/hooks/api/useAction';
+import { useEditOf } from '@/src/hooks/form/useEditOf';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { useTeamId } from '@/src/stores/team';
 
@@ -19,18 +21,26 @@ function comingSeason(): number {
   return today.getFullYear() + (today.getMonth() >= SEPTEMBER ? 1 : 0);
 }
 
+interface Props {
+  robot?: Robot;
+  /** Given where this person may delete it. */
+  onDelete?: () => void;
+  onClose: () => void;
+}
+
 /** Edits a robot or, given none, adds one. */
-export function RobotSheet({ robot, onClose }: { robot?: Robot; onClose: () => void }): ReactElement {
+export function RobotSheet({ robot, onDelete, onClose }: Props): ReactElement {
   const teamId = useTeamId();
-  const form = useSchemaForm(robotEditSchema.required(), {
+  const form = useSchemaForm(robotFieldsSchema, {
     name: robot?.name ?? '',
     season: robot?.season ?? comingSeason(),
     active: robot?.active ?? true,
   });
   const { control } = form;
+  const saveEdit = useEditOf(robot);
   const submission = useSubmit(form, async (body) => {
     await (robot
-      ? saveOnline(robotCalls.edit, { params: { id: robot.id }, body })
+      ? saveEdit(body, (edit) => saveOnline(robotCalls.edit, { params: { id: robot.id }, body: edit }))
       : saveOnline(robotCalls.add, { params: { id: teamId }, body }));
     onClose();
   });
@@ -56,6 +66,7 @@ export function RobotSheet({ robot, onClose }: { robot?: Robot; onClose: () => v
           </Text>
         </View>
       )}
+      {onDelete && <Button label="Delete robot" variant="danger" onPress={onDelete} />}
     </FormSheet>
   );
 }

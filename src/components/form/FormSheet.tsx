@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Sheet } from '@/components/ui/sheet';
 import { confirmDiscard, useUnsavedWork } from '@/src/hooks/form/unsavedWork';
 import type { Submission } from '@/src/hooks/form/useForm';
@@ -9,6 +9,8 @@ interface Props {
   submitLabel: string;
   destructive?: boolean;
   submission: Submission;
+  /** Stays in view over the button, to be read before pressing it. */
+  warning?: ReactNode;
   /** For a form with nothing worth keeping. Any other asks before it closes on what was typed. */
   closesFreely?: boolean;
   onClose: () => void;
@@ -26,7 +28,10 @@ export function FormSheet(props: PropsWithChildren<Props>): ReactElement {
       title={props.title}
       onClose={() => void close()}
       footer={
-        <SubmitButton label={props.submitLabel} destructive={props.destructive} {...props.submission} />
+        <>
+          {props.warning}
+          <SubmitButton label={props.submitLabel} destructive={props.destructive} {...props.submission} />
+        </>
       }
     >
       {props.children}

@@ -5,6 +5,7 @@ import { optionsFrom } from '@/components/ui/select';
 import { machineCalls } from '@/domain/api/machines';
 import { MACHINE_TYPE_LABELS, newMachineSchema, type Machine } from '@/domain/parts/machines';
 import { saveOnline, useAction } from '@/src/hooks/api/useAction';
+import { useEditOf } from '@/src/hooks/form/useEditOf';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { useTeamId } from '@/src/stores/team';
 import { SelectField, TextField } from '../form/fields';
@@ -19,9 +20,10 @@ interface Props {
 export function MachineSheet({ machine, onClose }: Props): ReactElement {
   const teamId = useTeamId();
   const form = useSchemaForm(newMachineSchema, { name: machine?.name ?? '', type: machine?.type });
+  const saveEdit = useEditOf(machine);
   const submission = useSubmit(form, async (body) => {
     await (machine
-      ? saveOnline(machineCalls.edit, { params: { id: machine.id }, body })
+      ? saveEdit(body, (edit) => saveOnline(machineCalls.edit, { params: { id: machine.id }, body: edit }))
       : saveOnline(machineCalls.add, { params: { id: teamId }, body }));
     onClose();
   });

@@ -1,9 +1,7 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { Icon } from '@/components/ui/icon';
-import { SectionLabel, Text } from '@/components/ui/text';
+import { View } from 'react-native';
+import { FoldHeading } from '@/components/ui/fold-heading';
+import { SectionLabel } from '@/components/ui/text';
 import type { Listing } from '@/src/hooks/myParts/holdPlaces';
 
 const TITLES: Record<Listing, string> = {
@@ -26,17 +24,7 @@ export function ListHeading({ listing, count, fold, children }: PropsWithChildre
   return (
     <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
       {fold ? (
-        <Pressable
-          role="button"
-          aria-expanded={fold.open}
-          onPress={fold.toggle}
-          className="min-h-11 grow flex-row items-center gap-1 active:opacity-70"
-        >
-          <Text variant="label" tone="muted">
-            {TITLES[listing]} · {count}
-          </Text>
-          <Icon as={fold.open ? ChevronUp : ChevronDown} tone="muted" />
-        </Pressable>
+        <FoldHeading label={`${TITLES[listing]} · ${count}`} {...fold} />
       ) : (
         <SectionLabel className="py-2">{TITLES[listing]}</SectionLabel>
       )}

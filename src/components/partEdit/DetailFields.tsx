@@ -8,8 +8,12 @@ import { FieldPair } from './FieldPair';
 import { PlanFields } from './PlanFields';
 
 export function DetailFields({ part }: { part: Part }): ReactElement {
-  const { control } = useFormContext<PartForm>();
+  const { control, setValue } = useFormContext<PartForm>();
   const { field: blocked } = useController({ control, name: 'blocked' });
+  const setBlocked = (isBlocked: boolean): void => {
+    blocked.onChange(isBlocked);
+    setValue('blockedReason', isBlocked ? (part.blockedReason ?? '') : '');
+  };
   return (
     <>
       <TextField control={control} name="name" label="Name" />
@@ -35,7 +39,15 @@ export function DetailFields({ part }: { part: Part }): ReactElement {
         hint={cadHint(part.material, part.cadMaterial)}
       />
       <PlanFields />
-      <Toggle label="Blocked" value={blocked.value} onChange={blocked.onChange} />
+      <Toggle label="Blocked" value={blocked.value} onChange={setBlocked} />
+      {blocked.value && (
+        <TextField
+          control={control}
+          name="blockedReason"
+          label="Reason for blocking"
+          hint="The part’s people are told."
+        />
+      )}
     </>
   );
 }

@@ -54,7 +54,13 @@ export function StepListFields({ saved = [] }: { saved?: readonly Step[] }): Rea
                 disabled={index === fields.length - 1}
                 onPress={() => move(index, index + 1)}
               />
-              <IconButton icon={Trash} label={`Remove ${step}`} tone="danger" onPress={() => remove(index)} />
+              <IconButton
+                icon={Trash}
+                label={`Remove ${step}`}
+                tone="danger"
+                guarded={`${step} of ${fields.length}`}
+                onPress={() => remove(index)}
+              />
             </View>
             <FieldPair>
               <TextField

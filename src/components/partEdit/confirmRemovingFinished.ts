@@ -3,7 +3,8 @@ import { counted } from '@/domain/common/wording';
 import type { Step } from '@/domain/parts/parts';
 
 /** Asked when saving, not when the step is taken off the list: someone may finish it in between. */
-export async function confirmRemovingFinished(steps: readonly Step[]): Promise<boolean> {
+export async function confirmRemovingFinished(leftOut: readonly Step[]): Promise<boolean> {
+  const steps = leftOut.filter(({ status }) => status === 'done');
   if (steps.length === 0) return true;
   const names = [...new Set(steps.map(({ name }) => name))].join(', ');
   return confirm({

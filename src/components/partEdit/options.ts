@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { optionsFrom, type Option } from '@/components/ui/select';
+import { naturalOrder } from '@/domain/common/collections';
 import { CLASSIFICATION_LABELS, PRIORITY_LABELS } from '@/domain/parts/parts';
 import { useMachines } from '@/src/hooks/part/useMachines';
 import { useTeamView } from '@/src/stores/team';
@@ -24,7 +25,7 @@ export function usePeopleOptions(): Option<string>[] {
     () =>
       [...members.values()]
         .map(({ id, displayName }) => ({ value: id, label: displayName }))
-        .sort((a, b) => a.label.localeCompare(b.label)),
+        .sort((a, b) => naturalOrder.compare(a.label, b.label)),
     [members],
   );
 }

@@ -5,17 +5,19 @@ import { partCalls } from '@/domain/api/parts';
 import { partEditSchema, type PartEdit, type StepEdit } from '@/domain/parts/partEdit';
 import {
   changesIn,
-  finishedStepsLeftOut,
   partFormOf,
+  seenOf,
   stepEditsOf,
+  stepsLeftOut,
   type PartForm,
 } from '@/domain/parts/partForm';
 import type { Part } from '@/domain/parts/parts';
 import { confirmRemovingFinished } from '@/src/components/partEdit/confirmRemovingFinished';
 import { ApiProblem } from '@/src/lib/api/problem';
 import { connection } from '@/src/stores/account';
-import { saveOnline } from '../api/useAction';
 import { useSchemaForm, useSubmit, type Submission } from '../form/useForm';
+import type { ConflictQuestion } from './useConflictQuestion';
+import { usePartSave } from './usePartSave';
 
 /** Someone else saved the part's steps first. Either answer keeps the form's other fields. */
 export interface StepsConflict {
@@ -33,6 +35,8 @@ interface PartFormState {
   unsaved: boolean;
   saved: boolean;
   conflict: StepsConflict | null;
+  /** About a field that someone else saved first. */
+  question: ConflictQuestion | null;
 }
 
 /** `part` is the live one, which teammates may change while the form is open. */
@@ -46,18 +50,17 @@ export function usePartForm(part: Part): PartFormState {
     .pipe(partEditSchema);
   const form = useSchemaForm(schema, partFormOf(opened));
   const typed = useWatch({ control: form.control }) as PartForm;
-  const params = { id: part.id };
+  const { save, question } = usePartSave(part.id);
 
   const submission = useSubmit(form, async (edit) => {
     const isCurrent = edit.stepsVersion === part.stepsVersion;
-    const leftOut = edit.steps && isCurrent ? finishedStepsLeftOut(part.steps, edit.steps) : [];
+    const leftOut = edit.steps && isCurrent ? stepsLeftOut(part.steps, edit.steps) : [];
     if (!(await confirmRemovingFinished(leftOut))) return;
     try {
-      if (hasChanges(edit)) await saveOnline(partCalls.edit, { params, body: edit });
-      setSaved(true);
+      setSaved(!hasChanges(edit) || (await save({ ...edit, expected: seenOf(opened, edit) })));
     } catch (error) {
       if (!(error instanceof ApiProblem && error.code === 'conflict')) throw error;
-      setNewer(await connection().api(partCalls.read, { params }));
+      setNewer(await connection().api(partCalls.read, { params: { id: part.id } }));
     }
   });
 
@@ -75,7 +78,7 @@ export function usePartForm(part: Part): PartFormState {
   };
 
   const unsaved = !saved && hasChanges(changesIn(typed, opened));
-  return { form, opened, submission, unsaved, saved, conflict };
+  return { form, opened, submission, unsaved, saved, conflict, question };
 }
 
 const hasChanges = (edit: PartEdit): boolean => Object.keys(edit).length > 0;

@@ -6,7 +6,9 @@ import { Text } from '@/components/ui/text';
 import type { Part } from '@/domain/parts/parts';
 import { MissingPart } from '@/src/components/MissingPart';
 import { SubmitButton } from '@/src/components/form/SubmitButton';
+import { ConflictSheet } from '@/src/components/partEdit/ConflictSheet';
 import { DetailFields } from '@/src/components/partEdit/DetailFields';
+import { HandAddedActions } from '@/src/components/partEdit/HandAddedActions';
 import { PartUploads } from '@/src/components/partEdit/PartUploads';
 import { ProcessFields } from '@/src/components/partEdit/ProcessFields';
 import { StepsConflictSheet } from '@/src/components/partEdit/StepsConflictSheet';
@@ -24,7 +26,7 @@ export default function PartEditScreen({ navigation, route }: Props): ReactEleme
 }
 
 function PartEditor({ part, navigation }: { part: Part } & Pick<Props, 'navigation'>): ReactElement {
-  const { form, opened, submission, unsaved, saved, conflict } = usePartForm(part);
+  const { form, opened, submission, unsaved, saved, conflict, question } = usePartForm(part);
   useLeaveGuard(unsaved);
   // In an effect, so that the guard has been lifted by then.
   useEffect(() => {
@@ -48,7 +50,9 @@ function PartEditor({ part, navigation }: { part: Part } & Pick<Props, 'navigati
             A file is saved as soon as you choose it.
           </Text>
         </Section>
+        {part.cadPartId === null && <HandAddedActions part={part} onDeleted={() => navigation.popToTop()} />}
       </Page>
+      {question && <ConflictSheet {...question} />}
       {conflict && <StepsConflictSheet {...conflict} />}
     </FormProvider>
   );

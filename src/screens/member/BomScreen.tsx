@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { Page } from '@/components/ui/page';
 import { RobotBom } from '@/src/components/bom/RobotBom';
 import { NoRobotPrompt } from '@/src/components/NoRobotPrompt';
@@ -8,10 +8,15 @@ import { usePanelRobot } from '@/src/hooks/cad/usePanel';
 import { useChosenRobot, useIsPending } from '@/src/hooks/part/useRobots';
 import type { ScreenProps } from '@/src/navigation/routes';
 
-export default function BomScreen({ navigation }: ScreenProps<'Bom'>): ReactElement {
+export default function BomScreen({ navigation, route }: ScreenProps<'Bom'>): ReactElement {
   const [robot, chooseRobot] = useChosenRobot();
   const isPending = useIsPending(robot);
   usePanelRobot(chooseRobot);
+  const asked = route.params?.facets;
+  // Used once, so that they stay out of the address and don't return with another robot.
+  useEffect(() => {
+    if (asked) navigation.setParams({ facets: undefined });
+  }, [asked, navigation]);
   const openPart = useCallback(
     (partId: string) => navigation.navigate('PartDetail', { partId }),
     [navigation],
@@ -29,7 +34,8 @@ export default function BomScreen({ navigation }: ScreenProps<'Bom'>): ReactElem
   return (
     <RobotBom
       key={robot.id}
-      robotId={robot.id}
+      robot={robot}
+      asked={asked}
       onOpenPart={openPart}
       onOpenCadLink={() => navigation.navigate('CadLink')}
     />

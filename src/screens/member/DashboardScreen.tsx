@@ -4,9 +4,12 @@ import { useCallback, useMemo, type ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Page } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/states';
-import { progressOf } from '@/domain/parts/progress';
+import type { Facets } from '@/domain/parts/bom';
+import { countNeedingAttention, progressOf } from '@/domain/parts/progress';
 import { isManager } from '@/domain/teams/roles';
 import { CompletionHero } from '@/src/components/dashboard/CompletionHero';
+import { MachineLoads } from '@/src/components/dashboard/MachineLoads';
+import { NextToDo } from '@/src/components/dashboard/NextToDo';
 import { RecentCompletions } from '@/src/components/dashboard/RecentCompletions';
 import { StatusChart } from '@/src/components/dashboard/StatusChart';
 import { NoRobotPrompt } from '@/src/components/NoRobotPrompt';
@@ -28,7 +31,7 @@ export default function DashboardScreen(): ReactElement {
 
 function RobotDashboard({ robotId }: { robotId: string }): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const canLink = useTeamView(({ viewer }) => isManager(viewer.role));
+  const canPlan = useTeamView(({ viewer }) => isManager(viewer.role));
   const allParts = useAllParts();
   const parts = useMemo(
     () => [...allParts.values()].filter((part) => part.robotId === robotId),
@@ -39,21 +42,32 @@ function RobotDashboard({ robotId }: { robotId: string }): ReactElement {
     (partId: string) => navigation.navigate('PartDetail', { partId }),
     [navigation],
   );
+  const openBom = (facets: Partial<Facets>): void =>
+    navigation.navigate('Home', {
+      screen: 'BomTab',
+      params: { screen: 'Bom', params: { facets }, pop: true },
+    });
   return (
     <>
       <RobotSelect />
-      <CompletionHero progress={progress} />
+      <CompletionHero
+        progress={progress}
+        needingAttention={countNeedingAttention(parts)}
+        onOpen={(need) => openBom({ need })}
+      />
       {parts.length === 0 ? (
         <EmptyState
           icon={ListTree}
           title="This robot has no parts yet"
           message="They arrive when a mentor or admin links its CAD."
         >
-          {canLink && <Button label="Open CAD Link" onPress={() => navigation.navigate('CadLink')} />}
+          {canPlan && <Button label="Open CAD Link" onPress={() => navigation.navigate('CadLink')} />}
         </EmptyState>
       ) : (
         <>
-          <StatusChart counts={progress.partsByStatus} />
+          {canPlan && <NextToDo parts={parts} onOpenBom={openBom} />}
+          <StatusChart counts={progress.partsByStatus} onOpen={(status) => openBom({ status })} />
+          <MachineLoads parts={parts} onOpen={(machineId) => openBom({ machineId })} />
           <RecentCompletions parts={parts} onOpen={openPart} />
         </>
       )}
