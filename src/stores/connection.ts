@@ -117,9 +117,9 @@ export class Connection {
   }
 
   private mirror(teamId: string, state: TeamState): void {
-    const { view, offline, outdated, waiting, notices, stuck } = state;
+    const { view, offline, outdated, waiting, notices, stuck, serverFull } = state;
     this.states.set(teamId, state);
-    useQueues.setState({ [teamId]: { waiting, notices, stuck } });
+    useQueues.setState({ [teamId]: { waiting, notices, stuck, serverFull } });
     if (useTeam.getState().team?.id === teamId) useTeam.setState({ view, offline, outdated });
   }
 

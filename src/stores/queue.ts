@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { TeamState } from '../sync/teamSync';
 
-export type TeamQueue = Pick<TeamState, 'waiting' | 'notices' | 'stuck'>;
+export type TeamQueue = Pick<TeamState, 'waiting' | 'notices' | 'stuck' | 'serverFull'>;
 
 /** A mirror of every team's queue, by team id. The queue itself lives in storage. */
 export const useQueues = create<Record<string, TeamQueue>>(() => ({}));

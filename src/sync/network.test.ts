@@ -225,10 +225,11 @@ describe('the network fails', () => {
     await setDatabaseFull(server, true);
     device.online = true;
     await clock.run(120_000).finally(() => setDatabaseFull(server, false));
-    expect(device.state).toMatchObject({ stuck: null, notices: [] });
+    expect(device.state).toMatchObject({ stuck: null, notices: [], serverFull: true });
     expect(device.step(part)).toMatchObject({ status: 'done', queued: true });
 
     await emptied(device);
+    expect(device.state.serverFull).toBe(false);
     expect((await savedSteps())[0].status).toBe('done');
     expect((await shop.member.get(`/parts/${part.id}`)).notes).toHaveLength(20);
   });

@@ -25,6 +25,8 @@ const BATCHES_CHECKED = 20;
 /** Sends the queue's head in one request, and settles each write by its answer. */
 export class Sender {
   stuck: StuckWrite | null = null;
+  /** Whether the last request found the server's disk full. */
+  serverFull = false;
   /** Whether writes are being kept back because the server is too old to know their kind. */
   holdsBack = false;
   /** Whether to ask the server if it still has the accepted writes, even with nothing to send. */
@@ -169,10 +171,12 @@ export class Sender {
         throw garbled();
       this.batchSize = Math.min(LIMITS.writesPerRequest, this.batchSize * 2);
       this.stuck = null;
+      this.serverFull = false;
       return reply;
     } catch (error) {
       // No write is to blame for a full disk: they all wait, and are tried again.
-      if (isProblem(error, 'serverFault') && error.code === DISK_FULL) {
+      this.serverFull = isProblem(error, 'serverFault') && error.code === DISK_FULL;
+      if (this.serverFull) {
         this.stuck = null;
         throw error;
       }

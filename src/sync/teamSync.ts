@@ -21,6 +21,8 @@ export interface TeamState {
   waiting: readonly WaitingWrite[];
   notices: readonly Notice[];
   stuck: StuckWrite | null;
+  /** Whether writes are waiting for room on the server's disk. */
+  serverFull: boolean;
   /** Whether the last call failed to reach the server. */
   offline: boolean;
   /** Which side needs updating before everything can be sent. */
@@ -290,6 +292,7 @@ export class TeamSync {
     const [clash] = this.clashes.values();
     const outdated = clash ?? (this.sender.holdsBack && waiting.length > 0 ? 'serverOutdated' : null);
     const stuck = waiting.some(({ key }) => key === this.sender.stuck?.key) ? this.sender.stuck : null;
-    this.events.onState({ view, waiting, notices, stuck, offline, outdated });
+    const serverFull = this.sender.serverFull && waiting.length > 0;
+    this.events.onState({ view, waiting, notices, stuck, serverFull, offline, outdated });
   }
 }
