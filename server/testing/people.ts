@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { RELEASE_HEADER } from '@/domain/api/errors';
-import { RELEASE } from '@/domain/common/release';
 import { writeTeam } from '@/server/core/changes/teamTransaction';
 import { addMember } from '@/server/features/teams/members';
 
@@ -13,7 +11,6 @@ export function clientFor(url, token?, headers = {}) {
     const response = await fetch(url + path, {
       method,
       headers: {
-        [RELEASE_HEADER]: RELEASE,
         ...headers,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(isJson && { 'content-type': 'application/json' }),

@@ -2,7 +2,7 @@ import { KEPT_NOTIFICATIONS } from '@/domain/teams/notifications';
 import { writeTeam } from '@/server/core/changes/teamTransaction';
 import { signUp } from '@/server/testing/people';
 import { startServer } from '@/server/testing/server';
-import { note, openShop } from '@/server/testing/shop';
+import { openShop } from '@/server/testing/shop';
 import { editParts } from '../parts/editParts';
 
 let server, shop, admin, member;
@@ -78,14 +78,4 @@ test('the latest are kept, and a team’s go when the person leaves it', async (
   expect([notifications.length, notifications[0].id]).toEqual([KEPT_NOTIFICATIONS, 2]);
   await admin.delete(`/teams/${shop.team.id}/members/${member.id}`);
   expect((await feed(member)).notifications).toEqual([]);
-});
-
-test('the first release’s app gets every notification, under a kind that it can read', async () => {
-  await shop.send(member, note(await shop.addPart(), 'The hole is off', { problem: true }));
-  const reply = await fetch(`${server.url}/notifications`, {
-    headers: { authorization: `Bearer ${shop.mentor.token}` },
-  });
-  const [problem] = (await feed(shop.mentor)).notifications;
-  expect(problem.kind).toBe('problem');
-  expect((await reply.json()).notifications).toEqual([{ ...problem, kind: 'assigned' }]);
 });

@@ -1,4 +1,3 @@
-import { RELEASE_HEADER } from '@/domain/api/errors';
 import { notificationCalls } from '@/domain/api/notifications';
 import type { NotificationFeed } from '@/domain/teams/notifications';
 import type { Context } from '@/server/core/context';
@@ -7,10 +6,9 @@ import { signedOut } from '@/server/core/http/refusal';
 import type { Routes } from '@/server/core/http/routes';
 
 export function notificationRoutes(routes: Routes, { db }: Context): void {
-  routes.add(notificationCalls.feed, 'signedIn', async ({ userId, query, headers }) => {
-    const feed = await readFeed(db, userId, Number(query.since));
-    return headers[RELEASE_HEADER] ? feed : forFirstRelease(feed);
-  });
+  routes.add(notificationCalls.feed, 'signedIn', ({ userId, query }) =>
+    readFeed(db, userId, Number(query.since)),
+  );
 
   routes.add(notificationCalls.markRead, 'signedIn', async ({ userId, body: { upTo } }) => {
     await db
@@ -22,16 +20,6 @@ export function notificationRoutes(routes: Routes, { db }: Context): void {
       .execute();
   });
 }
-
-const FIRST_KINDS = ['assigned', 'joinApproved', 'joinDenied'];
-
-/** Its app names no release, and can't read a feed with any other kind. An `assigned` one opens its part. */
-const forFirstRelease = ({ cursor, notifications }: NotificationFeed): NotificationFeed => ({
-  cursor,
-  notifications: notifications.map((one) =>
-    FIRST_KINDS.includes(one.kind) ? one : { ...one, kind: 'assigned' },
-  ),
-});
 
 async function readFeed(db: Db, userId: string, since: number): Promise<NotificationFeed> {
   const user = await db
