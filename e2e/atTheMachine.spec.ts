@@ -165,6 +165,20 @@ test('a burst of finished steps is one notification, which opens on them whateve
   await expect(search(page)).toHaveValue('');
 });
 
+test('blocking a part tells its people why, and takes its button away', async ({ shop, open }) => {
+  const part = await ownPart(shop);
+  const page = await open({ person: shop.member, team: shop.team });
+  const mentor = await open({ person: shop.mentor, team: shop.team, path: partPath(part) });
+  await button(mentor, 'Edit').click();
+  await mentor.getByRole('switch', { name: 'Blocked' }).click();
+  await input(mentor, 'Reason for blocking').fill('Out of stock');
+  await button(mentor, /^Save/).click();
+
+  await expect(page.getByRole('alert')).toContainText('Plate 1 (27-INT-001): blocked. Out of stock.');
+  await expect(rowOf(page, part)).toContainText('Blocked: Out of stock');
+  await expect(doneButton(page)).toHaveCount(0);
+});
+
 test('a note’s text stays text, on the part and on its row', async ({ shop, open }) => {
   const text = '<img src=x onerror=alert(1)> <b>bold</b> &amp; =1+1';
   const part = await ownPart(shop);

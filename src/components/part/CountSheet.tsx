@@ -5,8 +5,7 @@ import { Text } from '@/components/ui/text';
 import { wholeNumberField } from '@/domain/common/fields';
 import { counted } from '@/domain/common/wording';
 import type { Part, Step } from '@/domain/parts/parts';
-import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
-import { queueWrite } from '@/src/stores/writes';
+import { useWriteForm } from '@/src/hooks/form/useWriteForm';
 import { FormSheet } from '../form/FormSheet';
 import { PiecesField } from './PiecesField';
 
@@ -24,13 +23,14 @@ function describeSave(made: number, step: Step, quantity: number): string {
 }
 
 export function CountSheet({ part: { name, quantity }, step, onClose }: Props): ReactElement {
-  const form = useSchemaForm(z.object({ made: wholeNumberField('The count', 0, quantity) }), {
-    made: step.made,
-  });
-  const submission = useSubmit(form, async ({ made }) => {
-    const delta = made - step.made;
-    if (delta !== 0) await queueWrite({ type: 'countPieces', stepId: step.id, stepName: step.name, delta });
-    onClose();
+  const [form, submission] = useWriteForm({
+    schema: z.object({ made: wholeNumberField('The count', 0, quantity) }),
+    defaults: { made: step.made },
+    writeFor: ({ made }) =>
+      made === step.made
+        ? null
+        : { type: 'countPieces', stepId: step.id, stepName: step.name, delta: made - step.made },
+    onQueued: onClose,
   });
   const made = useWatch({ control: form.control, name: 'made' });
 

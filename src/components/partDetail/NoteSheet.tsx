@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { toast } from '@/components/ui/toast';
 import { noteTextField } from '@/domain/parts/notes';
-import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
-import { queueWrite } from '@/src/stores/writes';
+import { useWriteForm } from '@/src/hooks/form/useWriteForm';
 import { TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 
@@ -28,12 +27,15 @@ interface Props {
 export function NoteSheet({ partId, kind, onClose }: Props): ReactElement {
   const { title, submitLabel, ...field } = NOTE_KINDS[kind];
   const problem = kind === 'problem';
-  const form = useSchemaForm(formSchema, { text: '' });
-  const submission = useSubmit(form, async ({ text }) => {
-    await queueWrite({ type: 'addNote', partId, text, problem });
-    onClose();
-    // It goes above the steps, which may be out of view.
-    if (problem) toast({ message: 'Problem added to this part.', tone: 'done' });
+  const [form, submission] = useWriteForm({
+    schema: formSchema,
+    defaults: { text: '' },
+    writeFor: ({ text }) => ({ type: 'addNote', partId, text, problem }),
+    onQueued() {
+      onClose();
+      // It goes above the steps, which may be out of view.
+      if (problem) toast({ message: 'Problem added to this part.', tone: 'done' });
+    },
   });
   return (
     <FormSheet title={title} submitLabel={submitLabel} submission={submission} onClose={onClose}>

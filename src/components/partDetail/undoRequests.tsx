@@ -7,9 +7,8 @@ import { openProblems } from '@/domain/parts/notes';
 import type { Part, Step } from '@/domain/parts/parts';
 import { nameOf } from '@/domain/teams/teams';
 import type { WriteRequest } from '@/domain/writes';
-import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
+import { useWriteForm } from '@/src/hooks/form/useWriteForm';
 import { useTeamView } from '@/src/stores/team';
-import { queueWrite } from '@/src/stores/writes';
 import { TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
 
@@ -96,8 +95,12 @@ interface SheetProps {
 }
 
 function ReasonSheet({ message, writeFor, ...sheet }: SheetProps): ReactElement {
-  const form = useSchemaForm(reasonSchema, { reason: '' });
-  const submission = useSubmit(form, ({ reason }) => queueWrite(writeFor(reason)).then(sheet.onClose));
+  const [form, submission] = useWriteForm({
+    schema: reasonSchema,
+    defaults: { reason: '' },
+    writeFor: ({ reason }) => writeFor(reason),
+    onQueued: sheet.onClose,
+  });
   return (
     <FormSheet {...sheet} submission={submission}>
       <Text tone="muted">{message}</Text>

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { mediaFiles } from '@/src/lib/mediaFiles';
@@ -83,4 +84,19 @@ test('a file that can’t be had says so', async () => {
   await openPart(part('A', ['Cut'], { cadFileKey: 'step' }));
   fireEvent.press(screen.getByRole('button', { name: 'Download CAD file' }));
   expect(await screen.findByText(/^Could not save file\./)).toBeOnTheScreen();
+});
+
+test('a note that can’t be saved keeps its text, and a double tap on the second try adds it once', async () => {
+  await openPart(part('A', ['Cut']));
+  fireEvent.press(screen.getByRole('button', { name: 'Add a note' }));
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'Top rack');
+  const add = () => fireEvent.press(screen.getByRole('button', { name: 'Add' }));
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+  add();
+  await screen.findByText(/^That wasn’t saved/);
+
+  add();
+  add();
+  await screen.findByTestId('note');
+  expect(await queuedWrites()).toMatchObject([{ type: 'addNote', text: 'Top rack', problem: false }]);
 });
