@@ -22,6 +22,7 @@ const FEATURES = [
 
 const THE_APP = '^(@|(\\.\\./)*\\.\\.)/(src|components)/';
 const THE_ENTRY_POINTS = '^@/(server/(app|cli)|demo)';
+const SLOW_IN_HERMES = 'This is slow in Hermes. Use naturalOrder or plainOrder.';
 
 const forbidImports = (files, regex, message) => ({
   files,
@@ -51,6 +52,17 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true }],
+    },
+  },
+  {
+    files: ['{components,domain,src}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'localeCompare', message: SLOW_IN_HERMES },
+        { object: 'Intl', property: 'Collator', message: SLOW_IN_HERMES },
+      ],
     },
   },
   forbidImports(

@@ -1,3 +1,4 @@
+import { plainOrder } from '../common/collections';
 import { firstInOrder } from '../common/firstInOrder';
 import { needsAttention } from './notes';
 import { PART_STATUSES, type Part, type PartStatus } from './parts';
@@ -76,6 +77,6 @@ export function recentCompletions<P extends Pick<Part, 'steps'>>(parts: readonly
   return firstInOrder(
     completions,
     RECENT_COMPLETIONS,
-    (a, b) => b.doneAt - a.doneAt || b.step.order - a.step.order || a.step.id.localeCompare(b.step.id),
+    (a, b) => b.doneAt - a.doneAt || b.step.order - a.step.order || plainOrder(a.step.id, b.step.id),
   );
 }
