@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { NativeModules } from 'react-native';
 import { installPhoneNetwork } from './phoneNetwork';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -42,6 +43,13 @@ jest.mock('expo-file-system/legacy', () => ({
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: () => 'robotparts://' }));
+
+// The preset's stand-in takes a callback, where React Native now expects a promise.
+Object.defineProperty(NativeModules, 'ImageLoader', {
+  value: {
+    getSize: async () => (process.env.EXPO_OS === 'ios' ? [2200, 1700] : { width: 2200, height: 1700 }),
+  },
+});
 
 // There is no signal until a test names a server that is in reach.
 installPhoneNetwork();
