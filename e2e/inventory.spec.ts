@@ -2,10 +2,11 @@ import { stockroomOf } from '@/server/features/inventory/testing/stockroom';
 import { adjust } from '@/server/testing/shop';
 import { installed } from './support/device';
 import { accessibilityViolations, expect, shownText, test } from './support/fixtures';
+import { button, input, press } from './support/forms';
+import { loseNextReply } from './support/network';
 
 const INVENTORY = '/app/inventory';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const row = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
 const figure = (page, text) => page.getByRole('group', { name: text, exact: true });
 const clock = (page) => page.getByRole('img', { name: 'Waiting to send' });
@@ -136,4 +137,91 @@ test('a reservation made offline says that it needs a connection, and keeps what
   await fillSheet(page, 'Reserve for a robot', { Quantity: '2' }, 'Reserve');
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText(/connect/i);
   await expect(page.getByLabel('Quantity')).toHaveValue('2');
+});
+
+test('motors that are stocked and then taken aren’t to buy again, and the item says why', async ({
+  shop,
+  open,
+}) => {
+  await room.addBoughtPart({ partNumber: 'WCP-0940', quantity: 6 });
+  const page = await open({ person: shop.mentor, team: shop.team, path: INVENTORY });
+  await fillSheet(page, 'Add item', { 'Item name': 'Kraken X60 Powered by TalonFX' }, 'Save item');
+  await expect(figure(page, 'To buy: 6')).toBeVisible();
+  await fillSheet(page, 'Add stock', { Quantity: '6', Reason: 'Order arrived' }, 'Add');
+  await fillSheet(page, 'Take stock', { Quantity: '6', Reason: 'Fitted' }, 'Take');
+  await expect(shownText(page, '6 required · 6 taken from stock')).toBeVisible();
+  await expect(figure(page, 'To buy: 0')).toBeVisible();
+  await expect(shownText(page, 'from Unsorted · for Test Robot')).toBeVisible();
+  expect((await room.inventory()).items).toMatchObject([{ onHand: 0, toBuy: 0 }]);
+  expect(await accessibilityViolations(page)).toEqual([]);
+});
+
+test('the list filters to what is to buy, where a part with no listing can be stocked', async ({
+  shop,
+  open,
+}) => {
+  await room.addItem('Zip tie', 50);
+  await room.addBoughtPart({ name: 'Hex nut', quantity: 20 });
+  const page = await open({ person: shop.mentor, team: shop.team, path: INVENTORY });
+  await page.getByRole('switch', { name: 'Only what is to buy' }).click();
+  await expect(shownText(page, '20 to buy')).toBeVisible();
+  await expect(row(page, 'Zip tie')).toHaveCount(0);
+  expect(await accessibilityViolations(page)).toEqual([]);
+
+  await fillSheet(page, 'Add as item: Hex nut', { 'Item name': 'Nuts' }, 'Save item');
+  await fillSheet(page, 'Add stock', { Quantity: '25', Reason: 'Found a jar' }, 'Add');
+  await expect(figure(page, 'On hand: 25')).toBeVisible();
+  await page.goBack();
+  await expect(shownText(page, 'Nothing to buy')).toBeVisible();
+});
+
+test('Move and Reserve, tapped again after a lost reply, count once', async ({ shop, open }) => {
+  const item = await room.addItem('Pulley', 9);
+  await room.addBin('Tote');
+  const page = await open({ person: shop.mentor, team: shop.team, path: INVENTORY });
+  await row(page, 'Pulley').click();
+  for (const [path, opener, submit] of [
+    ['**/moves', 'Move from Unsorted', 'Move'],
+    ['**/reservations', 'Reserve for a robot', 'Reserve'],
+  ]) {
+    await loseNextReply(page, path);
+    await fillSheet(page, opener, { Quantity: '2' }, submit);
+    await expect(page.getByRole('dialog').getByRole('alert')).toContainText('needs a connection');
+    await press(page, submit);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+  await expect(shownText(page, /^\d+ in bin$/)).toHaveText(['7 in bin', '2 in bin']);
+  await expect(shownText(page, /^(Reserved|Moved) \d/)).toHaveText([
+    'Reserved 2',
+    'Moved 2 from Unsorted to Tote',
+  ]);
+  expect((await room.reread(item)).reserved).toBe(2);
+});
+
+test('a bin and an item are renamed and removed, after a word on what that does', async ({ shop, open }) => {
+  const [item, bin] = [await room.addItem('Puley'), await room.addBin('Toet')];
+  await shop.send(shop.admin, adjust(item, 5, { binId: bin.id }));
+  const page = await open({ person: shop.mentor, team: shop.team, path: INVENTORY });
+  await page.getByRole('switch', { name: 'Box mode' }).click();
+  await fillSheet(page, 'Edit Toet', { 'Bin label': 'Tote' }, 'Save bin');
+  await fillSheet(page, 'Edit Tote', {}, 'Remove bin');
+  await expect(shownText(page, 'Its stock of 1 item moves to Unsorted.')).toBeVisible();
+  await press(page, 'Remove');
+  await expect(button(page, 'Edit Tote')).toHaveCount(0);
+
+  await row(page, 'Puley').click();
+  await press(page, 'Edit item');
+  await input(page, 'Item name').fill('Pulley');
+  await shop.admin.patch(`/inventory/${item.id}`, { name: 'Sheave' });
+  await press(page, 'Save item');
+  await expect(page.getByRole('alert')).toHaveText(/“Sheave”.*“Pulley”/);
+  await press(page, 'Save item');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await room.reread(item)).toMatchObject({ name: 'Pulley', onHand: 5 });
+
+  await fillSheet(page, 'Edit item', {}, 'Remove item');
+  await expect(shownText(page, 'The 5 on hand')).toBeVisible();
+  await press(page, 'Remove');
+  await expect(shownText(page, 'Unsorted · Empty')).toBeVisible();
+  expect(await room.inventory()).toMatchObject({ items: [], bins: [{ label: 'Unsorted' }] });
 });

@@ -1,14 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import { stockroomOf } from '@/server/features/inventory/testing/stockroom';
+import { adjust } from '@/server/testing/shop';
 import { installed } from './support/device';
 import { accessibilityViolations, expect, test } from './support/fixtures';
+import { input, press } from './support/forms';
 
 const card = (page, name) => page.getByRole('group', { name, exact: true });
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
-let page;
+let page, room;
 test.beforeEach(async ({ shop, open }) => {
-  const room = stockroomOf(shop);
+  room = stockroomOf(shop);
   await room.addBoughtPart({ name: 'Hex bearing', partNumber: 'TTB-0001', quantity: 41 });
   await room.addBoughtPart({
     name: 'Shoulder bolt',
@@ -78,4 +79,51 @@ test('a part that the catalog lacks gets an item of its own', async () => {
   await page.getByLabel('Price per pack').fill('$4.50');
   await press(page, 'Save item');
   await expect(card(page, 'Shoulder bolt')).toContainText('Corner shop · $4.50 each');
+});
+
+test('the list can be read on screen', async () => {
+  await press(page, 'Show list');
+  const list = page.getByRole('dialog');
+  await expect(list).toContainText(/The Thrifty Bot.*5 packs \(41 needed\).*\$150\.00/);
+  await expect(list).toContainText('8 × Shoulder bolt');
+  expect(await accessibilityViolations(page)).toEqual([]);
+});
+
+test('Match opens on the current listing and likely ones, and the stock follows a change', async ({
+  shop,
+}) => {
+  const [item] = (await room.inventory()).items;
+  await shop.send(shop.admin, adjust(item, 41));
+  await expect(page.getByText('1 item', { exact: true })).toBeVisible();
+
+  await press(page, 'Change Hex bearing');
+  const listings = page.getByRole('dialog').getByRole('button', { name: / · / });
+  await expect(listings.first()).toContainText(/TTB-0001.*Current/);
+  await expect(listings.nth(1)).toContainText('Bearing');
+  await listings.nth(1).click();
+  await press(page, 'Yes, it is the same thing');
+  await expect(card(page, 'Hex bearing')).toContainText('Manual');
+  expect((await room.inventory()).items).toMatchObject([{ id: item.id, onHand: 41, toBuy: 0 }]);
+});
+
+test('a new catalog item shows what it would replace, and can be corrected and removed', async () => {
+  await room.addListing({ sku: 'AC-9', name: 'Colar', packSize: 5, priceCents: 400 });
+  await press(page, 'Add or edit catalog items');
+  await page.getByLabel('Search the catalog').fill('acme');
+  await press(page, 'Add new item');
+  await input(page, 'Item name').fill('Washer');
+  await input(page, 'Vendor').fill('Acme');
+  await page.getByLabel('SKU').fill('AC-9');
+  await press(page, 'Save item');
+  await expect(page.getByText(/already in the catalog as “Colar”, \$4\.00 per pack of 5/)).toBeVisible();
+  expect(await room.search('acme')).toMatchObject([{ name: 'Colar' }]);
+  await press(page, 'Replace');
+
+  await page.getByRole('button', { name: /^Washer/ }).click();
+  await input(page, 'Item name').fill('Collar');
+  await press(page, 'Save item');
+  await page.getByRole('button', { name: /^Collar.*\$4\.00 per pack of 5/ }).click();
+  await press(page, 'Remove from the catalog');
+  await press(page, 'Remove');
+  await expect(page.getByText('Nothing matches.')).toBeVisible();
 });

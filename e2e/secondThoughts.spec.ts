@@ -3,20 +3,10 @@ import { mark } from '@/server/testing/shop';
 import { expect, shownText, test } from './support/fixtures';
 import { button, input, press } from './support/forms';
 import { doneButton, partPath } from './support/myParts';
+import { loseNextReply } from './support/network';
 
 // Longer than the wait between two polls for notifications.
 const POLLED = { timeout: 20_000 };
-
-/** The next write to this address reaches the server, and its reply never comes back. */
-async function loseNextReply(page, url) {
-  let lost = false;
-  await page.context().route(url, async (route) => {
-    if (lost || route.request().method() === 'GET') return route.fallback();
-    lost = true;
-    await route.fetch();
-    await route.abort();
-  });
-}
 
 test('Create team, tapped again after a lost reply, makes one team', async ({ open, server }) => {
   const founder = await signUp(server, 'Fay Founder');

@@ -96,19 +96,35 @@ function piecesOf({ robotId, quantity, steps }: NeededPart): Omit<Use, 'cutInche
   return { robotId, required: quantity, received };
 }
 
-/** One line for one thing, however many robots use it. With no item, there is no stock to count. */
-function unmatchedNeeds(parts: readonly NeededPart[]): UnmatchedNeed[] {
-  const things = groupBy(parts, ({ name, cadPartNumber, lengthInches }) =>
+const lettersAndDigits = (text: string): string => text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
+
+/** The number to order by. Empty where a sync made one up from the name, such as "HEX-NUT #2". */
+export function orderNumberOf({ name, partNumber, cadPartNumber }: NeededPart): string {
+  const isMadeUp = lettersAndDigits(name).startsWith(lettersAndDigits(partNumber.replace(/ #\d+$/, '')));
+  return cadPartNumber ?? (isMadeUp ? '' : partNumber);
+}
+
+/** Parts of one name are one thing, unless CAD, a length or their numbers on one robot tell them apart. */
+function sameThings(parts: readonly NeededPart[]): NeededPart[][] {
+  const namesakes = groupBy(parts, ({ name, cadPartNumber, lengthInches }) =>
     JSON.stringify([exactNameKey(name), cadPartNumber, lengthInches]),
   );
-  return [...things.values()].flatMap((alike) => {
+  return [...namesakes.values()].flatMap((alike) => {
+    const shareARobot = new Set(alike.map(({ robotId }) => robotId)).size < alike.length;
+    return shareARobot ? [...groupBy(alike, orderNumberOf).values()] : [alike];
+  });
+}
+
+/** One line for one thing, however many robots use it. With no item, there is no stock to count. */
+function unmatchedNeeds(parts: readonly NeededPart[]): UnmatchedNeed[] {
+  return sameThings(parts).flatMap((alike) => {
     const [first] = alike;
     const toBuy = alike.map(piecesOf).reduce((sum, { required, received }) => sum + required - received, 0);
     if (!first || toBuy === 0) return [];
-    const { name, lengthInches, cadPartNumber, partNumber, vendor } = first;
+    const { name, lengthInches, vendor } = first;
     return {
       name: lengthInches && !statedLength(name) ? `${name} (${describeInches(lengthInches)} long)` : name,
-      partNumber: cadPartNumber ?? partNumber,
+      partNumber: orderNumberOf(first),
       vendor,
       partIds: alike.map(({ id }) => id),
       toBuy,

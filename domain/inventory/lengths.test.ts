@@ -9,6 +9,7 @@ test.each([
   ['.500" OD Hex Stock (36")', 36],
   ['1/2in Hex Shaft - 36.0in (not tapped)', 36],
   ['Nut Strip (1/2" Square ,1"  , Tapped)', 1],
+  ['Strip (1/2" Square, 1.25" and 3", Tapped)', 3],
   ['Hex shaft 1/2" x 36"', 36],
   ['Roller Chain (10 feet)', 120],
   ['Extrusion, length: 254mm', 10],

@@ -39,11 +39,16 @@ function lengthEnding(phrase: string): number {
   return inches >= (measure.index === 0 ? SHORTEST_BARE_INCHES : SHORTEST_TRAILING_INCHES) ? inches : 0;
 }
 
-/** The length in inches that a name states: `(3" L, …)`, `36" Long`, `Stock (36")`, `- 47in` or `(10 feet)`. */
+/**
+ * The length in inches that a name states: `(3" L, …)`, `36" Long`, `Stock (36")`, `- 47in` or `(10 feet)`.
+ * Of `1.75" and 2"`, where CAD doesn't say how many there are of each, it is the longer.
+ */
 export function statedLength(name: string): number | null {
   const text = name.replace(/[“”″]/g, '"').replace(/[‘’′]/g, "'");
   const called = CALLED_A_LENGTH.map((wording) => wording.exec(text)).find(Boolean);
-  const inches = called ? inchesOf(called) : Math.max(...text.split(/[(),;]| [-–] /).map(lengthEnding));
+  const inches = called
+    ? inchesOf(called)
+    : Math.max(...text.split(/[(),;]| (?:[-–]|and) /).map(lengthEnding));
   return inches > 0 && Number.isFinite(inches) ? inches : null;
 }
 

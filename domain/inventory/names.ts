@@ -14,16 +14,19 @@ export const nameKey = (name: string): string => wordsOf(pieceName(name)).join('
 export const exactNameKey = (name: string): string =>
   name.normalize('NFKC').toLowerCase().replace(/[“”]/g, '"').replace(/\s+/g, ' ').trim();
 
+const singularsOf = (text: string): Set<string> =>
+  new Set(wordsOf(text).map((word) => word.replace(/(\p{L}{3})s$/u, '$1')));
+
 /** Scores how much each candidate's text is like `wanted`. A word counts for more, the fewer of them have it. */
 export function likenessTo<Candidate>(
   wanted: string,
   candidates: readonly Candidate[],
   textOf: (candidate: Candidate) => string,
 ): Map<Candidate, number> {
-  const wantedWords = new Set(wordsOf(wanted));
+  const wantedWords = singularsOf(wanted);
   const holders = new Map<string, number>();
   const compared = candidates.map((candidate) => {
-    const words = new Set(wordsOf(textOf(candidate)));
+    const words = singularsOf(textOf(candidate));
     const shared = [...wantedWords].filter((word) => words.has(word));
     for (const word of shared) holders.set(word, (holders.get(word) ?? 0) + 1);
     return { candidate, shared, wordCount: words.size };

@@ -3,6 +3,7 @@ import { searchFor } from '@/domain/common/search';
 import { CATALOG_PAGE, type CatalogSearch } from '@/domain/inventory/catalog';
 import { byName } from '@/domain/inventory/inventory';
 import { likenessTo } from '@/domain/inventory/names';
+import { vendorKey } from '@/domain/inventory/vendors';
 import { ownRow } from '@/server/core/db/scope';
 import type { Db } from '@/server/core/db/tables';
 import { numbersOf } from './autoLink';
@@ -12,6 +13,7 @@ import type { Listing } from './matcher';
 
 /** A part's number in a listing says more than any words that they share. */
 const SAME_NUMBER = 1000;
+const SAME_VENDOR_FACTOR = 1.2;
 
 /** Reads only the searched columns of the whole catalog, and the rest for the one page that is returned. */
 export async function searchCatalog(
@@ -47,14 +49,16 @@ async function scoresFor(
     .executeTakeFirst();
   if (!part) return undefined;
 
-  const textOf = ({ name, sku, vendor }: Listing): string => `${name} ${sku} ${vendor}`;
+  const vendor = vendorKey(part.vendor ?? '');
   const numbers = numbersOf(part).map(skuKey);
-  const scores = likenessTo([part.name, part.vendor, ...numbers].join(' '), listings, textOf);
+  const scores = likenessTo(part.name, listings, ({ name }) => name);
   for (const [listing, score] of scores) {
-    const text = textOf(listing).toLowerCase();
+    const text = `${listing.name} ${listing.sku}`.toLowerCase();
     if (listing.id === part.catalogItemId) scores.set(listing, Number.MAX_VALUE);
     else if (numbers.some((number) => number.length >= 5 && text.includes(number)))
       scores.set(listing, score + SAME_NUMBER);
+    else if (score > 0 && vendorKey(listing.vendor) === vendor)
+      scores.set(listing, score * SAME_VENDOR_FACTOR);
   }
   return scores;
 }

@@ -1,9 +1,9 @@
+import { joinDetails } from '@/domain/common/wording';
 import type { BinMove, InventoryItem } from '@/domain/inventory/inventory';
 import { moveItem, reserveItem } from '@/domain/inventory/stock';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { belongsToTeam } from '@/server/core/db/scope';
 import { notFound } from '@/server/core/http/refusal';
-import { joinDetails } from '@/domain/common/wording';
 import { loadRobots } from '../robots/load';
 import { saveOutcome } from './items';
 import { loadBins } from './load';

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { startServer } from '@/server/testing/server';
-import { adjust, openShop } from '@/server/testing/shop';
+import { adjust, count, openShop } from '@/server/testing/shop';
+import { robotOf } from '../cad/testing/robot';
 import { stockroomOf } from './testing/stockroom';
 
 let server, shop, room, part, bearing;
@@ -70,8 +70,7 @@ describe('with 6 required', () => {
   });
 
   test('pieces counted on the Received step are had', async () => {
-    const count = { type: 'countPieces', stepId: part.steps[0].id, delta: 4 };
-    await shop.send(shop.admin, { ...count, clientId: randomUUID(), tappedAt: new Date().toISOString() });
+    await shop.send(shop.admin, count(part.steps[0], 4));
     expect(await toBuy()).toBe(2);
   });
 
@@ -132,6 +131,16 @@ describe('a nut with no listing, on two robots', () => {
     await room.unlink(nuts[0], '?leaveStock=true');
     expect(await room.reread(item)).toMatchObject({ required: 0, onHand: 5 });
   });
+});
+
+test('unmatched namesakes on one robot are told apart by number, and a made-up number isn’t listed', async () => {
+  await room.addBoughtPart({ name: 'Spring', partNumber: 'SP-10', quantity: 2 });
+  await room.addBoughtPart({ name: 'Spring', partNumber: 'SP-20', quantity: 3 });
+  await robotOf(shop).upload('Name,Quantity\nBlind rivet,68');
+  const lines = (await room.exported()).split('\n');
+  expect(lines).toEqual(
+    expect.arrayContaining(['68 × Blind rivet', '2 × Spring [SP-10]', '3 × Spring [SP-20]']),
+  );
 });
 
 describe('parts with a length', () => {

@@ -9,7 +9,7 @@ import {
 import { takenFor } from '@/domain/inventory/stock';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { useBins } from '@/src/hooks/inventory/useStock';
-import { useRobots } from '@/src/hooks/part/useRobots';
+import { useChosenRobot, useRobots } from '@/src/hooks/part/useRobots';
 import { queueWrite } from '@/src/stores/writes';
 import { NumberField, SelectField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
@@ -27,7 +27,10 @@ export function AdjustSheet({ item, direction, onClose }: Props): ReactElement {
   const isTake = direction === 'Take';
   const bins = useBins();
   const robots = useRobots();
-  const [onlyNeedy, ...otherNeedy] = item.robots.filter(({ required, taken }) => required > taken);
+  const [usualRobot] = useChosenRobot();
+  const likelyTaker = [usualRobot, ...robots].find((robot) =>
+    item.robots.some(({ robotId, required, taken }) => robotId === robot?.id && required > taken),
+  );
   const takers = robots.filter(({ id }) => takenFor(item, id) > 0);
   const form = useSchemaForm(formSchema, {
     inventoryItemId: item.id,
@@ -35,7 +38,7 @@ export function AdjustSheet({ item, direction, onClose }: Props): ReactElement {
     reason: '',
     binId: null,
     // A take that names no robot leaves its need standing, and the pieces would be ordered again.
-    robotId: isTake && onlyNeedy && otherNeedy.length === 0 ? onlyNeedy.robotId : null,
+    robotId: isTake && likelyTaker ? likelyTaker.id : null,
   });
   const submission = useSubmit(form, ({ qty, ...change }) =>
     queueWrite({
@@ -50,7 +53,13 @@ export function AdjustSheet({ item, direction, onClose }: Props): ReactElement {
 
   return (
     <FormSheet title={`${direction} stock`} submitLabel={direction} submission={submission} onClose={onClose}>
-      <NumberField control={control} name="qty" label="Quantity" hint="In pieces, not packs." autoFocus />
+      <NumberField
+        control={control}
+        name="qty"
+        label="Quantity"
+        hint={item.cutList ? 'In whole lengths, not cut pieces.' : 'In pieces, not packs.'}
+        autoFocus
+      />
       <TextField
         control={control}
         name="reason"

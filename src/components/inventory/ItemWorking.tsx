@@ -32,7 +32,7 @@ export function ItemWorking({ item }: { item: CountedItem }): ReactElement | nul
     .map((robot) => describeHold(robot, nameOf(robot)));
   const shareBars = item.robots.reduce((sum, robot) => sum + robot.needed, 0) > needed;
   return (
-    <Section label="How To buy is worked out">
+    <Section label={`Why ${toBuy > 0 ? toBuy : 'none'} to buy`}>
       <RowGroup>
         {item.robots
           .filter(({ required }) => required > 0)

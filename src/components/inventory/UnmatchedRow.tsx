@@ -14,13 +14,16 @@ interface Props {
 
 /** Something to buy that has no inventory item yet. */
 export function UnmatchedRow({ need, onAdd }: Props): ReactElement {
+  const source = joinDetails(need.vendor, need.partNumber);
   return (
     <Card flush role="group" aria-label={need.name} className="gap-2 p-4">
       <View>
         <Text variant="strong">{need.name}</Text>
-        <Text variant="small" tone="muted">
-          {joinDetails(need.vendor, need.partNumber)}
-        </Text>
+        {source !== '' && (
+          <Text variant="small" tone="muted">
+            {source}
+          </Text>
+        )}
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View>
@@ -28,7 +31,7 @@ export function UnmatchedRow({ need, onAdd }: Props): ReactElement {
         </View>
         <Button
           label="Add as item"
-          spokenLabel={`Add ${need.name} as an item`}
+          spokenLabel={`Add as item: ${need.name}`}
           variant="quiet"
           size="small"
           onPress={() => onAdd(need)}

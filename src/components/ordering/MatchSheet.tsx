@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Spinner } from '@/components/ui/spinner';
 import { SectionLabel, Text } from '@/components/ui/text';
 import { joinDetails } from '@/domain/common/wording';
+import { orderNumberOf } from '@/domain/inventory/demand';
 import type { InventoryItem } from '@/domain/inventory/inventory';
 import type { Part } from '@/domain/parts/parts';
 import { useItemsByPart } from '@/src/hooks/inventory/useStock';
@@ -83,7 +84,7 @@ export function MatchSheet({ part, onClose }: Props): ReactElement {
         </View>
       }
     >
-      <Text tone="muted">{joinDetails(part.name, part.cadPartNumber ?? part.partNumber, part.vendor)}</Text>
+      <Text tone="muted">{joinDetails(part.name, orderNumberOf(part), part.vendor)}</Text>
       <SearchInput label="Search the catalog" value={search} onChange={setSearch} />
       {/* Tall whatever it holds, so that the search field stays put while typing. */}
       <View className="min-h-[520px] gap-3">
