@@ -1,9 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from '@/server/core/db/tables';
+import { Turns } from '@/server/core/turns';
 
 /** Files are stored in pieces of this size, so that sending or deleting one never holds all of it. Fixed by stored data. */
 export const CHUNK_BYTES = 256 * 1024;
 const CHUNKS_PER_SWEEP = 8;
+
+/** Many downloads at once would otherwise take every connection that marks need. */
+const chunkReads = new Turns(2);
 
 /** Both ends are included, as in HTTP. */
 export interface ByteRange {
@@ -22,12 +26,14 @@ export async function saveContents(db: Db, id: string, bytes: Buffer): Promise<v
 /** Reads each chunk only when it is asked for. */
 export async function* readContents(db: Db, id: string, { first, last }: ByteRange): AsyncGenerator<Buffer> {
   for (let position = Math.floor(first / CHUNK_BYTES); position * CHUNK_BYTES <= last; position++) {
-    const chunk = await db
-      .selectFrom('mediaChunks')
-      .select('bytes')
-      .where('contentsId', '=', id)
-      .where('position', '=', position)
-      .executeTakeFirst();
+    const chunk = await chunkReads.take('', () =>
+      db
+        .selectFrom('mediaChunks')
+        .select('bytes')
+        .where('contentsId', '=', id)
+        .where('position', '=', position)
+        .executeTakeFirst(),
+    );
     if (!chunk) throw new Error('The file was removed while it was being read.');
     const offset = position * CHUNK_BYTES;
     yield chunk.bytes.subarray(Math.max(0, first - offset), last + 1 - offset);
