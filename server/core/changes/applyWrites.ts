@@ -23,7 +23,10 @@ const envelopeSchema = z
   .object({ clientId: z.string().catch(''), type: z.string().catch('') })
   .catch({ clientId: '', type: '' });
 
-type Answers = Pick<WriteReply, 'results' | 'forgotten' | 'remembersFrom'>;
+type Answers = Pick<WriteReply, 'results' | 'forgotten' | 'remembersFrom'> & {
+  /** The team's counter after the batch, where it was applied. */
+  version?: number;
+};
 
 const isId = (text: string): boolean => idField.safeParse(text).success;
 
@@ -95,7 +98,7 @@ export async function applyWrites(context: Context, asking: Actor, batch: WriteB
         results.push({ clientId: write.clientId, status, message: wordRefusal(cause, reader), cause });
       } else results.push({ clientId: write.clientId, status: 200 });
     }
-    return { results };
+    return { results, version: tx.version };
   });
 }
 

@@ -2,7 +2,6 @@ import { collectionsVisibleTo, type Changes } from '@/domain/api/changes';
 import type { LaterRobots } from '@/domain/parts/laterRobots';
 import type { Role } from '@/domain/teams/roles';
 import type { Context } from '../context';
-import { inSnapshot } from '../db/transactions';
 import { refreshActor, type Actor } from '../http/access';
 import { Packed } from '../http/packedJson';
 import { formatCursor, parseCursor, type Position } from './cursor';
@@ -58,8 +57,13 @@ export class ChangeFeed {
     return packed.textBytes <= MOST_KEPT_BYTES ? (packed.unpack() as Changes) : undefined;
   }
 
-  async readIfShort(actor: Actor, cursor: Question['since']): Promise<Changes | undefined> {
-    const short = await this.readShort(actor, cursor);
+  /** `committed` is the version that the caller has just written, which saves asking for the latest. */
+  async readIfShort(
+    actor: Actor,
+    cursor: Question['since'],
+    committed?: number,
+  ): Promise<Changes | undefined> {
+    const short = await this.readShort(actor, cursor, committed);
     return typeof short === 'string' ? undefined : short;
   }
 
@@ -77,9 +81,14 @@ export class ChangeFeed {
     return this.readLong(actor, question, short);
   }
 
-  private async readShort(actor: Actor, cursor: Question['since']): Promise<Changes | NoDelta> {
+  private async readShort(
+    actor: Actor,
+    cursor: Question['since'],
+    committed?: number,
+  ): Promise<Changes | NoDelta> {
     const since = parseCursor(cursor, actor.role);
     if (!since) return 'startOver';
+    if (committed) return this.since(actor, since, committed);
     const head = await readHead(this.context.db, actor.teamId);
     if (head.version !== since.version || head.tag !== since.tag)
       return this.since(actor, since, head.version);
@@ -119,7 +128,7 @@ export class ChangeFeed {
     const key = `${actor.teamId} ${formatCursor(since, actor.role)} ${committed}`;
     let delta = this.recentDeltas.get(key);
     if (!delta) {
-      delta = inSnapshot(this.context.db, (db) => readDelta({ ...this.context, db }, actor, since));
+      delta = readDelta(this.context, actor, since);
       this.recentDeltas.set(key, delta);
       const forget = (): boolean => this.recentDeltas.delete(key);
       delta.then(() => setTimeout(forget, SHARED_MS).unref(), forget);

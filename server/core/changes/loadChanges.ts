@@ -10,6 +10,7 @@ import type { Role } from '@/domain/teams/roles';
 import type { Context } from '../context';
 import { precompiled } from '../db/precompiled';
 import type { Db } from '../db/tables';
+import { inSnapshot } from '../db/transactions';
 import type { Actor } from '../http/access';
 import { teamNotFound } from '../http/refusal';
 import { formatCursor, type Position } from './cursor';
@@ -84,7 +85,16 @@ export async function readTouchedSince(
   return { position: { version, tag }, commits, ids, isShort: count <= LIMITS.recordsInBriefReply };
 }
 
-export async function readDelta(
+/** As of one moment. A snapshot costs more than checking afterwards that none was needed. */
+export async function readDelta(context: Context, actor: Actor, since: Position): Promise<Delta | NoDelta> {
+  const delta = await loadDelta(context, actor, since);
+  if (typeof delta === 'string') return delta;
+  if (formatCursor(await readHead(context.db, actor.teamId), actor.role) === delta.changes.cursor)
+    return delta;
+  return inSnapshot(context.db, (db) => loadDelta({ ...context, db }, actor, since));
+}
+
+async function loadDelta(
   { db, features, now }: Context,
   { teamId, role }: Actor,
   since: Position,

@@ -92,6 +92,20 @@ test('writes land while a copy is built, and the copy is of one moment after the
   expect(sorted(copy)).toEqual(sorted(await changesFor(shop.admin)));
 });
 
+test('a few changes are of one moment too, when a write lands as they are read', async () => {
+  const { cursor } = await changesFor(shop.admin);
+  await shop.admin.patch(`/robots/${shop.robot.id}`, { name: 'Renamed' });
+  await postWrites(shop.admin, { brief: true, writes: [mark(steps[0])] });
+  const second = mark(steps[1]);
+  afterNext(server.context.features.collections.robots, 'load', () =>
+    postWrites(shop.admin, { brief: true, writes: [second] }),
+  );
+
+  const changes = await changesFor(shop.admin, `since=${cursor}`);
+  expect(stepIn(changes, steps[1]).status).toBe('done');
+  expect(changes.includedWrites).toContain(second.clientId);
+});
+
 test('someone who asks after a write doesn’t share a copy from before it', async () => {
   let later;
   afterNext(Packed, 'array', async () => {

@@ -57,14 +57,13 @@ export function syncRoutes(routes: Routes, context: Context): void {
   routes.add(
     sendWrites,
     ON_TEAM,
-    async ({ actor, body }) => ({
-      ...(await applyWrites(context, actor, body)),
-      changes:
-        actor.keyedWrite && !body.brief
-          ? await feed.readToKeep(actor, body.since)
-          : await feed.readIfShort(actor, body.since),
-      writeTypes: [...context.features.writeHandlers.keys()],
-    }),
+    async ({ actor, body }) => {
+      const { version, ...answers } = await applyWrites(context, actor, body);
+      const changes = await (actor.keyedWrite && !body.brief
+        ? feed.readToKeep(actor, body.since)
+        : feed.readIfShort(actor, body.since, version));
+      return { ...answers, changes, writeTypes: [...context.features.writeHandlers.keys()] };
+    },
     {
       ...LEAN_REPLY,
       async finish(answered, { actor, body }, reply) {

@@ -1,4 +1,5 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type Compilable, type Expression, type SqlBool } from 'kysely';
+import { precompiled } from './precompiled';
 import type { Db, Tables } from './tables';
 
 /** A whole team's records, or only those of them that have these ids. */
@@ -25,6 +26,19 @@ export const ownRow = (
   id: string,
   idColumn?: string,
 ): Expression<SqlBool> => inScope({ teamId, ids: [id] }, idColumn);
+
+/** A query for any scope, precompiled for a scope of one id, which is what each mark reads. */
+export function scopedQuery<Row>(
+  build: (db: Db, scope: Scope) => Compilable<Row> & { execute: () => Promise<Row[]> },
+): (db: Db, scope: Scope) => Promise<Row[]> {
+  const forOne = precompiled((db, { teamId, id }: { teamId: string; id: string }) =>
+    build(db, { teamId, ids: [id] }),
+  );
+  return (db, scope) => {
+    const id = scope.ids?.length === 1 && scope.ids[0];
+    return id ? forOne(db, { teamId: scope.teamId, id }) : build(db, scope).execute();
+  };
+}
 
 /** Whether an id in a request is one of this team's. An empty one passes. */
 export async function belongsToTeam(

@@ -4,7 +4,7 @@ import { partSchema, stepSchema, type Part, type Step } from '@/domain/parts/par
 import { deriveStatus } from '@/domain/parts/status';
 import { inChunks } from '@/server/core/db/bulk';
 import { recordReader } from '@/server/core/db/records';
-import { inScope, type Scope } from '@/server/core/db/scope';
+import { inScope, scopedQuery, type Scope } from '@/server/core/db/scope';
 import type { Db, Tables } from '@/server/core/db/tables';
 import { notFound } from '@/server/core/http/refusal';
 
@@ -20,16 +20,19 @@ const readStep = recordReader(storedStepSchema);
 
 const partGone = (): Error => notFound('That part no longer exists.');
 
-export async function loadParts(db: Db, scope: Scope): Promise<Part[]> {
-  const parts = await db.selectFrom('parts').selectAll().where(inScope(scope)).execute();
-  const steps = await db
+const selectParts = scopedQuery((db, scope) => db.selectFrom('parts').selectAll().where(inScope(scope)));
+const selectSteps = scopedQuery((db, scope) =>
+  db
     .selectFrom('steps')
     .select(STEP_COLUMNS)
     .where(inScope(scope, 'partId'))
     .where('removedAt', 'is', null)
-    .orderBy('order')
-    .execute();
-  const stepsByPart = groupBy(steps, (step) => step.partId);
+    .orderBy('order'),
+);
+
+export async function loadParts(db: Db, scope: Scope): Promise<Part[]> {
+  const parts = await selectParts(db, scope);
+  const stepsByPart = groupBy(await selectSteps(db, scope), (step) => step.partId);
   return parts.map((part) => toPart(part, (stepsByPart.get(part.id) ?? []).map(toStep)));
 }
 
