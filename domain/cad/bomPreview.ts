@@ -35,7 +35,7 @@ export const bomPreviewSchema = bomReadingSchema.extend({
   ),
   /** The link whose BOM this one would replace, or null for a new link. */
   replaces: z.object({ name: z.string(), partCount: z.number() }).nullable(),
-  /** Set when a new BOM mostly matches a link, so that importing needs `ifMatching`. Unanswered, it shows replacing. */
+  /** Set when a new BOM mostly matches a link, so that importing needs `ifMatching`. Unanswered, it shows the likelier answer. */
   match: z.object({ name: z.string(), message: z.string() }).nullable(),
 });
 export type BomPreview = z.infer<typeof bomPreviewSchema>;
@@ -83,3 +83,6 @@ export function withPairs(preview: BomPreview, pairs: Pairs): BomPreview {
     removed: preview.removed.filter(({ id }) => !(id in pairs)),
   };
 }
+
+/** The answer to its `match` that a preview shows the result of. */
+export const answerShownIn = ({ replaces }: BomPreview): 'replace' | 'add' => (replaces ? 'replace' : 'add');

@@ -47,7 +47,8 @@ export function planImport(
   { ifMatching, pairs }: Pick<ImportOptions, 'ifMatching' | 'pairs'>,
 ): PlannedImport {
   const match = link ? undefined : findMatchingLink(state, bom);
-  const replaces = link ?? (ifMatching === 'add' ? undefined : match?.link);
+  const answer = ifMatching ?? (match?.wouldDouble ? 'replace' : 'add');
+  const replaces = link ?? (answer === 'add' ? undefined : match?.link);
   const looseSubsystem = looseSubsystemIn(replaces);
   const parts = bom.parts.map((part) => ({
     ...part,

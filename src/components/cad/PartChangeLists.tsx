@@ -8,8 +8,8 @@ import { Entry, ShortList } from './ShortList';
 /** What is lost comes first. */
 const LISTS = ['removed', 'changed', 'added'] as const;
 
-export const describePart = ({ partNumber, quantity }: NamedPart): string =>
-  joinDetails(partNumber, `×${quantity}`);
+export const describePart = ({ name, partNumber, quantity }: NamedPart): string =>
+  joinDetails(partNumber !== name && partNumber, `×${quantity}`);
 
 interface Props {
   parts: PartChanges;

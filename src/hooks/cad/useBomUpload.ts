@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 import { cadCalls } from '@/domain/api/cad';
 import type { BomField, ColumnChoices } from '@/domain/cad/bomFile';
-import { pairsAsText, type BomPreview, type Pairs } from '@/domain/cad/bomPreview';
+import { answerShownIn, pairsAsText, type BomPreview, type Pairs } from '@/domain/cad/bomPreview';
 import type { IfMatching } from '@/domain/cad/cadLinks';
 import { inMegabytes, LIMITS } from '@/domain/common/limits';
 import { pickFile, type PickedFile } from '@/src/lib/pickFile';
@@ -84,7 +84,7 @@ export function useBomUpload(destination: BomDestination, file: PickedFile, onSa
 
   const saving = useMutation({
     mutationFn: () => {
-      const ifMatching = preview?.match ? (choices.ifMatching ?? 'replace') : undefined;
+      const ifMatching = preview?.match ? answerShownIn(preview) : undefined;
       const confirmed = { ...query, ifMatching, pairs: pairsAsText(pairs), skipOddRows: 'true' };
       return saveOnline(destination.call, { params, query: confirmed, form });
     },

@@ -154,6 +154,8 @@ describe('on a robot that has the parts already, an export', () => {
     const second = await newRobot();
     for (const each of [robot, second]) await each.upload(cad);
     await planEach();
+    const preview = await second.upload(await robot.exported(), 'parts.csv', '?preview=true');
+    expect(preview).toMatchObject({ replaces: null, added: [], removed: [] });
     const link = await second.upload(await robot.exported(), 'parts.csv', '?ifMatching=add');
     expect(await partsAndSteps(second)).toEqual(await partsAndSteps(robot));
     await shop.admin.delete(`/cad-links/${link.id}`);

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { describeRow, type SkippedRow } from '@/domain/cad/bomFile';
-import { isMostOf, withPairs, type BomPreview } from '@/domain/cad/bomPreview';
+import { answerShownIn, isMostOf, withPairs, type BomPreview } from '@/domain/cad/bomPreview';
 import type { IfMatching } from '@/domain/cad/cadLinks';
 import { counted, joinDetails } from '@/domain/common/wording';
 import { CLASSIFICATION_LABELS } from '@/domain/parts/parts';
@@ -92,7 +92,7 @@ function Findings({ preview, upload }: PreviewProps): ReactElement {
               { value: 'replace', label: `Replaces ${match.name}` },
               { value: 'add', label: 'Is added beside it' },
             ]}
-            value={upload.ifMatching ?? 'replace'}
+            value={upload.ifMatching ?? answerShownIn(preview)}
             onChange={upload.chooseIfMatching}
           />
         </View>
@@ -127,9 +127,11 @@ function Totals({ preview }: { preview: BomPreview }): ReactElement {
             ({ classification, parts }) =>
               `${CLASSIFICATION_LABELS[classification]} ${parts.toLocaleString('en-US')}`,
           ),
-          added.length + changed.length + removed.length === 0 && 'No part would change',
         )}
       </Text>
+      {added.length + changed.length + removed.length === 0 && (
+        <Text variant="small">No part would change.</Text>
+      )}
     </View>
   );
 }
