@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { tabId, tabUrl, twelveParts } from '@/server/features/cad/testing/assemblies';
+import { item, shaft, tabId, tabUrl, twelveParts } from '@/server/features/cad/testing/assemblies';
 import { robotOf } from '@/server/features/cad/testing/robot';
 import { KEY, startStandIn } from '@/server/features/cad/testing/standIn';
 import { signUp } from '@/server/testing/people';
@@ -75,7 +75,7 @@ test('check 4: a resync keeps a material that was edited in the app', async ({
   robot,
 }) => {
   await page.goto(`/app/bom/part/${plate.id}/edit`);
-  await page.getByLabel('Material').fill('Polycarbonate');
+  await page.getByLabel('Material', { exact: true }).fill('Polycarbonate');
   await page.getByRole('button', { name: /^Save/ }).click();
   await expect.poll(async () => (await robot.part(plate.name)).material).toBe('Polycarbonate');
 
@@ -273,4 +273,16 @@ test('a hanging sync is cancelled, and one that removes most parts asks first', 
   await expect(shownText(page, /would remove 8 of the 12 parts/)).toBeVisible();
   await press(page, 'Remove 8 parts: Main assembly');
   await expect(shownText(page, '0 added, 0 changed, 8 removed')).toBeVisible();
+});
+
+test('a synced part shows its real length, beside an item with no model', async ({
+  cadPage: page,
+  robot,
+  standIn,
+}) => {
+  standIn.setAssembly(2, [shaft([1.9375]), item('Grease', 0.5)]);
+  await robot.saveKey();
+  expect(await robot.linkTab(2)).toMatchObject({ lastSyncStatus: 'ok', partCount: 2 });
+  await page.goto(`/app/bom/part/${(await robot.part('1/2" Hex (1.938" L)')).id}`);
+  await expect(shownText(page, /1\.938 in/)).toBeVisible();
 });
