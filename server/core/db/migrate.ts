@@ -14,6 +14,7 @@ import { migrateRepeatsAndRoster } from './migrations/012-repeats-and-roster';
 import { migrateRestores } from './migrations/013-restores';
 import { migrateStepAbsences } from './migrations/016-step-absences';
 import { migrateRemakesAndQuotes } from './migrations/018-remakes-and-quotes';
+import { migrateLinkMakers } from './migrations/019-link-makers';
 import type { Db } from './tables';
 
 /** A released migration never changes: add another. */
@@ -33,6 +34,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '013-restores': { up: migrateRestores },
   '016-step-absences': { up: migrateStepAbsences },
   '018-remakes-and-quotes': { up: migrateRemakesAndQuotes },
+  '019-link-makers': { up: migrateLinkMakers },
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);

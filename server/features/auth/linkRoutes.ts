@@ -33,7 +33,13 @@ export function linkRoutes(routes: Routes, context: Context): void {
     // It would let anyone at a tablet left signed in get past the current password.
     if (params.userId === actor.userId) throw forbidden('Change your own password under Account.');
     return writeTeamAs(context, actor, async (tx) =>
-      scannable(await createLinkForMember(tx, params.userId, originFor(context, request))),
+      scannable(
+        await createLinkForMember(
+          tx,
+          { userId: params.userId, madeBy: actor.userId },
+          originFor(context, request),
+        ),
+      ),
     );
   });
 }

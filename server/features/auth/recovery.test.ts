@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { databaseFileIn } from '@/server/cli/dataFolder';
 import { pruneSessions } from '@/server/core/http/sessions';
-import { clientFor, PASSWORD, signUp } from '@/server/testing/people';
+import { addPerson, clientFor, PASSWORD, signUp } from '@/server/testing/people';
 import { startServer } from '@/server/testing/server';
 import { openShop } from '@/server/testing/shop';
 import { TEST_DATABASE_URL } from '@/server/testing/storage';
@@ -39,6 +39,16 @@ describe('an admin’s sign-in link', () => {
 
     await clientFor(server.url, session.token).put('/account/password', { password: 'a new password' });
     expect([await logIn('a new password'), await logIn('a new password', TABLET)]).toEqual([200, 200]);
+  });
+
+  test.each([
+    ['demoted', 'PATCH', { role: 'mentor' }],
+    ['removed', 'DELETE', undefined],
+  ])('stops working once its maker is %s', async (_how, method, body) => {
+    const maker = await addPerson(server, team, 'Max Maker', 'admin');
+    const link = await maker.call('POST', `/teams/${team.id}/members/${admin.id}/sign-in-link`);
+    await admin.call(method, `/teams/${team.id}/members/${maker.id}`, body);
+    expect([(await use(link)).status, (await admin.call('GET', '/teams')).status]).toEqual([401, 200]);
   });
 
   test('isn’t made for the admin, an outsider, or someone who is on or has asked another team', async () => {

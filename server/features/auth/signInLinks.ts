@@ -8,7 +8,7 @@ import { loadMyTeams } from '../teams/load';
 import { requireMember } from '../teams/members';
 import { rememberDevice } from './wrongPasswords';
 
-type Link = Pick<Tables['signInLinks'], 'userId' | 'delivery' | 'teamId'>;
+type Link = Pick<Tables['signInLinks'], 'userId' | 'delivery' | 'teamId' | 'madeBy'>;
 
 interface LinkRequest {
   email: string;
@@ -23,13 +23,13 @@ export async function createSignInLink(
   { email, serverUrl, delivery }: LinkRequest,
 ): Promise<string | undefined> {
   const user = await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
-  return user && storeLink(db, now(), { userId: user.id, delivery, teamId: null }, serverUrl);
+  return user && storeLink(db, now(), { userId: user.id, delivery, teamId: null, madeBy: null }, serverUrl);
 }
 
 /** An admin could use the link themselves, so it must open nothing beyond their own team. */
 export async function createLinkForMember(
   tx: TeamTransaction,
-  userId: string,
+  { userId, madeBy }: { userId: string; madeBy: string },
   serverUrl: string,
 ): Promise<string> {
   const { db, teamId, now } = tx;
@@ -44,12 +44,19 @@ export async function createLinkForMember(
     .where('userId', '=', userId)
     .where('delivery', '=', 'fromAdmin')
     .execute();
-  return `${await storeLink(db, new Date(now), { userId, delivery: 'fromAdmin', teamId }, serverUrl)}&for=password`;
+  return `${await storeLink(db, new Date(now), { userId, delivery: 'fromAdmin', teamId, madeBy }, serverUrl)}&for=password`;
 }
 
 async function isOnlyOn(db: Db, userId: string, teamId: string | null): Promise<boolean> {
   const { teams, joinRequests } = await loadMyTeams(db, userId);
   return teams.length + joinRequests.length === 1 && teams[0]?.id === teamId;
+}
+
+/** Otherwise an admin could get their role back with a link that they made while they had it. */
+async function isStillAllowed(db: Db, { userId, teamId, madeBy }: Link): Promise<boolean> {
+  if (!madeBy) return false;
+  const { teams } = await loadMyTeams(db, madeBy);
+  return teams.some(({ id, role }) => id === teamId && role === 'admin') && isOnlyOn(db, userId, teamId);
 }
 
 /** The link opens a screen that waits for a press, so a mail scanner can't use it up. */
@@ -73,13 +80,14 @@ export function redeemSignInLink(
 ): Promise<Session & { hasPassword: boolean }> {
   const now = context.now().toISOString();
   return context.db.transaction().execute(async (db) => {
-    const { userId, delivery, teamId } = await db
+    const link = await db
       .deleteFrom('signInLinks')
       .where('tokenHash', '=', hashToken(token))
       .where('expiresAt', '>', now)
       .returningAll()
       .executeTakeFirstOrThrow(spentLink);
-    if (delivery === 'fromAdmin' && !(await isOnlyOn(db, userId, teamId))) throw spentLink();
+    const { userId, delivery } = link;
+    if (delivery === 'fromAdmin' && !(await isStillAllowed(db, link))) throw spentLink();
 
     // Being signed out is also how someone learns that an admin has used a link of theirs.
     if (delivery === 'fromAdmin' || (delivery === 'mailed' && (await proveEmail(db, userId, now))))

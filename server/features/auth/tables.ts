@@ -8,6 +8,7 @@ declare module '@/server/core/db/tables' {
       delivery: 'mailed' | 'printed' | 'fromAdmin';
       /** The team whose admin made it. */
       teamId: string | null;
+      madeBy: string | null;
       expiresAt: string;
     };
     knownDevices: { userId: string; deviceHash: string; signedInAt: string };
