@@ -169,3 +169,34 @@ test('a write resent after its outcome was pruned is a notice, and doesn’t cou
   expect(await savedDeltas()).toEqual([-2, 1]);
   expect(device.state.notices).toMatchObject([{ refusal: expect.stringContaining('six months') }]);
 });
+
+describe('a team that someone was taken off', () => {
+  let device;
+  beforeEach(async () => {
+    const other = await shop.member.post('/teams', { name: 'Second Team', number: 9998 });
+    device = await openDevice();
+    await device.mark(part);
+    await device.drain();
+    device.kill();
+    await shop.admin.delete(`/teams/${shop.team.id}/members/${shop.member.id}`);
+    await comeBack(Object.assign(device, { teamId: other.id }));
+  });
+
+  test('is asked once at a launch, and not after 14 days', async () => {
+    device.sync.nudge();
+    await clock.run(1000);
+    expect(device.removedFrom).toEqual([shop.team.id]);
+
+    clock.sleep(15 * DAY_MS);
+    await comeBack(device);
+    expect(device.queueDisk.entries.size).toBe(0);
+    await comeBack(device);
+    expect(device.removedFrom).toEqual([]);
+  });
+
+  test('gets their writes again if a restore puts them back on it', async () => {
+    await restoreWithout(device);
+    await comeBack(device);
+    expect(statuses(await savedSteps())).toEqual(['done', 'todo', 'todo']);
+  });
+});

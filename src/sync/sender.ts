@@ -57,6 +57,13 @@ export class Sender {
     }
   }
 
+  /** For someone who is off the team. The log stays its usual time, since a restore could put them back. */
+  async standDown(): Promise<void> {
+    this.suspectsRestore = false;
+    this.awaitsCopy = false;
+    await this.log.dropOwnExpired(this.ports.now());
+  }
+
   private async exchange(suspectsRestore: boolean, request: LiveRequest): Promise<boolean> {
     // The log before the queue, so that a write which another tab is moving back is seen in one of them.
     const logged = (await this.log.keys()).slice(suspectsRestore ? -BATCHES_CHECKED : -1);
@@ -69,7 +76,7 @@ export class Sender {
     }
 
     // An empty batch goes too: its reply says which kinds the server knows by now.
-    const sent = await this.queue.withoutRefused(this.sendable(stored).slice(0, this.batchSize));
+    const sent = await this.queue.withoutRefused(this.nextBatch(stored));
     const sentAt = new Date(this.ports.now()).toISOString();
     const reply = await this.post(
       sent,
@@ -89,9 +96,9 @@ export class Sender {
     }
 
     this.holdsBack = stored.some(({ write }) => !writeTypes.includes(write.type));
-    this.awaitsCopy = !changes;
-    // The server has these writes now, and will repeat its answers when they are sent again.
-    if (!changes) return false;
+    this.awaitsCopy = !changes && stored.length + gone.length > 0;
+    // The server has these writes now, and will repeat its answers. Only a longer batch is worth sending yet.
+    if (!changes) return this.nextBatch(stored).length > sent.length;
 
     const batch = sent.filter(({ write }) => writeTypes.includes(write.type));
     const results = reply.results.filter((_, index) => writeTypes.includes(sent[index]?.write.type ?? ''));
@@ -117,6 +124,10 @@ export class Sender {
     await this.queue.remove([...gone, ...accepted]);
     if (suspectsRestore) await this.log.dropExpired(serverTime);
     return sent.length + gone.length > 0 || this.sendable(stored).length > 0;
+  }
+
+  private nextBatch(waiting: WaitingWrite[]): WaitingWrite[] {
+    return this.sendable(waiting).slice(0, this.batchSize);
   }
 
   /** Leaves out the kinds that the server lacks, and later writes to the same step or item, which must keep their order. */

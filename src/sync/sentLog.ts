@@ -59,9 +59,18 @@ export class SentLog {
   }
 
   /** Every team's and person's, since some may never be opened here again. */
-  async dropExpired(serverTime: number): Promise<void> {
-    const keys = await this.storage.keys(sentPrefix(''));
-    const expired = keys.filter((key) => readKey(key).order < serverTime - RESEND_WINDOW_MS);
+  dropExpired(serverTime: number): Promise<void> {
+    return this.dropExpiredUnder(sentPrefix(''), serverTime);
+  }
+
+  /** Only this log's, since the device's clock may be wrong. */
+  dropOwnExpired(deviceTime: number): Promise<void> {
+    return this.dropExpiredUnder(this.prefix, deviceTime);
+  }
+
+  private async dropExpiredUnder(prefix: string, now: number): Promise<void> {
+    const keys = await this.storage.keys(prefix);
+    const expired = keys.filter((key) => readKey(key).order < now - RESEND_WINDOW_MS);
     if (expired.length > 0) await this.storage.remove(expired);
   }
 }

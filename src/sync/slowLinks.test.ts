@@ -3,6 +3,7 @@ import { fileForm } from '@/server/testing/people';
 import { seedRobot } from '@/server/testing/seed';
 import { auditCopies } from './testing/auditDevices';
 import { Device } from './testing/device';
+import { htmlPage, onWrites } from './testing/network';
 import { follow, setScene, statuses } from './testing/scene';
 
 let server, world, clock, shop, part, openDevice, savedSteps;
@@ -121,4 +122,46 @@ test('a team that isn’t on screen fetches the copy that its writes wait for, a
   const { length } = device.requests;
   await clock.run(60_000);
   expect(device.requests).toHaveLength(length);
+});
+
+test('after a proxy’s error, every waiting mark still reaches the server ahead of a new copy', async () => {
+  const device = Object.assign(await openDevice(), { online: false });
+  for (const index of [0, 1, 2]) await device.mark(part, index);
+  await promote(shop.member);
+
+  const failing = onWrites({ answer: htmlPage(502) }, 1);
+  const network = (request) => ({ ...slowReads(request), ...failing(request) });
+  await Object.assign(device, { online: true, network }).open();
+  await clock.run(5000);
+  expect(statuses(await savedSteps())).toEqual(['done', 'done', 'done']);
+
+  const { length } = device.batches;
+  await clock.run(30_000);
+  expect(device.batches).toHaveLength(length);
+});
+
+test('a save shows without waiting for a past robot to arrive', async () => {
+  await pastRobot(2026);
+  const device = await openDevice(shop.mentor, { network: slowRobots });
+  await shop.mentor.patch(`/parts/${part.id}`, { name: 'Gusset' });
+  await clock.finish(device.team.refresh());
+  expect(device.state.view.parts.get(part.id).name).toBe('Gusset');
+  expect(device.state.view.pendingRobots).toHaveLength(1);
+
+  await clock.run(61_000);
+  await expectWholeTeam(device);
+});
+
+test('a team that isn’t on screen fetches no copy when none of its writes wait', async () => {
+  const other = await shop.member.post('/teams', { name: 'Second Team', number: 9998 });
+  const device = await openDevice();
+  await device.mark(part);
+  await device.drain();
+  await clock.finish(device.sync.signOut());
+
+  const { length } = device.requests;
+  await Object.assign(device, { teamId: other.id }).open();
+  await clock.run(5000);
+  const offScreen = device.requests.slice(length).filter(({ url }) => url.includes(shop.team.id));
+  expect(offScreen.map(({ method }) => method)).toEqual(['POST']);
 });

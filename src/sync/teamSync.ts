@@ -125,8 +125,9 @@ export class TeamSync {
 
   /** Takes in the latest changes now. Throws when the server can't be reached. */
   async refresh(): Promise<void> {
-    // Or a long answer would be fetched twice over.
-    if (this.currentPoll?.isArriving) await this.latestPoll?.catch(() => {});
+    // Or a long answer would be fetched twice over. A past robot isn't asked for here, so needn't be waited for.
+    if (this.currentPoll?.isArriving && !this.replica.nextQuestion().query.robotId)
+      await this.latestPoll?.catch(() => {});
     await this.requestExclusively(async (request) => {
       const { since, later } = this.replica.nextQuestion().query;
       const changes = await this.fetchChanges({ since, later }, request);
@@ -256,8 +257,8 @@ export class TeamSync {
       });
     }
     await this.queue.remove(cancelled);
+    await this.sender.standDown();
     this.watching = false;
-    this.sender.awaitsCopy = false;
     this.events.onRemoved();
   }
 
