@@ -8,7 +8,7 @@ import { clockIn, doneButton } from './support/myParts';
 
 test('the web app is installable, and opens cold on My Parts with no network', async ({ shop, open }) => {
   await shop.addPart(undefined, { fabricatorId: shop.member.id });
-  const unopened = await shop.addPart();
+  const unopened = await shop.addPart(undefined, { fabricatorId: shop.teammate.id });
   const page = await open({ person: shop.member, team: shop.team });
   await expect(doneButton(page)).toBeVisible();
   await installed(page);
