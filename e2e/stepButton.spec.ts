@@ -101,6 +101,18 @@ test('a mark renders neither the other rows nor the tab bar', async ({ shop, ope
   expect(await countOwn()).toBeGreaterThan(0);
 });
 
+test('losing the signal moves no button, so none waits again', async ({ shop, open }) => {
+  await ownPart(shop);
+  const page = await open({ person: shop.member, team: shop.team });
+  await expect(doneButton(page)).toBeEnabled();
+  await page.waitForTimeout(QUIET_MS);
+  const countRendered = await watchRenders(page, '[data-testid^="part-"] button');
+  await page.context().setOffline(true);
+  await expect(page.getByText('Offline')).toBeVisible();
+  await page.waitForTimeout(QUIET_MS);
+  expect(await countRendered()).toBe(0);
+});
+
 test('two fingers at once mark nothing, and the row still opens afterwards', async ({ shop, open }) => {
   const { page, row, marks, centre } = await openList(shop, open);
   const onRow = { x: centre.x, y: centre.y - 80 };

@@ -40,6 +40,7 @@ export function Page({ onRefresh, footer, children }: PropsWithChildren<PageProp
     <Frame area={area} footer={footer}>
       <ScrollView
         ref={ref}
+        onScroll={area.onScroll}
         onContentSizeChange={area.onContentSizeChange}
         refreshControl={useRefreshControl(onRefresh)}
         keyboardShouldPersistTaps="handled"
@@ -70,6 +71,7 @@ export function ListPage<Item>({ onRefresh, footer, ...list }: ListProps<Item>):
     <Frame area={area} footer={footer}>
       <FlatList
         ref={ref}
+        onScroll={area.onScroll}
         onContentSizeChange={area.onContentSizeChange}
         refreshControl={useRefreshControl(onRefresh)}
         keyboardShouldPersistTaps="handled"

@@ -21,6 +21,7 @@ export class PressArea {
   /** What scrolls. Places are measured against it, so that scrolling moves nothing. */
   private contents: View | null = null;
   private contentsHeight = 0;
+  private hasScrolled = false;
   private readonly buttons = new Map<PressGuard, Placed>();
   private checkIsDue = false;
 
@@ -43,9 +44,13 @@ export class PressArea {
     for (const guard of this.buttons.keys()) guard.restart();
   };
 
+  readonly onScroll = (): void => {
+    this.hasScrolled = true;
+  };
+
   readonly onContentSizeChange = (_width: number, height: number): void => {
-    // Contents that shrink can pull the whole page down, with each button still in its place on it.
-    if (height <= this.contentsHeight - SHIFT) this.restart();
+    // Contents that shrink can pull a scrolled page down, with each button still in its place on it.
+    if (this.hasScrolled && height <= this.contentsHeight - SHIFT) this.restart();
     this.contentsHeight = height;
     this.checkPlaces();
   };

@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button, IconButton } from '../button';
 import { Page } from '../page';
 import { useCoversButtons } from './area';
@@ -130,6 +130,16 @@ test('a tap that comes before a shift has been reported doesn’t count either',
   box.y = 110;
   await touch();
   expect(acted).toEqual([]);
+});
+
+test('contents that shrink start the moment again, once the page has scrolled', async () => {
+  await showSettled();
+  const scroller = screen.UNSAFE_getByType(ScrollView);
+  for (const height of [2000, 1900]) fireEvent(scroller, 'contentSizeChange', 390, height);
+  expect(button()).toBeEnabled();
+  fireEvent.scroll(scroller);
+  fireEvent(scroller, 'contentSizeChange', 390, 1800);
+  expect(button()).toBeDisabled();
 });
 
 test('a page that renders again with nothing moved keeps its buttons live', async () => {
