@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { RELEASE } from '@/domain/common/release';
+import { eventually } from '@/server/testing/eventually';
 import { fileForm, PASSWORD } from '@/server/testing/people';
 import { startServer } from '@/server/testing/server';
 import { adjust, mark, openShop, undo } from '@/server/testing/shop';
@@ -33,7 +34,7 @@ async function save() {
   const { queue, sent, copy } = await runDevice(device, {}, async (sync, cutSignal) => {
     await sync.refresh();
     await sync.enqueue({ type: 'addNote', partId: part.id, text: 'Use the 1/8" bit', problem: true });
-    sync.nudge();
+    await eventually(async () => (await mentor.get(`/parts/${part.id}`)).notes.length > 0);
     await sync.refresh();
     cutSignal();
     await sync.enqueue(markTap(part, 1));
