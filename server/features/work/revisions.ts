@@ -22,9 +22,7 @@ export async function followRevisions(
   { revisions, bySync, editorId }: TeamEvents['partsRevised'],
 ): Promise<void> {
   await recordAbsences(tx, revisions);
-  const revised = revisions.filter(({ before, after }) =>
-    WATCHED.some((field) => before[field] !== after[field]),
-  );
+  const revised = await thatConcernWork(tx, revisions);
   const befores = new Map(revised.map(({ before }) => [before.id, before]));
   const parts = await inChunks([...befores.keys()], (ids) => loadParts(tx.db, { teamId: tx.teamId, ids }));
   const reopenedIds = await followQuantities(tx, revised);
@@ -63,6 +61,22 @@ export async function followRevisions(
       one: ({ blockedReason }) => `blocked${blockedReason ? `. ${blockedReason.replace(/\.$/, '')}` : ''}`,
       several: 'are blocked',
     },
+  );
+}
+
+/** Most parts of a big sync have no work yet, and loading them all would hold the database for long. */
+async function thatConcernWork({ db }: TeamTransaction, revisions: Revision[]): Promise<Revision[]> {
+  const revised = revisions.filter(({ before, after }) =>
+    WATCHED.some((field) => before[field] !== after[field]),
+  );
+  const begun = await inChunks(
+    revised.map(({ after }) => after.id),
+    (ids) =>
+      db.selectFrom('steps').select('partId').where('partId', 'in', ids).where('made', '>', 0).execute(),
+  );
+  const begunIds = new Set(begun.map(({ partId }) => partId));
+  return revised.filter(
+    ({ before, after }) => begunIds.has(after.id) || after.blocked || before.changedSinceWork !== '[]',
   );
 }
 
