@@ -82,7 +82,7 @@ const OPENING = {
   NoteSheet: { props: { kind: 'problem' } },
   RemakeButton: { props: { label: 'Remake' }, presses: ['Remake'] },
   SendBackButton: { presses: ['Undo'] },
-  AskToUndoButton: { presses: ['Ask a mentor to undo'] },
+  AskToUndoButton: { presses: ['Ask a mentor'] },
   HandAddedActions: { presses: ['Move to another subsystem'] },
   OrderSheet: { Component: OrderingScreen, presses: ['Show list'] },
   ConflictSheet: {

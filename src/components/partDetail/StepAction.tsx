@@ -76,7 +76,7 @@ function ActionRow({ beside, children }: PropsWithChildren<{ beside: ReactElemen
   return (
     <View className="flex-row flex-wrap gap-2">
       <View className="min-h-14 min-w-0 shrink grow basis-32 justify-center">{children}</View>
-      <View className="w-24 justify-center">{beside}</View>
+      <View className="w-28 justify-center">{beside}</View>
     </View>
   );
 }

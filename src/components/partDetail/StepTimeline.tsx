@@ -90,9 +90,14 @@ function TimelineStep({ part, step, isNext, isLast }: StepProps): ReactElement {
         )}
         <StepAction part={part} step={step} isNext={isNext}>
           {step.doneAt && (
-            <Text variant="smallStrong" tone="done">
-              Done by {person(step.doneBy)}, {formatMoment(step.doneAt)}
-            </Text>
+            <>
+              <Text variant="smallStrong" tone="done">
+                Done by {person(step.doneBy)}
+              </Text>
+              <Text variant="small" tone="muted">
+                {formatMoment(step.doneAt)}
+              </Text>
+            </>
           )}
         </StepAction>
       </View>

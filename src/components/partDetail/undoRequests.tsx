@@ -58,7 +58,8 @@ export function AskToUndoButton({ part, step }: { part: Part; step: Step }): Rea
   return (
     <>
       <Button
-        label="Ask a mentor to undo"
+        label="Ask a mentor"
+        details={['to undo']}
         spokenLabel={`Ask a mentor to undo: ${step.name}`}
         variant="hairline"
         size="tile"
