@@ -5,6 +5,7 @@ import { cadCalls } from '@/domain/api/cad';
 import { mediaCalls } from '@/domain/api/media';
 import { robotCalls } from '@/domain/api/robots';
 import { readChanges } from '@/domain/api/sync';
+import { teamCalls } from '@/domain/api/teams';
 import { withSampleTeam } from '../testing/onlineApp';
 import { reachableServers } from '../testing/phoneNetwork';
 import { pickFile } from './pickFile';
@@ -68,7 +69,9 @@ test('a file goes up and comes down byte for byte, and a refused download says w
 });
 
 test('a call with no body is taken, and each failure is told apart', async () => {
-  const { api, team } = await server.sessionOf('maya');
+  const { api } = await server.sessionOf('maya');
+  // The sample team's drawings are still being drawn, which would answer the poll.
+  const team = await api(teamCalls.create, { body: { name: 'Quiet', number: 1 } });
   const params = { id: team.id };
   const { cursor } = await api(readChanges, { params });
   const leaving = new AbortController();

@@ -10,7 +10,9 @@ const underWay = new Map();
 let requestCount = 0;
 
 const asObject = (headers) => (Array.isArray(headers) ? Object.fromEntries(headers) : headers);
-const emit = (event, ...details) => DeviceEventEmitter.emit(event, details);
+// Taken now, since a request can end after Jest has stopped loading modules.
+const emitter = DeviceEventEmitter;
+const emit = (event, ...details) => emitter.emit(event, details);
 
 /** Both phones write each part's headers just as they are given, and read a file from its address. */
 function multipart(parts) {
