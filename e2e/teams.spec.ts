@@ -136,7 +136,10 @@ test('an assignment on another team raises a toast that opens the part', async (
   const page = await open({ person: shop.member, team: ownTeam });
   await expect(shownText(page, 'Add a robot and link CAD.')).toBeVisible();
   const part = await shop.addPart([{ name: 'Deburr', assigneeId: shop.member.id }]);
-  await expect(page.getByRole('alert')).toContainText('You were assigned Deburr on Plate 1 (27-INT-001).', POLLED);
+  await expect(page.getByRole('alert')).toContainText(
+    'You were assigned Deburr on Plate 1 (27-INT-001).',
+    POLLED,
+  );
   await press(page, 'Open');
   await expect(page).toHaveURL(new RegExp(`/part/${part.id}`));
   await expect(shownText(page, 'Deburr').first()).toBeVisible();
