@@ -39,10 +39,17 @@ describe.each([
     ['one row too long', 'a.csv', /10,000 rows/, () => HEADER + rows(LIMITS.tableRows + 1)],
     ['of a million short rows', 'a.csv', /10,000 rows/, () => HEADER + 'a,b,1,c,d\n'.repeat(1_000_000)],
     [
-      'that unpacks to over 100 MB',
+      'whose sheets unpack to over 300 MB',
+      'a.xlsx',
+      /300 MB/,
+      () =>
+        workbook({ Parts: [] }, { 'xl/worksheets/s0.xml': Buffer.alloc(LIMITS.tableUnpackedBytes * 3 + 1) }),
+    ],
+    [
+      'whose other contents unpack to over 100 MB',
       'a.xlsx',
       /100 MB/,
-      () => workbook({ Parts: ' '.repeat(LIMITS.tableUnpackedBytes + 1) }),
+      () => workbook({ Parts: [] }, { 'xl/sharedStrings.xml': Buffer.alloc(LIMITS.tableUnpackedBytes + 1) }),
     ],
     [
       'that unpacks to 100,000 rows',
