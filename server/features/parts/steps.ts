@@ -4,6 +4,7 @@ import { groupBy } from '@/domain/common/collections';
 import { swapsSteps, type StepEdit } from '@/domain/parts/partEdit';
 import { RECEIVED_STEP, type Classification, type Step } from '@/domain/parts/parts';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
+import { ascendingIds } from '@/server/core/db/ascendingIds';
 import { inChunks, insertAll, updateAll } from '@/server/core/db/bulk';
 import { inScope } from '@/server/core/db/scope';
 import type { Db, Tables } from '@/server/core/db/tables';
@@ -144,12 +145,11 @@ export async function saveStepChanges(
     'steps',
     changes.flatMap(({ changed }) => changed),
   );
+  const newId = ascendingIds();
   await insertAll(
     db,
     'steps',
-    changes.flatMap(({ added }) =>
-      added.map((step) => ({ ...step, id: randomUUID(), teamId, createdAt: now })),
-    ),
+    changes.flatMap(({ added }) => added.map((step) => ({ ...step, id: newId(), teamId, createdAt: now }))),
   );
 }
 
