@@ -66,5 +66,5 @@ export async function playSeason({ context }, { team, admin, parts, steps }) {
   );
   const { items } = await admin.get(`${teamPath}/inventory`);
   await sendWrites(admin, team, [...marks, ...items.map((item, index) => adjust(item, 1 + (index % 5)))]);
-  return { bought, items };
+  return { made: parts.filter((part) => !bought.includes(part)), bought, items };
 }

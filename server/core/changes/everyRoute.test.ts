@@ -15,7 +15,7 @@ test('whatever any write route changes reaches a second device, as a fresh copy 
   const { server, routes } = await startServerWithRoutes({ onshapeStandInUrl: standIn.url });
   try {
     const seeded = await seedTeam(server, { parts: SIZE, members: 2 });
-    const { bought } = await playSeason(server, seeded);
+    const { made, bought } = await playSeason(server, seeded);
     const { admin } = seeded;
     const copies = new Map();
 
@@ -38,7 +38,7 @@ test('whatever any write route changes reaches a second device, as a fresh copy 
       return reply;
     });
     for (const { story } of STORIES)
-      await story({ ...seeded, call, server, standIn, bought, size: SIZE, round: 0 });
+      await story({ ...seeded, call, server, standIn, made, bought, size: SIZE, round: 0 });
 
     const withoutStory = routes.filter(({ verb, name }) => verb !== 'GET' && !called.has(name));
     expect(withoutStory.map(({ name }) => name)).toEqual([]);

@@ -29,7 +29,7 @@ const robotsOf = async ({ admin, team }) => (await admin.get(`/teams/${team.id}/
 
 test('repeating any signed-in write gives the first reply and changes nothing', async () => {
   const seeded = await seedTeam(server, { parts: SIZE, members: 2 });
-  const { bought } = await playSeason(server, seeded);
+  const { made, bought } = await playSeason(server, seeded);
   const keyed = routes
     .filter(({ verb, access }) => verb !== 'GET' && access !== 'anyone')
     .map(({ name }) => name);
@@ -54,7 +54,7 @@ test('repeating any signed-in write gives the first reply and changes nothing', 
     return storyCaller(as, around)(name, params, body, { ...options, as });
   };
   for (const { story } of STORIES)
-    await story({ ...seeded, call, server, standIn, bought, size: SIZE, round: 0 });
+    await story({ ...seeded, call, server, standIn, made, bought, size: SIZE, round: 0 });
 
   expect(keyed.filter((name) => !repeated.has(name))).toEqual([]);
 }, 120_000);

@@ -4,7 +4,7 @@ import { clientFor, PASSWORD } from '@/server/testing/people';
 import { mark } from '@/server/testing/shop';
 import { daysAgo } from '../season';
 
-export async function teamsStory({ call, server, admin, team, parts, round }) {
+export async function teamsStory({ call, server, admin, team, made, round }) {
   const email = `${randomUUID()}@example.org`;
   const login = { email, password: PASSWORD };
   const { token, user } = await call('POST /auth/register', [], { ...login, displayName: 'New Student' });
@@ -26,9 +26,9 @@ export async function teamsStory({ call, server, admin, team, parts, round }) {
   await call('PATCH /teams/:id/join-requests', [team], { requestIds: [(await ask()).id], status: 'denied' });
   const joinRequest = await ask();
   await call('PATCH /join-requests/:id', [joinRequest], { status: 'approved' });
-  const marked = { sentAt: daysAgo(0), since: (await admin.get(`/teams/${team.id}/changes`)).cursor };
+  const marked = { sentAt: daysAgo(0), since: (await newcomer.as.get(`/teams/${team.id}/changes`)).cursor };
   const [{ id: stepId }] = (
-    await admin.patch(`/parts/${parts[round].id}`, { steps: [{ name: 'Cut', assigneeId: user.id }] })
+    await admin.patch(`/parts/${made[round].id}`, { steps: [{ name: 'Cut', assigneeId: user.id }] })
   ).steps;
   await call(
     'POST /teams/:id/writes (a mark)',

@@ -1,10 +1,9 @@
 import { daysAgo } from '../season';
 import { count, note } from '../shop';
 
-export async function workStory({ call, admin, team, parts, round }) {
-  const part = await admin.patch(`/parts/${parts[10 + round].id}`, {
+export async function workStory({ call, admin, team, made, round }) {
+  const part = await admin.patch(`/parts/${made[10 + round].id}`, {
     quantity: 4,
-    classification: 'custom',
     steps: [{ name: 'Cut' }],
   });
   const { cursor: since } = await admin.get(`/teams/${team.id}/changes`);
