@@ -4,6 +4,7 @@ import { accessibilityViolations, expect, shownText, test } from './support/fixt
 
 const path = '/app/dashboard';
 const statuses = (page) => page.getByRole('list', { name: 'Parts by status' }).getByRole('listitem');
+const bars = (page) => statuses(page).getByTestId('plot').locator('path');
 const completions = (page) => page.getByTestId('completion');
 
 test('shows completion, statuses and the last 20 completions, and follows the team live', async ({
@@ -26,7 +27,7 @@ test('shows completion, statuses and the last 20 completions, and follows the te
     'Done1 part',
     'Blocked1 part',
   ]);
-  await expect(statuses(page).locator('path')).toHaveCount(3);
+  await expect(bars(page)).toHaveCount(3);
   await expect(completions(page)).toHaveCount(20);
   expect(await accessibilityViolations(page)).toEqual([]);
 
