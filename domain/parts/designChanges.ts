@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { describeInches } from '../inventory/lengths';
 import type { DesignChange } from './parts';
 
 // A device reports these, and PostgreSQL cannot store NUL.
@@ -17,11 +18,14 @@ export type Design = z.infer<typeof designSchema>;
 
 export const DRAWING_REPLACED: DesignChange = { field: 'drawing', from: null, to: null };
 
+export const describeLength = ({ lengthInches }: Pick<Design, 'lengthInches'>): string | null =>
+  lengthInches === null ? null : describeInches(lengthInches);
+
 const valuesOf = ({ name, material, description, lengthInches }: Design): Record<string, string | null> => ({
   name,
   material,
   description,
-  length: lengthInches === null ? null : `${Number(lengthInches.toFixed(3))} in`,
+  length: describeLength({ lengthInches }),
 });
 
 /** Letter case and spacing aside. */

@@ -25,7 +25,7 @@ export type EditConflict = z.infer<typeof editConflictSchema>;
 /** The `details` of a 409. */
 export const editConflictsSchema = z.object({ conflicts: z.array(editConflictSchema).min(1) });
 
-const blankAsNull = <Value>(value: Value): Value | null => (value === '' ? null : value);
+export const blankAsNull = <Value>(value: Value): Value | null => (value === '' ? null : value);
 
 /** The fields that are no longer as expected. Two people who chose the same value have no conflict. */
 export function fieldConflicts(

@@ -25,7 +25,8 @@ export const needsSteps = ({ classification, steps }: Pick<Part, 'classification
   classification === 'custom' && steps.length === 0;
 
 /** A step that names nobody falls to the part's fabricator. */
-export const makerOf = (part: Part, step: Step): string | null => step.assigneeId ?? part.fabricatorId;
+export const makerOf = (part: Pick<Part, 'fabricatorId'>, step: Step): string | null =>
+  step.assigneeId ?? part.fabricatorId;
 
 /** Who the part is waiting on: its next step's maker or, until it has steps, its designer. */
 export function holderOf(part: Part): string | null {

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { COLLECTION_NAMES, type CollectionName } from '@/domain/api/changes';
 import { chunked } from '@/domain/common/collections';
@@ -38,7 +38,7 @@ export async function buildLongAnswer(
 ): Promise<LongAnswer | null> {
   const { position: start, ids, pendingRobots } = await startingPoint(context, question);
   const gathered: Gathered = new Map();
-  await gather(context, ids, gathered, nextTurn);
+  await gather(context, ids, gathered, letOthersIn);
   const position = await catchUp(context, start, gathered);
   if (!position) return null;
 
@@ -121,6 +121,6 @@ async function catchUp(context: TeamContext, from: Position, gathered: Gathered)
   });
   if (!touched) return null;
   if (touched.isShort) return touched.position;
-  await gather(context, touched.ids, gathered, nextTurn);
+  await gather(context, touched.ids, gathered, letOthersIn);
   return catchUp(context, touched.position, gathered);
 }

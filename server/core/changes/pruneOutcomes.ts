@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { defineRefusal, type WriteRefusal } from '@/domain/common/refusals';
 import type { Context } from '../context';
 import type { TeamTransaction } from './teamTransaction';
@@ -40,7 +40,7 @@ export async function pruneOutcomes({ db, now }: Context, stopping: AbortSignal)
         .where('answeredAt', '<=', upTo)
         .execute();
     }
-    await nextTurn();
+    await letOthersIn();
   }
 }
 

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import type { CommitSignal } from './commitSignal';
 
 /**
@@ -89,7 +89,7 @@ export class WaitingPolls {
     let woken = 0;
     // Iterating a set also visits what is added to it meanwhile.
     for (const wait of this.toWake) {
-      if (woken++ % WAKES_PER_TURN === 0) await nextTurn();
+      if (woken++ % WAKES_PER_TURN === 0) await letOthersIn();
       this.toWake.delete(wait);
       wait.wake();
     }

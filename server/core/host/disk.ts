@@ -1,10 +1,10 @@
 import { statfs } from 'node:fs/promises';
 import { DISK_FULL } from '@/domain/api/errors';
+import { MEGABYTE } from '@/domain/common/limits';
 import { sqliteSizes } from '../db/sqlite';
 import type { Db } from '../db/tables';
 import { Refusal } from '../http/refusal';
 
-const MEGABYTE = 1024 * 1024;
 const RESERVE = { bytes: 500 * MEGABYTE, shareOfSmallDisk: 1 / 5 };
 const FULL_BELOW_BYTES = MEGABYTE;
 /** How long a failed write counts as proof that the disk is full. Waiting devices try again sooner. */

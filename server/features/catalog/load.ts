@@ -1,4 +1,4 @@
-import { setImmediate as otherRequests } from 'node:timers/promises';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import type { CatalogItem, CatalogLink } from '@/domain/inventory/catalog';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { inChunks } from '@/server/core/db/bulk';
@@ -40,7 +40,7 @@ export async function* loadListingsInSlices(db: Db, teamId: string): AsyncGenera
     for (const { id } of slice) starters.delete((after = id));
     yield slice;
     if (slice.length < LISTINGS_PER_SLICE) break;
-    await otherRequests();
+    await letOthersIn();
   }
   yield [...starters.values()];
 }

@@ -1,4 +1,4 @@
-import { setImmediate as otherRequests } from 'node:timers/promises';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { chunked } from '@/domain/common/collections';
 import {
@@ -58,7 +58,7 @@ export async function importListings(
       for (const { id } of changed) counts[known.has(id) ? 'updated' : 'added'] += 1;
       counts.unchanged += slice.length - changed.length;
     });
-    await otherRequests();
+    await letOthersIn();
   }
   const matcher = await loadMatcher(context.db, actor.teamId);
   return writeTeamAs(context, actor, async (tx) => {

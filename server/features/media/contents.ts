@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import type { Db } from '@/server/core/db/tables';
 import { Turns } from '@/server/core/turns';
 
@@ -38,7 +38,7 @@ export async function* readContents(db: Db, id: string, { first, last }: ByteRan
     const offset = position * CHUNK_BYTES;
     yield chunk.bytes.subarray(Math.max(0, first - offset), last + 1 - offset);
     // SQLite answers without waiting, so a fast reader would otherwise keep everyone else out.
-    await nextTurn();
+    await letOthersIn();
   }
 }
 

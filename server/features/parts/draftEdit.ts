@@ -1,5 +1,5 @@
 import { LIMITS } from '@/domain/common/limits';
-import { fieldConflicts, type EditConflict } from '@/domain/parts/editConflicts';
+import { blankAsNull, fieldConflicts, type EditConflict } from '@/domain/parts/editConflicts';
 import {
   appendSteps,
   matchStepsByName,
@@ -63,9 +63,7 @@ export function draftEdit(row: PartRow, current: readonly PlannedStep[], edit: E
 }
 
 const withBlanksAsNull = <Fields extends object>(fields: Fields): Fields =>
-  Object.fromEntries(
-    Object.entries(fields).map(([name, value]) => [name, value === '' ? null : value]),
-  ) as Fields;
+  Object.fromEntries(Object.entries(fields).map(([name, value]) => [name, blankAsNull(value)])) as Fields;
 
 function wantedSteps(
   row: PartRow,

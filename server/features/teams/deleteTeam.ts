@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import type { Context } from '@/server/core/context';
@@ -42,7 +42,7 @@ export const clearDeletedTeams = ({ db }: Context, stopping: AbortSignal): Promi
       .execute()) {
       for (const [table, rows] of Object.entries(ROWS_PER_SLICE)) {
         while (await deleteSlice(db, id, table, rows)) {
-          await nextTurn();
+          await letOthersIn();
           if (stopping.aborted) return;
         }
       }

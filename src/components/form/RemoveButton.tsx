@@ -6,15 +6,16 @@ import { useAction } from '@/src/hooks/api/useAction';
 interface Props {
   label: string;
   name: string;
+  verb?: 'Remove' | 'Delete';
   /** What goes with it, and what stays. */
   consequences: string;
   remove: () => Promise<unknown>;
 }
 
-export function RemoveButton({ label, name, consequences, remove }: Props): ReactElement {
+export function RemoveButton({ label, name, verb = 'Remove', consequences, remove }: Props): ReactElement {
   const removal = useAction(remove);
   const ask = async (): Promise<void> => {
-    const question = { title: `Remove ${name}?`, message: consequences, action: 'Remove', destructive: true };
+    const question = { title: `${verb} ${name}?`, message: consequences, action: verb, destructive: true };
     if (await confirm(question)) removal.mutate();
   };
   return <Button label={label} variant="danger" busy={removal.isPending} onPress={() => void ask()} />;

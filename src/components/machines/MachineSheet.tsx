@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/button';
-import { confirm } from '@/components/ui/confirm';
 import { optionsFrom } from '@/components/ui/select';
 import { machineCalls } from '@/domain/api/machines';
 import { MACHINE_TYPE_LABELS, newMachineSchema, type Machine } from '@/domain/parts/machines';
-import { saveOnline, useAction } from '@/src/hooks/api/useAction';
+import { saveOnline } from '@/src/hooks/api/useAction';
 import { useEditOf } from '@/src/hooks/form/useEditOf';
 import { useSchemaForm, useSubmit } from '@/src/hooks/form/useForm';
 import { useTeamId } from '@/src/stores/team';
 import { SelectField, TextField } from '../form/fields';
 import { FormSheet } from '../form/FormSheet';
+import { RemoveButton } from '../form/RemoveButton';
 
 interface Props {
   /** Left out for a new one. */
@@ -42,24 +41,15 @@ export function MachineSheet({ machine, onClose }: Props): ReactElement {
         label="Type"
         options={optionsFrom(MACHINE_TYPE_LABELS)}
       />
-      {machine && <DeleteButton machine={machine} onDeleted={onClose} />}
+      {machine && (
+        <RemoveButton
+          label="Delete machine"
+          verb="Delete"
+          name={machine.name}
+          consequences="Its steps stay on their parts with no machine, and finished work stays in the team’s history."
+          remove={() => saveOnline(machineCalls.remove, { params: { id: machine.id } }).then(onClose)}
+        />
+      )}
     </FormSheet>
-  );
-}
-
-function DeleteButton({ machine, onDeleted }: { machine: Machine; onDeleted: () => void }): ReactElement {
-  const deletion = useAction(() => saveOnline(machineCalls.remove, { params: { id: machine.id } }));
-  const ask = async (): Promise<void> => {
-    const confirmed = await confirm({
-      title: `Delete ${machine.name}?`,
-      message:
-        'Its steps stay on their parts with no machine, and finished work stays in the team’s history.',
-      action: 'Delete',
-      destructive: true,
-    });
-    if (confirmed) deletion.mutate(undefined, { onSuccess: onDeleted });
-  };
-  return (
-    <Button label="Delete machine" variant="danger" busy={deletion.isPending} onPress={() => void ask()} />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
+import { describeLength } from '@/domain/parts/designChanges';
 import type { Part } from '@/domain/parts/parts';
 import { PriorityBadge, ProblemBadge, StatusBadge } from '../part/badges';
 import { distinctNumber } from '../part/distinctNumber';
@@ -35,6 +36,3 @@ export function PartSummary({ part }: { part: Part }): ReactElement {
     </>
   );
 }
-
-const describeLength = ({ lengthInches }: Part): string | null =>
-  lengthInches === null ? null : `${Number(lengthInches.toFixed(3))} in`;

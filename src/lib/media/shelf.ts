@@ -1,4 +1,4 @@
-import { LIMITS } from '@/domain/common/limits';
+import { LIMITS, MEGABYTE } from '@/domain/common/limits';
 import type { KeyValueStore } from '@/src/sync/ports';
 import { StorageFailure } from '@/src/sync/storageFailure';
 import { SerialTasks } from '@/src/sync/support';
@@ -13,7 +13,6 @@ export interface MediaDisk {
   share(key: string, fileName: string, mimeType: string): Promise<void>;
 }
 
-const MEGABYTE = 1024 * 1024;
 const DEVICE_BYTES = 200 * MEGABYTE;
 /** What a full device gives up at a time. */
 const GIVEN_UP = { share: 1 / 8, leastBytes: 2 * MEGABYTE };

@@ -1,4 +1,5 @@
 import type { FieldChange, NamedPart, PartChanges } from '@/domain/cad/bomPreview';
+import { describeLength } from '@/domain/parts/designChanges';
 import { CLASSIFICATION_LABELS } from '@/domain/parts/parts';
 import { CAD_COLUMNS } from '@/server/features/parts/cadFields';
 import type { PartRow } from '@/server/features/parts/load';
@@ -13,7 +14,7 @@ const WORDINGS: Record<string, Wording> = {
   'Part number': (part) => part.partNumber,
   Quantity: (part) => String(part.quantity),
   Material: (part) => part.material,
-  Length: (part) => (part.lengthInches === null ? null : `${Number(part.lengthInches.toFixed(3))} in`),
+  Length: describeLength,
   Classification: (part) => CLASSIFICATION_LABELS[part.classification],
   Description: (part) => part.description,
   Vendor: (part) => part.vendor,

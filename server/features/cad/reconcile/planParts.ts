@@ -5,6 +5,7 @@ import { isRetiredNumber, retiredNumber } from '@/domain/parts/retiredNumbers';
 import type { Subsystem } from '@/domain/parts/robots';
 import { toFlag } from '@/server/core/db/tables';
 import { editedFieldsOf } from '@/server/features/parts/cadFields';
+import { differences } from '@/server/features/parts/differences';
 import type { PartRow } from '@/server/features/parts/load';
 import type { BomPart, BomSubsystem } from '../bom/bom';
 import { hasWork, isPlanned, newStepsFor, stepsForNewPart, type StepChange } from './fileSteps';
@@ -175,10 +176,4 @@ function keepingEdits(row: PartRow, values: NewPart['values'], planned: boolean)
     ...Object.fromEntries(kept.map((field) => [field, row[field]])),
     editedFields: JSON.stringify(edited),
   };
-}
-
-function differences(row: PartRow, values: Partial<PartRow>): Partial<PartRow> {
-  return Object.fromEntries(
-    Object.entries(values).filter(([column, value]) => row[column as keyof PartRow] !== value),
-  );
 }

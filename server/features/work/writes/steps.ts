@@ -1,6 +1,6 @@
 import type { WriteRefusal } from '@/domain/common/refusals';
 import type { Part, Step } from '@/domain/parts/parts';
-import { nextStep } from '@/domain/parts/status';
+import { makerOf, nextStep } from '@/domain/parts/status';
 import type { Viewer } from '@/domain/teams/roles';
 import type { Work, WorkSubject } from '@/domain/writes/lateWork';
 import { namesOf, stepGone, stepRemoved, type PastMark, type StepSubject } from '@/domain/writes/steps';
@@ -37,27 +37,16 @@ export async function loadStep(
   const rows = await selectStepsBeside(db, { teamId, stepId });
   const row = rows.find(({ id }) => id === stepId);
   if (!row) return stepGone();
-  const {
-    partId: id,
-    partName: name,
-    partNumber,
-    quantity,
-    fabricatorId,
-    material,
-    description,
-    lengthInches,
-  } = row;
-  const steps = rows.filter(({ removedAt }) => !removedAt).map(toStep);
   const part = {
-    id,
-    name,
-    partNumber,
-    quantity,
-    fabricatorId,
-    material,
-    description,
-    lengthInches,
-    steps,
+    id: row.partId,
+    name: row.partName,
+    partNumber: row.partNumber,
+    quantity: row.quantity,
+    fabricatorId: row.fabricatorId,
+    material: row.material,
+    description: row.description,
+    lengthInches: row.lengthInches,
+    steps: rows.filter(({ removedAt }) => !removedAt).map(toStep),
     blocked: row.blocked === 1,
     removedFromCad: row.removedFromCad === 1,
   };
@@ -105,7 +94,7 @@ export async function saveProgress(
     return;
 
   const next = nextStep(part.steps.filter(({ id }) => id !== step.id));
-  const userId = next && (next.assigneeId ?? part.fabricatorId);
+  const userId = next && makerOf(part, next);
   if (!next || !userId || userId === author.userId) return;
   const notice = {
     kind: 'stepReady',
