@@ -12,10 +12,7 @@ import {
   type Sheet,
 } from './rows';
 
-/** A sheet that was formatted to its last row spells out a million empty ones. After this many, it has ended. */
-const LONGEST_GAP = LIMITS.tableRows * 5;
-
-/** Those empty rows can pass 100 MB, but sheets are streamed and never held whole. */
+/** A sheet formatted to its last row spells out a million empty ones. Sheets are streamed, and never held whole. */
 const MOST_SHEET_BYTES = LIMITS.tableUnpackedBytes * 3;
 const BEST_COMPRESSION = 1032;
 
@@ -65,11 +62,8 @@ async function listSheets(bytes: Uint8Array): Promise<Omit<Sheet, 'rows'>[]> {
 
 async function readRows(bytes: Uint8Array, sheet: string): Promise<Row[]> {
   const rows: Row[] = [];
-  let gap = 0;
   for await (const { index, values } of streamXlsxRows(bytes, { sheet })) {
     const row = filledRow(index + 1, values.slice(0, MOST_COLUMNS).map(cellText));
-    gap = row ? 0 : gap + 1;
-    if (gap > LONGEST_GAP) break;
     if (row && rows.push(row) > LIMITS.tableRows + HEADER_SEARCH_ROWS) throw tooManyRows();
   }
   return rows;

@@ -128,6 +128,14 @@ describe('a small table is read within the worker’s memory and deadline, from 
     expect(await summary(workbook({ BOM: table + empty.join('') }))).toEqual([['Plate', 2, null]]);
   });
 
+  test('with a part below 60,000 rows that are formatted but empty', async () => {
+    const rows = [['Name', 'Qty'], ['Plate', 2], ...Array(60_000).fill(['']), ['Shaft', 3]];
+    expect(await summary(workbook({ BOM: rows }))).toEqual([
+      ['Plate', 2, null],
+      ['Shaft', 3, null],
+    ]);
+  });
+
   test('with a stray cell at XFD300 on each of 16 sheets', async () => {
     const names = Array.from({ length: 16 }, (_, index) => `Module ${index}`);
     const sheet = `${table}<row r="300"><c r="XFD300"><v>1</v></c></row>`;
