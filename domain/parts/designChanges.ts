@@ -13,10 +13,11 @@ export const designSchema = z.object({
   material: valueField.nullable(),
   description: valueField.nullable(),
   lengthInches: z.number().nullable(),
+  drawingKey: valueField.nullish(),
 });
 export type Design = z.infer<typeof designSchema>;
 
-export const DRAWING_REPLACED: DesignChange = { field: 'drawing', from: null, to: null };
+const DRAWING_REPLACED: DesignChange = { field: 'drawing', from: null, to: null };
 
 export const describeLength = ({ lengthInches }: Pick<Design, 'lengthInches'>): string | null =>
   lengthInches === null ? null : describeInches(lengthInches);
@@ -50,6 +51,22 @@ export function changesAfter(
     return isSameText(change.from, to) ? [] : [{ ...change, to }];
   });
 }
+
+/** A part's warnings once work arrives that was done to the design `shown`. */
+export function changesSinceShown(
+  flagged: readonly DesignChange[],
+  shown: Design,
+  present: Design,
+): DesignChange[] {
+  const changes = changesAfter(flagged, shown, present, { flagsNew: true });
+  const hasOtherDrawing = shown.drawingKey && present.drawingKey && shown.drawingKey !== present.drawingKey;
+  return hasOtherDrawing ? withDrawingReplaced(changes) : changes;
+}
+
+export const withDrawingReplaced = (flagged: readonly DesignChange[]): DesignChange[] => [
+  ...flagged.filter(({ field }) => field !== DRAWING_REPLACED.field),
+  DRAWING_REPLACED,
+];
 
 /** "Material: Aluminium → Polycarbonate" */
 export function describeChange({ field, from, to }: DesignChange): string {

@@ -1,5 +1,6 @@
 import { robotOf } from '@/server/features/cad/testing/robot';
 import { told } from '@/server/features/work/testing/told';
+import { fileForm } from '@/server/testing/people';
 import { count, mark, undo } from '@/server/testing/shop';
 import { setScene } from './testing/scene';
 
@@ -61,6 +62,24 @@ describe.each([
       changedSinceWork: [{ field: 'material', from: 'Aluminium', to: 'Polycarbonate' }],
     });
     expect(await told(shop.member, spacer, 'partChanged')).toHaveLength(1);
+  });
+
+  test.each([
+    ['warns of a drawing that was replaced meanwhile', ['first'], ['second'], [{ field: 'drawing' }]],
+    ['doesn’t warn of a first drawing that came meanwhile', [], ['first'], []],
+    ['doesn’t warn of a replacement that the device had seen', ['first', 'second'], [], []],
+  ])('%s', async (_, seen, unseen, changedSinceWork) => {
+    const upload = (text) =>
+      shop.mentor.post(`/parts/${part.id}/media/drawing`, fileForm('plate.pdf', `%PDF-1.4 ${text}`));
+    for (const text of seen) await upload(text);
+    await Object.assign(device, { online: true }).open();
+    device.online = false;
+    await device.tap({ ...tap, stepId: cut.id });
+    for (const text of unseen) await upload(text);
+    await device.drain();
+
+    expect(device.state.view.parts.get(part.id)).toMatchObject({ status: 'done', changedSinceWork });
+    expect(await told(shop.member, part, 'partChanged')).toHaveLength(changedSinceWork.length);
   });
 
   test('counts after its author’s own undo, made offline too', async () => {

@@ -1,5 +1,11 @@
 import { groupBy } from '@/domain/common/collections';
-import { changesAfter, describeChange, DRAWING_REPLACED, type Design } from '@/domain/parts/designChanges';
+import {
+  changesAfter,
+  changesSinceShown,
+  describeChange,
+  withDrawingReplaced,
+  type Design,
+} from '@/domain/parts/designChanges';
 import type { DesignChange, Part } from '@/domain/parts/parts';
 import { withCounts } from '@/domain/parts/pieces';
 import { hasWork } from '@/domain/parts/status';
@@ -85,12 +91,8 @@ export async function flagReplacedDrawing(
   { partId }: { partId: string },
 ): Promise<void> {
   const part = await loadPart(tx.db, tx.teamId, partId);
-  if (!hasWork(part)) return;
-  const changedSinceWork = [
-    ...part.changedSinceWork.filter(({ field }) => field !== DRAWING_REPLACED.field),
-    DRAWING_REPLACED,
-  ];
-  await flag(tx, { ...part, changedSinceWork });
+  if (hasWork(part))
+    await flag(tx, { ...part, changedSinceWork: withDrawingReplaced(part.changedSinceWork) });
 }
 
 /** For work that reaches the server after the design that its author saw has changed. */
@@ -99,9 +101,10 @@ export async function flagOlderDesign(
   present: Design & Pick<Part, 'id'>,
   shown: Design,
 ): Promise<void> {
-  if (changesAfter([], shown, present, { flagsNew: true }).length === 0) return;
+  if (changesSinceShown([], shown, present).length === 0) return;
   const part = await loadPart(tx.db, tx.teamId, present.id);
-  const changedSinceWork = changesAfter(part.changedSinceWork, shown, part, { flagsNew: hasWork(part) });
+  if (!hasWork(part)) return;
+  const changedSinceWork = changesSinceShown(part.changedSinceWork, shown, part);
   if (changedSinceWork.length > part.changedSinceWork.length) await flag(tx, { ...part, changedSinceWork });
 }
 

@@ -24,7 +24,7 @@ const selectStepsBeside = precompiled((db, { teamId, stepId }: { teamId: string;
     .innerJoin('parts', 'parts.id', 'steps.partId')
     .selectAll('steps')
     .select(['parts.name as partName', 'partNumber', 'quantity', 'fabricatorId', 'blocked', 'removedFromCad'])
-    .select(['material', 'description', 'lengthInches'])
+    .select(['material', 'description', 'lengthInches', 'drawingKey'])
     .where('steps.partId', '=', db.selectFrom('steps').select('partId').where(ownRow({ teamId }, stepId)))
     .orderBy('order'),
 );
@@ -46,6 +46,7 @@ export async function loadStep(
     material: row.material,
     description: row.description,
     lengthInches: row.lengthInches,
+    drawingKey: row.drawingKey,
     steps: rows.filter(({ removedAt }) => !removedAt).map(toStep),
     blocked: row.blocked === 1,
     removedFromCad: row.removedFromCad === 1,
