@@ -62,7 +62,8 @@ function RemoveBin({ bin, onRemoved }: { bin: Bin; onRemoved: () => void }): Rea
           ? `Its stock of ${counted(itemCount, 'item')} moves to ${UNSORTED_BIN}.`
           : 'It is empty.'
       }
-      remove={() => saveOnline(inventoryCalls.removeBin, { params: { id: bin.id } }).then(onRemoved)}
+      remove={() => saveOnline(inventoryCalls.removeBin, { params: { id: bin.id } })}
+      onRemoved={onRemoved}
     />
   );
 }

@@ -47,7 +47,8 @@ export function MachineSheet({ machine, onClose }: Props): ReactElement {
           verb="Delete"
           name={machine.name}
           consequences="Its steps stay on their parts with no machine, and finished work stays in the team’s history."
-          remove={() => saveOnline(machineCalls.remove, { params: { id: machine.id } }).then(onClose)}
+          remove={() => saveOnline(machineCalls.remove, { params: { id: machine.id } })}
+          onRemoved={onClose}
         />
       )}
     </FormSheet>

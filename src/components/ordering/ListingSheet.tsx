@@ -114,7 +114,8 @@ export function ListingSheet({ listing, forPart, onClose, onAdded = onClose }: P
           label="Remove from the catalog"
           name={listing.name}
           consequences="Its price and link go. Any stock stays in the inventory, and still counts for the same parts. If it replaced a starter item, that comes back."
-          remove={() => saveOnline(catalogCalls.remove, { params }).then(onClose)}
+          remove={() => saveOnline(catalogCalls.remove, { params })}
+          onRemoved={onClose}
         />
       )}
     </FormSheet>
