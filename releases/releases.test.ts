@@ -27,13 +27,14 @@ test.each(releases)('the database and the device queue that %s saved open whole'
     // The first fetches the copy that settles the queue, which then goes before the second.
     const refreshTwice = (sync) => sync.refresh().then(() => sync.refresh());
     expect((await runDevice(device, { queue }, refreshTwice)).queue).toEqual([]);
-    const { steps, drawingKey } = await mentor.get(`/parts/${partId}`);
+    const { steps, drawingKey, drawingVersion } = await mentor.get(`/parts/${partId}`);
     expect(steps).toMatchObject([
       { status: 'done', made: 1 },
       { status: 'done', made: 1 },
       { status: 'todo', undoCount: 1 },
     ]);
     expect(String(await mentor.get(`/media/${drawingKey}`))).toBe('%PDF-1.4 plate');
+    expect(drawingVersion).toEqual(expect.any(String));
     const { items } = await mentor.get(`/teams/${teamId}/inventory`);
     expect(items.find(({ id }) => id === itemId)).toMatchObject({ onHand: 8, reserved: 3 });
   } finally {

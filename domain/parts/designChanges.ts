@@ -13,7 +13,7 @@ export const designSchema = z.object({
   material: valueField.nullable(),
   description: valueField.nullable(),
   lengthInches: z.number().nullable(),
-  drawingKey: valueField.nullish(),
+  drawingVersion: valueField.nullish(),
 });
 export type Design = z.infer<typeof designSchema>;
 
@@ -59,7 +59,8 @@ export function changesSinceShown(
   present: Design,
 ): DesignChange[] {
   const changes = changesAfter(flagged, shown, present, { flagsNew: true });
-  const hasOtherDrawing = shown.drawingKey && present.drawingKey && shown.drawingKey !== present.drawingKey;
+  const hasOtherDrawing =
+    shown.drawingVersion && present.drawingVersion && shown.drawingVersion !== present.drawingVersion;
   return hasOtherDrawing ? withDrawingReplaced(changes) : changes;
 }
 

@@ -121,6 +121,8 @@ export const partSchema = z.object({
   cadFileKey: z.string().nullable(),
   /** A picture of each of the drawing's pages, once they have been drawn. */
   drawingPageKeys: z.array(z.string()).default([]),
+  /** Changes only when a different drawing is stored, and outlasts the drawing's removal. */
+  drawingVersion: z.string().nullable().default(null),
   cadFileFormat: z.string().nullable().default(null),
   /** The kinds of file whose copy from cloud CAD may be out of date. */
   outdatedFiles: z.array(z.string()).default([]),

@@ -66,6 +66,8 @@ describe.each([
 
   test.each([
     ['warns of a drawing that was replaced meanwhile', ['first'], ['second'], [{ field: 'drawing' }]],
+    ['doesn’t warn of the same drawing, stored again meanwhile', ['first'], ['first'], []],
+    ['doesn’t warn of a drawing that was replaced and put back', ['first'], ['second', 'first'], []],
     ['doesn’t warn of a first drawing that came meanwhile', [], ['first'], []],
     ['doesn’t warn of a replacement that the device had seen', ['first', 'second'], [], []],
   ])('%s', async (_, seen, unseen, changedSinceWork) => {
@@ -97,4 +99,15 @@ test('a late count that leaves the step open adds to what a remake left', async 
   await remake(2);
   await device.drain();
   expect(await savedCut()).toMatchObject({ made: 8 });
+});
+
+test('taking a piece back late doesn’t bring back a warning that a mentor has settled', async () => {
+  await shop.send(shop.member, count(cut, 5));
+  await Object.assign(device, { online: true }).open();
+  device.online = false;
+  await device.tap({ type: 'countPieces', stepId: cut.id, delta: -1 });
+  await shop.mentor.patch(`/parts/${part.id}`, { name: 'Bracket' });
+  await shop.mentor.post(`/parts/${part.id}/keep`);
+  await device.drain();
+  expect(device.state.view.parts.get(part.id)).toMatchObject({ steps: [{ made: 4 }], changedSinceWork: [] });
 });

@@ -15,6 +15,7 @@ import { migrateRestores } from './migrations/013-restores';
 import { migrateStepAbsences } from './migrations/016-step-absences';
 import { migrateRemakesAndQuotes } from './migrations/018-remakes-and-quotes';
 import { migrateLinkMakers } from './migrations/019-link-makers';
+import { migrateDrawingVersions } from './migrations/020-drawing-versions';
 import type { Db } from './tables';
 
 /** A released migration never changes: add another. */
@@ -35,6 +36,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '016-step-absences': { up: migrateStepAbsences },
   '018-remakes-and-quotes': { up: migrateRemakesAndQuotes },
   '019-link-makers': { up: migrateLinkMakers },
+  '020-drawing-versions': { up: migrateDrawingVersions },
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);

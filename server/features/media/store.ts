@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { MEDIA_KEY_FIELDS, type MediaKind } from '@/domain/parts/media';
+import type { Part } from '@/domain/parts/parts';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { ownRow } from '@/server/core/db/scope';
 import type { Db, Tables } from '@/server/core/db/tables';
@@ -26,6 +27,12 @@ async function differsFrom(db: Db, key: string, bytes: Buffer): Promise<boolean>
   return held?.size !== bytes.length || !bytes.equals(await readWhole(db, held));
 }
 
+/** The same drawing keeps its version, which for one stored by the first release is no hash. */
+async function drawingVersionOf(db: Db, part: Part, bytes: Buffer): Promise<string | null> {
+  if (part.drawingKey && !(await differsFrom(db, part.drawingKey, bytes))) return part.drawingVersion;
+  return createHash('sha256').update(bytes).digest('base64url').slice(0, 8);
+}
+
 /** Replaces a part's file, or removes it given null. Returns the new key. A drawing's pages follow in the background. */
 export async function setPartMedia(
   tx: TeamTransaction,
@@ -40,7 +47,8 @@ export async function setPartMedia(
   const field = MEDIA_KEY_FIELDS[kind];
   const isDrawing = kind === 'drawing';
   const oldKey = part[field];
-  const isRevision = isDrawing && oldKey && bytes && (await differsFrom(db, oldKey, bytes));
+  const drawingVersion = isDrawing && bytes ? await drawingVersionOf(db, part, bytes) : part.drawingVersion;
+  const isRevision = part.drawingVersion && drawingVersion !== part.drawingVersion;
 
   if (oldKey) {
     const oldKeys = isDrawing ? [oldKey, ...part.drawingPageKeys] : [oldKey];
@@ -52,6 +60,7 @@ export async function setPartMedia(
     .updateTable('parts')
     .set({
       [field]: key,
+      drawingVersion,
       ...(isDrawing && { drawingPageKeys: '[]' }),
       ...(kind === 'cadFile' && { cadFileFormat: format?.name ?? null }),
       outdatedFiles: JSON.stringify(part.outdatedFiles.filter((outdated) => outdated !== kind)),

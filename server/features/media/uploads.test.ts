@@ -71,6 +71,16 @@ test('only a different drawing counts as a change to a part with work on it', as
   expect(await changesAfter(`${PDF}rev B`)).toMatchObject([{ field: 'drawing' }]);
 });
 
+test.each([
+  ['rev A', []],
+  ['rev B', [{ field: 'drawing' }]],
+])('removing rev A and then uploading %s counts as replacing it would', async (next, changes) => {
+  await upload('drawing', `${PDF}rev A`);
+  await shop.send(shop.mentor, mark(part.steps[0]));
+  await shop.mentor.delete(`/parts/${part.id}/media/drawing`);
+  expect((await upload('drawing', PDF + next)).body.changedSinceWork).toMatchObject(changes);
+});
+
 test('a new file is no longer out of date, while the part’s others still are', async () => {
   const outdatedFiles = JSON.stringify(['drawing', 'cadFile']);
   await server.context.db.updateTable('parts').set({ outdatedFiles }).where('id', '=', part.id).execute();

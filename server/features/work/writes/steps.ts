@@ -24,7 +24,7 @@ const selectStepsBeside = precompiled((db, { teamId, stepId }: { teamId: string;
     .innerJoin('parts', 'parts.id', 'steps.partId')
     .selectAll('steps')
     .select(['parts.name as partName', 'partNumber', 'quantity', 'fabricatorId', 'blocked', 'removedFromCad'])
-    .select(['material', 'description', 'lengthInches', 'drawingKey'])
+    .select(['material', 'description', 'lengthInches', 'drawingVersion'])
     .where('steps.partId', '=', db.selectFrom('steps').select('partId').where(ownRow({ teamId }, stepId)))
     .orderBy('order'),
 );
@@ -46,7 +46,7 @@ export async function loadStep(
     material: row.material,
     description: row.description,
     lengthInches: row.lengthInches,
-    drawingKey: row.drawingKey,
+    drawingVersion: row.drawingVersion,
     steps: rows.filter(({ removedAt }) => !removedAt).map(toStep),
     blocked: row.blocked === 1,
     removedFromCad: row.removedFromCad === 1,
@@ -90,7 +90,7 @@ export async function saveProgress(
   { subject: { part, step }, write, author }: { subject: LoadedStep; write: Work; author: Viewer },
 ): Promise<void> {
   await saveStep(tx, step, after);
-  if (write.design) await flagOlderDesign(tx, part, write.design);
+  if (write.design && after.made > step.made) await flagOlderDesign(tx, part, write.design);
   if (after.status !== 'done' || part.blocked || part.removedFromCad || nextStep(part.steps)?.id !== step.id)
     return;
 
