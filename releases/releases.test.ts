@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { RELEASE } from '@/domain/common/release';
-import { clientFor } from '@/server/testing/people';
+import { clientFor, fileForm } from '@/server/testing/people';
 import { startProcess } from '@/server/testing/process';
 import { createStorage } from '@/server/testing/storage';
 import { runDevice } from './testing/runDevice';
@@ -34,7 +34,10 @@ test.each(releases)('the database and the device queue that %s saved open whole'
       { status: 'todo', undoCount: 1 },
     ]);
     expect(String(await mentor.get(`/media/${drawingKey}`))).toBe('%PDF-1.4 plate');
-    expect(drawingVersion).toEqual(expect.any(String));
+    const sameDrawing = fileForm('plate.pdf', '%PDF-1.4 plate');
+    expect(await mentor.post(`/parts/${partId}/media/drawing`, sameDrawing)).toMatchObject({
+      drawingVersion,
+    });
     const { items } = await mentor.get(`/teams/${teamId}/inventory`);
     expect(items.find(({ id }) => id === itemId)).toMatchObject({ onHand: 8, reserved: 3 });
   } finally {

@@ -17,16 +17,15 @@ export const designSchema = z.object({
 });
 export type Design = z.infer<typeof designSchema>;
 
-const DRAWING_REPLACED: DesignChange = { field: 'drawing', from: null, to: null };
-
 export const describeLength = ({ lengthInches }: Pick<Design, 'lengthInches'>): string | null =>
   lengthInches === null ? null : describeInches(lengthInches);
 
-const valuesOf = ({ name, material, description, lengthInches }: Design): Record<string, string | null> => ({
-  name,
-  material,
-  description,
-  length: describeLength({ lengthInches }),
+const valuesOf = (design: Design): Record<string, string | null> => ({
+  name: design.name,
+  material: design.material,
+  description: design.description,
+  length: describeLength(design),
+  drawing: design.drawingVersion ?? null,
 });
 
 /** Letter case and spacing aside. */
@@ -52,25 +51,8 @@ export function changesAfter(
   });
 }
 
-/** A part's warnings once work arrives that was done to the design `shown`. */
-export function changesSinceShown(
-  flagged: readonly DesignChange[],
-  shown: Design,
-  present: Design,
-): DesignChange[] {
-  const changes = changesAfter(flagged, shown, present, { flagsNew: true });
-  const hasOtherDrawing =
-    shown.drawingVersion && present.drawingVersion && shown.drawingVersion !== present.drawingVersion;
-  return hasOtherDrawing ? withDrawingReplaced(changes) : changes;
-}
-
-export const withDrawingReplaced = (flagged: readonly DesignChange[]): DesignChange[] => [
-  ...flagged.filter(({ field }) => field !== DRAWING_REPLACED.field),
-  DRAWING_REPLACED,
-];
-
 /** "Material: Aluminium → Polycarbonate" */
 export function describeChange({ field, from, to }: DesignChange): string {
-  if (field === DRAWING_REPLACED.field) return 'The drawing was replaced';
+  if (field === 'drawing') return 'The drawing was replaced';
   return `${field.charAt(0).toUpperCase()}${field.slice(1)}: ${from} → ${to ?? 'none'}`;
 }

@@ -1,12 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { MEDIA_KEY_FIELDS, type MediaKind } from '@/domain/parts/media';
-import type { Part } from '@/domain/parts/parts';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { ownRow } from '@/server/core/db/scope';
-import type { Db, Tables } from '@/server/core/db/tables';
+import type { Tables } from '@/server/core/db/tables';
 import { loadPart } from '../parts/load';
 import { requireAllowance } from './allowance';
-import { readWhole, saveContents } from './contents';
+import { saveContents } from './contents';
 import { identify } from './formats';
 
 type NewFile = Pick<Tables['media'], 'partId' | 'contentType' | 'uploadedBy' | 'undrawnSince'>;
@@ -22,16 +21,9 @@ export async function addMedia(tx: TeamTransaction, file: NewFile, bytes: Buffer
   return media.id;
 }
 
-async function differsFrom(db: Db, key: string, bytes: Buffer): Promise<boolean> {
-  const held = await db.selectFrom('media').select(['id', 'size']).where('id', '=', key).executeTakeFirst();
-  return held?.size !== bytes.length || !bytes.equals(await readWhole(db, held));
-}
-
-/** The same drawing keeps its version, which for one stored by the first release is no hash. */
-async function drawingVersionOf(db: Db, part: Part, bytes: Buffer): Promise<string | null> {
-  if (part.drawingKey && !(await differsFrom(db, part.drawingKey, bytes))) return part.drawingVersion;
-  return createHash('sha256').update(bytes).digest('base64url').slice(0, 8);
-}
+/** Fixed by stored data: another formula would make every drawing differ from itself. */
+const versionOf = (drawing: Buffer): string =>
+  createHash('sha256').update(drawing).digest('base64url').slice(0, 8);
 
 /** Replaces a part's file, or removes it given null. Returns the new key. A drawing's pages follow in the background. */
 export async function setPartMedia(
@@ -47,7 +39,7 @@ export async function setPartMedia(
   const field = MEDIA_KEY_FIELDS[kind];
   const isDrawing = kind === 'drawing';
   const oldKey = part[field];
-  const drawingVersion = isDrawing && bytes ? await drawingVersionOf(db, part, bytes) : part.drawingVersion;
+  const drawingVersion = isDrawing && bytes ? versionOf(bytes) : part.drawingVersion;
   const isRevision = part.drawingVersion && drawingVersion !== part.drawingVersion;
 
   if (oldKey) {
@@ -68,6 +60,6 @@ export async function setPartMedia(
     })
     .where(ownRow(tx, partId))
     .execute();
-  if (isRevision) await tx.emit('drawingReplaced', { partId });
+  if (isRevision) await tx.emit('drawingReplaced', { before: part });
   return key;
 }

@@ -63,12 +63,15 @@ test.each([
   expect((await shop.mentor.delete(`/parts/${part.id}/media/cadFile`)).cadFileFormat).toBeNull();
 });
 
-test('only a different drawing counts as a change to a part with work on it', async () => {
+test('a part with work on it warns only while its drawing differs from the first', async () => {
   await shop.send(shop.mentor, mark(part.steps[0]));
   const changesAfter = async (pdf) => (await upload('drawing', pdf)).body.changedSinceWork;
   expect(await changesAfter(`${PDF}rev A`)).toEqual([]);
   expect(await changesAfter(`${PDF}rev A`)).toEqual([]);
   expect(await changesAfter(`${PDF}rev B`)).toMatchObject([{ field: 'drawing' }]);
+  expect(await changesAfter(`${PDF}rev C`)).toMatchObject([{ field: 'drawing' }]);
+  expect(await changesAfter(`${PDF}rev B`)).toMatchObject([{ field: 'drawing' }]);
+  expect(await changesAfter(`${PDF}rev A`)).toEqual([]);
 });
 
 test.each([

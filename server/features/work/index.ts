@@ -1,3 +1,4 @@
+import type { Part } from '@/domain/parts/parts';
 import type { Feature } from '@/server/core/features';
 import { forgetPerson } from './forgetPerson';
 import { flagReplacedDrawing, followRevisions } from './revisions';
@@ -11,7 +12,7 @@ import { undoStepHandler } from './writes/undoStep';
 declare module '@/server/core/features' {
   interface TeamEvents {
     /** A part's drawing gave way to a different one. */
-    drawingReplaced: { partId: string };
+    drawingReplaced: { before: Part };
   }
 }
 

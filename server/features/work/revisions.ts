@@ -1,11 +1,5 @@
 import { groupBy } from '@/domain/common/collections';
-import {
-  changesAfter,
-  changesSinceShown,
-  describeChange,
-  withDrawingReplaced,
-  type Design,
-} from '@/domain/parts/designChanges';
+import { changesAfter, describeChange, type Design } from '@/domain/parts/designChanges';
 import type { DesignChange, Part } from '@/domain/parts/parts';
 import { withCounts } from '@/domain/parts/pieces';
 import { hasWork } from '@/domain/parts/status';
@@ -33,21 +27,7 @@ export async function followRevisions(
   const parts = await inChunks([...befores.keys()], (ids) => loadParts(tx.db, { teamId: tx.teamId, ids }));
   const reopenedIds = await followQuantities(tx, revised);
 
-  const changed: Part[] = [];
-  for (const part of parts) {
-    const flagged = part.changedSinceWork;
-    const changes = changesAfter(flagged, befores.get(part.id) ?? part, part, {
-      flagsNew: bySync && hasWork(part),
-    });
-    if (JSON.stringify(changes) === JSON.stringify(flagged)) continue;
-    await saveDesignChanges(tx, part.id, changes);
-    const isNews = changes.some(
-      ({ field, to }) => !flagged.some((old) => old.field === field && old.to === to),
-    );
-    if (isNews) changed.push({ ...part, changedSinceWork: changes });
-  }
-
-  await tellOfChanges(tx, changed, editorId);
+  await flagChanges(tx, parts, (part) => befores.get(part.id) ?? part, { flagsNew: bySync, editorId });
   await tellPeopleOf(
     tx,
     parts.filter(({ id }) => reopenedIds.has(id)),
@@ -88,11 +68,9 @@ async function thatConcernWork({ db }: TeamTransaction, revisions: Revision[]): 
 
 export async function flagReplacedDrawing(
   tx: TeamTransaction,
-  { partId }: { partId: string },
+  { before }: TeamEvents['drawingReplaced'],
 ): Promise<void> {
-  const part = await loadPart(tx.db, tx.teamId, partId);
-  if (hasWork(part))
-    await flag(tx, { ...part, changedSinceWork: withDrawingReplaced(part.changedSinceWork) });
+  await flagChanges(tx, [await loadPart(tx.db, tx.teamId, before.id)], () => before);
 }
 
 /** For work that reaches the server after the design that its author saw has changed. */
@@ -101,16 +79,35 @@ export async function flagOlderDesign(
   present: Design & Pick<Part, 'id'>,
   shown: Design,
 ): Promise<void> {
-  if (changesSinceShown([], shown, present).length === 0) return;
-  const part = await loadPart(tx.db, tx.teamId, present.id);
-  if (!hasWork(part)) return;
-  const changedSinceWork = changesSinceShown(part.changedSinceWork, shown, part);
-  if (changedSinceWork.length > part.changedSinceWork.length) await flag(tx, { ...part, changedSinceWork });
+  if (changesAfter([], shown, present, { flagsNew: true }).length === 0) return;
+  await flagChanges(tx, [await loadPart(tx.db, tx.teamId, present.id)], () => shown);
 }
 
-async function flag(tx: TeamTransaction, part: Part): Promise<void> {
-  await saveDesignChanges(tx, part.id, part.changedSinceWork);
-  await tellOfChanges(tx, [part], undefined);
+/** Brings the parts' warnings up to date, and tells their people what is news. */
+async function flagChanges(
+  tx: TeamTransaction,
+  parts: Part[],
+  earlierDesignOf: (part: Part) => Design,
+  { flagsNew = true, editorId }: { flagsNew?: boolean; editorId?: string } = {},
+): Promise<void> {
+  const changed: Part[] = [];
+  for (const part of parts) {
+    const flagged = part.changedSinceWork;
+    const changes = changesAfter(flagged, earlierDesignOf(part), part, {
+      flagsNew: flagsNew && hasWork(part),
+    });
+    if (JSON.stringify(changes) === JSON.stringify(flagged)) continue;
+    await saveDesignChanges(tx, part.id, changes);
+    const isNews = changes.some(
+      ({ field, to }) => !flagged.some((old) => old.field === field && old.to === to),
+    );
+    if (isNews) changed.push({ ...part, changedSinceWork: changes });
+  }
+  await tellPeopleOf(tx, changed, editorId, 'partChanged', {
+    one: ({ changedSinceWork }) =>
+      `changed since work began. ${changedSinceWork.map(describeChange).join('. ')}`,
+    several: 'have changed since work began',
+  });
 }
 
 export async function saveDesignChanges(
@@ -124,13 +121,6 @@ export async function saveDesignChanges(
     .where(ownRow(tx, partId))
     .execute();
 }
-
-const tellOfChanges = (tx: TeamTransaction, parts: Part[], editorId: string | undefined): Promise<void> =>
-  tellPeopleOf(tx, parts, editorId, 'partChanged', {
-    one: ({ changedSinceWork }) =>
-      `changed since work began. ${changedSinceWork.map(describeChange).join('. ')}`,
-    several: 'have changed since work began',
-  });
 
 /** Returns the parts on which a step was reopened. Steps put aside by a change to or from COTS follow too. */
 async function followQuantities(tx: TeamTransaction, revisions: Revision[]): Promise<Set<string>> {
