@@ -1,7 +1,8 @@
+import { DAY_MS } from '../common/time';
+
 // A day is written "2027-01-09", and belongs to no time zone until one is given.
 
 const QUARTER_HOUR_MS = 15 * 60_000;
-const DAY_MS = 24 * 60 * 60_000;
 
 export const addDays = (day: string, count: number): string =>
   new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);

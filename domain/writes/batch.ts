@@ -3,13 +3,14 @@ import { changesSchema } from '../api/changes';
 import { idField, timeField } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { causeSchema } from '../common/refusals';
+import { DAY_MS } from '../common/time';
 import type { Stamp } from './kind';
 
 /** What a server that doesn't list its `writeTypes` knows. */
 export const FIRST_WRITE_TYPES = ['completeStep', 'undoStep', 'adjustStock'];
 
 /** How long a device keeps an accepted write, to send it again if the server is restored from a backup. */
-export const RESEND_WINDOW_MS = 14 * 24 * 60 * 60_000;
+export const RESEND_WINDOW_MS = 14 * DAY_MS;
 
 export const writeBatchSchema = z.object({
   sentAt: timeField,

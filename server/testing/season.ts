@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { chunked, groupBy } from '@/domain/common/collections';
 import { LIMITS } from '@/domain/common/limits';
+import { DAY_MS } from '@/domain/common/time';
 import { writeTeam } from '@/server/core/changes/teamTransaction';
 import { catalogItemId } from '@/server/features/catalog/identity';
 import { byHand, NO_MATCH, replaceLinks } from '@/server/features/catalog/links';
 import { fileForm } from '@/server/testing/people';
 import { adjust, mark } from '@/server/testing/shop';
 
-const DAY_MS = 24 * 60 * 60_000;
 const SEASON_DAYS = 42;
 const MACHINES = { Router: 'router', Deburr: 'other', Tap: 'mill' };
 

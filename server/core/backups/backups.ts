@@ -1,5 +1,6 @@
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
+import { DAY_MS } from '@/domain/common/time';
 import { sqliteSizes } from '../db/sqlite';
 import type { Db } from '../db/tables';
 import { measureDisk } from '../host/disk';
@@ -7,7 +8,7 @@ import { failure } from '../host/failure';
 import type { BackupSettings } from '../settings';
 import { copyDatabase, DRAFT_SUFFIX } from './copyDatabase';
 
-const UPGRADE_KEPT_MS = 30 * 24 * 60 * 60_000;
+const UPGRADE_KEPT_MS = 30 * DAY_MS;
 
 // Only files with these names are ever deleted: the folder may hold the host's own too.
 const DAILY = /^daily-\d{4}-\d\d-\d\d\.sqlite$/;

@@ -1,9 +1,9 @@
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { defineRefusal, type WriteRefusal } from '@/domain/common/refusals';
+import { DAY_MS } from '@/domain/common/time';
 import type { Context } from '../context';
 import type { TeamTransaction } from './teamTransaction';
 
-const DAY_MS = 24 * 60 * 60_000;
 const KEPT_DAYS = 180;
 const ROWS_PER_SLICE = 500;
 

@@ -2,13 +2,14 @@ import { createHmac, hash } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import { NOTHING, REPEAT_KEY_HEADER, type Call } from '@/domain/api/call';
 import { LIMITS } from '@/domain/common/limits';
+import { DAY_MS } from '@/domain/common/time';
 import type { Context } from '../context';
 import type { Db, Tables } from '../db/tables';
 import { seal, unseal } from '../sealing';
 import { Turns } from '../turns';
 import { conflict, invalid, Refusal } from './refusal';
 
-const KEPT_MS = 24 * 60 * 60_000;
+const KEPT_MS = DAY_MS;
 
 interface FirstTry {
   /** The method and address. */

@@ -1,9 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
+import { DAY_MS } from '@/domain/common/time';
 import type { Context } from '../context';
 import { precompiled } from '../db/precompiled';
 import { isFullDiskError } from '../host/disk';
 
-const SESSION_MS = 90 * 24 * 60 * 60_000;
+const SESSION_MS = 90 * DAY_MS;
 
 export const newToken = (): string => randomBytes(32).toString('base64url');
 

@@ -1,13 +1,12 @@
 import crypto from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { DAY_MS } from '@/domain/common/time';
 import { everythingStored } from '@/server/testing/everythingStored';
 import { clientFor, PASSWORD } from '@/server/testing/people';
 import { startServer } from '@/server/testing/server';
 import { mark, openShop, undo } from '@/server/testing/shop';
 import { TEST_DATABASE_URL } from '@/server/testing/storage';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 let server, shop, anyone, team, admin, member;
 beforeEach(async () => {

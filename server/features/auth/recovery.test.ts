@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
+import { DAY_MS } from '@/domain/common/time';
 import { databaseFileIn } from '@/server/cli/dataFolder';
 import { pruneSessions } from '@/server/core/http/sessions';
 import { addPerson, clientFor, PASSWORD, signUp } from '@/server/testing/people';
@@ -7,7 +8,6 @@ import { startServer } from '@/server/testing/server';
 import { openShop } from '@/server/testing/shop';
 import { TEST_DATABASE_URL } from '@/server/testing/storage';
 
-const DAY_MS = 24 * 60 * 60_000;
 const [PHONE, TABLET, STRANGE] = ['phone', 'tablet', 'strange'].map((name) => name.repeat(5));
 
 let server, team, admin, member;

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@/domain/common/time';
 import { rolesManagedBy, type Role, type Viewer } from '@/domain/teams/roles';
 import { INVITE_CODE_LENGTH, type Invite } from '@/domain/teams/teams';
 import type { TeamTransaction } from '@/server/core/changes/teamTransaction';
 import { ownRow } from '@/server/core/db/scope';
 import { forbidden, notFound } from '@/server/core/http/refusal';
 import { randomCode } from './codes';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 export async function createInvite(
   { db, teamId, now }: TeamTransaction,

@@ -1,12 +1,11 @@
 import fc from 'fast-check';
 import { toDataURL } from 'qrcode';
+import { DAY_MS } from '@/domain/common/time';
 import { joinSchema } from '@/domain/teams/teams';
 import { everythingStored } from '@/server/testing/everythingStored';
 import { addPerson, PASSWORD, signUp } from '@/server/testing/people';
 import { startServer } from '@/server/testing/server';
 import { openShop } from '@/server/testing/shop';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 let server, team, admin, mentor, member, newcomer;
 beforeEach(async () => {

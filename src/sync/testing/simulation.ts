@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/domain/common/time';
 import { writeTeam } from '@/server/core/changes/teamTransaction';
 import { addMember } from '@/server/features/teams/members';
 import { signUp } from '../../../server/testing/people';
@@ -14,7 +15,6 @@ import { seededRandom } from './random';
 import { World } from './world';
 
 const ACTIONS_PER_RUN = 48;
-const DAY_MS = 24 * 60 * 60_000;
 /** A request's deadline, then the longest backoff, then a moment to catch up. */
 const RECOVERY_MS = 37_000;
 
